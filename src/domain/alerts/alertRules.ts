@@ -1,0 +1,60 @@
+import { DAY_MS } from '../common/time';
+import type { Reading } from '../readings/reading';
+import type { AlternatorFault } from '../sensor/alternator';
+import type { Alert, AlertType } from './alert';
+
+export const LOW_CHARGE_PCT = 50;
+export const DEEP_DISCHARGE_PCT = 20;
+export const WEAK_HEALTH_PCT = 40;
+
+/** A value that hovers at its limit must not alert again and again. */
+const RECOVERY_MARGIN_PCT = 5;
+
+export const ALERT_OF_FAULT = { low: 'alternatorLow', over: 'alternatorOver' } as const;
+
+interface AlertRule {
+  severity: Alert['severity'];
+  /** How long an acknowledgement silences a fault that never recovered. */
+  quietMs: number;
+  measure: (reading: Reading) => number;
+  showsFault: (reading: Reading) => boolean;
+  showsRecovery: (reading: Reading) => boolean;
+}
+
+type Condition = Pick<AlertRule, 'measure' | 'showsFault' | 'showsRecovery'>;
+
+function percentBelow(limit: number, measure: Condition['measure']): Condition {
+  return {
+    measure,
+    showsFault: (reading) => measure(reading) < limit,
+    showsRecovery: (reading) => measure(reading) >= limit + RECOVERY_MARGIN_PCT,
+  };
+}
+
+function alternatorIs(fault: AlternatorFault): Condition {
+  return {
+    measure: (reading) => reading.voltageMv,
+    showsFault: (reading) => reading.alternator === fault,
+    showsRecovery: (reading) => reading.alternator === 'ok',
+  };
+}
+
+export const ALERT_RULES: Record<AlertType, AlertRule> = {
+  lowCharge: {
+    severity: 'warning',
+    quietMs: DAY_MS,
+    ...percentBelow(LOW_CHARGE_PCT, (reading) => reading.socPct),
+  },
+  deepDischarge: {
+    severity: 'critical',
+    quietMs: DAY_MS,
+    ...percentBelow(DEEP_DISCHARGE_PCT, (reading) => reading.socPct),
+  },
+  weakBattery: {
+    severity: 'warning',
+    quietMs: 30 * DAY_MS,
+    ...percentBelow(WEAK_HEALTH_PCT, (reading) => reading.healthPct),
+  },
+  alternatorLow: { severity: 'critical', quietMs: DAY_MS, ...alternatorIs('low') },
+  alternatorOver: { severity: 'critical', quietMs: DAY_MS, ...alternatorIs('over') },
+};

@@ -1,0 +1,14 @@
+/** Every size that the phone and the server agree on. Past one, the server refuses. */
+export const LIMITS = {
+  bodyBytes: 1024 * 1024,
+  bodyDepth: 12,
+  writesPerRequest: 500,
+  readingsPerWrite: 500,
+  historiesPerRequest: 200,
+  vehiclesPerBulkChange: 1000,
+  vehiclesPerOwner: 20_000,
+  remindersPerVehicle: 500,
+  /** Members and pending invites together. */
+  peoplePerVehicle: 100,
+  pushTokensPerProfile: 20,
+} as const;

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+const STATUS_OF = {
+  invalid: 400,
+  wrongCode: 400,
+  signedOut: 401,
+  /** The vehicle is gone or not this account's to see; the two look alike on purpose. */
+  noAccess: 403,
+  ownerOnly: 403,
+  notFound: 404,
+  alreadyExists: 409,
+  sensorTaken: 409,
+  sensorOnOwnVehicle: 409,
+  tooLarge: 413,
+  limitReached: 422,
+  tooManyRequests: 429,
+  serverError: 500,
+  mailUnavailable: 503,
+} as const;
+
+export type RefusalReason = keyof typeof STATUS_OF;
+
+export const refusalReasonSchema = z.enum(Object.keys(STATUS_OF) as RefusalReason[]);
+
+/** The body of every reply that is not a success. The app words `reason`; people read `message`. */
+export const errorReplySchema = z.object({ reason: refusalReasonSchema, message: z.string() });
+
+export function statusOfRefusal(reason: RefusalReason): number {
+  return STATUS_OF[reason];
+}
+
+/** A rule said no. Rules throw it; the server answers with it, and the app words it. */
+export class Refusal extends Error {
+  constructor(
+    readonly reason: RefusalReason,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+  }
+}
+
+/** The value as the schema cleans it, or a refusal that names the first wrong field. */
+export function parseOrRefuse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
+  const parsed = schema.safeParse(input);
+  if (parsed.success) return parsed.data;
+  const { path, message } = parsed.error.issues[0]!;
+  throw new Refusal('invalid', path.length > 0 ? `${path.join('.')}: ${message}` : message);
+}

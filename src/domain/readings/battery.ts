@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { alertTypeSchema } from '../alerts/alert';
+import { drainRecordSchema, drainSince, EMPTY_DRAIN_RECORD } from '../forecast/drainRecord';
+import { readingSchema, type Reading } from './reading';
+
+const crankSchema = z.object({ at: z.number(), minMv: z.number(), tempC: z.number() });
+export type Crank = z.infer<typeof crankSchema>;
+
+/** What a vehicle's readings add up to, so that no rule and no card needs its history. */
+export const batterySummarySchema = z.object({
+  latest: readingSchema.nullable(),
+  /** The newest reading that history keeps. */
+  lastKeptAt: z.number().nullable(),
+  lastAlternator: z.object({ status: z.enum(['ok', 'low', 'over']), at: z.number() }).nullable(),
+  /** The last time that a start was followed by no charging. */
+  noChargingAt: z.number().nullable(),
+  /** For each alert type, the newest reading that showed recovery. */
+  clearedAt: z.partialRecord(alertTypeSchema, z.number()),
+  /** The latest starts, oldest first. */
+  cranks: z.array(crankSchema),
+  drain: drainRecordSchema,
+  /** When the battery was replaced, oldest first. Trends start at the last of these. */
+  replacedAt: z.array(z.number()),
+});
+export type BatterySummary = z.infer<typeof batterySummarySchema>;
+
+export const UNREAD_BATTERY: BatterySummary = {
+  latest: null,
+  lastKeptAt: null,
+  lastAlternator: null,
+  noChargingAt: null,
+  clearedAt: {},
+  cranks: [],
+  drain: EMPTY_DRAIN_RECORD,
+  replacedAt: [],
+};
+
+const REMEMBERED_REPLACEMENTS = 10;
+
+/** When the present battery went in, or 0 for the vehicle's first. */
+export function batteryFittedAt(battery: BatterySummary): number {
+  return battery.replacedAt.at(-1) ?? 0;
+}
+
+/** The newest reading, unless it was of a battery that has since been replaced. */
+export function currentReading(battery: BatterySummary): Reading | null {
+  const { latest } = battery;
+  return latest && latest.takenAt >= batteryFittedAt(battery) ? latest : null;
+}
+
+export function replaceBattery(battery: BatterySummary, at: number): BatterySummary {
+  const replacedAt = [...battery.replacedAt, at].sort((a, b) => a - b);
+  return {
+    ...battery,
+    replacedAt: replacedAt.slice(-REMEMBERED_REPLACEMENTS),
+    drain: drainSince(battery.drain, at),
+  };
+}

@@ -1,0 +1,75 @@
+import type { Actor } from '../account/profile';
+import { derivedId } from '../common/derivedId';
+import { LIMITS } from '../common/limits';
+import { Refusal } from '../common/refusal';
+import type { Vehicle } from '../vehicle/vehicle';
+import { requireAccess, requireOwner, roleOf } from './access';
+import type { Invite, Member } from './member';
+
+/** An address that is invited or a member already leaves the vehicle as it is. */
+export function inviteViewer(found: Vehicle | undefined, actor: Actor, email: string): Vehicle {
+  const vehicle = requireOwner(found, actor);
+  if (email === actor.email) throw new Refusal('alreadyExists', 'You own this vehicle');
+  if (vehicle.invites.some((invite) => invite.email === email)) return vehicle;
+  if (vehicle.invites.length >= LIMITS.peoplePerVehicle) {
+    throw new Refusal('limitReached', `A vehicle has at most ${LIMITS.peoplePerVehicle} viewers`);
+  }
+  const invite: Invite = {
+    id: derivedId(vehicle.id, email),
+    email,
+    role: 'viewer',
+    state: 'pending',
+  };
+  return { ...vehicle, invites: [...vehicle.invites, invite] };
+}
+
+export function acceptInvite(vehicle: Vehicle, actor: Actor): Vehicle {
+  if (roleOf(vehicle, actor) !== 'invited') return vehicle;
+  return {
+    ...vehicle,
+    members: [...vehicle.members, asMember(actor, 'viewer')],
+    invites: vehicle.invites.map((invite) =>
+      invite.email === actor.email ? { ...invite, state: 'accepted' } : invite,
+    ),
+  };
+}
+
+export function revokeInvite(found: Vehicle | undefined, actor: Actor, email: string): Vehicle {
+  return withoutViewer(requireOwner(found, actor), email);
+}
+
+/** The owner removes a member, or a viewer leaves. */
+export function removeMember(found: Vehicle | undefined, actor: Actor, userId: string): Vehicle {
+  const leaving = userId === actor.id;
+  const vehicle = leaving ? requireAccess(found, actor) : requireOwner(found, actor);
+  if (userId === vehicle.ownerId) throw new Refusal('invalid', 'The owner cannot leave a vehicle');
+  const email = leaving ? actor.email : vehicle.members.find((m) => m.userId === userId)?.email;
+  return email ? withoutViewer(vehicle, email) : vehicle;
+}
+
+/** What is left of someone else's vehicle once this account is deleted. */
+export function forgetPerson(vehicle: Vehicle, person: Actor): Vehicle {
+  return {
+    ...withoutViewer(vehicle, person.email),
+    alerts: vehicle.alerts.map((alert) =>
+      alert.ackBy === person.id ? { ...alert, ackBy: null } : alert,
+    ),
+    reminders: vehicle.reminders.map((reminder) =>
+      reminder.createdBy === person.id ? { ...reminder, createdBy: null } : reminder,
+    ),
+  };
+}
+
+export function asMember({ id, displayName, email }: Actor, role: Member['role']): Member {
+  return { userId: id, displayName, email, role };
+}
+
+/** A revoked invite leaves the vehicle, so that the address stops travelling to phones. */
+function withoutViewer(vehicle: Vehicle, email: string): Vehicle {
+  if (!vehicle.invites.some((invite) => invite.email === email)) return vehicle;
+  return {
+    ...vehicle,
+    members: vehicle.members.filter((member) => member.email !== email),
+    invites: vehicle.invites.filter((invite) => invite.email !== email),
+  };
+}

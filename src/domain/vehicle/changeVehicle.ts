@@ -1,0 +1,36 @@
+import type { Actor } from '../account/profile';
+import { changedFields, mergeEdit } from '../common/fieldEdits';
+import { UNREAD_BATTERY } from '../readings/battery';
+import { asMember } from '../sharing/invites';
+import type { Vehicle } from './vehicle';
+import { BLANK_VEHICLE_FIELDS, type NewVehicleFields, type VehicleFields } from './vehicleFields';
+
+export function createVehicle(
+  id: string,
+  data: NewVehicleFields,
+  owner: Actor,
+  at: number,
+): Vehicle {
+  const blank = { ...BLANK_VEHICLE_FIELDS, name: data.name, type: data.type };
+  return {
+    id,
+    ...blank,
+    ...changedFields(blank, data),
+    ownerId: owner.id,
+    createdAt: at,
+    updatedAt: at,
+    editedAt: {},
+    sensor: null,
+    members: [asMember(owner, 'owner')],
+    invites: [],
+    reminders: [],
+    alerts: [],
+    battery: UNREAD_BATTERY,
+    historyVersion: 0,
+  };
+}
+
+export function editVehicle(vehicle: Vehicle, edit: Partial<VehicleFields>, at: number): Vehicle {
+  const { fields, editedAt } = mergeEdit({ ...vehicle, fields: vehicle }, edit, at);
+  return { ...fields, editedAt, updatedAt: Math.max(vehicle.updatedAt, at) };
+}
