@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
+import { DeviceDatePicker } from './datePicker/DeviceDatePicker';
+import { deviceFiles } from './files/deviceFiles';
+import { deviceNetwork } from './network/deviceNetwork';
+import { createDeviceNotifications } from './notifications/deviceNotifications';
+import { devicePushGateway } from './notifications/devicePushGateway';
+import { createBleSensorLink } from './sensor/bleSensorLink';
+import type { Services } from './services';
+import { secureTokenStore } from './token/secureTokenStore';
+
+export function createDeviceServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    network: deviceNetwork,
+    storage: AsyncStorage,
+    tokenStore: secureTokenStore,
+    sensorLink: createBleSensorLink(AsyncStorage),
+    push: devicePushGateway,
+    notifications: createDeviceNotifications(),
+    files: deviceFiles,
+    DatePicker: DeviceDatePicker,
+    openSettings,
+    newId: randomUUID,
+    now: Date.now,
+  };
+}
