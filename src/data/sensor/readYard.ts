@@ -1,0 +1,93 @@
+import type { NearbySensor } from '../../domain/sensor/sensor';
+import { knownSerialOf, type Vehicle } from '../../domain/vehicle/vehicle';
+import { SensorError, type SensorLink } from '../../services/sensor/sensorLink';
+import type { Replica } from '../sync/replica';
+import { createFrameRecorder } from './frameRecorder';
+import { readBriefly, type BriefRead } from './streamSensor';
+
+/** Why an expected sensor that was heard could not be paired. */
+export type PairingObstacle = 'sensorTaken' | 'pairingNeedsLink';
+
+export type YardOutcome = BriefRead | PairingObstacle | 'busy' | 'outOfRange';
+
+export interface YardRound {
+  link: SensorLink;
+  replica: Replica;
+  vehicles: readonly Vehicle[];
+  scanMs: number;
+  /** Reads only this many of those heard, the nearest first. */
+  most?: number;
+  signal: AbortSignal;
+  /** Pairs a vehicle with the sensor that it expects. Resolves with null once that is done. */
+  pairExpected(vehicle: Vehicle, sensor: NearbySensor): Promise<PairingObstacle | null>;
+  onHeard?(count: number): void;
+  onReading?(vehicleId: string): void;
+  onOutcome?(vehicleIds: string[], outcome: YardOutcome): void;
+}
+
+/** One scan, then a brief read of each vehicle that was heard. Rejects if Bluetooth cannot be used. */
+export async function readYard(round: YardRound): Promise<void> {
+  const { vehicles, signal } = round;
+  const heard = await listen(round);
+  if (signal.aborted) return;
+
+  const sensorOf = (vehicle: Vehicle): NearbySensor | undefined =>
+    heard.get(knownSerialOf(vehicle) ?? '');
+  round.onOutcome?.(
+    vehicles.flatMap((vehicle) => (sensorOf(vehicle) ? [] : vehicle.id)),
+    'outOfRange',
+  );
+
+  const nearestFirst = vehicles
+    .filter(sensorOf)
+    .sort((a, b) => sensorOf(b)!.rssiDbm - sensorOf(a)!.rssiDbm);
+  for (const vehicle of nearestFirst.slice(0, round.most)) {
+    if (signal.aborted) return;
+    round.onReading?.(vehicle.id);
+    const outcome = await visit(round, vehicle, sensorOf(vehicle)!);
+    round.onOutcome?.([vehicle.id], outcome);
+  }
+}
+
+/** Scans until every wanted sensor was heard, or the time is up. */
+async function listen({
+  link,
+  vehicles,
+  scanMs,
+  signal,
+  onHeard,
+}: YardRound): Promise<Map<string, NearbySensor>> {
+  const wanted = new Set(vehicles.map(knownSerialOf));
+  const heard = new Map<string, NearbySensor>();
+  if (signal.aborted) return heard;
+  const scan = new AbortController();
+  signal.addEventListener('abort', () => scan.abort());
+  await link.scan(scanMs, {
+    signal: scan.signal,
+    onFound(sensor) {
+      if (!wanted.has(sensor.serial)) return;
+      heard.set(sensor.serial, sensor);
+      onHeard?.(heard.size);
+      if (heard.size === wanted.size) scan.abort();
+    },
+  });
+  return heard;
+}
+
+async function visit(
+  round: YardRound,
+  vehicle: Vehicle,
+  sensor: NearbySensor,
+): Promise<YardOutcome> {
+  const { link, replica, signal } = round;
+  const obstacle = vehicle.sensor ? null : await round.pairExpected(vehicle, sensor);
+  if (obstacle) return obstacle;
+  try {
+    const record = createFrameRecorder(replica, vehicle.id);
+    return await readBriefly({ link, serial: sensor.serial, record, signal });
+  } catch (error) {
+    const problem = error instanceof SensorError ? error.problem : null;
+    if (problem === 'busy' || problem === 'outOfRange') return problem;
+    throw error;
+  }
+}

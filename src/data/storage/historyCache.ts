@@ -1,0 +1,96 @@
+import { LIMITS } from '../../domain/common/limits';
+import { mergeReadings, packReadings, unpackReadings } from '../../domain/readings/columns';
+import { HISTORY_SLOT_MS } from '../../domain/readings/keepReadings';
+import {
+  HISTORY_WINDOW_MS,
+  type HistoryPage,
+  type HistoryRequest,
+} from '../../domain/sync/protocol';
+import type { Vehicle } from '../../domain/vehicle/vehicle';
+import type { HistoryFile, HistoryFiles } from './historyFiles';
+
+const NO_HISTORY: HistoryFile = { version: 0, columns: packReadings([]) };
+
+/** Never too low, or a history would be downloaded, evicted and downloaded again. */
+function mostCharsOf({ historyVersion }: Vehicle): number {
+  return 200 + 42 * Math.min(historyVersion, HISTORY_WINDOW_MS / HISTORY_SLOT_MS);
+}
+
+/** Decides which histories to download, and merges what arrives. */
+export class HistoryCache {
+  /** The histories on screen, which stay in memory even if the disk has no room. */
+  private readonly watched = new Map<string, HistoryFile>();
+  private diskIsFull = false;
+
+  constructor(private readonly files: HistoryFiles) {}
+
+  async watch(vehicleId: string, now: number): Promise<void> {
+    this.watched.set(vehicleId, (await this.files.read(vehicleId)) ?? NO_HISTORY);
+    await this.files.tidy([vehicleId], now);
+  }
+
+  unwatch(vehicleId: string): void {
+    this.watched.delete(vehicleId);
+  }
+
+  watchedFiles(): ReadonlyMap<string, HistoryFile> {
+    return this.watched;
+  }
+
+  requestsForWatched(vehicles: ReadonlyMap<string, Vehicle>): HistoryRequest[] {
+    return [...this.watched]
+      .filter(([id, { version }]) => version < (vehicles.get(id)?.historyVersion ?? 0))
+      .map(([vehicleId, { version }]) => ({ vehicleId, fromVersion: version }));
+  }
+
+  /** What is on screen, then what is stored but behind, then others for as long as they fit. */
+  requestsForAll(vehicles: ReadonlyMap<string, Vehicle>): HistoryRequest[] {
+    const behind = this.requestsForWatched(vehicles);
+    if (this.diskIsFull) return behind;
+
+    const missing: HistoryRequest[] = [];
+    let room = this.files.roomChars();
+    for (const vehicle of vehicles.values()) {
+      const { id: vehicleId, historyVersion } = vehicle;
+      const fromVersion = this.files.versionOf(vehicleId);
+      if (historyVersion <= (fromVersion ?? 0) || this.watched.has(vehicleId)) continue;
+      if (fromVersion !== undefined) {
+        behind.push({ vehicleId, fromVersion });
+      } else if (mostCharsOf(vehicle) <= room) {
+        room -= mostCharsOf(vehicle);
+        missing.push({ vehicleId, fromVersion: 0 });
+      }
+    }
+    return [...behind, ...missing].slice(0, LIMITS.historiesPerRequest);
+  }
+
+  async merge(pages: readonly HistoryPage[], now: number): Promise<void> {
+    for (const { vehicleId, fromVersion, toVersion: version, columns: added } of pages) {
+      const held = this.watched.get(vehicleId) ?? (await this.files.read(vehicleId)) ?? NO_HISTORY;
+      if (held.version !== fromVersion) continue;
+
+      const recent = unpackReadings(held.columns).filter(
+        ({ takenAt }) => takenAt >= now - HISTORY_WINDOW_MS,
+      );
+      const columns =
+        recent.length > 0 ? packReadings(mergeReadings(recent, unpackReadings(added))) : added;
+      if (this.watched.has(vehicleId)) this.watched.set(vehicleId, { version, columns });
+      await this.files.write(vehicleId, { version, columns }).catch(() => (this.diskIsFull = true));
+    }
+    await this.files.tidy(this.watched.keys(), now);
+  }
+
+  /** Forgets these vehicles' histories, or all. */
+  async forget(vehicleIds?: readonly string[]): Promise<void> {
+    await this.files.remove(vehicleIds);
+    for (const id of this.watched.keys()) {
+      if (vehicleIds?.includes(id) ?? true) this.watched.set(id, NO_HISTORY);
+    }
+  }
+
+  /** History can be downloaded again, so it is what gives way when the disk is full. */
+  async giveUpRoom(): Promise<void> {
+    this.diskIsFull = true;
+    await this.files.remove();
+  }
+}

@@ -1,0 +1,107 @@
+import { z } from 'zod';
+import { profileSchema, type Profile } from '../../domain/account/profile';
+import type { SyncReply } from '../../domain/sync/protocol';
+import type { Write } from '../../domain/sync/write';
+import { vehicleSchema, type Vehicle } from '../../domain/vehicle/vehicle';
+import type { AccountStorage } from './accountStorage';
+
+const VEHICLE_FOLDER = 'vehicle/';
+const POSITION_KEY = 'position';
+
+const cachedVehicleSchema = z.object({
+  vehicle: vehicleSchema,
+  /** Writes that it already holds, in case the app dies before they leave the queue. */
+  includes: z.array(z.string()),
+});
+type CachedVehicle = z.infer<typeof cachedVehicleSchema>;
+
+const positionSchema = z.object({
+  cursor: z.string().nullable(),
+  epoch: z.string().nullable(),
+  skewMs: z.number(),
+  profile: profileSchema,
+});
+type SyncPosition = z.infer<typeof positionSchema>;
+
+/** The server's state as this phone last heard it. */
+export class VehicleCache {
+  /** What found no room on disk. The stored cursor stays behind until it does. */
+  private readonly unsaved = new Map<string, CachedVehicle>();
+
+  private constructor(
+    private readonly storage: AccountStorage,
+    readonly vehicles: Map<string, Vehicle>,
+    public position: SyncPosition,
+  ) {}
+
+  static async load(
+    storage: AccountStorage,
+    allKeys: readonly string[],
+    profile: Profile,
+  ): Promise<{ cache: VehicleCache; includedWriteIds: string[] }> {
+    const keys = allKeys.filter((key) => key.startsWith(VEHICLE_FOLDER));
+    const [stored, { sound, damaged }] = await Promise.all([
+      storage.read(POSITION_KEY, positionSchema),
+      storage.readMany(keys, cachedVehicleSchema),
+    ]);
+    const position = stored ?? { cursor: null, epoch: null, skewMs: 0, profile };
+    if (damaged.length > 0) {
+      // The cursor goes first: without one, the next sync brings the damaged vehicles again.
+      await storage.remove([POSITION_KEY]);
+      await storage.remove(damaged);
+      position.cursor = null;
+    }
+    const entries = [...sound.values()];
+    const vehicles = new Map(entries.map(({ vehicle }) => [vehicle.id, vehicle]));
+    return {
+      cache: new VehicleCache(storage, vehicles, position),
+      includedWriteIds: entries.flatMap(({ includes }) => includes),
+    };
+  }
+
+  /** The vehicles that a reply to these writes shows the account no longer sees. */
+  lostIn({ remaining, vehicles }: SyncReply, sent: readonly Write[]): string[] {
+    const suspects = new Set(sent.flatMap((write) => write.vehicleId ?? []));
+    if (remaining) {
+      for (const id of this.vehicles.keys()) {
+        if (id > remaining.after && id <= remaining.upTo) suspects.add(id);
+      }
+    }
+    const seen = new Set([...(remaining?.ids ?? []), ...vehicles.map(({ id }) => id)]);
+    return [...suspects].filter((id) => !seen.has(id));
+  }
+
+  /** Saves the vehicles before the cursor that vouches for them. */
+  async absorb(
+    reply: SyncReply,
+    { sent, lostIds }: { sent: readonly Write[]; lostIds: readonly string[] },
+    makeRoom: () => Promise<void>,
+  ): Promise<void> {
+    await this.storage.remove(lostIds.map((id) => VEHICLE_FOLDER + id));
+    for (const id of lostIds) {
+      this.vehicles.delete(id);
+      this.unsaved.delete(VEHICLE_FOLDER + id);
+    }
+    for (const vehicle of reply.vehicles) {
+      this.vehicles.set(vehicle.id, vehicle);
+      this.unsaved.set(VEHICLE_FOLDER + vehicle.id, { vehicle, includes: [] });
+    }
+    const appliedIds = new Set(
+      reply.results.flatMap(({ id, status }) => (status === 200 ? id : [])),
+    );
+    for (const { id, vehicleId } of sent) {
+      if (appliedIds.has(id)) this.unsaved.get(VEHICLE_FOLDER + vehicleId)?.includes.push(id);
+    }
+
+    const { cursor, epoch, clockSkewMs: skewMs, profile = this.position.profile } = reply;
+    this.position = { cursor, epoch, skewMs, profile };
+    if (await this.flush()) return;
+    await makeRoom();
+    await this.flush();
+  }
+
+  private async flush(): Promise<boolean> {
+    if (await this.storage.writeIfRoom([...this.unsaved])) this.unsaved.clear();
+    return this.unsaved.size === 0 && this.storage.writeIfRoom([[POSITION_KEY, this.position]]);
+  }
+}

@@ -1,0 +1,28 @@
+import { PAGE_SCALE, pageSizes, type SyncReply } from '../../domain/sync/protocol';
+import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
+
+const TARGET_MS = 0.4 * REQUEST_TIMEOUT_MS;
+
+const bounded = (scale: number): number =>
+  Math.min(PAGE_SCALE.max, Math.max(PAGE_SCALE.min, scale));
+
+/** Pages grow only as far as the link has proved that it can carry, and shrink when it is slow. */
+export function scaleAfterRound(
+  scale: number,
+  uploadChars: number,
+  reply: SyncReply,
+  tookMs: number,
+): number {
+  const unit = pageSizes(1);
+  const readings = reply.history.reduce((sum, { columns }) => sum + columns.stepMs.length, 0);
+  const carried =
+    uploadChars / unit.uploadChars +
+    reply.vehicles.length / unit.vehicles +
+    readings / unit.readings;
+  const proved = (carried * TARGET_MS) / Math.max(1, tookMs);
+  return bounded(tookMs > TARGET_MS ? proved : Math.max(scale, proved));
+}
+
+export function scaleAfterTimeout(scale: number): number {
+  return bounded(scale / 4);
+}

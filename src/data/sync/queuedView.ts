@@ -1,0 +1,47 @@
+import { editProfile } from '../../domain/account/changeProfile';
+import type { Profile } from '../../domain/account/profile';
+import { Refusal } from '../../domain/common/refusal';
+import { applyWrite } from '../../domain/sync/applyWrite';
+import { correctedTimeOf, type ClockView } from '../../domain/sync/clock';
+import type { Write } from '../../domain/sync/write';
+import type { Vehicle } from '../../domain/vehicle/vehicle';
+
+/** The server's state with queued writes applied, which is what the screens show. */
+export interface QueuedView {
+  profile: Profile;
+  vehicles: Map<string, Vehicle>;
+}
+
+export function copyOfView({ profile, vehicles }: QueuedView): QueuedView {
+  return { profile, vehicles: new Map(vehicles) };
+}
+
+export function putInView(view: QueuedView, id: string, vehicle: Vehicle | null | undefined): void {
+  if (vehicle) view.vehicles.set(id, vehicle);
+  else view.vehicles.delete(id);
+}
+
+/** Changes the view in place, or throws the Refusal that the server would give. */
+export function applyToView(view: QueuedView, write: Write, clock: ClockView): void {
+  if (write.type === 'profile.edit') {
+    view.profile = editProfile(view.profile, write.data, correctedTimeOf(write, clock));
+    return;
+  }
+  const found = view.vehicles.get(write.vehicleId) ?? null;
+  putInView(
+    view,
+    write.vehicleId,
+    applyWrite(found, write, { ...clock, actor: view.profile }).vehicle,
+  );
+}
+
+/** Passes over writes that no longer apply. They are still sent: the server has the last word. */
+export function replayOnView(view: QueuedView, writes: readonly Write[], clock: ClockView): void {
+  for (const write of writes) {
+    try {
+      applyToView(view, write, clock);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+}
