@@ -1,0 +1,40 @@
+import { wantsTopic, type Profile } from '../account/profile';
+import { isOpenAlert, isSameEpisode, type Alert } from '../alerts/alert';
+import type { VehicleAlert } from '../fleet/acrossFleet';
+import { roleOf } from '../sharing/access';
+import type { Vehicle } from '../vehicle/vehicle';
+
+/** For each vehicle and alert type, the episode that this phone last dealt with. */
+export type KnownEpisodes = Readonly<Record<string, number>>;
+
+/** The alerts that this phone should notify of now: each episode once, wherever it was read. */
+export function alertNews(
+  vehicles: Iterable<Vehicle>,
+  profile: Profile,
+  knownBefore: KnownEpisodes,
+): { news: VehicleAlert[]; known: KnownEpisodes } {
+  const news: VehicleAlert[] = [];
+  const known: Record<string, number> = {};
+  for (const vehicle of vehicles) {
+    for (const alert of vehicle.alerts) {
+      const key = `${vehicle.id}/${alert.type}`;
+      const knownAt = knownBefore[key] ?? 0;
+      known[key] = Math.max(known[key] ?? 0, alert.episodeAt);
+      if (!isSameEpisode(alert, knownAt) && deservesNotice(vehicle, alert, profile)) {
+        news.push({ vehicle, alert });
+      }
+    }
+  }
+  return { news, known };
+}
+
+function deservesNotice(vehicle: Vehicle, alert: Alert, profile: Profile): boolean {
+  if (!isOpenAlert(alert) || alert.briefDip || roleOf(vehicle, profile) === 'invited') return false;
+  const outranked =
+    alert.type === 'lowCharge' &&
+    wantsTopic(profile, 'deepDischarge') &&
+    vehicle.alerts.some(
+      ({ type, lastSeenAt }) => type === 'deepDischarge' && lastSeenAt >= alert.episodeAt,
+    );
+  return wantsTopic(profile, alert.type) && !outranked;
+}
