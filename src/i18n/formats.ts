@@ -1,0 +1,56 @@
+import type { Profile } from '../domain/account/profile';
+import type { Alert } from '../domain/alerts/alert';
+import { localMomentOf } from '../domain/common/calendarDate';
+
+/** An instant, or a calendar date as `YYYY-MM-DD`. */
+type Moment = number | string;
+
+export interface Formats {
+  count(value: number): string;
+  percent(value: number): string;
+  volts(millivolts: number, decimals?: 0 | 1 | 2): string;
+  temperature(celsius: number, unit: Profile['temperatureUnit']): string;
+  oneDecimal(value: number): string;
+  alertValue(alert: Pick<Alert, 'type' | 'value'>): string;
+  day(moment: Moment): string;
+  date(moment: Moment): string;
+  dayAndTime(moment: Moment): string;
+}
+
+const withUnit = (figure: string, unit: string): string => `${figure}\u00a0${unit}`;
+
+export function createFormats(locale: string): Formats {
+  // Making a formatter is slow on a phone, so each is made once, and only when it is needed.
+  const numberFormats: Intl.NumberFormat[] = [];
+  const figure = (value: number, decimals: number): string =>
+    (numberFormats[decimals] ??= new Intl.NumberFormat(locale, {
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    })).format(value);
+  const calendar = (parts: Intl.DateTimeFormatOptions): ((moment: Moment) => string) => {
+    let format: Intl.DateTimeFormat | undefined;
+    return (moment) =>
+      (format ??= new Intl.DateTimeFormat(locale, {
+        day: 'numeric',
+        month: 'short',
+        ...parts,
+      })).format(typeof moment === 'string' ? localMomentOf(moment, 12) : moment);
+  };
+
+  const formats: Formats = {
+    count: (value) => figure(value, 0),
+    percent: (value) => withUnit(figure(value, 0), '%'),
+    volts: (millivolts, decimals = 2) => withUnit(figure(millivolts / 1000, decimals), 'V'),
+    temperature: (celsius, unit) =>
+      unit === 'celsius'
+        ? withUnit(figure(celsius, 0), '°C')
+        : withUnit(figure(Math.round(celsius * 1.8) + 32, 0), '°F'),
+    oneDecimal: (value) => figure(value, 1),
+    alertValue: ({ type, value }) =>
+      type.startsWith('alternator') ? formats.volts(value) : formats.percent(value),
+    day: calendar({}),
+    date: calendar({ year: 'numeric' }),
+    dayAndTime: calendar({ hour: 'numeric', minute: '2-digit' }),
+  };
+  return formats;
+}
