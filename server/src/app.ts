@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import fastify, { type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { accountRoutes } from './accounts/accountRoutes';
+import { authRoutes } from './auth/authRoutes';
+import { catalogRoutes } from './catalog/catalogRoutes';
+import type { ServerContext } from './context';
+import { answerErrors } from './http/errors';
+import { DONE } from './http/handlers';
+import { acceptJsonBodies } from './http/jsonBodies';
+import { loggerOptions } from './http/logging';
+import { describeApi } from './http/openApi';
+import { registerEndpoints } from './http/registerEndpoints';
+import { sensorRoutes } from './sensors/sensorRoutes';
+import type { ServerSettings } from './settings';
+import { sharingRoutes } from './sharing/sharingRoutes';
+import { syncRoutes } from './sync/syncRoutes';
+import { LIMITS } from '../../src/domain/common/limits';
+
+export async function buildApp(
+  context: ServerContext,
+  settings: ServerSettings,
+): Promise<FastifyInstance> {
+  const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key, TRUSTED_PROXIES: proxies } = settings;
+  const app = fastify({
+    logger: loggerOptions(settings.LOG_LEVEL),
+    https: cert && key ? { cert: readFileSync(cert), key: readFileSync(key) } : null,
+    trustProxy: proxies.length > 0 && proxies,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 30_000,
+    connectionTimeout: 90_000,
+  });
+
+  app.setValidatorCompiler(validatorCompiler);
+  // The compiler holds handlers to the reply schemas, and the phone checks what it receives.
+  app.setSerializerCompiler(() => JSON.stringify);
+  acceptJsonBodies(app);
+  answerErrors(app);
+  app.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
+
+  await app.register(helmet);
+  await app.register(cors, {
+    origin: settings.ALLOWED_ORIGINS,
+    methods: ['GET', 'POST', 'DELETE'],
+    maxAge: 7200,
+  });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip'],
+    zlibOptions: { level: 3 },
+  });
+  await describeApi(app, new Date(context.now()).getUTCFullYear());
+
+  registerEndpoints(app, context, {
+    health: () => context.pool.query('select').then(() => DONE),
+    ...authRoutes(context),
+    ...accountRoutes(context),
+    ...syncRoutes(context),
+    ...sensorRoutes(context),
+    ...sharingRoutes(context),
+    ...catalogRoutes(context),
+  });
+  return app;
+}

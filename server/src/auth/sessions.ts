@@ -1,0 +1,75 @@
+import { createHash, randomBytes } from 'node:crypto';
+import type { Actor } from '../../../src/domain/account/profile';
+import { Refusal } from '../../../src/domain/common/refusal';
+import { DAY_MS } from '../../../src/domain/common/time';
+import type { ServerContext } from '../context';
+import { rowsOf, type Queryable } from '../database/pool';
+
+/** Long enough for a camper's winter. */
+export const SESSION_IDLE_MS = 180 * DAY_MS;
+
+export interface Session {
+  tokenHash: Buffer;
+  actor: Actor;
+}
+
+const hashOf = (token: string): Buffer => createHash('sha256').update(token).digest();
+
+export const signedOut = (): Refusal => new Refusal('signedOut', 'Sign in first');
+
+export async function openSession(db: Queryable, accountId: string, now: number): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db.query('insert into sessions values ($1, $2, from_ms($3))', [
+    hashOf(token),
+    accountId,
+    now + SESSION_IDLE_MS,
+  ]);
+  return token;
+}
+
+export async function authenticate(
+  { pool, now }: ServerContext,
+  authorization = '',
+): Promise<Session> {
+  const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
+  if (!token) throw signedOut();
+  const tokenHash = hashOf(token);
+  const [found] = await rowsOf<Actor & { expiresAt: number }>(
+    pool,
+    `select id, email, display_name as "displayName", to_ms(expires_at) as "expiresAt"
+     from sessions join accounts on id = account_id where token_hash = $1`,
+    [tokenHash],
+  );
+  if (!found || found.expiresAt <= now()) throw signedOut();
+
+  const { expiresAt, ...actor } = found;
+  const renewedUntil = now() + SESSION_IDLE_MS;
+  // Once a day, so that an idle sync writes nothing.
+  if (renewedUntil - expiresAt >= DAY_MS) {
+    await pool.query('update sessions set expires_at = from_ms($2) where token_hash = $1', [
+      tokenHash,
+      renewedUntil,
+    ]);
+  }
+  return { tokenHash, actor };
+}
+
+export async function closeSession(db: Queryable, { tokenHash }: Session): Promise<void> {
+  await db.query('delete from sessions where token_hash = $1', [tokenHash]);
+}
+
+export async function closeOtherSessions(
+  db: Queryable,
+  { tokenHash, actor }: Session,
+): Promise<void> {
+  await db.query('delete from sessions where account_id = $1 and token_hash <> $2', [
+    actor.id,
+    tokenHash,
+  ]);
+}
+
+export async function countSessions(db: Queryable, accountId: string): Promise<number> {
+  const sql = 'select count(*) from sessions where account_id = $1';
+  const [row] = await rowsOf<{ count: number }>(db, sql, [accountId]);
+  return row!.count;
+}

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import type { CatalogEntry } from '../../../src/domain/catalog/catalogEntry';
+import { derivedId } from '../../../src/domain/common/derivedId';
+import { textSchema } from '../../../src/domain/common/fields';
+import { readWholeNumber, readYesNo } from '../../../src/domain/spreadsheet/cells';
+import { readCsvGrid } from '../../../src/domain/spreadsheet/csvGrid';
+import { toTable, type TableRow, type TableShape } from '../../../src/domain/spreadsheet/table';
+
+type Column = Exclude<keyof CatalogEntry, 'id'>;
+
+const CATALOG_SHAPE: TableShape<Column> = {
+  headings: {
+    make: ['brand', 'manufacturer'],
+    modelPattern: ['model'],
+    yearFrom: ['from', 'from year'],
+    yearTo: ['to', 'to year'],
+    batteryCode: ['battery'],
+    kitFits: ['kit'],
+  },
+  required: [['make', 'modelPattern', 'yearFrom', 'yearTo', 'batteryCode', 'kitFits']],
+  maxRows: 200_000,
+};
+
+const yearCell = z.string().transform(readWholeNumber).pipe(z.int().min(1900).max(9999));
+
+const rowSchema = z.object({
+  make: textSchema(1, 60),
+  modelPattern: textSchema(1, 60),
+  yearFrom: yearCell,
+  yearTo: yearCell,
+  batteryCode: textSchema(1, 60),
+  kitFits: z.string().transform(readYesNo).pipe(z.boolean()),
+});
+
+const EXPECTED: Partial<Record<Column, string>> = {
+  yearFrom: 'a year',
+  yearTo: 'a year',
+  kitFits: 'yes or no',
+};
+
+const MOST_PROBLEMS_SHOWN = 100;
+
+/** The entries of the maker's CSV file, or an error that names each bad row. */
+export function readCatalogFile(bytes: Uint8Array): CatalogEntry[] {
+  const { rows } = toTable(readCsvGrid(bytes, CATALOG_SHAPE), CATALOG_SHAPE);
+  const entries = new Map<string, CatalogEntry>();
+  const problems = rows.length === 0 ? ['The file has no rows below its header.'] : [];
+
+  for (const row of rows) {
+    const entry = entryOf(row);
+    if (typeof entry === 'string') {
+      problems.push(`Row ${row.row}: ${entry}.`);
+    } else if (entries.get(entry.id)?.kitFits === !entry.kitFits) {
+      problems.push(`Row ${row.row}: an earlier row gives the same battery another kitFits.`);
+    } else {
+      entries.set(entry.id, entry);
+    }
+  }
+  if (problems.length === 0) return [...entries.values()];
+  const verdict = `Nothing was loaded. Problems: ${problems.length}.`;
+  throw new Error([...problems.slice(0, MOST_PROBLEMS_SHOWN), verdict].join('\n'));
+}
+
+/** The row's entry, or what is wrong with it. */
+function entryOf({ cells, overflows }: TableRow<Column>): CatalogEntry | string {
+  if (overflows) return 'it has more cells than the header; quote text that holds the separator';
+  const parsed = rowSchema.safeParse(cells);
+  if (!parsed.success) {
+    const complaints = parsed.error.issues.map(({ path }) => {
+      const column = path[0] as Column;
+      const expected = EXPECTED[column] ?? 'text of at most 60 characters';
+      return cells[column]
+        ? `${column} "${cells[column]}" is not ${expected}`
+        : `${column} is empty`;
+    });
+    return complaints.join('; ');
+  }
+  const { kitFits, ...identity } = parsed.data;
+  if (identity.yearTo < identity.yearFrom) return 'yearTo is before yearFrom';
+  return { id: derivedId(JSON.stringify(identity)), ...parsed.data };
+}

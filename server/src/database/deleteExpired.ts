@@ -1,0 +1,9 @@
+import type { Queryable } from './pool';
+
+const EXPIRING_TABLES = ['sign_in_codes', 'sessions', 'rate_limits', 'write_receipts'];
+
+export async function deleteExpired(db: Queryable, now: number): Promise<void> {
+  for (const table of EXPIRING_TABLES) {
+    await db.query(`delete from ${table} where expires_at <= from_ms($1)`, [now]);
+  }
+}

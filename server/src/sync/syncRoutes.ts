@@ -1,0 +1,40 @@
+import { ALERT_PAGE_SIZE } from '../../../src/domain/alerts/archiveAlerts';
+import { requireAccess } from '../../../src/domain/sharing/access';
+import { clockSkewOf } from '../../../src/domain/sync/clock';
+import { checkSubmission, validWritesIn } from '../../../src/domain/sync/settleWrites';
+import type { ServerContext } from '../context';
+import { inSnapshot, inTransaction } from '../database/pool';
+import type { Handlers } from '../http/handlers';
+import { loadArchivedAlerts, loadVehicles } from '../vehicles/loadVehicles';
+import { downloadChanges } from './downloadChanges';
+import { uploadWrites } from './uploadWrites';
+
+export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'olderAlerts'> {
+  return {
+    async sync({ actor, body }) {
+      const clock = { now: now(), skewMs: clockSkewOf(body.sentAt, now()) };
+      const submissions = body.writes.map((write) => checkSubmission(write, clock.now));
+      const results =
+        submissions.length > 0
+          ? await inTransaction(pool, (db) => uploadWrites(db, actor, submissions, clock))
+          : [];
+      const changes = await inSnapshot(pool, (db) =>
+        downloadChanges(db, actor, body, validWritesIn(submissions), clock.now),
+      );
+      return { ...changes, results, clockSkewMs: clock.skewMs };
+    },
+
+    olderAlerts: ({ actor, params, querystring }) =>
+      inSnapshot(pool, async (db) => {
+        const [vehicle] = await loadVehicles(db, [params.id]);
+        requireAccess(vehicle, actor);
+        const found = await loadArchivedAlerts(
+          db,
+          params.id,
+          querystring.until,
+          ALERT_PAGE_SIZE + 1,
+        );
+        return { alerts: found.slice(0, ALERT_PAGE_SIZE), more: found.length > ALERT_PAGE_SIZE };
+      }),
+  };
+}

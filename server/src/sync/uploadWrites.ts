@@ -1,0 +1,88 @@
+import type { Actor } from '../../../src/domain/account/profile';
+import { historyOverlapOf } from '../../../src/domain/sync/applyWrite';
+import type { ClockView } from '../../../src/domain/sync/clock';
+import type { WriteResult } from '../../../src/domain/sync/protocol';
+import {
+  settleWrites,
+  validWritesIn,
+  type Ledger,
+  type Submission,
+} from '../../../src/domain/sync/settleWrites';
+import { vehicleIdsIn, type Write } from '../../../src/domain/sync/write';
+import type { Vehicle } from '../../../src/domain/vehicle/vehicle';
+import { findProfile, saveProfile } from '../accounts/accountRepository';
+import type { Queryable } from '../database/pool';
+import { announceChanges } from '../mail/announceChanges';
+import { checkOutVehicles } from '../vehicles/checkOutVehicles';
+import { countOwnedVehicles, deletedAmong, vehiclesThatMention } from '../vehicles/findVehicles';
+import { insertReadings, loadStoredTimes } from '../vehicles/readingRepository';
+import { restampFleet } from '../vehicles/saveVehicles';
+import { loadReceipts, saveReceipts } from './receipts';
+
+/** Applies a request's writes and records their results, all in the caller's transaction. */
+export async function uploadWrites(
+  db: Queryable,
+  actor: Actor,
+  submissions: readonly Submission[],
+  clock: ClockView,
+): Promise<WriteResult[]> {
+  const writes = validWritesIn(submissions);
+  const renames = writes.some(({ type, data }) => type === 'profile.edit' && 'displayName' in data);
+  const showingName = new Set(renames ? await vehiclesThatMention(db, actor) : []);
+  const checkedOut = await checkOutVehicles(
+    db,
+    [...vehicleIdsIn(writes), ...showingName],
+    actor.id,
+  );
+
+  const opening = await openLedger(db, actor, writes, checkedOut.vehicles, clock);
+  const ledger = { ...opening, vehicles: new Map(opening.vehicles) };
+  const results = settleWrites(submissions, ledger, clock);
+
+  const entries = [...ledger.vehicles];
+  const revisions = await checkedOut.save(
+    // A copy counts as a change, which sends the new name to the vehicle's other members.
+    entries.flatMap(([id, vehicle]) =>
+      vehicle && showingName.has(id) ? { ...vehicle } : (vehicle ?? []),
+    ),
+    entries.flatMap(([id, vehicle]) => (!vehicle && opening.vehicles.get(id) !== null ? id : [])),
+  );
+  if (renames) await restampFleet(db, actor.id);
+  if (ledger.profile !== opening.profile) await saveProfile(db, ledger.profile);
+  await insertReadings(
+    db,
+    ledger.kept.filter(({ vehicleId }) => ledger.vehicles.get(vehicleId)),
+  );
+  await announceChanges(db, revisions, actor, clock.now);
+  await saveReceipts(db, actor.id, writes, ledger.receipts, clock.now);
+  return results;
+}
+
+async function openLedger(
+  db: Queryable,
+  actor: Actor,
+  writes: readonly Write[],
+  vehicles: ReadonlyMap<string, Vehicle>,
+  clock: ClockView,
+): Promise<Ledger> {
+  const createdIds = vehicleIdsIn(writes.filter(({ type }) => type === 'vehicle.create'));
+  const creates = createdIds.length > 0;
+  const deletedIds = creates ? await deletedAmong(db, createdIds) : [];
+  const overlaps = writes.flatMap((write) => {
+    if (write.type === 'profile.edit') return [];
+    const vehicle = vehicles.get(write.vehicleId);
+    const span = vehicle && historyOverlapOf(vehicle, write, clock);
+    return span ? { ...span, vehicleId: write.vehicleId } : [];
+  });
+  return {
+    profile: (await findProfile(db, actor.email))!,
+    vehicles: new Map<string, Vehicle | null>([
+      ...deletedIds.map((id) => [id, null] as const),
+      ...vehicles,
+    ]),
+    ownedCount: creates ? await countOwnedVehicles(db, actor.id) : 0,
+    receipts: await loadReceipts(db, actor.id, writes),
+    storedAt: await loadStoredTimes(db, overlaps),
+    kept: [],
+  };
+}

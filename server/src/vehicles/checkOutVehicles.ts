@@ -1,0 +1,50 @@
+import type { Vehicle } from '../../../src/domain/vehicle/vehicle';
+import { signedOut } from '../auth/sessions';
+import { rowsOf, type Queryable } from '../database/pool';
+import { loadVehicles } from './loadVehicles';
+import { deleteVehicles, saveVehicles, type Revision } from './saveVehicles';
+
+export interface CheckedOut {
+  vehicles: ReadonlyMap<string, Vehicle>;
+  /** Stores those that are new or changed, and returns what changed. */
+  save(changed: readonly Vehicle[], deletedIds?: readonly string[]): Promise<Revision[]>;
+}
+
+/**
+ * The only way to change vehicles. It locks their owners' rows, and the acting account's, until the
+ * transaction ends. So an owner's stamps commit in order, and a cursor never skips one.
+ */
+export async function checkOutVehicles(
+  db: Queryable,
+  ids: readonly string[],
+  actorId: string | null,
+): Promise<CheckedOut> {
+  // Everyone locks in the order of ids, so nobody waits in a circle.
+  const locked = await rowsOf<{ id: string }>(
+    db,
+    `select id from accounts
+     where id = any(array(select owner_id from vehicles where id = any($1)) || $2::uuid)
+     order by id for no key update`,
+    [ids, actorId],
+  );
+  const lockedIds = new Set(locked.map(({ id }) => id));
+  if (actorId && !lockedIds.has(actorId)) throw signedOut();
+
+  const loaded = await loadVehicles(db, ids);
+  if (loaded.some(({ ownerId }) => !lockedIds.has(ownerId))) {
+    throw new Error('A vehicle was created by another account while this one waited for its lock');
+  }
+  const vehicles = new Map(loaded.map((vehicle) => [vehicle.id, vehicle]));
+
+  return {
+    vehicles,
+    async save(changed, deletedIds = []) {
+      const revisions = changed
+        .map((after) => ({ before: vehicles.get(after.id), after }))
+        .filter(({ before, after }) => before !== after);
+      if (actorId && deletedIds.length > 0) await deleteVehicles(db, actorId, deletedIds);
+      if (revisions.length > 0) await saveVehicles(db, revisions);
+      return revisions;
+    },
+  };
+}
