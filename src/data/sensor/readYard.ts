@@ -28,7 +28,7 @@ export interface YardRound {
 /** One scan, then a brief read of each vehicle that was heard. Rejects if Bluetooth cannot be used. */
 export async function readYard(round: YardRound): Promise<void> {
   const { vehicles, signal } = round;
-  const heard = await listen(round);
+  const heard = await listenFor(round);
   if (signal.aborted) return;
 
   const sensorOf = (vehicle: Vehicle): NearbySensor | undefined =>
@@ -50,13 +50,13 @@ export async function readYard(round: YardRound): Promise<void> {
 }
 
 /** Scans until every wanted sensor was heard, or the time is up. */
-async function listen({
+export async function listenFor({
   link,
   vehicles,
   scanMs,
   signal,
   onHeard,
-}: YardRound): Promise<Map<string, NearbySensor>> {
+}: Omit<YardRound, 'replica' | 'pairExpected'>): Promise<Map<string, NearbySensor>> {
   const wanted = new Set(vehicles.map(knownSerialOf));
   const heard = new Map<string, NearbySensor>();
   if (signal.aborted) return heard;

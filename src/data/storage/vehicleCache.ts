@@ -19,6 +19,7 @@ const positionSchema = z.object({
   cursor: z.string().nullable(),
   epoch: z.string().nullable(),
   skewMs: z.number(),
+  hasSynced: z.boolean(),
   profile: profileSchema,
 });
 type SyncPosition = z.infer<typeof positionSchema>;
@@ -44,7 +45,7 @@ export class VehicleCache {
       storage.read(POSITION_KEY, positionSchema),
       storage.readMany(keys, cachedVehicleSchema),
     ]);
-    const position = stored ?? { cursor: null, epoch: null, skewMs: 0, profile };
+    const position = stored ?? { cursor: null, epoch: null, skewMs: 0, hasSynced: false, profile };
     if (damaged.length > 0) {
       // The cursor goes first: without one, the next sync brings the damaged vehicles again.
       await storage.remove([POSITION_KEY]);
@@ -94,7 +95,8 @@ export class VehicleCache {
     }
 
     const { cursor, epoch, clockSkewMs: skewMs, profile = this.position.profile } = reply;
-    this.position = { cursor, epoch, skewMs, profile };
+    const hasSynced = this.position.hasSynced || !reply.more;
+    this.position = { cursor, epoch, skewMs, hasSynced, profile };
     if (await this.flush()) return;
     await makeRoom();
     await this.flush();

@@ -24,9 +24,12 @@ export interface ReplicaState {
   vehicles: ReadonlyMap<string, Vehicle>;
   /** The stored history of each watched vehicle. */
   histories: ReadonlyMap<string, HistoryFile>;
+  /** The watched vehicles of which the server has more history. */
+  historyBehind: readonly string[];
+  skewMs: number;
   unsent: readonly QueuedWrite[];
   refused: readonly QueuedWrite[];
-  /** False until the server has answered once, when an empty fleet may only be unknown. */
+  /** False until the whole fleet has arrived once. Till then, empty may only mean unknown. */
   hasSynced: boolean;
 }
 
@@ -66,9 +69,11 @@ export class Replica {
     return {
       ...this.view,
       histories: new Map(this.history.watchedFiles()),
+      historyBehind: this.missingHistory('watched').map(({ vehicleId }) => vehicleId),
+      skewMs: this.cache.position.skewMs,
       unsent: this.queue.unsent(),
       refused: this.queue.refused(),
-      hasSynced: this.cache.position.epoch !== null,
+      hasSynced: this.cache.position.hasSynced,
     };
   }
 

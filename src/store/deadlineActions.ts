@@ -1,0 +1,36 @@
+import type { ReminderFields } from '../domain/reminders/reminder';
+import { device } from './device';
+import { askForNotifications } from './profileActions';
+import { saveChanges } from './syncActions';
+import { toastIfFails } from './toastStore';
+
+export async function addDeadline(
+  vehicleIds: readonly string[],
+  fields: ReminderFields,
+): Promise<void> {
+  await saveChanges(
+    vehicleIds.map((vehicleId) => ({
+      type: 'reminder.create',
+      vehicleId,
+      data: { id: device().newId(), ...fields },
+    })),
+  );
+  toastIfFails(askForNotifications());
+}
+
+export async function changeDeadline(
+  vehicleId: string,
+  id: string,
+  edit: Partial<ReminderFields>,
+): Promise<void> {
+  if (Object.keys(edit).length === 0) return;
+  await saveChanges([{ type: 'reminder.edit', vehicleId, data: { id, ...edit } }]);
+}
+
+export function completeDeadline(vehicleId: string, id: string): Promise<void> {
+  return saveChanges([{ type: 'reminder.complete', vehicleId, data: { id } }]);
+}
+
+export function deleteDeadline(vehicleId: string, id: string): Promise<void> {
+  return saveChanges([{ type: 'reminder.delete', vehicleId, data: { id } }]);
+}

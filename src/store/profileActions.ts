@@ -1,0 +1,36 @@
+import type { ProfileEdit } from '../domain/account/profile';
+import { changedFields } from '../domain/common/fieldEdits';
+import { useAccountStore } from './accountStore';
+import { device } from './device';
+import { useNotificationStore } from './notificationStore';
+import { currentWording } from './preferenceStore';
+import { saveChanges } from './syncActions';
+
+export function changeProfile(data: ProfileEdit): Promise<void> {
+  return saveChanges([{ type: 'profile.edit', data }]);
+}
+
+/** Keeps the profile's language, time zone and push tokens in step with this phone. */
+export async function describePhoneInProfile(): Promise<void> {
+  const pushToken = await device().push.register();
+  useNotificationStore.setState({ pushToken });
+  const { profile, link } = useAccountStore.getState();
+  const edit: ProfileEdit = {
+    ...changedFields<ProfileEdit>(profile, {
+      language: currentWording().language,
+      utcOffsetMinutes: -new Date(device().now()).getTimezoneOffset(),
+    }),
+    ...(pushToken && !profile.pushTokens.includes(pushToken) && { pushToken }),
+  };
+  if (link === 'online' && Object.keys(edit).length > 0) await changeProfile(edit);
+}
+
+/** Call where notifications first matter. Unless the user `insists`, it asks once a launch at most. */
+export async function askForNotifications({ insists = false } = {}): Promise<void> {
+  const { notifications } = device();
+  if (useNotificationStore.getState().asked && !insists) return;
+  useNotificationStore.setState({ asked: true });
+  if ((await notifications.permission()) !== 'undecided') return;
+  useNotificationStore.setState({ permission: await notifications.requestPermission() });
+  await describePhoneInProfile();
+}
