@@ -1,4 +1,4 @@
-import { chargeForecastAt, forecastOf } from '../domain/forecast/forecast';
+import { chargeForecastAt, forecastOf, parkedDrawOf } from '../domain/forecast/forecast';
 import type { Vehicle } from '../domain/vehicle/vehicle';
 import type { Finding } from '../domain/verdict/verdict';
 import { nearDayText, timeAgoText } from './timeText';
@@ -21,4 +21,16 @@ export function findingText(
     lowOn: nearDayText(wording, forecast?.toLow?.likely ?? takenAt, now),
     chargeByNow: forecast && format.percent(chargeForecastAt(forecast, forecast.rate.likely, now)),
   });
+}
+
+/** The one line that a fleet card has room for: what is wrong or, if nothing is, the forecast. */
+export function outlookText(
+  wording: Wording,
+  finding: Finding,
+  vehicle: Vehicle,
+  now: number,
+): string {
+  const topic = finding === 'healthy' && forecastOf(vehicle) ? 'draining' : finding;
+  const text = findingText(wording, topic, vehicle, now);
+  return parkedDrawOf(vehicle)?.high ? `${text} ${wording.forecast.highDrain}.` : text;
 }

@@ -19,3 +19,7 @@ export function tickClock(): void {
     today: calendarDateOf(deviceNow),
   });
 }
+
+export function currentYear(): number {
+  return new Date(device().now()).getFullYear();
+}

@@ -6,7 +6,7 @@ import { refuseIfTooBig } from '../domain/spreadsheet/readGrid';
 import { UnreadableFile, type FileFault } from '../domain/spreadsheet/table';
 import { verdictOf } from '../domain/verdict/verdict';
 import { useAccountStore } from './accountStore';
-import { useClockStore } from './clockStore';
+import { currentYear, useClockStore } from './clockStore';
 import { device } from './device';
 import { historyWithQueued, queuedHistoryOf } from './historyView';
 import { currentWording } from './preferenceStore';
@@ -17,8 +17,6 @@ import { toastIfFails } from './toastStore';
 export type PickedFleetFile = { name: string } & (
   { preview: ImportPreview } | { fault: FileFault }
 );
-
-const currentYear = (): number => new Date(device().now()).getFullYear();
 
 /** Null if the user picks no file. */
 export async function pickFleetFile(): Promise<PickedFleetFile | null> {

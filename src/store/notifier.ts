@@ -9,6 +9,7 @@ import { useAccountStore } from './accountStore';
 import { device } from './device';
 import { useNotificationStore } from './notificationStore';
 import { currentWording, usePreferenceStore } from './preferenceStore';
+import { askForNotifications } from './profileActions';
 import { speak, toastIfFails } from './toastStore';
 
 const MEMORY_KEY = 'notified';
@@ -60,15 +61,18 @@ export function reviewNotifications(): void {
 async function review(run: NotifierRun): Promise<void> {
   const { notifications, push, now } = device();
   const remembered = run.memory ?? (await run.storage.read(MEMORY_KEY, memorySchema));
-  const permission = await notifications.permission();
-  if (permission !== useNotificationStore.getState().permission)
-    useNotificationStore.setState({ permission });
   const { vehicles, profile, hasSynced } = useAccountStore.getState();
   if (!hasSynced) return;
 
   const wording = currentWording();
   const { news, known } = alertNews(vehicles.values(), profile, remembered?.episodes ?? {});
   const memory: Memory = (run.memory = { episodes: known, deadlines: remembered?.deadlines ?? {} });
+  if (news.length > 0) await askForNotifications();
+  const permission = await notifications.permission();
+  if (permission !== useNotificationStore.getState().permission) {
+    useNotificationStore.setState({ permission });
+  }
+
   for (const { title, body, target } of alertMessages(wording, news, { summarise: !remembered })) {
     speak(`${title}. ${body}`);
     if (permission === 'granted')

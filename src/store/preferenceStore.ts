@@ -19,6 +19,7 @@ type Preferences = z.infer<typeof preferencesSchema>;
 interface PreferenceState extends Preferences {
   /** The phone's language tags, the preferred one first. */
   phoneLocales: readonly string[];
+  phoneScheme: 'dark' | 'light';
 }
 
 /** Choices that belong to this phone, whoever is signed in. */
@@ -26,6 +27,7 @@ export const usePreferenceStore = create<PreferenceState>(() => ({
   theme: 'phone',
   language: 'phone',
   phoneLocales: [],
+  phoneScheme: 'dark',
 }));
 
 export function currentWording(

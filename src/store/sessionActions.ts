@@ -30,13 +30,20 @@ export async function resumeAccount(): Promise<void> {
 }
 
 /** Without a session there is no sync to tell whether the server is in reach. */
-export async function probeLink(): Promise<void> {
-  const failure = await apiWith()('health', {}).then(() => null, failureOf);
+async function noteLinkFrom(request: Promise<unknown>): Promise<void> {
+  const failure = await request.then(() => null, failureOf);
   useAccountStore.setState({ link: failure === 'offline' ? 'offline' : 'online' });
 }
 
+export function probeLink(): Promise<void> {
+  return noteLinkFrom(apiWith()('health', {}));
+}
+
 export async function requestSignInCode(email: string): Promise<void> {
-  await apiWith()('requestCode', { body: { email, language: currentWording().language } });
+  const request = apiWith()('requestCode', {
+    body: { email, language: currentWording().language },
+  });
+  await Promise.all([noteLinkFrom(request), request]);
 }
 
 export async function signInWithCode(email: string, code: string): Promise<void> {

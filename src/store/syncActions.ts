@@ -1,3 +1,4 @@
+import type { QueuedWrite } from '../data/storage/writeQueue';
 import { SECOND_MS } from '../domain/common/time';
 import type { EndpointInput, EndpointName } from '../domain/sync/endpoints';
 import type { Change } from '../domain/sync/write';
@@ -6,7 +7,7 @@ import { tickClock } from './clockStore';
 import { accountIfOpen, currentAccount } from './currentAccount';
 import { failureOf } from './failure';
 
-const STREAM_SYNC_EVERY_MS = 3 * SECOND_MS;
+const STREAM_SYNC_EVERY_MS = 2 * SECOND_MS;
 
 /** Never rejects: what went wrong shows in the banner, and the queue waits for the next try. */
 export async function syncNow(): Promise<void> {
@@ -51,4 +52,8 @@ export async function changeOnServer<Name extends EndpointName>(
   if (replica.state().unsent.length > 0) await syncer.sync();
   await api(name, input);
   await syncNow();
+}
+
+export function dismissRefusals(shown: readonly QueuedWrite[]): Promise<void> {
+  return currentAccount().replica.dismissRefusals(shown);
 }

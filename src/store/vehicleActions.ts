@@ -7,6 +7,7 @@ import type { NewVehicleFields, VehicleFields } from '../domain/vehicle/vehicleF
 import { useAccountStore } from './accountStore';
 import { currentAccount } from './currentAccount';
 import { device } from './device';
+import { askForNotifications } from './profileActions';
 import { saveChanges, syncNow } from './syncActions';
 import { toastIfFails } from './toastStore';
 
@@ -53,6 +54,7 @@ export function visitVehicle(vehicleId: string): () => void {
   if (vehicle && roleOf(vehicle, profile) === 'invited') {
     toastIfFails(saveChanges([{ type: 'invite.accept', vehicleId, data: {} }]));
   }
+  if (vehicle?.sensor || vehicle?.reminders.length) toastIfFails(askForNotifications());
   toastIfFails(replica.watchHistory(vehicleId).then(syncNow));
   return () => toastIfFails(replica.unwatchHistory(vehicleId));
 }

@@ -1,6 +1,6 @@
 import { isOpenAlert, type Alert } from './alert';
 
-const RECENT_ALERTS = 10;
+export const RECENT_ALERTS = 10;
 export const ALERT_PAGE_SIZE = 50;
 
 /**

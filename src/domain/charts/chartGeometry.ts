@@ -2,7 +2,7 @@ import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT } from '../alerts/alertRules';
 import type { TimeSpan } from '../common/time';
-import { chargeForecastAt, type DrainForecast } from '../forecast/forecast';
+import { chargeForecastAt, type DrainCourse } from '../forecast/forecast';
 import type { Reading } from '../readings/reading';
 import type { VoltageLimits } from '../vehicle/voltageLimits';
 import { figuresOf } from './seriesFigures';
@@ -47,7 +47,7 @@ export interface ChartInput {
   span: TimeSpan;
   width: number;
   limits: VoltageLimits;
-  forecast: DrainForecast | null;
+  forecast: DrainCourse | null;
 }
 
 /** Charge above voltage, on one time axis. The component only colours this. */
@@ -116,7 +116,7 @@ function drawSeries(
 }
 
 function drawForecast(
-  forecast: DrainForecast,
+  forecast: DrainCourse,
   end: number,
   x: Scale,
   y: Scale,

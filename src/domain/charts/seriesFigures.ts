@@ -1,3 +1,4 @@
+import { DAY_MS, type TimeSpan } from '../common/time';
 import type { Reading } from '../readings/reading';
 import type { Measure } from './thinSeries';
 
@@ -28,4 +29,14 @@ export function readingNearest(readings: readonly Reading[], at: number): Readin
   return readings.reduce((nearest, reading) =>
     distance(reading) < distance(nearest) ? reading : nearest,
   );
+}
+
+/** The readings of the `days` before `until`, and a span that holds them all. */
+export function periodOf(
+  history: readonly Reading[],
+  days: ChartDays,
+  until: number,
+): { readings: Reading[]; span: TimeSpan } {
+  const span = { from: until - days * DAY_MS, to: Math.max(until, history.at(-1)?.takenAt ?? 0) };
+  return { readings: history.filter(({ takenAt }) => takenAt >= span.from), span };
 }

@@ -9,6 +9,7 @@ const STATUS_OF = {
   ownerOnly: 403,
   notFound: 404,
   alreadyExists: 409,
+  ownAddress: 409,
   sensorTaken: 409,
   sensorOnOwnVehicle: 409,
   tooLarge: 413,

@@ -19,10 +19,13 @@ export interface DateRange {
   latest: number;
 }
 
-/** Where the charge goes from the last reading, if the vehicle stays parked. */
-export interface DrainForecast {
+/** Where the charge goes from a reading, if the vehicle stays parked. */
+export interface DrainCourse {
   from: Reading;
   rate: DrainRate;
+}
+
+export interface DrainForecast extends DrainCourse {
   /** Null if the charge is there already. */
   toLow: DateRange | null;
   toDeep: DateRange | null;
@@ -47,7 +50,7 @@ export function forecastOf({ battery }: Pick<Vehicle, 'battery'>): DrainForecast
   return { from, rate, toLow: reaching(LOW_CHARGE_PCT), toDeep: reaching(DEEP_DISCHARGE_PCT) };
 }
 
-export function chargeForecastAt({ from }: DrainForecast, perDay: number, at: number): number {
+export function chargeForecastAt({ from }: DrainCourse, perDay: number, at: number): number {
   return Math.max(0, from.socPct - (perDay * (at - from.takenAt)) / DAY_MS);
 }
 

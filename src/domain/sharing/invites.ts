@@ -9,7 +9,7 @@ import type { Invite, Member } from './member';
 /** An address that is invited or a member already leaves the vehicle as it is. */
 export function inviteViewer(found: Vehicle | undefined, actor: Actor, email: string): Vehicle {
   const vehicle = requireOwner(found, actor);
-  if (email === actor.email) throw new Refusal('alreadyExists', 'You own this vehicle');
+  if (email === actor.email) throw new Refusal('ownAddress', 'That is your own address');
   if (vehicle.invites.some((invite) => invite.email === email)) return vehicle;
   if (vehicle.invites.length >= LIMITS.peoplePerVehicle) {
     throw new Refusal('limitReached', `A vehicle has at most ${LIMITS.peoplePerVehicle} viewers`);

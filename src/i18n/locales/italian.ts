@@ -15,6 +15,7 @@ export const italian: Dictionary = {
     ownerOnly: 'Può farlo solo il proprietario.',
     notFound: 'Nel frattempo la voce è stata eliminata.',
     alreadyExists: 'Esiste già.',
+    ownAddress: 'Questo è il tuo indirizzo.',
     sensorTaken: 'Sensore registrato su un altro account',
     sensorOnOwnVehicle: 'Questo sensore è associato a un altro tuo veicolo.',
     tooLarge: 'Sono troppi dati per un solo invio.',
@@ -176,6 +177,7 @@ export const italian: Dictionary = {
   },
   vehicleForm: {
     edit: 'Modifica veicolo',
+    details: 'Dati facoltativi',
     detect: 'Rileva',
     delete: 'Elimina veicolo',
     deleteQuestion: (name) => `Eliminare ${name}?`,
@@ -225,7 +227,6 @@ export const italian: Dictionary = {
   },
   battery: {
     tab: 'Batteria',
-    gone: 'Questo veicolo non c’è più',
     charge: 'Stato di carica',
     gaugeSummary: (charge, volts) => `Stato di carica ${charge}, a ${volts}`,
     readNow: 'Leggi ora',
@@ -235,7 +236,6 @@ export const italian: Dictionary = {
     read: (ago) => `Letto ${ago}`,
     neverRead: 'Mai letto',
     unreadable: 'I dati del sensore sono illeggibili. Questi sono gli ultimi valori validi.',
-    health: 'Salute',
     healthChip: (percent) => `Salute ${percent}`,
     wornChip: (percent) => `Debole ${percent}`,
     remainingLife: 'Vita residua',
@@ -418,7 +418,6 @@ export const italian: Dictionary = {
     viewerRights:
       'Gli osservatori vedono i dati, fanno letture, confermano avvisi e aggiungono scadenze.',
     send: 'Invia invito',
-    ownAddress: 'Questo è il tuo indirizzo',
     invited: (email) => `Invito inviato a ${email}`,
     remove: 'Rimuovi',
     removeMember: 'Rimuovi membro',

@@ -1,0 +1,142 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldValues, type Path } from 'react-hook-form';
+import { Keyboard, type TextInputProps } from 'react-native';
+import type { DraftForm } from '../../hooks/useDraftForm';
+import { usePalette } from '../../hooks/usePalette';
+import { useWording } from '../../hooks/useWording';
+import { device } from '../../store/device';
+import { Input } from '../ui/Input';
+import { Row } from '../ui/Row';
+import { Segments, type SegmentsProps } from '../ui/Segments';
+import { Touchable } from '../ui/Touchable';
+import { Labelled } from './Labelled';
+
+interface FieldProps<Typed extends FieldValues> {
+  form: DraftForm<Typed>;
+  name: Path<Typed>;
+  label: string;
+  /** Shown beside the field when its value breaks the form's schema. */
+  rule?: string;
+}
+
+export function TextField<Typed extends FieldValues>({
+  form,
+  name,
+  label,
+  rule,
+  optional,
+  ...input
+}: FieldProps<Typed> & TextInputProps & { optional?: boolean }): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { invalid },
+  } = useController({ control: form.control, name });
+  return (
+    <Labelled label={label} optional={optional} problem={invalid ? rule : undefined}>
+      <Input
+        ref={ref}
+        aria-label={label}
+        value={value}
+        onChangeText={onChange}
+        invalid={invalid}
+        {...input}
+      />
+    </Labelled>
+  );
+}
+
+export function EmailField({ form }: { form: DraftForm<{ email: string }> }): ReactElement {
+  const t = useWording();
+  return (
+    <TextField
+      form={form}
+      name="email"
+      label={t.field.email}
+      rule={t.rule.email}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="send"
+      onSubmitEditing={form.submit.run}
+    />
+  );
+}
+
+export function ChoiceField<Typed extends FieldValues, Value>({
+  form,
+  name,
+  rule,
+  ...segments
+}: FieldProps<Typed> & Pick<SegmentsProps<Value>, 'options' | 'textOf'>): ReactElement {
+  const {
+    field: { value, onChange },
+    fieldState: { invalid },
+  } = useController({ control: form.control, name });
+  return (
+    <Labelled label={segments.label} problem={invalid ? rule : undefined}>
+      <Segments<Value> {...segments} value={value} onChange={onChange} />
+    </Labelled>
+  );
+}
+
+export function StartStopField<Typed extends { startStop: boolean }>({
+  form,
+}: {
+  form: DraftForm<Typed>;
+}): ReactElement {
+  const t = useWording();
+  return (
+    <ChoiceField
+      form={form}
+      name={'startStop' as Path<Typed>}
+      label={t.field.startStop}
+      rule={t.rowFault.startStop}
+      options={[false, true]}
+      textOf={(fitted) => (fitted ? t.common.yes : t.common.no)}
+    />
+  );
+}
+
+export function DateField<Typed extends FieldValues>({
+  form,
+  name,
+  label,
+  rule,
+}: FieldProps<Typed>): ReactElement {
+  const { format, locale } = useWording();
+  const { scheme, middling } = usePalette();
+  const {
+    field: { value, onChange },
+    fieldState: { invalid },
+  } = useController({ control: form.control, name });
+  const [picking, setPicking] = useState(false);
+  const { DatePicker } = device();
+
+  function toggle(): void {
+    Keyboard.dismiss();
+    setPicking(!picking);
+  }
+  return (
+    <Labelled label={label} problem={invalid ? rule : undefined}>
+      <Touchable
+        aria-label={`${label}: ${format.date(value)}`}
+        aria-expanded={picking}
+        onPress={toggle}
+      >
+        <Row icon="calendar" label={format.date(value)} />
+      </Touchable>
+      {picking && (
+        <DatePicker
+          value={value}
+          label={label}
+          locale={locale}
+          scheme={scheme}
+          accentColor={middling}
+          onPick={onChange}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Labelled>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { stylesFromPalette } from '../../hooks/usePalette';
+import { RADII, SPACE, type Tone } from '../../lib/theme';
+import { IconWell, type IconName } from './Icon';
+import { Inline, Stack } from './Layout';
+import { Text } from './Text';
+
+export function Card({ chosen, style, ...rest }: ViewProps & { chosen?: boolean }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.card, chosen && styles.chosen, style]} {...rest} />;
+}
+
+interface CardHeadProps {
+  icon: IconName;
+  iconTone?: Tone;
+  title: string;
+  detail?: string;
+  /** Sits at the right. */
+  children?: ReactNode;
+}
+
+export function CardHead({
+  icon,
+  iconTone = 'main',
+  title,
+  detail,
+  children,
+}: CardHeadProps): ReactElement {
+  return (
+    <Inline>
+      <IconWell name={icon} tone={iconTone} />
+      <Stack gap="hair" fill>
+        <Text variant="heading">{title}</Text>
+        {detail ? (
+          <Text variant="caption" tone="second">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      {children}
+    </Inline>
+  );
+}
+
+const useStyles = stylesFromPalette((palette) => ({
+  card: {
+    padding: SPACE.card,
+    gap: SPACE.gap,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.card,
+  },
+  chosen: { borderColor: palette.accent },
+}));

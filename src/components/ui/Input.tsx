@@ -1,0 +1,53 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { stylesFromPalette, usePalette } from '../../hooks/usePalette';
+import { RADII, SPACE, TYPE_SCALE } from '../../lib/theme';
+
+interface InputProps extends TextInputProps {
+  invalid?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function Input({ invalid, style, ...rest }: InputProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  return (
+    <TextInput
+      aria-invalid={invalid}
+      placeholderTextColor={palette.third}
+      selectionColor={palette.accent}
+      keyboardAppearance={palette.scheme}
+      maxFontSizeMultiplier={2}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
+      style={[
+        styles.input,
+        rest.multiline && styles.tall,
+        focused && styles.focused,
+        invalid && styles.invalid,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const useStyles = stylesFromPalette((palette) => ({
+  input: {
+    ...TYPE_SCALE.input,
+    minHeight: 48,
+    padding: SPACE.gap,
+    borderRadius: RADII.input,
+    borderWidth: 1.5,
+    borderColor: palette.outline,
+    // The border shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    color: palette.main,
+    backgroundColor: palette.scheme === 'dark' ? palette.raised : palette.card,
+  },
+  tall: { minHeight: 76, textAlignVertical: 'top' },
+  focused: { borderColor: palette.middling },
+  invalid: { borderColor: palette.critical },
+}));

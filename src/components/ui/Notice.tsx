@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Failure } from '../../domain/common/failure';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { stylesFromPalette, usePalette } from '../../hooks/usePalette';
+import { useWording } from '../../hooks/useWording';
+import { RADII, SPACE, type StatusTone } from '../../lib/theme';
+import { device } from '../../store/device';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Inline, Stack } from './Layout';
+import { Text } from './Text';
+
+interface NoticeProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: StatusTone;
+  children?: ReactNode;
+}
+
+/** Something that the user should know now. Screen readers speak it when it appears. */
+export function Notice({
+  title,
+  detail,
+  icon = 'warning',
+  tone = 'middling',
+  children,
+}: NoticeProps): ReactElement {
+  useAnnouncement(title);
+  return (
+    <Stack
+      role="alert"
+      style={[
+        useStyles().notice,
+        { borderColor: usePalette()[tone === 'third' ? 'outline' : tone] },
+      ]}
+    >
+      <Inline>
+        <Icon name={icon} tone={tone} />
+        <Stack gap="hair" fill>
+          <Text variant="row">{title}</Text>
+          {detail ? (
+            <Text variant="caption" tone="second">
+              {detail}
+            </Text>
+          ) : null}
+        </Stack>
+      </Inline>
+      {children}
+    </Stack>
+  );
+}
+
+export function FailureNotice({ failure }: { failure: Failure | null }): ReactElement | null {
+  const t = useWording();
+  if (!failure) return null;
+  return (
+    <Notice title={t.failure[failure]}>
+      {failure === 'denied' && (
+        <Button kind="secondary" label={t.common.openSettings} onPress={device().openSettings} />
+      )}
+    </Notice>
+  );
+}
+
+const useStyles = stylesFromPalette((palette) => ({
+  notice: {
+    padding: SPACE.gap,
+    borderRadius: RADII.button,
+    borderWidth: 1,
+    backgroundColor: palette.card,
+  },
+}));

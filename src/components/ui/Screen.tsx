@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePalette } from '../../hooks/usePalette';
+import { useWording } from '../../hooks/useWording';
+import { COLUMN, SPACE, type StatusTone } from '../../lib/theme';
+import { IconButton } from './Button';
+import { Haze } from './Haze';
+import { Inline, Stack } from './Layout';
+import { Text } from './Text';
+
+export interface ScreenProps {
+  title?: string;
+  subtitle?: string;
+  onBack?: () => void;
+  /** Buttons at the right of the title. */
+  actions?: ReactNode;
+  /** Buttons that stay at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  haze?: StatusTone;
+  /** A tab bar below it already keeps clear of the home bar. */
+  inTabs?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  onBack,
+  actions,
+  footer,
+  haze = 'middling',
+  inTabs,
+  children,
+}: ScreenProps): ReactElement {
+  const t = useWording();
+  const { top, bottom } = useSafeAreaInsets();
+  const frame = { backgroundColor: usePalette().page, paddingTop: top };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, frame]}>
+      <Haze tone={haze} />
+      {title !== undefined && (
+        <Inline gap="tight" style={styles.header}>
+          {onBack && <IconButton icon="left" label={t.common.back} onPress={onBack} />}
+          <Stack gap="hair" fill style={onBack && styles.besideBack}>
+            <Text role="heading" variant={onBack ? 'heading' : 'title'}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" tone="second">
+                {subtitle}
+              </Text>
+            ) : null}
+          </Stack>
+          {actions}
+        </Inline>
+      )}
+      <View style={[styles.fill, !inTabs && { paddingBottom: bottom }]}>
+        {children}
+        {footer && (
+          <Stack gap="tight" style={styles.footer}>
+            {footer}
+          </Stack>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    ...COLUMN,
+    minHeight: 68,
+    paddingHorizontal: SPACE.margin,
+    paddingVertical: SPACE.tight,
+  },
+  besideBack: { marginLeft: 4 },
+  body: { ...COLUMN, flexGrow: 1, paddingHorizontal: SPACE.margin, paddingBottom: SPACE.margin },
+  spaced: { gap: SPACE.gap },
+  footer: { ...COLUMN, paddingHorizontal: SPACE.margin, paddingVertical: SPACE.gap },
+});
+
+/** What makes any scrolling view the body of a screen. */
+export const BODY_PROPS = {
+  contentContainerStyle: styles.body,
+  keyboardShouldPersistTaps: 'handled',
+  // So that a keyboard can scroll it even when it holds no control.
+  tabIndex: 0,
+} satisfies ScrollViewProps;
+
+export function ScreenBody({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView {...BODY_PROPS} contentContainerStyle={[styles.body, styles.spaced]}>
+      {children}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { SPACE } from '../../lib/theme';
+import { Stack } from './Layout';
+import { BODY_PROPS } from './Screen';
+
+export type ScreenListProps<Item> = FlatListProps<Item> & { header?: ReactNode };
+
+/** A screen's body as a list that draws only the rows near the window. */
+export function ScreenList<Item>({ header, ...list }: ScreenListProps<Item>): ReactElement {
+  return (
+    <FlatList
+      {...BODY_PROPS}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      ItemSeparatorComponent={RowGap}
+      ListHeaderComponent={
+        <Stack>
+          {header}
+          {/* The gap before this end mark appears only if the header shows something. */}
+          <View />
+        </Stack>
+      }
+      ListFooterComponentStyle={styles.footer}
+      {...list}
+    />
+  );
+}
+
+function RowGap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  gap: { height: SPACE.gap },
+  footer: { marginTop: SPACE.gap },
+});

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { stylesFromPalette } from '../../hooks/usePalette';
+import { RADII, SPACE } from '../../lib/theme';
+import { useToastStore } from '../../store/toastStore';
+import { Text } from './Text';
+
+/** Above a tab bar and a pinned button. */
+const CLEARANCE = 148;
+
+export function Toast(): ReactElement {
+  const styles = useStyles();
+  const { toast, spoken } = useToastStore();
+  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
+  useAnnouncement(toast);
+  useAnnouncement(spoken);
+  return (
+    <View role="status" style={[styles.place, { bottom }]}>
+      {toast !== null && (
+        <Text variant="row" centered style={styles.toast}>
+          {toast}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = stylesFromPalette((palette) => ({
+  place: {
+    position: 'absolute',
+    left: SPACE.margin,
+    right: SPACE.margin,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    paddingHorizontal: SPACE.margin,
+    paddingVertical: SPACE.gap,
+    borderRadius: RADII.card,
+    overflow: 'hidden',
+    color: palette.page,
+    backgroundColor: palette.main,
+  },
+}));

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { TOUCH_SIZE } from '../../lib/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => unknown;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Whatever can be tapped: large enough for a thumb, and visibly pressed. */
+export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
+  pressed: { opacity: 0.65 },
+});

@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { useForm, type Control, type DefaultValues, type FieldValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { changedFields } from '../domain/common/fieldEdits';
+import { formDrafts } from '../store/formDrafts';
+import { useAction, type Action } from './useAction';
+
+interface DraftFormOptions<Typed extends FieldValues, Parsed> {
+  /** Names the draft that is kept when the form is left unsaved. */
+  draft: string;
+  schema: z.ZodType<Parsed, Typed>;
+  initial: Typed;
+  /** `edited` holds only what the user changed, so that saving overwrites nobody else's edit. */
+  save: (values: Parsed, edited: Partial<Parsed>) => Promise<unknown>;
+}
+
+export interface DraftForm<Typed extends FieldValues> {
+  control: Control<Typed, unknown, unknown>;
+  submit: Action<[]>;
+}
+
+export function useDraftForm<Typed extends FieldValues, Parsed extends FieldValues>({
+  draft,
+  schema,
+  initial,
+  save,
+}: DraftFormOptions<Typed, Parsed>): DraftForm<Typed> {
+  const [opening] = useState(initial);
+  const { control, handleSubmit, getValues, subscribe } = useForm<Typed, unknown, Parsed>({
+    resolver: zodResolver(schema),
+    defaultValues: { ...opening, ...formDrafts.get(draft) } as DefaultValues<Typed>,
+  });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => formDrafts.set(draft, changedFields(opening, values)),
+      }),
+    [subscribe, draft, opening],
+  );
+
+  const submit = useAction(() =>
+    handleSubmit(async (values) => {
+      const typed = changedFields(opening, getValues());
+      const edited = Object.entries(values).filter(([name]) => name in typed);
+      await save(values, Object.fromEntries(edited) as Partial<Parsed>);
+      formDrafts.delete(draft);
+    })(),
+  );
+  return { control: control as DraftForm<Typed>['control'], submit };
+}

@@ -1,0 +1,82 @@
+const dark = {
+  scheme: 'dark' as 'dark' | 'light',
+  page: '#0D0D1A',
+  card: '#1A1A2E',
+  raised: '#2D2D44',
+  outline: '#34344E',
+  main: '#F0F0F7',
+  second: '#B8B8CC',
+  third: '#9C9CB4',
+  accent: '#FFB020',
+  ink: '#1A1200',
+  good: '#4ECDC4',
+  middling: '#FFB020',
+  low: '#FF8A7A',
+  critical: '#FF6B6B',
+  voltage: '#54A0FF',
+  violet: '#6C5CE7',
+  scrim: 'rgba(4, 4, 12, 0.66)',
+  hazeOpacity: 0.2,
+};
+
+export type Palette = typeof dark;
+
+const light: Palette = {
+  ...dark,
+  scheme: 'light',
+  page: '#F5F5FA',
+  card: '#FFFFFF',
+  raised: '#E8E8F0',
+  outline: '#DADAE6',
+  main: '#14142B',
+  second: '#4A4A63',
+  third: '#62627A',
+  good: '#096B65',
+  middling: '#875600',
+  low: '#A63D31',
+  critical: '#B8232F',
+  voltage: '#1B62BD',
+  scrim: 'rgba(20, 20, 43, 0.45)',
+  hazeOpacity: 0.18,
+};
+
+export const PALETTES = { dark, light };
+
+export type StatusTone = 'good' | 'middling' | 'low' | 'critical' | 'third';
+
+/** The colours that text may have. Each passes 4.5:1 on page, card and raised; `ink` on the accent. */
+export type Tone = StatusTone | 'main' | 'second' | 'voltage' | 'ink';
+
+/** Large fills keep the bright colours in both themes: the light theme's are dark for text's sake. */
+export function fillOf(tone: StatusTone): string {
+  return dark[tone];
+}
+
+export const FONTS = {
+  regular: 'Inter-400',
+  semibold: 'Inter-600',
+  bold: 'Inter-700',
+  heavy: 'Inter-800',
+} as const;
+
+export const TYPE_SCALE = {
+  gauge: { fontFamily: FONTS.heavy, fontSize: 44, letterSpacing: -1 },
+  title: { fontFamily: FONTS.heavy, fontSize: 26, letterSpacing: -0.5 },
+  figure: { fontFamily: FONTS.heavy, fontSize: 20, letterSpacing: -0.3 },
+  heading: { fontFamily: FONTS.heavy, fontSize: 17, letterSpacing: -0.2 },
+  input: { fontFamily: FONTS.regular, fontSize: 16 },
+  button: { fontFamily: FONTS.bold, fontSize: 15 },
+  row: { fontFamily: FONTS.semibold, fontSize: 14 },
+  body: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: FONTS.semibold, fontSize: 12 },
+  caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
+} as const;
+
+export const SPACE = { margin: 20, card: 14, gap: 12, tight: 8, hair: 2 } as const;
+export const RADII = { input: 10, button: 12, card: 16, sheet: 28 } as const;
+export const TOUCH_SIZE = 44;
+
+/** Centres content in a column that a tablet does not stretch. */
+export const COLUMN = { width: '100%', maxWidth: 620, alignSelf: 'center' } as const;
+
+export const MOTION_MS = { gauge: 500, pulse: 160, sheetIn: 280, sheetOut: 220 } as const;
