@@ -1,0 +1,56 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary, Trouble } from './src/components/ErrorBoundary';
+import { Toast } from './src/components/ui/Toast';
+import { usePalette } from './src/hooks/usePalette';
+import { usePhoneEvents } from './src/hooks/usePhoneEvents';
+import { FONTS } from './src/lib/theme';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Services } from './src/services/services';
+import { useAccountStore } from './src/store/accountStore';
+import { openStoredData, startApp } from './src/store/appLifecycle';
+
+void SplashScreen.preventAutoHideAsync();
+
+export function App({ services }: { services: Services }): ReactElement | null {
+  const { scheme } = usePalette();
+  const phase = useAccountStore((state) => state.phase);
+  const [fontsLoaded, fontError] = useFonts({
+    [FONTS.regular]: Inter_400Regular,
+    [FONTS.semibold]: Inter_600SemiBold,
+    [FONTS.bold]: Inter_700Bold,
+    [FONTS.heavy]: Inter_800ExtraBold,
+  });
+  const ready = (fontsLoaded || fontError !== null) && phase !== 'starting';
+
+  usePhoneEvents();
+  useEffect(() => startApp(services), [services]);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+        <ErrorBoundary>
+          {phase === 'unreadable' ? (
+            <Trouble cause="unreadable" onRetry={openStoredData} />
+          ) : (
+            <RootNavigator signedIn={phase === 'signedIn'} />
+          )}
+        </ErrorBoundary>
+        <Toast />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../lib/theme';
+import { Icon } from '../ui/Icon';
+import { Inline } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+interface VehicleLinkProps {
+  vehicleId: string;
+  name: string;
+  tab: 'alerts' | 'deadlines';
+}
+
+/** Heads a card in a list across the fleet, and leads to its vehicle. */
+export function VehicleLink({ vehicleId, name, tab }: VehicleLinkProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      style={styles.link}
+      onPress={() => navigation.navigate('Vehicle', { vehicleId, screen: tab })}
+    >
+      <Inline gap="hair">
+        <Text variant="button" tone="middling">
+          {name}
+        </Text>
+        <Icon name="right" tone="middling" size={16} />
+      </Inline>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { marginVertical: -SPACE.gap },
+});

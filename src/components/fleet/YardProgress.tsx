@@ -1,0 +1,23 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement } from 'react';
+import { useWording } from '../../hooks/useWording';
+import { useAccountStore } from '../../store/accountStore';
+import { useYardStore } from '../../store/yardStore';
+import { EmptyState } from '../ui/EmptyState';
+import { LevelBar } from '../ui/LevelBar';
+
+export function YardProgress(): ReactElement {
+  // A yard takes minutes, and a phone that locks itself would end the round.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const t = useWording();
+  const { phase, heard, visited, readingId } = useYardStore();
+  const name = useAccountStore(({ vehicles }) => vehicles.get(readingId ?? '')?.name);
+
+  if (phase === 'scanning')
+    return <EmptyState title={t.sensor.scanning} hint={t.yard.heard(heard)} />;
+  return (
+    <EmptyState title={t.yard.progress(visited, heard)} hint={name}>
+      <LevelBar percent={(100 * visited) / heard} tone="middling" />
+    </EmptyState>
+  );
+}

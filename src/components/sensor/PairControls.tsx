@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+import { SENSOR_KINDS, type NearbySensor, type SensorKind } from '../../domain/sensor/sensor';
+import { useAction } from '../../hooks/useAction';
+import { useSheet } from '../../hooks/useSheet';
+import { useWording } from '../../hooks/useWording';
+import { failureOf } from '../../store/failure';
+import { askForNotifications } from '../../store/profileActions';
+import { pairWith } from '../../store/sensorActions';
+import { showToast, toastIfFails } from '../../store/toastStore';
+import { Labelled } from '../form/Labelled';
+import { SubmitFooter } from '../form/SubmitFooter';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Segments } from '../ui/Segments';
+import { useSensorHolders } from './SensorChoices';
+
+interface PairControlsProps {
+  vehicleId: string;
+  sensor: NearbySensor;
+  onPaired: () => void;
+}
+
+export function PairControls({ vehicleId, sensor, onPaired }: PairControlsProps): ReactElement {
+  const t = useWording();
+  const holder = useSensorHolders().get(sensor.serial);
+  const [kind, setKind] = useState<SensorKind>('kit');
+  const [sheet, askToMove] = useSheet();
+
+  async function pair(move: boolean): Promise<void> {
+    await pairWith(vehicleId, sensor, kind, move);
+    showToast(t.sensor.paired);
+    onPaired();
+    toastIfFails(askForNotifications());
+  }
+  const pairOrAsk = useAction(() =>
+    pair(false).catch((error: unknown) => {
+      if (failureOf(error) !== 'sensorOnOwnVehicle') throw error;
+      askToMove();
+    }),
+  );
+
+  return (
+    <>
+      <Labelled label={t.sensor.kindLabel}>
+        <Segments
+          label={t.sensor.kindLabel}
+          options={SENSOR_KINDS}
+          textOf={(option) => t.sensor.kind[option]}
+          value={kind}
+          onChange={setKind}
+        />
+      </Labelled>
+      <SubmitFooter label={t.sensor.confirm} action={pairOrAsk} />
+      <ConfirmSheet
+        {...sheet}
+        title={`${t.sensor.move}?`}
+        effect={holder ? t.sensor.moveQuestion(holder) : t.failure.sensorOnOwnVehicle}
+        confirmLabel={t.sensor.move}
+        onConfirm={() => pair(true)}
+      />
+    </>
+  );
+}

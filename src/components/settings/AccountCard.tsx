@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useWording } from '../../hooks/useWording';
+import { useAccountStore } from '../../store/accountStore';
+import { deleteAccount, signOut, signOutOtherPhones } from '../../store/sessionActions';
+import { showToast } from '../../store/toastStore';
+import { ConfirmRow } from '../ui/ConfirmSheet';
+import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
+import { Notice } from '../ui/Notice';
+
+export function AccountCard(fold: FoldProps): ReactElement {
+  const email = useAccountStore(({ profile }) => profile.email);
+  return (
+    <FoldingCard {...fold} icon="key" title={useWording().settings.account} summary={email}>
+      <AccountRows />
+    </FoldingCard>
+  );
+}
+
+function AccountRows(): ReactElement {
+  const { settings } = useWording();
+  const unsent = useAccountStore((state) => state.unsent.length);
+  const owned = useAccountStore(
+    ({ vehicles, profile }) =>
+      [...vehicles.values()].filter(({ ownerId }) => ownerId === profile.id).length,
+  );
+  return (
+    <>
+      <ConfirmRow
+        icon="leave"
+        label={settings.signOut}
+        effect={settings.signOutEffect}
+        onConfirm={signOut}
+      >
+        {unsent > 0 && <Notice tone="critical" title={settings.unsentWarning(unsent)} />}
+      </ConfirmRow>
+      <ConfirmRow
+        icon="phone"
+        label={settings.signOutOthers}
+        effect={settings.signOutOthersEffect}
+        onConfirm={() => signOutOtherPhones().then(() => showToast(settings.othersSignedOut))}
+      />
+      <ConfirmRow
+        danger
+        icon="trash"
+        label={settings.deleteAccount}
+        effect={settings.deleteEffect(owned)}
+        onConfirm={deleteAccount}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useWording } from '../../hooks/useWording';
+import { wordingFor } from '../../i18n/wording';
+import { useAccountStore } from '../../store/accountStore';
+import {
+  changePreferences,
+  LANGUAGE_CHOICES,
+  THEME_CHOICES,
+  usePreferenceStore,
+} from '../../store/preferenceStore';
+import { changeProfile, describePhoneInProfile } from '../../store/profileActions';
+import { toastIfFails } from '../../store/toastStore';
+import { Labelled } from '../form/Labelled';
+import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
+import { Stack } from '../ui/Layout';
+import { ChoiceRow } from '../ui/Row';
+import { Segments } from '../ui/Segments';
+
+export function UnitsAndThemeCard(fold: FoldProps): ReactElement {
+  const { settings } = useWording();
+  const unit = useAccountStore(({ profile }) => profile.temperatureUnit);
+  const theme = usePreferenceStore((state) => state.theme);
+  return (
+    <FoldingCard
+      {...fold}
+      icon="theme"
+      title={settings.display}
+      summary={`${settings.unit[unit]} · ${settings.themeChoice[theme]}`}
+    >
+      <Labelled label={settings.units}>
+        <Segments
+          label={settings.units}
+          options={['celsius', 'fahrenheit'] as const}
+          textOf={(option) => settings.unit[option]}
+          value={unit}
+          onChange={(temperatureUnit) => toastIfFails(changeProfile({ temperatureUnit }))}
+        />
+      </Labelled>
+      <Labelled label={settings.theme}>
+        <Segments
+          label={settings.theme}
+          options={THEME_CHOICES}
+          textOf={(option) => settings.themeChoice[option]}
+          value={theme}
+          onChange={(choice) => toastIfFails(changePreferences({ theme: choice }))}
+        />
+      </Labelled>
+    </FoldingCard>
+  );
+}
+
+export function LanguageCard(fold: FoldProps): ReactElement {
+  const { settings, languageName } = useWording();
+  const chosen = usePreferenceStore((state) => state.language);
+  return (
+    <FoldingCard {...fold} icon="language" title={settings.language} summary={languageName}>
+      <Stack gap="tight" role="radiogroup" aria-label={settings.language}>
+        {LANGUAGE_CHOICES.map((language) => (
+          <ChoiceRow
+            key={language}
+            label={
+              language === 'phone' ? settings.phoneLanguage : wordingFor(language).languageName
+            }
+            chosen={language === chosen}
+            onPress={() =>
+              toastIfFails(changePreferences({ language }).then(describePhoneInProfile))
+            }
+          />
+        ))}
+      </Stack>
+    </FoldingCard>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { profileFieldsSchema } from '../../domain/account/profile';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { useWording } from '../../hooks/useWording';
+import { useAccountStore } from '../../store/accountStore';
+import { changeProfile } from '../../store/profileActions';
+import { showToast } from '../../store/toastStore';
+import { TextField } from '../form/Fields';
+import { SubmitFooter } from '../form/SubmitFooter';
+import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
+import { Text } from '../ui/Text';
+
+const nameSchema = profileFieldsSchema.pick({ displayName: true });
+
+export function ProfileCard(fold: FoldProps): ReactElement {
+  const t = useWording();
+  const displayName = useAccountStore(({ profile }) => profile.displayName);
+  return (
+    <FoldingCard
+      {...fold}
+      icon="person"
+      title={t.settings.profile}
+      summary={displayName || t.sharing.unnamed}
+    >
+      <NameForm displayName={displayName} onSaved={fold.onToggle} />
+    </FoldingCard>
+  );
+}
+
+function NameForm({
+  displayName,
+  onSaved,
+}: {
+  displayName: string;
+  onSaved: () => void;
+}): ReactElement {
+  const t = useWording();
+  const form = useDraftForm({
+    draft: 'profile',
+    schema: nameSchema,
+    initial: { displayName },
+    async save(_, edited) {
+      await changeProfile(edited);
+      showToast(t.settings.nameSaved);
+      onSaved();
+    },
+  });
+  return (
+    <>
+      <TextField
+        form={form}
+        name="displayName"
+        label={t.field.displayName}
+        rule={t.rule.displayName}
+        autoComplete="name"
+        autoCapitalize="words"
+        onSubmitEditing={form.submit.run}
+      />
+      <Text variant="caption" tone="second">
+        {t.settings.nameHint}
+      </Text>
+      <SubmitFooter label={t.common.save} action={form.submit} />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement, ReactNode } from 'react';
+import { wantsTopic, type NotifyTopic } from '../../domain/account/profile';
+import { useWording } from '../../hooks/useWording';
+import { useAccountStore } from '../../store/accountStore';
+import { changeProfile } from '../../store/profileActions';
+import { toastIfFails } from '../../store/toastStore';
+import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
+import type { IconName } from '../ui/Icon';
+import { SwitchRow } from '../ui/Row';
+import { PermissionNotice } from './PermissionNotice';
+
+interface TogglesCardProps<Topic> extends FoldProps {
+  icon: IconName;
+  title: string;
+  topics: readonly Topic[];
+  labelOf: (topic: Topic) => string;
+  children?: ReactNode;
+}
+
+export function TogglesCard<Topic extends NotifyTopic>({
+  topics,
+  labelOf,
+  children,
+  ...card
+}: TogglesCardProps<Topic>): ReactElement {
+  const t = useWording();
+  const profile = useAccountStore((state) => state.profile);
+  const wanted = topics.filter((topic) => wantsTopic(profile, topic));
+  return (
+    <FoldingCard {...card} summary={t.settings.togglesOn(wanted.length, topics.length)}>
+      <PermissionNotice />
+      {topics.map((topic) => (
+        <SwitchRow
+          key={topic}
+          label={labelOf(topic)}
+          value={wanted.includes(topic)}
+          onChange={(on) => toastIfFails(changeProfile({ notifyPrefs: { [topic]: on } }))}
+        />
+      ))}
+      {children}
+    </FoldingCard>
+  );
+}

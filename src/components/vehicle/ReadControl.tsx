@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useIsOwner, useVehicle } from '../../hooks/useVehicle';
+import { useWording } from '../../hooks/useWording';
+import { readNow, stopReading, useLiveStore } from '../../store/liveStore';
+import { Button } from '../ui/Button';
+import { FailureNotice, Notice } from '../ui/Notice';
+
+/** The screen's main action, and whatever stands in its way. */
+export function ReadControl({ vehicleId }: { vehicleId: string }): ReactElement | null {
+  const t = useWording();
+  const navigation = useNavigation();
+  const isOwner = useIsOwner(vehicleId);
+  const readable = useVehicle(
+    vehicleId,
+    ({ sensor, expectedSerial }) => sensor !== null || (isOwner && expectedSerial !== null),
+  );
+  const phase = useLiveStore((live) => live.phase);
+  const failure = useLiveStore((live) => live.failure);
+  const surfaceCharge = useLiveStore((live) => live.surfaceCharge);
+
+  if (!readable) {
+    const pair = (): void => navigation.navigate('PairSensor', { vehicleId });
+    return isOwner ? <Button icon="bluetooth" label={t.sensor.pair} onPress={pair} /> : null;
+  }
+  const connecting = phase === 'connecting';
+  return (
+    <>
+      {phase === 'idle' ? (
+        <Button icon="bluetooth" label={t.battery.readNow} onPress={() => readNow(vehicleId)} />
+      ) : (
+        <Button
+          kind="secondary"
+          busy={connecting}
+          label={connecting ? t.battery.connecting : t.battery.stop}
+          onPress={stopReading}
+        />
+      )}
+      <FailureNotice failure={failure} />
+      {phase === 'unreadable' && <Notice title={t.battery.unreadable} />}
+      {surfaceCharge && <Notice icon="info" tone="third" title={t.battery.surfaceCharge} />}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { verdictOf } from '../../domain/verdict/verdict';
+import { useIsOwner, useVehicle } from '../../hooks/useVehicle';
+import { useWording } from '../../hooks/useWording';
+import { VERDICT_TONES } from '../../lib/tones';
+import { useClockStore } from '../../store/clockStore';
+import { IconButton } from '../ui/Button';
+import { Screen, type ScreenProps } from '../ui/Screen';
+
+type VehicleFrameProps = { vehicleId: string } & Pick<ScreenProps, 'footer' | 'children'>;
+
+/** The header and haze that a vehicle's four tabs share. */
+export function VehicleFrame({ vehicleId, ...screen }: VehicleFrameProps): ReactElement {
+  const t = useWording();
+  const navigation = useNavigation();
+  const now = useClockStore((clock) => clock.now);
+  const isOwner = useIsOwner(vehicleId);
+  const head = useVehicle(vehicleId, (vehicle) => {
+    const kind = `${vehicle.make} ${vehicle.model}`.trim() || t.vehicleType[vehicle.type];
+    return {
+      title: vehicle.name,
+      subtitle: [kind, vehicle.year, vehicle.plate].filter(Boolean).join(' · '),
+      haze: VERDICT_TONES[verdictOf(vehicle, now)],
+    };
+  });
+  const edit = (): void => navigation.navigate('EditVehicle', { vehicleId });
+  return (
+    <Screen
+      {...head}
+      {...screen}
+      inTabs
+      onBack={() => navigation.dispatch(StackActions.popToTop())}
+      actions={isOwner && <IconButton icon="edit" label={t.vehicleForm.edit} onPress={edit} />}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { currentReading } from '../../domain/readings/battery';
+import type { Reading, ReadingSource } from '../../domain/readings/reading';
+import { READING_STALE_MS } from '../../domain/verdict/verdict';
+import { useVehicle } from '../../hooks/useVehicle';
+import { useClockStore } from '../../store/clockStore';
+import { useLiveStore } from '../../store/liveStore';
+
+interface ShownReading<Values> {
+  values: Values | null;
+  source: ReadingSource;
+  /** The sensor is out of range or the reading is old, so the values may no longer hold. */
+  greyed: boolean;
+}
+
+/** Some values of the newest reading. A live frame that leaves them as they are redraws nothing. */
+export function useShownReading<Values>(
+  vehicleId: string,
+  pick: (reading: Reading) => Values,
+): ShownReading<Values> {
+  const now = useClockStore((clock) => clock.now);
+  const source = useLiveStore(({ phase }) => (phase === 'live' ? 'live' : 'cached'));
+  const outOfRange = useLiveStore(({ failure }) => failure === 'outOfRange');
+  const stale = useVehicle(
+    vehicleId,
+    ({ battery }) => now - (currentReading(battery)?.takenAt ?? 0) >= READING_STALE_MS,
+  );
+  const values = useVehicle(vehicleId, ({ battery }) => {
+    const reading = currentReading(battery);
+    return reading && pick(reading);
+  });
+  return { values, source, greyed: outOfRange || stale };
+}

@@ -1,0 +1,81 @@
+import {
+  createNavigationContainerRef,
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect, useState, type ReactElement } from 'react';
+import { VehicleGuard } from '../components/vehicle/VehicleGuard';
+import { usePalette } from '../hooks/usePalette';
+import { EnterCodeScreen } from '../screens/account/EnterCodeScreen';
+import { WelcomeScreen } from '../screens/account/WelcomeScreen';
+import { AddVehicleScreen } from '../screens/fleet/AddVehicleScreen';
+import { CompatibilityScreen } from '../screens/fleet/CompatibilityScreen';
+import { ImportScreen } from '../screens/fleet/ImportScreen';
+import { YardScreen } from '../screens/fleet/YardScreen';
+import { EditVehicleScreen } from '../screens/vehicle/EditVehicleScreen';
+import { PairSensorScreen } from '../screens/vehicle/PairSensorScreen';
+import { SharingScreen } from '../screens/vehicle/SharingScreen';
+import { tickClock } from '../store/clockStore';
+import { device } from '../store/device';
+import { HomeTabs } from './HomeTabs';
+import type { RootRoutes } from './routes';
+import { routesTo } from './routesTo';
+import { VehicleTabs } from './VehicleTabs';
+
+const Root = createNativeStackNavigator<RootRoutes>();
+const container = createNavigationContainerRef<RootRoutes>();
+
+function guarded({
+  route,
+  children,
+}: {
+  route: { params: { vehicleId: string } };
+  children: ReactElement;
+}): ReactElement {
+  return <VehicleGuard vehicleId={route.params.vehicleId}>{children}</VehicleGuard>;
+}
+
+export function RootNavigator({ signedIn }: { signedIn: boolean }): ReactElement {
+  const { scheme, page } = usePalette();
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    if (ready && signedIn)
+      return device().notifications.onTap((target) => container.resetRoot(routesTo(target)));
+  }, [ready, signedIn]);
+
+  return (
+    <NavigationContainer
+      ref={container}
+      theme={{ ...base, colors: { ...base.colors, background: page } }}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+      // Screens stay mounted, so the date is checked whenever one comes into view.
+      onStateChange={tickClock}
+    >
+      <Root.Navigator screenOptions={{ headerShown: false }}>
+        {signedIn ? (
+          <>
+            <Root.Screen name="Home" component={HomeTabs} />
+            <Root.Screen name="AddVehicle" component={AddVehicleScreen} />
+            <Root.Screen name="Compatibility" component={CompatibilityScreen} />
+            <Root.Screen name="Import" component={ImportScreen} />
+            <Root.Screen name="Yard" component={YardScreen} />
+            <Root.Screen name="Vehicle" component={VehicleTabs} layout={guarded} />
+            <Root.Screen name="EditVehicle" component={EditVehicleScreen} layout={guarded} />
+            <Root.Screen name="PairSensor" component={PairSensorScreen} layout={guarded} />
+            <Root.Screen name="Sharing" component={SharingScreen} layout={guarded} />
+          </>
+        ) : (
+          <>
+            <Root.Screen name="Welcome" component={WelcomeScreen} />
+            <Root.Screen name="EnterCode" component={EnterCodeScreen} />
+          </>
+        )}
+      </Root.Navigator>
+    </NavigationContainer>
+  );
+}

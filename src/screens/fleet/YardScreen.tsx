@@ -1,0 +1,53 @@
+import { useEffect, type ReactElement } from 'react';
+import { YardProgress } from '../../components/fleet/YardProgress';
+import { YardResults } from '../../components/fleet/YardResults';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Columns } from '../../components/ui/Layout';
+import { FailureNotice } from '../../components/ui/Notice';
+import { Screen, ScreenBody } from '../../components/ui/Screen';
+import { useWording } from '../../hooks/useWording';
+import type { RouteProps } from '../../navigation/routes';
+import { cancelYardRound, startYardRound, useYardStore } from '../../store/yardStore';
+
+export function YardScreen({ navigation }: RouteProps<'Yard'>): ReactElement {
+  const t = useWording();
+  const finished = useYardStore(({ phase }) => phase === 'finished');
+  const outcomes = useYardStore((yard) => yard.outcomes);
+  const failure = useYardStore((yard) => yard.failure);
+  useEffect(() => {
+    void startYardRound();
+    return cancelYardRound;
+  }, []);
+
+  const anyLeft = [...outcomes.values()].some((outcome) => outcome !== 'read');
+  const footer = finished ? (
+    <Columns>
+      {anyLeft && (
+        <Button
+          kind="secondary"
+          label={t.yard.retryRest}
+          onPress={() => startYardRound({ onlyRest: true })}
+        />
+      )}
+      <Button label={t.common.done} onPress={navigation.goBack} />
+    </Columns>
+  ) : (
+    <Button kind="secondary" label={t.common.cancel} onPress={cancelYardRound} />
+  );
+  return (
+    <Screen title={t.yard.title} haze="good" onBack={navigation.goBack} footer={footer}>
+      {finished && outcomes.size > 0 ? (
+        <YardResults outcomes={outcomes} notice={<FailureNotice failure={failure} />} />
+      ) : (
+        <ScreenBody>
+          {finished ? (
+            <EmptyState icon="bluetoothOff" title={t.yard.noSensors} hint={t.yard.noSensorsHint} />
+          ) : (
+            <YardProgress />
+          )}
+        </ScreenBody>
+      )}
+    </Screen>
+  );
+}
