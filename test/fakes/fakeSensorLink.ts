@@ -31,7 +31,7 @@ export function fakeSensor(
   return {
     serial,
     rssiDbm: -58,
-    firmware: '1.4.0',
+    firmware: '1.4',
     fault: 'none',
     values: { ...RESTING_FRAME, ...values },
     ...rest,

@@ -35,7 +35,7 @@ export function readingBatches(vehicleId: string, readings: readonly Reading[]):
   }));
 }
 
-interface PhoneParts {
+export interface PhoneParts {
   storage?: MemoryStore;
   now?: () => number;
   fetch?: Network['fetch'];

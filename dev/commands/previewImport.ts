@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { readFile, stat } from 'node:fs/promises';
+import { exitWithReason } from '../../server/src/exitWithReason';
+import { previewImport, type PreviewRow } from '../../src/domain/fleetFile/previewImport';
+import { refuseIfTooBig } from '../../src/domain/spreadsheet/readGrid';
+import { UnreadableFile } from '../../src/domain/spreadsheet/table';
+import { fileFaultText, rowFaultText } from '../../src/i18n/fileFaultText';
+import { wordingFor } from '../../src/i18n/wording';
+
+interface PrintedPreview {
+  vehicles: object[];
+  problems: { row: number | null; message: string }[];
+}
+
+const wording = wordingFor('en');
+
+function printed({ status, fields, serial, deadlines }: PreviewRow): object {
+  const { systemVolts, expectedSerial, ...named } = fields;
+  return { status, ...named, sensorId: serial ?? null, reminders: deadlines };
+}
+
+/** The app's preview of a file, for an account without vehicles. */
+async function previewFile(file: string): Promise<PrintedPreview> {
+  try {
+    refuseIfTooBig((await stat(file)).size);
+    const { rows } = await previewImport(await readFile(file), {
+      fleet: [],
+      accountId: '',
+      currentYear: new Date().getFullYear(),
+      titles: wording.field,
+      newId: randomUUID,
+    });
+    return {
+      vehicles: rows.filter(({ status }) => status !== 'wrong').map(printed),
+      problems: rows.flatMap(({ row, faults }) =>
+        faults.map((fault) => ({ row, message: rowFaultText(wording, fault) })),
+      ),
+    };
+  } catch (error) {
+    if (!(error instanceof UnreadableFile)) throw error;
+    process.exitCode = 1;
+    return {
+      vehicles: [],
+      problems: [{ row: null, message: fileFaultText(wording, error.fault) }],
+    };
+  }
+}
+
+const file = process.argv[2] ?? exitWithReason('Usage: npm run -s preview-import -- FILE');
+console.log(JSON.stringify(await previewFile(file).catch(exitWithReason)));

@@ -1,0 +1,15 @@
+export interface ReceivedMail {
+  id: number;
+  at: number;
+  to: string;
+  subject: string;
+  text: string;
+}
+
+/** Takes mails newest first. */
+export function newestCodeIn(mails: readonly ReceivedMail[], address?: string): string | undefined {
+  return mails
+    .filter(({ to }) => to === (address ?? to))
+    .map(({ subject }) => /^\d{6}\b/.exec(subject)?.[0])
+    .find(Boolean);
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from 'expo-crypto';
+import { deviceNetwork } from '../../src/services/network/deviceNetwork';
+import type { Network } from '../../src/services/network/network';
+import type { Services } from '../../src/services/services';
+import { FakeSensorLink } from '../../test/fakes/fakeSensorLink';
+import { URLS } from './addresses';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles } from './browserFiles';
+import { browserStorage, browserTokenStore } from './browserStorage';
+import { fakeNotificationCenter, fakePushGateway } from './fakeNotifications';
+import { useAir, usePhoneSystem } from './surroundings';
+
+/** The real network, behind the workbench's switch. */
+const switchedNetwork: Network = {
+  fetch: (url, init) =>
+    usePhoneSystem.getState().online
+      ? deviceNetwork.fetch(url, init)
+      : Promise.reject(new TypeError('Network request failed')),
+  onChange(listener) {
+    const stops = [
+      deviceNetwork.onChange(listener),
+      usePhoneSystem.subscribe(
+        ({ online }, before) => online !== before.online && listener(online),
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
+  },
+};
+
+export const browserServices: Services = {
+  apiUrl: URLS.api,
+  network: switchedNetwork,
+  storage: browserStorage,
+  tokenStore: browserTokenStore,
+  sensorLink: new FakeSensorLink(
+    () => ({ radio: usePhoneSystem.getState().radio, sensors: useAir.getState().sensors }),
+    {
+      onAsked: () => usePhoneSystem.setState({ radio: 'ready' }),
+    },
+  ),
+  push: fakePushGateway,
+  notifications: fakeNotificationCenter,
+  files: browserFiles,
+  DatePicker: BrowserDatePicker,
+  openSettings: async () =>
+    void usePhoneSystem.setState(({ settingsOpened }) => ({ settingsOpened: settingsOpened + 1 })),
+  newId: randomUUID,
+  now: () => Date.now(),
+};

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { PHONE_NUMBER } from '../standIns/addresses';
+import { usePhoneSystem } from '../standIns/surroundings';
+import { Choice } from './Choice';
+
+const RADIO_TEXTS = {
+  notAsked: 'Allow when asked',
+  ready: 'Allowed',
+  denied: 'Permission denied',
+  off: 'Switched off',
+  locationOff: 'Location off',
+  unsupported: 'Unsupported',
+};
+const PERMISSION_TEXTS = {
+  undecided: 'Allow when asked',
+  granted: 'Allowed',
+  denied: 'Permission denied',
+};
+
+const { setState } = usePhoneSystem;
+
+export function PhonePanel(): ReactElement {
+  const system = usePhoneSystem();
+  return (
+    <section>
+      <h2>Phone {PHONE_NUMBER}</h2>
+      <div className="fields">
+        <Choice
+          label="Network"
+          texts={{ on: 'Online', off: 'Airplane mode' }}
+          value={system.online ? 'on' : 'off'}
+          onChange={(network) => setState({ online: network === 'on' })}
+        />
+        <Choice
+          label="Bluetooth"
+          texts={RADIO_TEXTS}
+          value={system.radio}
+          onChange={(radio) => setState({ radio })}
+        />
+        <Choice
+          label="Notifications"
+          texts={PERMISSION_TEXTS}
+          value={system.permission}
+          onChange={(permission) => setState({ permission })}
+        />
+      </div>
+      {system.settingsOpened > 0 && (
+        <p>The app has opened the system settings. Here, they are the choices above.</p>
+      )}
+      <a href={`?phone=${PHONE_NUMBER + 1}`} target="_blank" rel="noreferrer">
+        Open another phone
+      </a>
+    </section>
+  );
+}
