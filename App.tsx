@@ -39,7 +39,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView role="main">
       <SafeAreaProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <ErrorBoundary>

@@ -17,8 +17,8 @@ export const DEMO_ACCOUNTS: DemoAccount[] = [
 ];
 
 /** The same values at every call, so that a simulated sensor goes on where its history ends. */
-export function demoHistoryOf({ story, serial }: DemoVehicle): Reading[] {
-  return simulateHistory(story, seededRandom(parseInt(serial.slice(3), 16)), Date.now());
+export function demoHistoryOf({ story, fields: { plate = '' } }: DemoVehicle): Reading[] {
+  return simulateHistory(story, seededRandom(Number(plate.replace(/\D/g, ''))), Date.now());
 }
 
 export function sensorsOf({ vehicles }: DemoAccount): FakeSensor[] {

@@ -33,7 +33,7 @@ export const MIXED_FLEET: DemoVehicle[] = [
       plate: 'FC 107 RT',
     },
     serial: 'CL-1A2B3C02',
-    story: { ...daily, healthPct: 76, drainPctPerDay: 1.3, drivenEveryDays: 6, parkedDays: 19 },
+    story: { ...daily, healthPct: 76, drainPctPerDay: 1.3, drivenEveryDays: 6, parkedDays: 22 },
     deadlines: [{ title: 'Gas system test', inDays: 96, repeat: 'none' }],
   },
   {
@@ -47,7 +47,7 @@ export const MIXED_FLEET: DemoVehicle[] = [
       plate: 'DA 930 PX',
     },
     serial: 'CL-1A2B3C03',
-    story: { ...daily, healthPct: 38, drainPctPerDay: 3.1, drivenEveryDays: 2, parkedDays: 22 },
+    story: { ...daily, healthPct: 38, drainPctPerDay: 3.3, drivenEveryDays: 2, parkedDays: 22 },
     deadlines: [{ title: 'Oil change', inDays: -4, repeat: 'none' }],
   },
   {

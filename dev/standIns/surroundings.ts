@@ -47,6 +47,8 @@ export interface PhoneSystem {
   /** A tap that the app has not taken yet. */
   tapped: NotificationTarget | null;
   settingsOpened: number;
+  /** Takes effect at the next launch. */
+  textScale: number;
 }
 
 /** What a phone's system keeps while the app is closed. */
@@ -60,6 +62,7 @@ export const usePhoneSystem = create(
       tray: [],
       tapped: null,
       settingsOpened: 0,
+      textScale: 1,
     }),
     { name: `workbench/phone-${PHONE_NUMBER}` },
   ),

@@ -43,6 +43,15 @@ export function PhonePanel(): ReactElement {
           value={system.permission}
           onChange={(permission) => setState({ permission })}
         />
+        <Choice<string>
+          label="Text size"
+          texts={{ 1: 'Normal', 1.3: 'Large' }}
+          value={String(system.textScale)}
+          onChange={(scale) => {
+            setState({ textScale: Number(scale) });
+            location.reload();
+          }}
+        />
       </div>
       {system.settingsOpened > 0 && (
         <p>The app has opened the system settings. Here, they are the choices above.</p>

@@ -7,7 +7,7 @@ import {
 } from '../../domain/fleet/fleetOrder';
 import { VEHICLE_TYPES } from '../../domain/vehicle/vehicleFields';
 import { useWording } from '../../hooks/useWording';
-import { Input } from '../ui/Input';
+import { SearchInput } from '../ui/Input';
 import { Columns, Stack } from '../ui/Layout';
 import { Segments } from '../ui/Segments';
 import { FilterTile } from '../ui/Tile';
@@ -42,13 +42,9 @@ export function FleetFilters({ fleet, filter, onChange }: FleetFiltersProps): Re
           />
         ))}
       </Columns>
-      <Input
+      <SearchInput
         aria-label={t.fleet.search}
-        placeholder={t.fleet.search}
-        inputMode="search"
-        autoCapitalize="none"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
+        placeholder={t.fleet.searchHint}
         value={filter.search}
         onChangeText={(search) => onChange({ ...filter, search })}
       />

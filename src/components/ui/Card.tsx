@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { stylesFromPalette } from '../../hooks/usePalette';
 import { RADII, SPACE, type Tone } from '../../lib/theme';
 import { IconWell, type IconName } from './Icon';
@@ -27,10 +27,12 @@ export function CardHead({
   detail,
   children,
 }: CardHeadProps): ReactElement {
+  // What sits at the right moves below before it squeezes the title narrower than a long word.
+  const minWidth = 120 * useWindowDimensions().fontScale;
   return (
-    <Inline>
+    <Inline wrap gap="gap">
       <IconWell name={icon} tone={iconTone} />
-      <Stack gap="hair" fill>
+      <Stack gap="hair" fill style={{ minWidth }}>
         <Text variant="heading">{title}</Text>
         {detail ? (
           <Text variant="caption" tone="second">

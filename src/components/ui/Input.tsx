@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { TextInput, View, type TextInputProps } from 'react-native';
 import { stylesFromPalette, usePalette } from '../../hooks/usePalette';
 import { RADII, SPACE, TYPE_SCALE } from '../../lib/theme';
+import { Icon } from './Icon';
 
 interface InputProps extends TextInputProps {
   invalid?: boolean;
@@ -33,7 +34,29 @@ export function Input({ invalid, style, ...rest }: InputProps): ReactElement {
   );
 }
 
+export function SearchInput(props: TextInputProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.search}>
+      <Input
+        inputMode="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        clearButtonMode="while-editing"
+        style={styles.besideLens}
+        {...props}
+      />
+      <View style={styles.lens}>
+        <Icon name="search" tone="third" />
+      </View>
+    </View>
+  );
+}
+
 const useStyles = stylesFromPalette((palette) => ({
+  search: { justifyContent: 'center' },
+  lens: { position: 'absolute', left: SPACE.gap, pointerEvents: 'none' },
+  besideLens: { paddingLeft: 40 },
   input: {
     ...TYPE_SCALE.input,
     minHeight: 48,

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { stylesFromPalette } from '../../hooks/usePalette';
 import { RADII } from '../../lib/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const ROOMY_WIDTH = 90;
 
 export interface SegmentsProps<Value> {
   label: string;
@@ -21,6 +23,9 @@ export function Segments<Value>({
   onChange,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  // Equal widths where there is room. Where there is not, a long word takes more, and is never cut.
+  const evenShare = width / fontScale / options.length >= ROOMY_WIDTH ? 99 : 80;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -31,10 +36,9 @@ export function Segments<Value>({
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option)}
-            // Equal widths wherever the words allow it; a long word takes more, and is never cut.
             style={[
               styles.segment,
-              { minWidth: `${80 / options.length}%` },
+              { minWidth: `${evenShare / options.length}%` },
               chosen && styles.chosen,
             ]}
           >

@@ -36,6 +36,7 @@ export function VitalCards({ vehicleId }: { vehicleId: string }): ReactElement {
         icon="health"
         label={t.battery.remainingLife}
         figure={values ? t.format.percent(values.healthPct) : '–'}
+        unit={t.battery.health}
         tone={values && !greyed ? toneOfHealth(values.healthPct) : 'third'}
         detail={values ? t.battery.monthsLeft(values.remainingMonths) : t.common.noData}
       />
@@ -54,11 +55,12 @@ interface VitalCardProps {
   icon: IconName;
   label: string;
   figure: string;
+  unit?: string;
   tone: Tone;
   detail: string;
 }
 
-function VitalCard({ icon, label, figure, tone, detail }: VitalCardProps): ReactElement {
+function VitalCard({ icon, label, figure, unit, tone, detail }: VitalCardProps): ReactElement {
   return (
     <Card role="group" aria-label={label} style={styles.card}>
       <Inline style={styles.label}>
@@ -69,6 +71,7 @@ function VitalCard({ icon, label, figure, tone, detail }: VitalCardProps): React
       </Inline>
       <Text variant="figure" tone={tone} tabular>
         {figure}
+        {unit && <Text variant="caption" tone="second">{` ${unit}`}</Text>}
       </Text>
       <Text variant="caption" tone="second">
         {detail}

@@ -189,7 +189,8 @@ export const english = {
     notLoadedHint: 'They appear as soon as the server is in reach.',
     add: 'Add vehicle',
     more: 'More',
-    search: 'Search name, plate or serial',
+    search: 'Search',
+    searchHint: 'Name, plate or serial',
     allTypes: 'All',
     standing: {
       attention: 'Needs attention',
@@ -253,6 +254,7 @@ export const english = {
     read: (ago: string) => `Read ${ago}`,
     neverRead: 'Not read yet',
     unreadable: 'The sensor’s data is unreadable. These are the last good values.',
+    health: 'health',
     healthChip: (percent: string) => `Health ${percent}`,
     wornChip: (percent: string) => `Worn ${percent}`,
     remainingLife: 'Remaining life',

@@ -160,7 +160,8 @@ export const german: Dictionary = {
     notLoadedHint: 'Sie erscheinen, sobald der Server erreichbar ist.',
     add: 'Fahrzeug anlegen',
     more: 'Mehr',
-    search: 'Name, Kennzeichen, Sensor',
+    search: 'Suchen',
+    searchHint: 'Name, Kennzeichen, Sensor',
     allTypes: 'Alle',
     standing: {
       attention: 'Bitte prüfen',
@@ -241,6 +242,7 @@ export const german: Dictionary = {
     read: (ago) => `Gemessen ${ago}`,
     neverRead: 'Nie gemessen',
     unreadable: 'Die Sensordaten sind unlesbar. Dies sind die letzten gültigen Werte.',
+    health: 'Zustand',
     healthChip: (percent) => `Zustand ${percent}`,
     wornChip: (percent) => `Schwach ${percent}`,
     remainingLife: 'Lebensdauer',

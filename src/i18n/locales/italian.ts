@@ -156,7 +156,8 @@ export const italian: Dictionary = {
     notLoadedHint: 'Compariranno appena il server sarà raggiungibile.',
     add: 'Aggiungi veicolo',
     more: 'Altro',
-    search: 'Cerca nome, targa o seriale',
+    search: 'Cerca',
+    searchHint: 'Nome, targa o seriale',
     allTypes: 'Tutti',
     standing: {
       attention: 'Da controllare',
@@ -236,6 +237,7 @@ export const italian: Dictionary = {
     read: (ago) => `Letto ${ago}`,
     neverRead: 'Mai letto',
     unreadable: 'I dati del sensore sono illeggibili. Questi sono gli ultimi valori validi.',
+    health: 'salute',
     healthChip: (percent) => `Salute ${percent}`,
     wornChip: (percent) => `Debole ${percent}`,
     remainingLife: 'Vita residua',

@@ -64,7 +64,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactEleme
         <Stack gap="margin" style={styles.pitch}>
           <Stack gap="hair">
             <BatteryGauge socPct={83} tone="good" charging />
-            <Text variant="gauge" role="heading" maxFontSizeMultiplier={1} centered>
+            <Text variant="gauge" role="heading" centered style={styles.name}>
               Cranklight
             </Text>
             <Text variant="heading" tone="middling" centered>
@@ -86,5 +86,6 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  name: { marginHorizontal: -SPACE.margin },
   pitch: { flexGrow: 1, justifyContent: 'center', paddingTop: SPACE.margin },
 });
