@@ -1,5 +1,5 @@
 import { tidyCell } from '../spreadsheet/table';
-import type { Vehicle } from '../vehicle/vehicle';
+import { knownSerialOf, type Vehicle } from '../vehicle/vehicle';
 import type { RowFault } from './fleetColumns';
 import type { FleetRow } from './readFleetRows';
 
@@ -22,6 +22,20 @@ const plateKey = (plate?: string): string => plateGroups(plate).join('');
 function groupedAlike(one?: string, other?: string): boolean {
   const [a, b] = [plateGroups(one), plateGroups(other)];
   return a.length !== b.length || a.join() === b.join();
+}
+
+/** A row with blank cells agrees with a fuller twin too, which has a row of its own. */
+function barestFirst(a: Vehicle, b: Vehicle): number {
+  const detailsOf = (vehicle: Vehicle): number =>
+    [
+      vehicle.plate,
+      vehicle.make,
+      vehicle.model,
+      vehicle.year,
+      vehicle.capacityAh,
+      knownSerialOf(vehicle),
+    ].filter(Boolean).length;
+  return detailsOf(a) - detailsOf(b);
 }
 
 function indexBy<Item>(
@@ -50,7 +64,7 @@ export function matchRows(
   const taken = new Set<Vehicle>();
 
   function claim(row: FleetRow, candidates: readonly Vehicle[]): RowMatch | undefined {
-    const free = candidates.filter((candidate) => !taken.has(candidate));
+    const free = candidates.filter((candidate) => !taken.has(candidate)).sort(barestFirst);
     // Twins are told apart by the rest of the row, so that an export always imports back.
     const vehicle = free.length === 1 ? free[0] : free.find((twin) => agrees(row, twin));
     if (!vehicle) return free.length > 1 ? { fault: { code: 'severalMatch' } } : undefined;
@@ -60,17 +74,22 @@ export function matchRows(
 
   function byName(row: FleetRow): RowMatch {
     const { plate, name } = row.fields;
-    const first = plate
+    const plated = plateKey(plate) !== '';
+    const first = plated
       ? rowsPlated(plateKey(plate)).find(({ fields }) => groupedAlike(plate, fields.plate))
-      : rowsNamed(comparableName(name)).find((other) => other.row < row.row || other.fields.plate);
+      : rowsNamed(comparableName(name)).find(
+          (other) => other.row < row.row || plateKey(other.fields.plate),
+        );
     const repeated: RowMatch =
       first && first !== row ? { fault: { code: 'repeatsRow', row: first.row } } : {};
-    if (plate && repeated.fault) return repeated;
+    if (plated && repeated.fault) return repeated;
 
     const namesakes = vehiclesNamed(comparableName(name));
     // Where many share a name, plates tell them apart, and an unknown plate is another vehicle.
     const candidates =
-      plate && namesakes.length > 1 ? namesakes.filter((other) => !other.plate) : namesakes;
+      plated && namesakes.length > 1
+        ? namesakes.filter((other) => !plateKey(other.plate))
+        : namesakes;
     return claim(row, candidates) ?? repeated;
   }
 

@@ -21,7 +21,8 @@ const CHARGE_SPREAD_PCT = 25;
 const SMALLEST_CHARGE_PCT = 3;
 
 /** From 0.05 to 40 points a day, in steps of 3 %. */
-const CANDIDATE_RATES = Array.from({ length: 227 }, (_, step) => 0.05 * 1.03 ** step);
+const rateAtStep = (step: number): number => 0.05 * 1.03 ** step;
+const CANDIDATE_RATES = Array.from({ length: 227 }, (_, step) => rateAtStep(step));
 
 /**
  * Weighs each candidate rate by how well it explains the samples, over every way in which unseen
@@ -35,8 +36,10 @@ export function estimateDrainRate(samples: readonly ParkedSample[]): DrainRate |
   if (total === 0) return null;
 
   const quantile = (share: number): number => {
-    const rate = CANDIDATE_RATES[cumulative.findIndex((sum) => sum >= share * total)]!;
-    return Number(rate.toPrecision(3));
+    const step = cumulative.findIndex((sum) => sum >= share * total);
+    const below = cumulative[step - 1] ?? 0;
+    const intoStep = (share * total - below) / (cumulative[step]! - below);
+    return Number(rateAtStep(step - 0.5 + intoStep).toPrecision(3));
   };
   return { likely: quantile(0.5), low: quantile(0.025), high: quantile(0.975) };
 }

@@ -59,7 +59,7 @@ export function drainSince(record: DrainRecord, since: number): DrainRecord {
 function pickSamples(sightings: readonly Sighting[]): Omit<DrainRecord, 'rate'> {
   const samples: ParkedSample[] = [];
   let chargedAt: number | null = null;
-  let afterCharge = true;
+  let afterCharge = false;
 
   for (const { at, socPct, charging, afterCharge: started } of sightings) {
     if (charging) chargedAt = at;
