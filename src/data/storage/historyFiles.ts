@@ -33,7 +33,9 @@ export class HistoryFiles {
       else unlisted.push(key);
     }
     await storage.remove(unlisted);
-    return new HistoryFiles(storage, index);
+    const files = new HistoryFiles(storage, index);
+    if (index.size < listed.size) await files.saveIndex();
+    return files;
   }
 
   versionOf(vehicleId: string): number | undefined {
@@ -76,13 +78,18 @@ export class HistoryFiles {
       room += chars;
       evicted.push(id);
     }
-    await this.remove(evicted);
-    await this.storage.writeIfRoom([[INDEX_KEY, [...this.index]]]);
+    await (evicted.length > 0 ? this.remove(evicted) : this.saveIndex());
   }
 
   async remove(vehicleIds: readonly string[] = [...this.index.keys()]): Promise<void> {
     const stored = vehicleIds.filter((id) => this.index.has(id));
+    if (stored.length === 0) return;
     await this.storage.remove(stored.map((id) => HISTORY_FOLDER + id));
     for (const id of stored) this.index.delete(id);
+    await this.saveIndex();
+  }
+
+  private async saveIndex(): Promise<void> {
+    await this.storage.writeIfRoom([[INDEX_KEY, [...this.index]]]);
   }
 }
