@@ -8,7 +8,8 @@ import { accountRoutes } from './accounts/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { catalogRoutes } from './catalog/catalogRoutes';
 import type { ServerContext } from './context';
-import { answerErrors } from './http/errors';
+import { answerError, answerErrors } from './http/errors';
+import { closeConnectionsOnShutdown } from './http/gracefulClose';
 import { DONE } from './http/handlers';
 import { acceptJsonBodies } from './http/jsonBodies';
 import { loggerOptions } from './http/logging';
@@ -32,6 +33,7 @@ export async function buildApp(
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 30_000,
     connectionTimeout: 90_000,
+    frameworkErrors: answerError,
   });
 
   app.setValidatorCompiler(validatorCompiler);
@@ -39,6 +41,7 @@ export async function buildApp(
   app.setSerializerCompiler(() => JSON.stringify);
   acceptJsonBodies(app);
   answerErrors(app);
+  closeConnectionsOnShutdown(app);
   app.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
 
   await app.register(helmet);

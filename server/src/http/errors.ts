@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LIMITS } from '../../../src/domain/common/limits';
 import { Refusal, statusOfRefusal } from '../../../src/domain/common/refusal';
 
@@ -18,11 +18,17 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
 /** Every failure answers in one shape, which is how a phone tells our replies from a portal's. */
 export function answerErrors(app: FastifyInstance): void {
   app.setNotFoundHandler((_, reply) => refuse(reply, new Refusal('notFound', 'No such route')));
-  app.setErrorHandler((error: FastifyError, request, reply) => {
-    const refusal = asRefusal(error);
-    if (statusOfRefusal(refusal.reason) >= 500) {
-      request.log.error({ err: error.cause ?? error }, 'request failed');
-    }
-    return refuse(reply, refusal);
-  });
+  app.setErrorHandler(answerError);
+}
+
+export function answerError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  const refusal = asRefusal(error);
+  if (statusOfRefusal(refusal.reason) >= 500) {
+    request.log.error({ err: error.cause ?? error }, 'request failed');
+  }
+  return refuse(reply, refusal);
 }

@@ -19,8 +19,7 @@ export async function loadHistoryPages(
   const ranges = await rowsOf<HistoryRequest & { skipTo: number; newest: number }>(
     db,
     `select "vehicleId", "fromVersion", history_version as newest,
-       case when history_version - "fromVersion" <= $5 or v.created_at >= from_ms($4)
-         then "fromVersion"
+       case when history_version - "fromVersion" <= $5 then "fromVersion"
          else (select coalesce(min(version) - 1, history_version) from readings
                where vehicle_id = v.id and taken_at >= from_ms($4) and version > "fromVersion")
        end as "skipTo"
