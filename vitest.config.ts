@@ -5,7 +5,7 @@ export default defineConfig({
   test: {
     include: ['{src,server,dev,test,bench}/**/*.test.ts'],
     exclude: ['**/node_modules/**', 'src/services/**'],
-    globalSetup: 'test/support/requireDatabase.ts',
+    globalSetup: 'test/support/globalSetup.ts',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

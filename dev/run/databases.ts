@@ -1,10 +1,11 @@
 import { openPool } from '../../server/src/database/pool';
+import { exitWithReason } from '../../server/src/exitWithReason';
 import { readDatabaseUrl } from '../../server/src/settings';
 
 const SERVER_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/';
 const DUPLICATE_DATABASE = '42P04';
 
-export async function administer(sql: string): Promise<void> {
+async function administer(sql: string): Promise<void> {
   const pool = await openPool(readDatabaseUrl({ DATABASE_URL: SERVER_URL }));
   await pool.query(sql).finally(() => pool.end());
 }
@@ -21,4 +22,9 @@ export async function ensureDatabase(name: string): Promise<string> {
 
 export function dropDatabase(name: string): Promise<void> {
   return administer(`drop database if exists ${name} with (force)`);
+}
+
+/** Ends a run with one line if PostgreSQL is out of reach, before every test fails on it. */
+export function requireDatabase(): Promise<void> {
+  return administer('select').catch(exitWithReason);
 }

@@ -1,4 +1,5 @@
 import type { KeyValueStore } from '../../src/services/storage/keyValueStore';
+import type { TokenStore } from '../../src/services/token/tokenStore';
 
 /** A phone's storage. Like the real one, it writes several keys one after the other. */
 export class MemoryStore implements KeyValueStore {
@@ -49,4 +50,13 @@ export class MemoryStore implements KeyValueStore {
   private spendChange(): void {
     if (--this.changesLeft < 0) throw new Error('The app was killed');
   }
+}
+
+export function memoryTokenStore(): TokenStore {
+  let stored: string | null = null;
+  return {
+    read: async () => stored,
+    save: async (token) => void (stored = token),
+    clear: async () => void (stored = null),
+  };
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { HISTORY_SLOT_MS } from '../../src/domain/readings/keepReadings';
 import type { Reading } from '../../src/domain/readings/reading';
 import type { WriteData } from '../../src/domain/sync/write';
 import { RESTING_FRAME } from '../fakes/frames';
@@ -24,3 +25,10 @@ export function sampleDeadline(
 }
 
 export const freshSerial = (): string => `CL-${randomUUID().slice(0, 8).toUpperCase()}`;
+
+/** One for each 5-minute slot, up to now. */
+export function steadyReadings(count: number, now = Date.now()): Reading[] {
+  return Array.from({ length: count }, (_, slot) =>
+    sampleReading(now - (count - slot) * HISTORY_SLOT_MS),
+  );
+}

@@ -1,4 +1,4 @@
-import { setup as requireDatabase } from '../../support/requireDatabase';
+import { requireDatabase } from '../../../dev/run/databases';
 import { exportWebBuild } from '../../support/webBuild';
 
 export default async function globalSetup(): Promise<void> {

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { createProfile } from '../../src/domain/account/changeProfile';
+import type { Actor } from '../../src/domain/account/profile';
+import { isOpenAlert, type AlertType } from '../../src/domain/alerts/alert';
+import { packReadings } from '../../src/domain/readings/columns';
+import type { Reading } from '../../src/domain/readings/reading';
+import { applyWrite } from '../../src/domain/sync/applyWrite';
+import type { VehicleWrite, WriteData } from '../../src/domain/sync/write';
+import { createVehicle } from '../../src/domain/vehicle/changeVehicle';
+import type { Vehicle } from '../../src/domain/vehicle/vehicle';
+import type { VehicleFields } from '../../src/domain/vehicle/vehicleFields';
+import { freshSerial, sampleReading } from './samples';
+
+export const STORY_START = Date.UTC(2027, 0, 1);
+export const STORY_OWNER = createProfile(randomUUID(), 'owner@example.com', STORY_START);
+
+/** One paired vehicle, taken through the domain's rules. Times are milliseconds into the story. */
+export class VehicleStory {
+  vehicle: Vehicle;
+  readonly history: Reading[] = [];
+
+  constructor(fields: Partial<VehicleFields> = {}) {
+    const created = createVehicle(
+      randomUUID(),
+      { name: 'Van', type: 'car', ...fields },
+      STORY_OWNER,
+      STORY_START,
+    );
+    this.vehicle = {
+      ...created,
+      sensor: { id: freshSerial(), kind: 'kit', firmware: '', pairedAt: STORY_START },
+    };
+  }
+
+  write<Type extends keyof WriteData>(
+    at: number,
+    type: Type,
+    data: WriteData[Type],
+    actor: Actor = STORY_OWNER,
+  ): this {
+    const updatedAt = new Date(STORY_START + at).toISOString();
+    const write = {
+      id: randomUUID(),
+      type,
+      vehicleId: this.vehicle.id,
+      updatedAt,
+      data,
+    } as VehicleWrite;
+    const storedAt = this.history.map(({ takenAt }) => takenAt);
+    const { vehicle, kept } = applyWrite(this.vehicle, write, {
+      actor,
+      now: Infinity,
+      skewMs: 0,
+      storedAt,
+    });
+    this.vehicle = vehicle!;
+    this.history.push(...kept);
+    return this;
+  }
+
+  read(at: number, values: Partial<Reading> = {}): this {
+    return this.write(
+      at,
+      'readings.add',
+      packReadings([sampleReading(Math.round(STORY_START + at), values)]),
+    );
+  }
+
+  acknowledge(at: number, type: AlertType, seenAt = at): this {
+    return this.write(at, 'alert.acknowledge', { type, seenAt: STORY_START + seenAt });
+  }
+
+  get openTypes(): AlertType[] {
+    return this.vehicle.alerts.filter(isOpenAlert).map(({ type }) => type);
+  }
+}
