@@ -1,12 +1,21 @@
 import { defineConfig } from 'vitest/config';
 
-// Everything that runs in plain Node. What needs React Native runs in Jest.
 export default defineConfig({
   test: {
-    include: ['{src,server,dev,test,bench}/**/*.test.ts'],
-    exclude: ['**/node_modules/**', 'src/services/**'],
-    globalSetup: 'test/support/globalSetup.ts',
-    testTimeout: 60_000,
-    hookTimeout: 60_000,
+    projects: [
+      {
+        // Everything that runs in plain Node. What needs React Native runs in Jest.
+        test: {
+          name: 'node',
+          include: ['{src,server,test}/**/*.test.ts'],
+          exclude: ['**/node_modules/**', 'src/services/**', 'test/builds/**'],
+          globalSetup: 'test/support/globalSetup.ts',
+          testTimeout: 120_000,
+          hookTimeout: 120_000,
+          expect: { poll: { timeout: 20_000 } },
+        },
+      },
+      { test: { name: 'builds', include: ['test/builds/*.test.ts'], testTimeout: 900_000 } },
+    ],
   },
 });

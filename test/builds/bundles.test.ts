@@ -1,0 +1,43 @@
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import {
+  exportPhoneBundle,
+  inScratchFolder,
+  RELEASE_API_URL,
+  runExpo,
+} from '../support/phoneBuild';
+
+test.each(['android', 'ios'] as const)(
+  'the %s bundle has the real adapters, no stand-in, and one way out',
+  (platform) =>
+    inScratchFolder(async (folder) => {
+      const bundle = await exportPhoneBundle(folder, platform, '--source-maps');
+      const { sources, sourcesContent }: Record<string, string[]> = JSON.parse(
+        readFileSync(`${bundle}.map`, 'utf8'),
+      );
+      const ownFilesWith = (pattern: RegExp) =>
+        sources.filter(
+          (path, place) => /^\/(?!node_modules)/.test(path) && pattern.test(sourcesContent[place]),
+        );
+
+      expect(sources).toContain('/src/services/sensor/bleSensorLink.ts');
+      expect(
+        sources.filter((path) =>
+          /^\/(dev|test|bench|server)\/|__tests__|react-native-web|idb-keyval/.test(path),
+        ),
+      ).toEqual([]);
+
+      expect(readFileSync(bundle).includes(RELEASE_API_URL)).toBe(true);
+      expect(
+        ownFilesWith(/\bfetch\(|XMLHttpRequest|WebSocket|openURL|getExpoPushToken/).sort(),
+      ).toEqual(['/src/data/api/apiClient.ts', '/src/services/network/deviceNetwork.ts']);
+    }),
+);
+
+test.each(['http://api.cranklight.test', ''])('a build for the address "%s" is refused', (apiUrl) =>
+  inScratchFolder(async (folder) => {
+    await expect(runExpo(['export', '--output-dir', folder], { apiUrl })).rejects.toThrow(
+      "Set EXPO_PUBLIC_API_URL to the server's HTTPS address",
+    );
+  }),
+);
