@@ -9,20 +9,30 @@ export const parkedSampleSchema = z.object({
 });
 export type ParkedSample = z.infer<typeof parkedSampleSchema>;
 
-/** Points of charge lost in a parked day: the likeliest figure and a 95 % range. */
+/** Points of charge lost in a parked day: the likeliest figure, and a range around it. */
 export const drainRateSchema = z.object({ likely: z.number(), low: z.number(), high: z.number() });
 export type DrainRate = z.infer<typeof drainRateSchema>;
 
-const SENSOR_NOISE_PCT = 1.1;
+/** The chance that is left outside the range, on each side. */
+const RANGE_TAIL = 0.03;
+
+/** Most sensors are good to a point. Allowing for a worse one widens the range on scattered data. */
+const SENSOR_NOISES = [
+  { noisePct: 1, odds: 0.9 },
+  { noisePct: 2.2, odds: 0.1 },
+];
 const UNSEEN_CHARGE_ODDS = 0.15;
 /** A charge adds anything up to about this much. */
 const CHARGE_SPREAD_PCT = 25;
 /** A rise of this much is as likely to be noise as a charge. */
 const SMALLEST_CHARGE_PCT = 3;
 
-/** From 0.05 to 40 points a day, in steps of 3 %. */
-const rateAtStep = (step: number): number => 0.05 * 1.03 ** step;
-const CANDIDATE_RATES = Array.from({ length: 227 }, (_, step) => rateAtStep(step));
+/** From 0.05 to 40 points a day, in steps of 4 %. */
+const rateAtStep = (step: number): number => 0.05 * 1.04 ** step;
+const CANDIDATE_RATES = Array.from({ length: 172 }, (_, step) => rateAtStep(step));
+
+/** A lead battery loses about this much a day by itself, so slower rates are ever less likely. */
+const SELF_DISCHARGE_PCT = 0.2;
 
 /**
  * Weighs each candidate rate by how well it explains the samples, over every way in which unseen
@@ -32,47 +42,56 @@ export function estimateDrainRate(samples: readonly ParkedSample[]): DrainRate |
   if (samples.slice(1).filter((sample) => !sample.afterCharge).length < 2) return null;
 
   let total = 0;
-  const cumulative = CANDIDATE_RATES.map((rate) => (total += likelihoodOf(rate, samples)));
+  const cumulative = CANDIDATE_RATES.map((rate) => (total += weightOfRate(rate, samples)));
   if (total === 0) return null;
 
   const quantile = (share: number): number => {
-    const step = cumulative.findIndex((sum) => sum >= share * total);
-    const below = cumulative[step - 1] ?? 0;
-    const intoStep = (share * total - below) / (cumulative[step]! - below);
+    const step = cumulative.findIndex((sum) => sum / total >= share);
+    const below = (cumulative[step - 1] ?? 0) / total;
+    const intoStep = (share - below) / (cumulative[step]! / total - below);
     return Number(rateAtStep(step - 0.5 + intoStep).toPrecision(3));
   };
-  return { likely: quantile(0.5), low: quantile(0.025), high: quantile(0.975) };
+  return { likely: quantile(0.5), low: quantile(RANGE_TAIL), high: quantile(1 - RANGE_TAIL) };
 }
 
-function likelihoodOf(rate: number, samples: readonly ParkedSample[]): number {
+function weightOfRate(rate: number, samples: readonly ParkedSample[]): number {
   // With the true rate added back, the charge is level, and steps up only where it was charged.
   const levels = samples.map(({ at, socPct }) => socPct + (rate * (at - samples[0]!.at)) / DAY_MS);
+  const fit = SENSOR_NOISES.reduce(
+    (sum, { noisePct, odds }) => sum + odds * staircaseWeight(levels, samples, noisePct),
+    0,
+  );
+  return fit * Math.min(1, rate / SELF_DISCHARGE_PCT) ** 2;
+}
+
+function staircaseWeight(
+  levels: readonly number[],
+  samples: readonly ParkedSample[],
+  noisePct: number,
+): number {
   // upTo[n] sums the ways to split the first n samples into level stretches.
-  const upTo = [1, ...samples.map(() => 0)];
+  const upTo = new Float64Array(samples.length + 1).fill(1, 0, 1);
+  const peakDensity = 1 / (noisePct * Math.sqrt(2 * Math.PI));
 
   for (let first = 0; first < samples.length; first++) {
-    let before = upTo[first]!;
+    let weight = upTo[first]!;
     if (first > 0 && !samples[first]!.afterCharge) {
-      before *= unseenChargeWeight(levels[first]! - levels[first - 1]!);
+      weight *= unseenChargeWeight(levels[first]! - levels[first - 1]!);
     }
     let sum = 0;
     let squares = 0;
     for (let last = first; last < samples.length; last++) {
       if (last > first && samples[last]!.afterCharge) break;
       sum += levels[last]!;
-      squares += levels[last]! ** 2;
+      squares += levels[last]! * levels[last]!;
+      // How well these noisy values fit one unknown level.
       const count = last - first + 1;
-      upTo[last + 1]! += before * levelStretchWeight(count, squares - sum ** 2 / count);
+      const scatter = (squares - (sum * sum) / count) / (2 * noisePct * noisePct);
+      upTo[last + 1]! += (weight * Math.exp(-scatter)) / Math.sqrt(count);
+      weight *= peakDensity;
     }
   }
   return upTo[samples.length]!;
-}
-
-/** How well `count` noisy values with this sum of squared deviations fit one unknown level. */
-function levelStretchWeight(count: number, scatter: number): number {
-  const variance = SENSOR_NOISE_PCT ** 2;
-  const exponent = scatter / variance + (count - 1) * Math.log(2 * Math.PI * variance);
-  return Math.exp(-exponent / 2) / Math.sqrt(count);
 }
 
 function unseenChargeWeight(risePct: number): number {

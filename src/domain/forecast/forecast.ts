@@ -9,7 +9,7 @@ export const HIGH_DRAIN_MA = 50;
 /** A drain is flagged only if even the low end of its range is above what a healthy vehicle draws. */
 const USUAL_DRAIN_MA = 30;
 /** A range whose far end is further off than this many times its near end helps nobody. */
-const WIDEST_RANGE = 3;
+const WIDEST_RANGE = 4.5;
 /** The last reading is itself a little off. */
 const READING_DOUBT_PCT = 1;
 
