@@ -46,7 +46,9 @@ export async function seedAccount(
   });
   const fleet = vehicles.map((vehicle) => ({ ...vehicle, vehicleId: randomUUID() }));
 
-  await phone.replica.submit(fleet.flatMap((vehicle) => changesFor(vehicle.vehicleId, vehicle)));
+  await phone.replica.submit(
+    fleet.flatMap((vehicle) => changesForDemoVehicle(vehicle.vehicleId, vehicle)),
+  );
   for (const { vehicleId, story } of fleet) {
     daysAgo = story.replacedDaysAgo ?? 0;
     if (daysAgo > 0) await phone.submit({ type: 'battery.replace', vehicleId, data: {} });
@@ -61,7 +63,7 @@ export async function seedAccount(
   return phone;
 }
 
-function changesFor(vehicleId: string, vehicle: DemoVehicle): Change[] {
+export function changesForDemoVehicle(vehicleId: string, vehicle: DemoVehicle): Change[] {
   const deadlines = vehicle.deadlines.map(({ title, inDays, repeat }): Change => {
     const dueDate = plusDays(calendarDateOf(Date.now()), inDays);
     const data = {

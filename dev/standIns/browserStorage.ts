@@ -1,4 +1,4 @@
-import { createStore, delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
+import { createStore, delMany, get, keys, promisifyRequest, set, setMany } from 'idb-keyval';
 import type { KeyValueStore } from '../../src/services/storage/keyValueStore';
 import type { TokenStore } from '../../src/services/token/tokenStore';
 import { PHONE_NUMBER } from './addresses';
@@ -10,10 +10,18 @@ export const browserStorage: KeyValueStore = {
   getAllKeys: () => keys<string>(database),
   getItem: async (key) => (await get<string>(key, database)) ?? null,
   setItem: (key, value) => set(key, value, database),
-  async multiGet(wanted) {
-    const values = await getMany<string>([...wanted], database);
-    return wanted.map((key, place) => [key, values[place] ?? null]);
-  },
+  // One query, as in AsyncStorage, and not one for each key.
+  multiGet: (wanted) =>
+    database('readonly', async (store) => {
+      const sorted = [...wanted].sort();
+      const range = IDBKeyRange.bound(sorted[0] ?? '', sorted.at(-1) ?? '');
+      const [found, values] = await Promise.all([
+        promisifyRequest(store.getAllKeys(range)),
+        promisifyRequest<string[]>(store.getAll(range)),
+      ]);
+      const valueOf = new Map(found.map((key, place) => [key, values[place]]));
+      return wanted.map((key) => [key, valueOf.get(key) ?? null] as const);
+    }),
   multiSet: (entries) => setMany(entries, database),
   multiRemove: (unwanted) => delMany([...unwanted], database),
 };

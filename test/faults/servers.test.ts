@@ -184,6 +184,6 @@ test('mail that a killed server left in the outbox is sent by another', async ()
 
   await backend.rows(`update outbox set due_at = now() where recipient = $1`, [phone.email]);
   await expect
-    .poll(() => backend.mailbox.mails.filter(({ to }) => to === phone.email), { timeout: 10_000 })
+    .poll(() => backend.mailbox.mails.filter(({ to }) => to === phone.email))
     .toHaveLength(1);
 });

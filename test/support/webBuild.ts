@@ -7,6 +7,7 @@ import { EXPO_CLI, EXPO_ENVIRONMENT } from '../../dev/run/expoCli';
 export function exportWebBuild(): void {
   execFileSync(process.execPath, [EXPO_CLI, 'export', 'dev', '--platform', 'web'], {
     env: EXPO_ENVIRONMENT,
+    stdio: 'pipe',
   });
 }
 

@@ -17,7 +17,7 @@ async function after(ms: number) {
     [1, 2, 3].map(() => deliverDueMail(backend.context, { warn: () => undefined })),
   );
   const claims = `select from pg_locks join pg_database on oid = database where locktype = 'advisory' and datname = current_database()`;
-  await expect.poll(() => backend.rows(claims), { timeout: 10_000 }).toEqual([]);
+  await expect.poll(() => backend.rows(claims)).toEqual([]);
 }
 
 const mailsTo = ({ email }: HeadlessPhone) =>

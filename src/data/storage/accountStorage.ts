@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { KeyValueStore } from '../../services/storage/keyValueStore';
 
 /** The storage format's version leads every key. A new format needs a migration from this one. */
@@ -12,10 +12,11 @@ export class StorageFull extends Error {
   }
 }
 
-/** Null for a value that is missing or damaged. */
+/** The value as it was stored, or null if it is missing or damaged. */
 export function parseStored<Value>(schema: z.ZodType<Value>, text: string | null): Value | null {
   try {
-    return text === null ? null : schema.parse(JSON.parse(text));
+    const value: unknown = JSON.parse(text ?? 'null');
+    return z.validate(schema, value) ? (value as Value) : null;
   } catch {
     return null;
   }

@@ -43,7 +43,8 @@ export class VehicleCache {
     const keys = allKeys.filter((key) => key.startsWith(VEHICLE_FOLDER));
     const [stored, { sound, damaged }] = await Promise.all([
       storage.read(POSITION_KEY, positionSchema),
-      storage.readMany(keys, cachedVehicleSchema),
+      // Compiled, since the first screen waits while every vehicle is checked.
+      storage.readMany(keys, z.compile(cachedVehicleSchema)),
     ]);
     const position = stored ?? { cursor: null, epoch: null, skewMs: 0, hasSynced: false, profile };
     if (damaged.length > 0) {

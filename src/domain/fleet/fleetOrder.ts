@@ -27,6 +27,9 @@ function standingOf(verdict: Verdict): Standing {
   return verdict === 'ready' || verdict === 'noRecentReading' ? verdict : 'attention';
 }
 
+/** Puts Van 2 before Van 10. */
+const padded = (digits: string): string => digits.padStart(6, '0');
+
 /** Worst first: by verdict, then those with open alerts, then the lowest charge, then by name. */
 export function rankFleet(vehicles: Iterable<Vehicle>, now: number): RankedVehicle[] {
   return Array.from(vehicles, (vehicle) => {
@@ -36,8 +39,7 @@ export function rankFleet(vehicles: Iterable<Vehicle>, now: number): RankedVehic
       standing: standingOf(verdict),
       rank: 2 * VERDICTS.indexOf(verdict) + (vehicle.alerts.some(isOpenAlert) ? 0 : 1),
       socPct: vehicle.battery.latest?.socPct ?? 101,
-      // Padded numbers put Van 2 before Van 10.
-      name: vehicle.name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(6, '0')),
+      name: vehicle.name.toLowerCase().replace(/\d+/g, padded),
     };
   }).sort((a, b) => a.rank - b.rank || a.socPct - b.socPct || (a.name < b.name ? -1 : 1));
 }

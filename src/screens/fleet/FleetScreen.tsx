@@ -79,7 +79,7 @@ export function FleetScreen(): ReactElement {
         {...listProps}
         header={isFleet && <FleetFilters fleet={ranked} filter={filter} onChange={setFilter} />}
         data={listed}
-        initialNumToRender={3}
+        initialNumToRender={2}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <VehicleCard
