@@ -9,8 +9,15 @@ export function readYesNo(cell: string): boolean | undefined {
   return NO.includes(word) ? false : undefined;
 }
 
-/** A whole number, also as a number format dresses it: `70.0`, `2,019`, `2.019,00`, `'2019`. */
+/** A whole number, also as a number format dresses it: `70.0`, `2,019`, `2.019,00`, `7.00E+01`. */
 export function readWholeNumber(cell: string): number | undefined {
-  const digits = /^['+]?(\d+|\d[.,' \u2019]\d{3})([.,]00?)?$/.exec(cell)?.[1];
+  const text = cell.normalize('NFKC');
+  const scientific = /^\d(?:[.,](\d+))?e\+?(\d+)$/i.exec(text);
+  if (scientific) {
+    // With fewer decimals than its exponent, the format has rounded the number: 2.02E+03.
+    const [, decimals = '', exponent] = scientific;
+    return decimals.length >= Number(exponent) ? Number(text.replace(',', '.')) : undefined;
+  }
+  const digits = /^['+]?(\d+|\d[.,' \u2019]\d{3})([.,]00?)?$/.exec(text)?.[1];
   return digits === undefined ? undefined : Number(digits.replace(/\D/g, ''));
 }

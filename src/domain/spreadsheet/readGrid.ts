@@ -3,7 +3,7 @@ import readWorkbook from 'read-excel-file/universal';
 import { readCsvGrid } from './csvGrid';
 import { findHeader, UnreadableFile, type TableShape } from './table';
 
-export const MOST_FILE_MB = 5;
+const MOST_FILE_MB = 5;
 const MOST_UNPACKED_MB = 20;
 const MB = 1024 * 1024;
 

@@ -40,7 +40,7 @@ export interface Table<Column extends string> {
 /** How far down a header is looked for, below titles and empty rows. */
 export const HEADER_SEARCH_ROWS = 50;
 
-const INVISIBLE = /[\u200b\ufeff]/g;
+const INVISIBLE = /[\0\u200b\ufeff]/g;
 
 export const tidyCell = (cell: string): string =>
   cell.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize('NFC');

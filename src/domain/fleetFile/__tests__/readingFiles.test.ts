@@ -56,6 +56,7 @@ test.each([
     'units and number formats',
     CLEAN.replace('70', '70 Ah').replace('2019', '2019.0').replace('No', 'FALSE'),
   ],
+  ['scientific and full-width numbers', CLEAN.replace('2019', '2.019E+03').replace('70', '７０')],
   ['decomposed accents', CLEAN.normalize('NFD')],
 ])('%s read alike', async (_, file) => {
   expect(await meaningOf(file)).toEqual(await meaningOf(CLEAN));
