@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { dumpRows, restoreRows } from '../support/databaseDump';
+import { dumpRows, restoreDump } from '../support/databaseDump';
 import { steadyReadings } from '../support/samples';
 import { backendForSuite } from '../support/serverSuite';
 
@@ -19,7 +19,7 @@ test('after a backup is restored, phones agree with it, and their queues still l
   await phone.addReadings(vehicleId, readings.slice(10, 20));
   await phone.downloadHistory(vehicleId);
   await phone.submit({ type: 'vehicle.edit', vehicleId, data: { make: 'Still queued' } });
-  await restoreRows(backend.context.pool, backup);
+  await restoreDump(backend.context.pool, backup);
 
   // This takes the stamp and the history's version to where the first phone left them, and beyond.
   await other.sync();

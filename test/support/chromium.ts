@@ -6,12 +6,12 @@ import { exitWithReason } from '../../server/src/exitWithReason';
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 export function chromiumOptions(): LaunchOptions {
-  const { CHROMIUM_PATH, PATH = '' }: Record<string, string | undefined> = process.env;
-  const onPath = PATH.split(delimiter).flatMap((folder) =>
-    PROGRAM_NAMES.map((name) => join(folder, name)),
-  );
+  const chosenPath: string | undefined = process.env.CHROMIUM_PATH;
+  const onPath = String(process.env.PATH)
+    .split(delimiter)
+    .flatMap((folder) => PROGRAM_NAMES.map((name) => join(folder, name)));
   const executablePath =
-    (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find((path) => existsSync(path)) ??
+    (chosenPath ? [chosenPath] : onPath).find((path) => existsSync(path)) ??
     exitWithReason('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }

@@ -21,7 +21,7 @@ export async function dumpRows(db: Queryable): Promise<DatabaseDump> {
   return dump;
 }
 
-export async function restoreRows(db: Queryable, dump: DatabaseDump): Promise<void> {
+export async function restoreDump(db: Queryable, dump: DatabaseDump): Promise<void> {
   for (const name of Object.keys(dump)) await db.query(`delete from ${name}`);
   for (const [name, rows] of Object.entries(dump)) {
     await db.query(

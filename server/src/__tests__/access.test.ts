@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { packReadings } from '../../../src/domain/readings/columns';
 import { writeDataSchemas } from '../../../src/domain/sync/write';

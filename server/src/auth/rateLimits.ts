@@ -10,7 +10,7 @@ const QUARTER_HOUR_MS = 15 * MINUTE_MS;
  * An address's limits are short, so that nobody is locked out for long. The daily limits for one
  * address from one IP keep a stranger from spending the short ones again and again.
  */
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   codesFromIp: { most: 300, withinMs: QUARTER_HOUR_MS },
   triesFromIp: { most: 600, withinMs: QUARTER_HOUR_MS },
   signInCodes: { most: 5, withinMs: QUARTER_HOUR_MS },

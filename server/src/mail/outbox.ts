@@ -7,7 +7,7 @@ export const MAIL_DELAY_MS = 2 * MINUTE_MS;
 /** A steady trickle of news holds a mail back no longer than this. */
 const LONGEST_HOLD_MS = 15 * MINUTE_MS;
 
-export type MailKind = 'invite' | 'alert' | 'deadline';
+type MailKind = 'invite' | 'alert' | 'deadline';
 
 /** One thing to tell one person. The mail is written when it leaves, from the vehicle as it is then. */
 export interface News {

@@ -2,8 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { stylesFromPalette } from '../../hooks/usePalette';
 import { RADII, SPACE, type Tone } from '../../lib/theme';
+import { Captioned } from './Captioned';
 import { IconWell, type IconName } from './Icon';
-import { Inline, Stack } from './Layout';
+import { Inline } from './Layout';
 import { Text } from './Text';
 
 export function Card({ chosen, style, ...rest }: ViewProps & { chosen?: boolean }): ReactElement {
@@ -32,14 +33,9 @@ export function CardHead({
   return (
     <Inline wrap gap="gap">
       <IconWell name={icon} tone={iconTone} />
-      <Stack gap="hair" fill style={{ minWidth }}>
+      <Captioned caption={detail} style={{ minWidth }}>
         <Text variant="heading">{title}</Text>
-        {detail ? (
-          <Text variant="caption" tone="second">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+      </Captioned>
       {children}
     </Inline>
   );

@@ -6,6 +6,7 @@ import { useWording } from '../../hooks/useWording';
 import { RADII, SPACE, type StatusTone } from '../../lib/theme';
 import { device } from '../../store/device';
 import { Button } from './Button';
+import { Captioned } from './Captioned';
 import { Icon, type IconName } from './Icon';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
@@ -37,14 +38,9 @@ export function Notice({
     >
       <Inline>
         <Icon name={icon} tone={tone} />
-        <Stack gap="hair" fill>
+        <Captioned caption={detail}>
           <Text variant="row">{title}</Text>
-          {detail ? (
-            <Text variant="caption" tone="second">
-              {detail}
-            </Text>
-          ) : null}
-        </Stack>
+        </Captioned>
       </Inline>
       {children}
     </Stack>

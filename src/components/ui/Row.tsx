@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 import { stylesFromPalette, usePalette } from '../../hooks/usePalette';
 import { RADII, SPACE, type Tone } from '../../lib/theme';
+import { Captioned } from './Captioned';
 import { Icon, type IconName } from './Icon';
-import { Stack } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,16 +21,11 @@ export function Row({ label, detail, icon, tone, children }: RowProps): ReactEle
   return (
     <View style={styles.row}>
       {icon && <Icon name={icon} tone={tone} />}
-      <Stack gap="hair" fill style={styles.words}>
+      <Captioned caption={detail} style={styles.words}>
         <Text variant="row" tone={tone}>
           {label}
         </Text>
-        {detail ? (
-          <Text variant="caption" tone="second">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+      </Captioned>
       {children}
     </View>
   );

@@ -11,6 +11,7 @@ import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
 import { COLUMN, SPACE, type StatusTone } from '../../lib/theme';
 import { IconButton } from './Button';
+import { Captioned } from './Captioned';
 import { Haze } from './Haze';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
@@ -48,16 +49,11 @@ export function Screen({
       {title !== undefined && (
         <Inline gap="tight" style={styles.header}>
           {onBack && <IconButton icon="left" label={t.common.back} onPress={onBack} />}
-          <Stack gap="hair" fill style={onBack && styles.besideBack}>
+          <Captioned caption={subtitle} style={onBack && styles.besideBack}>
             <Text role="heading" variant={onBack ? 'heading' : 'title'}>
               {title}
             </Text>
-            {subtitle ? (
-              <Text variant="caption" tone="second">
-                {subtitle}
-              </Text>
-            ) : null}
-          </Stack>
+          </Captioned>
           {actions}
         </Inline>
       )}

@@ -3,10 +3,10 @@ import type { Judgement } from '../../domain/sensor/judgeFrame';
 import { SensorError, type SensorLink } from '../../services/sensor/sensorLink';
 import type { FrameRecorder } from './frameRecorder';
 
-export const FIRST_FRAME_TIMEOUT_MS = 10_000;
+const FIRST_FRAME_TIMEOUT_MS = 10_000;
 
 /** One damaged frame among good ones is not worth a word. */
-export const UNREADABLE_AFTER_MS = 2000;
+const UNREADABLE_AFTER_MS = 2000;
 
 export interface SensorVisit {
   link: SensorLink;

@@ -3,7 +3,7 @@ import { batteryFittedAt } from '../readings/battery';
 import type { Vehicle } from '../vehicle/vehicle';
 import { systemVoltsOf } from '../vehicle/voltageLimits';
 
-export const LIKE_TEMPERATURE_C = 5;
+const LIKE_TEMPERATURE_C = 5;
 /** Of three starts the middle one counts, so a single odd start changes nothing. */
 const STARTS_COMPARED = 3;
 const WEAKER_BY_MV_PER_12_V = 500;

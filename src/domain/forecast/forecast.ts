@@ -5,7 +5,7 @@ import type { Reading } from '../readings/reading';
 import type { Vehicle } from '../vehicle/vehicle';
 import type { DrainRate } from './drainRate';
 
-export const HIGH_DRAIN_MA = 50;
+const HIGH_DRAIN_MA = 50;
 /** A drain is flagged only if even the low end of its range is above what a healthy vehicle draws. */
 const USUAL_DRAIN_MA = 30;
 /** A range whose far end is further off than this many times its near end helps nobody. */

@@ -17,7 +17,7 @@ const LATE_NOTICE_MS = 5 * SECOND_MS;
 /** How many notices of a kind may come at one moment before they become one. */
 const MOST_APART = { deadline: 3, drainForecast: 1, noRecentReading: 1 } as const;
 
-export type NoticeKind = keyof typeof MOST_APART;
+type NoticeKind = keyof typeof MOST_APART;
 
 export interface NoticeItem {
   kind: NoticeKind;

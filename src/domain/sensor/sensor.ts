@@ -10,7 +10,6 @@ export const sensorSchema = z.object({
   firmware: z.string(),
   pairedAt: z.number(),
 });
-export type Sensor = z.infer<typeof sensorSchema>;
 
 export interface NearbySensor {
   /** In upper case. */

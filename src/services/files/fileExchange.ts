@@ -1,4 +1,4 @@
-export interface PickedFile {
+interface PickedFile {
   name: string;
   /** Known before reading, so that a file past the limit is refused at once. */
   sizeBytes: number;
