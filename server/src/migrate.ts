@@ -7,7 +7,7 @@ import { inTransaction } from './database/pool';
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url)).replaceAll('\\', '/');
 
 /** All or nothing, and under a lock, so that servers can start together. */
-export function migrate(pool: Pool): Promise<void> {
+export function migrate(pool: Pool, upTo = 'max'): Promise<void> {
   return inTransaction(pool, async (db) => {
     await db.query('set local statement_timeout = 0');
     await db.query(`select pg_advisory_xact_lock(hashtext('migrations'))`);
@@ -20,6 +20,6 @@ export function migrate(pool: Pool): Promise<void> {
     if ((await runner.getMigrations()).length === 0) {
       throw new Error(`No migrations in ${MIGRATIONS}. Deploy that folder beside dist.`);
     }
-    await runner.migrate();
+    await runner.migrate(upTo);
   });
 }
