@@ -115,6 +115,38 @@ describe.each([
     });
   });
 
+  test('sends back the vehicle of an invalid write, which the phone would otherwise take for lost', async () => {
+    const { owner, vehicleId } = await ownerOfOne();
+    const { cursor } = await sync(owner, {});
+    const writes = [rawWrite('vehicle.edit', vehicleId, { year: 1 })];
+    expect(await sync(owner, { cursor, writes })).toMatchObject({
+      results: [{ status: 400 }],
+      vehicles: [{ id: vehicleId }],
+    });
+  });
+
+  test.each([DAY_MS, -DAY_MS])(
+    'keeps the true times of writes queued before a clock that is %i ms off is set right',
+    async (wrongBy) => {
+      let offsetMs = wrongBy;
+      const phone = await HeadlessPhone.signIn(backend, undefined, {
+        now: () => Date.now() + offsetMs,
+      });
+      const vehicleId = await phone.addVehicle();
+      await phone.sync();
+      const reading = sampleReading(phone.replica.now());
+      await phone.replica.record(vehicleId, reading);
+      await phone.submit({ type: 'vehicle.edit', vehicleId, data: { name: 'Renamed' } });
+
+      offsetMs = 0;
+      await phone.sync();
+      expect(phone.replica.vehicle(vehicleId)).toMatchObject({
+        name: 'Renamed',
+        battery: { latest: reading },
+      });
+    },
+  );
+
   test('merges edits field by field, the later updatedAt winning', async () => {
     const [phone, id] = [await signIn(), randomUUID()];
     const ago = (minutes: number) => Date.now() - minutes * MINUTE_MS;

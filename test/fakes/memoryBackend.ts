@@ -12,19 +12,14 @@ import { forgetPerson } from '../../src/domain/sharing/invites';
 import { clockSkewOf } from '../../src/domain/sync/clock';
 import {
   HISTORY_WINDOW_MS,
+  vehiclesNamedIn,
   type HistoryPage,
   type HistoryRequest,
   type SyncReply,
   type SyncRequest,
   type WriteResult,
 } from '../../src/domain/sync/protocol';
-import {
-  checkSubmission,
-  settleWrites,
-  validWritesIn,
-  type Ledger,
-} from '../../src/domain/sync/settleWrites';
-import { vehicleIdsIn } from '../../src/domain/sync/write';
+import { checkSubmission, settleWrites, type Ledger } from '../../src/domain/sync/settleWrites';
 import type { Vehicle } from '../../src/domain/vehicle/vehicle';
 
 export interface MemoryAccount {
@@ -120,16 +115,17 @@ export class MemoryBackend {
 
     const { profile } = account;
     const since = Number(request.cursor) || 0;
-    const writes = validWritesIn(submissions);
-    const named = vehicleIdsIn(writes);
+    const named = vehiclesNamedIn(request);
     const visible = this.allVehicles().filter((vehicle) => roleOf(vehicle, profile));
     const ids = visible.map(({ id }) => id);
     const sendsProfile =
-      account.profileChangedAt > since || writes.some(({ type }) => type === 'profile.edit');
+      account.profileChangedAt > since ||
+      request.writes.some(({ type }) => type === 'profile.edit');
     return {
       cursor: String(this.changes),
       more: false,
       epoch: this.epoch,
+      syncedAt: clock.now,
       clockSkewMs: clock.skewMs,
       results,
       vehicles: visible

@@ -30,6 +30,7 @@ const WEIGHT_OF_ACTION = {
   killDuringSync: 5,
   killSoon: 2,
   relaunch: 1,
+  correctClock: 1,
   fillOrFreeStorage: 2,
   openHistory: 2,
   dismissRefusals: 1,

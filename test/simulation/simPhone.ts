@@ -32,7 +32,7 @@ export class SimPhone {
   constructor(
     private readonly backend: TestBackend,
     readonly email: string,
-    private readonly clockOffsetMs: number,
+    public clockOffsetMs: number,
   ) {}
 
   /** Signs in again if the session is gone, for which the user frees storage. */
@@ -40,6 +40,7 @@ export class SimPhone {
     this.storage = Object.assign(new MemoryStore(this.storage.values), { full: this.storage.full });
     const stores = { storage: this.storage, tokenStore: this.tokenStore };
     let session = await resumeSession(stores);
+    const signsIn = !session;
     if (!session) {
       this.storage.full = false;
       await storeSession(stores, (session = await this.backend.session(this.email)));
@@ -54,6 +55,7 @@ export class SimPhone {
       createApiClient(this.backend.url, { fetch: this.fetch }, session.token),
       now,
     );
+    if (signsIn) await this.sync();
   }
 
   /** Resolves with the write's id if the screen would have called it saved. */

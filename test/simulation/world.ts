@@ -34,7 +34,7 @@ export class World {
   }
 
   async play(steps: readonly SimStep[]): Promise<void> {
-    for (const phone of this.phones) await phone.launch().then(() => phone.sync());
+    for (const phone of this.phones) await phone.launch();
     const opening = OPENING.map((action): SimStep => ({
       action,
       phone: 0,
@@ -118,6 +118,7 @@ export class World {
       killDuringSync: syncAfter(() => (phone.storage.changesLeft = choice % 5)),
       killSoon: () => (phone.storage.changesLeft = choice),
       relaunch: () => phone.launch(),
+      correctClock: () => (phone.clockOffsetMs = 0),
       fillOrFreeStorage: () => (phone.storage.full = !phone.storage.full),
       openHistory: () => vehicle && phone.save((replica) => replica.watchHistory(vehicle.id)),
       dismissRefusals: () => phone.dismissRefusals(),

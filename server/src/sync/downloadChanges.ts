@@ -4,11 +4,11 @@ import { roleOf, vehicleAsSeenBy } from '../../../src/domain/sharing/access';
 import {
   HISTORY_WINDOW_MS,
   pageSizes,
+  vehiclesNamedIn,
   type RemainingVehicles,
   type SyncReply,
   type SyncRequest,
 } from '../../../src/domain/sync/protocol';
-import { vehicleIdsIn, type Write } from '../../../src/domain/sync/write';
 import { findProfile } from '../accounts/accountRepository';
 import type { Queryable } from '../database/pool';
 import { visibleVehicleIds } from '../vehicles/findVehicles';
@@ -24,7 +24,6 @@ export async function downloadChanges(
   db: Queryable,
   actor: Actor,
   request: SyncRequest,
-  writes: readonly Write[],
   now: number,
 ): Promise<Omit<SyncReply, 'results' | 'clockSkewMs'>> {
   const sizes = pageSizes(request.pageScale);
@@ -39,7 +38,7 @@ export async function downloadChanges(
     cursor?.owners ?? {},
     sizes.vehicles,
   );
-  const loaded = await loadVehicles(db, [...changed.ids, ...vehicleIdsIn(writes)]);
+  const loaded = await loadVehicles(db, [...changed.ids, ...vehiclesNamedIn(request)]);
 
   const listFrom = !cursor || mayHaveLostVehicles(cursor, owners) ? '' : cursor.listAfter;
   const remaining =
@@ -47,13 +46,15 @@ export async function downloadChanges(
   const listAfter = remaining?.upTo === LAST_ID ? undefined : remaining?.upTo;
 
   const sendsProfile =
-    cursor?.profileVersion !== profileVersion || writes.some(({ type }) => type === 'profile.edit');
+    cursor?.profileVersion !== profileVersion ||
+    request.writes.some(({ type }) => type === 'profile.edit');
   const window = { since: now - HISTORY_WINDOW_MS, budget: sizes.readings };
 
   return {
     cursor: encodeCursor({ scope, profileVersion, owners: changed.positions, listAfter }),
     more: changed.more || listAfter !== undefined,
     epoch,
+    syncedAt: now,
     vehicles: loaded.flatMap((vehicle) =>
       roleOf(vehicle, actor) ? vehicleAsSeenBy(vehicle, actor) : [],
     ),

@@ -1,7 +1,7 @@
 import { ALERT_PAGE_SIZE } from '../../../src/domain/alerts/archiveAlerts';
 import { requireAccess } from '../../../src/domain/sharing/access';
 import { clockSkewOf } from '../../../src/domain/sync/clock';
-import { checkSubmission, validWritesIn } from '../../../src/domain/sync/settleWrites';
+import { checkSubmission } from '../../../src/domain/sync/settleWrites';
 import type { ServerContext } from '../context';
 import { inSnapshot, inTransaction } from '../database/pool';
 import type { Handlers } from '../http/handlers';
@@ -18,9 +18,7 @@ export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'old
         submissions.length > 0
           ? await inTransaction(pool, (db) => uploadWrites(db, actor, submissions, clock))
           : [];
-      const changes = await inSnapshot(pool, (db) =>
-        downloadChanges(db, actor, body, validWritesIn(submissions), clock.now),
-      );
+      const changes = await inSnapshot(pool, (db) => downloadChanges(db, actor, body, clock.now));
       return { ...changes, results, clockSkewMs: clock.skewMs };
     },
 

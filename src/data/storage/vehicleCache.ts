@@ -19,6 +19,8 @@ const positionSchema = z.object({
   cursor: z.string().nullable(),
   epoch: z.string().nullable(),
   skewMs: z.number(),
+  /** By the server's clock. */
+  syncedAt: z.number().nullable(),
   hasSynced: z.boolean(),
   profile: profileSchema,
 });
@@ -46,7 +48,14 @@ export class VehicleCache {
       // Compiled, since the first screen waits while every vehicle is checked.
       storage.readMany(keys, z.compile(cachedVehicleSchema)),
     ]);
-    const position = stored ?? { cursor: null, epoch: null, skewMs: 0, hasSynced: false, profile };
+    const position = stored ?? {
+      cursor: null,
+      epoch: null,
+      skewMs: 0,
+      syncedAt: null,
+      hasSynced: false,
+      profile,
+    };
     if (damaged.length > 0) {
       // The cursor goes first: without one, the next sync brings the damaged vehicles again.
       await storage.remove([POSITION_KEY]);
@@ -95,9 +104,9 @@ export class VehicleCache {
       if (appliedIds.has(id)) this.unsaved.get(VEHICLE_FOLDER + vehicleId)?.includes.push(id);
     }
 
-    const { cursor, epoch, clockSkewMs: skewMs, profile = this.position.profile } = reply;
+    const { cursor, epoch, clockSkewMs: skewMs, syncedAt, profile = this.position.profile } = reply;
     const hasSynced = this.position.hasSynced || !reply.more;
-    this.position = { cursor, epoch, skewMs, hasSynced, profile };
+    this.position = { cursor, epoch, skewMs, syncedAt, hasSynced, profile };
     if (await this.flush()) return;
     await makeRoom();
     await this.flush();

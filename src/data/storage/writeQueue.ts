@@ -129,7 +129,7 @@ function joinBatches(batch: Write, next: Write): Write | null {
   const fits = batch.data.stepMs.length + next.data.stepMs.length <= LIMITS.readingsPerWrite;
   const step = next.data.stepMs[0]! - lastTakenAt(batch.data.stepMs);
   // The server corrects a batch's times as one, so a clock that jumped starts a new batch.
-  if (!fits || step <= 0 || step > HOUR_MS) return null;
+  if (!fits || batch.sensorId !== next.sensorId || step <= 0 || step > HOUR_MS) return null;
   const data = packReadings([...unpackReadings(batch.data), ...unpackReadings(next.data)]);
   return { ...next, id: batch.id, data };
 }

@@ -4,7 +4,6 @@ import { packReadings } from '../../domain/readings/columns';
 import { weighReading } from '../../domain/readings/keepReadings';
 import type { Reading } from '../../domain/readings/reading';
 import { requireAccess } from '../../domain/sharing/access';
-import type { ClockView } from '../../domain/sync/clock';
 import type { HistoryRequest, SyncReply } from '../../domain/sync/protocol';
 import { parseWrite } from '../../domain/sync/settleWrites';
 import { vehicleIdsIn, type Change, type Write } from '../../domain/sync/write';
@@ -17,7 +16,7 @@ import { HistoryFiles, type HistoryFile } from '../storage/historyFiles';
 import { VehicleCache } from '../storage/vehicleCache';
 import { WriteQueue, type QueuedWrite, type Upload } from '../storage/writeQueue';
 import { applyToView, copyOfView, putInView, replayOnView, type QueuedView } from './queuedView';
-import { lastQueuedTimes, timeOfChange } from './writeTime';
+import { lastQueuedTimes, phoneClock, timesOfChange, type PhoneClock } from './writeTime';
 
 export interface ReplicaState {
   profile: Profile;
@@ -70,7 +69,7 @@ export class Replica {
       ...this.view,
       histories: new Map(this.history.watchedFiles()),
       historyBehind: this.missingHistory('watched').map(({ vehicleId }) => vehicleId),
-      skewMs: this.cache.position.skewMs,
+      skewMs: this.clock().skewMs,
       unsent: this.queue.unsent(),
       refused: this.queue.refused(),
       hasSynced: this.cache.position.hasSynced,
@@ -79,7 +78,7 @@ export class Replica {
 
   /** The time by the server's clock, as far as the last sync could tell. */
   now(): number {
-    return this.device.now() + this.cache.position.skewMs;
+    return this.clock().now;
   }
 
   /** Throws a Refusal if the account does not see it. */
@@ -95,12 +94,14 @@ export class Replica {
   /** Queues a live reading under the 5-minute rule. Its time is by the server's clock. */
   record(vehicleId: string, reading: Reading): Promise<void> {
     return this.inTurn(() => {
-      const weight = weighReading(this.vehicle(vehicleId), reading);
-      const data = { ...reading, takenAt: reading.takenAt - this.cache.position.skewMs };
+      const vehicle = this.vehicle(vehicleId);
+      const weight = weighReading(vehicle, reading);
+      const source = { vehicleId, sensorId: vehicle.sensor?.id };
+      const data = { ...reading, takenAt: reading.takenAt - this.clock().skewMs };
       const change: Change =
         weight === 'history'
-          ? { type: 'readings.add', vehicleId, data: packReadings([data]) }
-          : { type: 'readings.latest', vehicleId, data };
+          ? { type: 'readings.add', ...source, data: packReadings([data]) }
+          : { type: 'readings.latest', ...source, data };
       const passing = weight === 'passing';
       return this.enqueue([change], ([entry]) => this.queue.addReading({ ...entry!, passing }));
     });
@@ -143,7 +144,7 @@ export class Replica {
 
       const retimedIds = reply.clockSkewMs === skewMs ? [] : vehicleIdsIn(this.unsentWrites());
       const staleIds = [...lostIds, ...retimedIds, ...reply.vehicles.map(({ id }) => id)];
-      if (staleIds.length > 0 || reply.profile) this.rebuildView(staleIds);
+      if (staleIds.length + sent.length > 0 || reply.profile) this.rebuildView(staleIds);
       if (reply.history.length > 0) await this.history.merge(reply.history, this.now());
     });
   }
@@ -169,8 +170,8 @@ export class Replica {
     const view = copyOfView(this.view);
     const queuedTimes = lastQueuedTimes(this.unsentWrites());
     const entries = changes.map((change) => {
-      const updatedAt = new Date(timeOfChange(change, view, queuedTimes, clock)).toISOString();
-      const write = parseWrite({ ...change, id: this.device.newId(), updatedAt }, clock.now);
+      const times = timesOfChange(change, view, queuedTimes, clock);
+      const write = parseWrite({ ...change, ...times, id: this.device.newId() }, clock.now);
       const nameNow = (): string | undefined => view.vehicles.get(write.vehicleId ?? '')?.name;
       const nameBefore = nameNow();
       applyToView(view, write, clock);
@@ -199,7 +200,7 @@ export class Replica {
     return this.queue.unsent().map(({ write }) => write);
   }
 
-  private clock(): ClockView {
-    return { now: this.now(), skewMs: this.cache.position.skewMs };
+  private clock(): PhoneClock {
+    return phoneClock(this.device.now(), this.cache.position);
   }
 }

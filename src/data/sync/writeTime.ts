@@ -2,26 +2,46 @@ import { CLOCK_TOLERANCE_MS, type ClockView } from '../../domain/sync/clock';
 import type { Change, Write } from '../../domain/sync/write';
 import type { QueuedView } from './queuedView';
 
+export type PhoneClock = ClockView & { syncedAt: number | null };
+
+/** A skew that would put the present before the last sync is out of date: the clock was set since. */
+export function phoneClock(
+  deviceNow: number,
+  { skewMs, syncedAt }: Omit<PhoneClock, 'now'>,
+): PhoneClock {
+  const holds = deviceNow + skewMs >= (syncedAt ?? 0) - CLOCK_TOLERANCE_MS;
+  return holds
+    ? { now: deviceNow + skewMs, skewMs, syncedAt }
+    : { now: deviceNow, skewMs: 0, syncedAt };
+}
+
 const recordOf = ({ type, vehicleId, data }: Change): string =>
   `${type.split('.')[0]}/${vehicleId}/${'id' in data ? data.id : ''}`;
 
-/** For each record, the time of its last queued write. */
+/** For each record, the time of its last queued write, by the server's clock. */
 export function lastQueuedTimes(writes: readonly Write[]): Map<string, number> {
-  return new Map(writes.map((write) => [recordOf(write), Date.parse(write.updatedAt)]));
+  return new Map(
+    writes.map((write) => [
+      recordOf(write),
+      Date.parse(write.updatedAt) + (write.clock?.skewMs ?? 0),
+    ]),
+  );
 }
 
 /**
  * When a change is made, by the phone's clock. An edit must not lose to what it was made on top of:
  * this phone's own queued write, or a value from a phone whose clock runs a little ahead.
  */
-export function timeOfChange(
+export function timesOfChange(
   change: Change,
   view: QueuedView,
   queuedTimes: ReadonlyMap<string, number>,
-  { now, skewMs }: ClockView,
-): number {
+  { now, skewMs, syncedAt }: PhoneClock,
+): Pick<Write, 'updatedAt' | 'clock'> {
   const afterSeen = Math.min(lastEditSeen(change, view) + 1, now + CLOCK_TOLERANCE_MS);
-  return Math.max(Math.max(now, afterSeen) - skewMs, queuedTimes.get(recordOf(change)) ?? 0);
+  const at = Math.max(now, afterSeen, queuedTimes.get(recordOf(change)) ?? 0);
+  const updatedAt = new Date(at - skewMs).toISOString();
+  return syncedAt === null ? { updatedAt } : { updatedAt, clock: { skewMs, syncedAt } };
 }
 
 function lastEditSeen(change: Change, { profile, vehicles }: QueuedView): number {

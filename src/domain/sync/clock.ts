@@ -17,9 +17,17 @@ export interface ClockView {
   skewMs: number;
 }
 
-/** What to add to a write's times. One made under a clock that was since set back ends at now. */
+/**
+ * What to add to a write's times. The skew from before it was made holds if that puts it between
+ * that sync and now; otherwise the clock had been set by then. No write ends up in the future.
+ */
 export function shiftOf(write: Write, { now, skewMs }: ClockView): number {
   const newest = newestTimeIn(write);
+  if (write.clock) {
+    const at = newest + write.clock.skewMs;
+    const fits = at >= write.clock.syncedAt - CLOCK_TOLERANCE_MS && at <= now + CLOCK_TOLERANCE_MS;
+    if (fits) return write.clock.skewMs;
+  }
   return newest + skewMs > now + CLOCK_TOLERANCE_MS ? now - newest : skewMs;
 }
 

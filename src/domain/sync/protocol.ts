@@ -43,6 +43,11 @@ export const syncRequestSchema = z.object({
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
+/** Invalid writes count too: a phone takes a vehicle that is named but not sent back for lost. */
+export function vehiclesNamedIn({ writes }: SyncRequest): string[] {
+  return writes.flatMap(({ vehicleId }) => idSchema.safeParse(vehicleId).data ?? []);
+}
+
 const writeResultSchema = z.object({
   id: z.string(),
   /** An HTTP code: 200, or the 4xx of `reason`. Either is final. */
@@ -71,7 +76,8 @@ export const syncReplySchema = z.object({
   more: z.boolean(),
   /** Changes when a backup is restored, after which history versions mean something else. */
   epoch: z.string(),
-  /** What the server added to the phone's times. */
+  syncedAt: z.number(),
+  /** How far the phone's clock is behind the server's. */
   clockSkewMs: z.number(),
   results: z.array(writeResultSchema),
   /** The changed vehicles, and every visible one that `results` names. */

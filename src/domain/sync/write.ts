@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { profileEditSchema, type ProfileEdit } from '../account/profile';
 import { alertTypeSchema, type AlertType } from '../alerts/alert';
-import { idSchema, instantSchema, isoInstantSchema } from '../common/fields';
+import { idSchema, instantSchema, isoInstantSchema, serialSchema } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { readingColumnsSchema, type ReadingColumns } from '../readings/columns';
 import { readingSchema, type Reading } from '../readings/reading';
@@ -47,6 +47,10 @@ type WriteStamp = {
   id: string;
   /** ISO 8601, by the phone's clock. */
   updatedAt: string;
+  /** What the phone's last sync before this write measured, in case its clock is set in between. */
+  clock?: { skewMs: number; syncedAt: number };
+  /** The sensor that a write's readings came from. */
+  sensorId?: string;
 };
 
 /** A change with the id and time that make it safe to send twice. */
@@ -89,6 +93,8 @@ function buildWriteSchema(currentYear: number): z.ZodType<Write> {
       type: z.literal(type),
       ...(type !== 'profile.edit' && { vehicleId: idSchema }),
       updatedAt: isoInstantSchema,
+      clock: z.object({ skewMs: z.int(), syncedAt: instantSchema }).optional(),
+      ...(type.startsWith('readings.') && { sensorId: serialSchema.optional() }),
       data,
     }),
   );
