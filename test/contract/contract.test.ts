@@ -258,6 +258,19 @@ describe.each([
     expect(await first.owner.downloadHistory(first.vehicleId)).toEqual([]);
   });
 
+  test('keeps what a sensor sent before it left a vehicle, and refuses what it sent after', async () => {
+    const { owner, vehicleId } = await ownerOfOne();
+    await owner.api('pairSensor', { body: { vehicleId, serial: freshSerial(), kind: 'kit' } });
+    await owner.sync();
+    await owner.replica.record(vehicleId, sampleReading(Date.now() - 1000));
+    await owner.api('unpairSensor', { params: { id: vehicleId } });
+    await owner.replica.record(vehicleId, sampleReading(Date.now() + 1000, { voltageMv: 25_400 }));
+    await owner.sync();
+
+    expect(owner.replica.vehicle(vehicleId).battery.latest?.voltageMv).toBe(12_600);
+    expect(owner.replica.state().refused).toMatchObject([{ refused: 'sensorMoved' }]);
+  });
+
   test('keeps an invite pending until the vehicle is opened, and tells nobody more than they may know', async () => {
     const { owner, vehicleId } = await ownerOfOne();
     const email = freshAddress();

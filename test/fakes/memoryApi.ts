@@ -46,7 +46,7 @@ function routesOf(data: MemoryBackend, catalog: readonly CatalogEntry[]): FakeRo
       );
     },
     unpairSensor: ({ params }, { profile }) =>
-      data.save([unpairSensor(data.find(params.id), profile)]),
+      data.save([unpairSensor(data.find(params.id), profile, data.now())]),
     invite: ({ params, body }, { profile }) =>
       data.save([inviteViewer(data.find(params.id), profile, body.email)]),
     inviteToMany: ({ body }, { profile }) =>

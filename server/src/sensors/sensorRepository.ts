@@ -1,4 +1,5 @@
 import type { Pool } from 'pg';
+import { withoutSensor } from '../../../src/domain/sensor/pairing';
 import { inTransaction, rowsOf, type Queryable } from '../database/pool';
 import { checkOutVehicles } from '../vehicles/checkOutVehicles';
 
@@ -16,6 +17,6 @@ export function releaseSensor(pool: Pool, serial: string): Promise<void> {
     const [holder] = checkedOut.vehicles.values();
     if (holder?.sensor?.id !== serial.toUpperCase())
       throw new Error(`No vehicle has the sensor ${serial}.`);
-    await checkedOut.save([{ ...holder, sensor: null }]);
+    await checkedOut.save([withoutSensor(holder, Date.now())]);
   });
 }

@@ -27,7 +27,7 @@ export function sensorRoutes({
     unpairSensor: ({ actor, params }) =>
       inTransaction(pool, async (db) => {
         const { vehicles, save } = await checkOutVehicles(db, [params.id], actor.id);
-        await save([unpairSensor(vehicles.get(params.id), actor)]);
+        await save([unpairSensor(vehicles.get(params.id), actor, now())]);
         return DONE;
       }),
   };

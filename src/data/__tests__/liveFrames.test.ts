@@ -73,6 +73,14 @@ describe('the alternator', () => {
     expect(await sensor.synced()).toMatchObject({ status, alerts });
   });
 
+  test('closes a brief dip whose end only the next connection sees', async () => {
+    const sensor = await connected();
+    await sensor.send(12_900, { alternator: 2 }, 3);
+    sensor.reconnect();
+    await sensor.send(14_200);
+    expect((await sensor.synced()).alerts).toEqual(['alternatorLow dip']);
+  });
+
   test('says that it is checking while a fault has not held', async () => {
     const sensor = await connected();
     await sensor.send(14_200);

@@ -7,6 +7,9 @@ import type { Replica } from '../sync/replica';
 /** Resolves once the frame's writes are queued, with null for a frame that was dropped. */
 export type FrameRecorder = (bytes: Uint8Array) => Promise<Judgement | null>;
 
+/** By vehicle, so that a dip still closes its alert when Read now takes over from a quiet read. */
+const firstFaults = new Map<string, Judgement['firstFault']>();
+
 /** Decodes, judges and queues the frames of one connection. */
 export function createFrameRecorder(replica: Replica, vehicleId: string): FrameRecorder {
   const inTurn = oneAtATime();
@@ -21,7 +24,15 @@ export function createFrameRecorder(replica: Replica, vehicleId: string): FrameR
       // A reading's time is its id, and Bluetooth can deliver two frames in one millisecond.
       const lastAt = previous?.reading.takenAt ?? 0;
       const at = arrivedAt <= lastAt && lastAt - arrivedAt < 1000 ? lastAt + 1 : arrivedAt;
-      const judgement = (previous = judgeFrame(previous, frame, replica.vehicle(vehicleId), at));
+      const earlierFault = firstFaults.get(vehicleId) ?? null;
+      const judgement = (previous = judgeFrame(
+        previous,
+        frame,
+        replica.vehicle(vehicleId),
+        at,
+        earlierFault,
+      ));
+      firstFaults.set(vehicleId, judgement.firstFault);
 
       await replica.record(vehicleId, judgement.reading);
       if (judgement.endedDip) {

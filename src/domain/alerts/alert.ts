@@ -12,7 +12,7 @@ export type AlertType = z.infer<typeof alertTypeSchema>;
 
 export const alertSchema = z.object({
   id: z.string(),
-  /** The reading that began the current episode. History always keeps it. */
+  /** The reading that opened it, or last opened it again. History always keeps it. */
   readingId: z.string(),
   type: alertTypeSchema,
   severity: z.enum(['warning', 'critical']),
@@ -29,7 +29,7 @@ export const alertSchema = z.object({
   /** The newest reading that showed the fault. */
   lastSeenAt: z.number(),
   recoveredAt: z.number().nullable(),
-  /** The episode was a connection's first frame catching a dip that ended within 30 s. */
+  /** It closed itself: a connection's first frame caught a dip that ended within 30 s. */
   briefDip: z.boolean(),
 });
 export type Alert = z.infer<typeof alertSchema>;

@@ -2,6 +2,7 @@ import { FAULT_HOLD_MS } from '../sensor/alternator';
 import { CLOCK_TOLERANCE_MS } from '../sync/clock';
 import type { Vehicle } from '../vehicle/vehicle';
 import { isOpenAlert, isSameEpisode, type Alert, type AlertType } from './alert';
+import { ALERT_RULES } from './alertRules';
 
 function changeOpenAlert(
   vehicle: Vehicle,
@@ -22,7 +23,9 @@ export function acknowledgeEpisode(
   at: number,
 ): Vehicle {
   return changeOpenAlert(vehicle, type, (open) =>
-    isSameEpisode(open, Math.min(seenAt, at + CLOCK_TOLERANCE_MS))
+    isSameEpisode(open, Math.min(seenAt, at + CLOCK_TOLERANCE_MS)) &&
+    // It can arrive so late that the fault has been seen again after its quiet time.
+    open.lastSeenAt - at < ALERT_RULES[type].quietMs
       ? { ...open, state: 'acknowledged', ackBy: userId, ackAt: at }
       : open,
   );
@@ -31,8 +34,9 @@ export function acknowledgeEpisode(
 export function closeBriefDip(vehicle: Vehicle, type: AlertType): Vehicle {
   return changeOpenAlert(vehicle, type, (open) => {
     if (open.recoveredAt === null || open.recoveredAt - open.episodeAt > FAULT_HOLD_MS) return open;
-    // An earlier episode that nobody acknowledged was real, and keeps the alert listed.
-    const onlyEpisode = open.createdAt === open.episodeAt;
-    return { ...open, briefDip: true, state: onlyEpisode ? 'acknowledged' : 'open' };
+    const { createdAt } = open;
+    if (createdAt === open.episodeAt) return { ...open, briefDip: true, state: 'acknowledged' };
+    // It was real before the dip, and nobody acknowledged that, so it goes back to that episode.
+    return { ...open, episodeAt: createdAt, episodeAfter: createdAt - 1 };
   });
 }

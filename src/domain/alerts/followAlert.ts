@@ -96,13 +96,16 @@ function noteRecovery(trail: AlertTrail, at: number): void {
   if (!current) return;
   if (at > current.lastSeenAt) {
     current.recoveredAt = Math.min(current.recoveredAt ?? at, at);
-  } else if (current.ackAt !== null && current.ackAt < at && at < current.episodeAt) {
-    // A late upload shows that the acknowledgement was for an earlier episode.
-    Object.assign(current, { state: 'open', ackBy: null, ackAt: null, episodeAfter: at });
-  } else if (at < current.episodeAt) {
-    current.episodeAfter = Math.max(current.episodeAfter, at);
-  } else if (!isOpenAlert(current)) {
-    // It recovered unnoticed while silenced, so the next reading with the fault is a relapse.
-    current.recoveredAt ??= at;
+  } else if (at > current.episodeAfter && at < current.lastSeenAt) {
+    splitEpisodeAt(current, at);
   }
+}
+
+/** A late upload shows a recovery before the fault was last seen, which makes that a relapse. */
+function splitEpisodeAt(alert: Alert, at: number): void {
+  alert.episodeAfter = at;
+  const acknowledgedEarlier = alert.ackAt !== null && alert.ackAt < at;
+  if (!isOpenAlert(alert) && !acknowledgedEarlier) return;
+  const episodeAt = alert.episodeAt > at ? alert.episodeAt : alert.lastSeenAt;
+  Object.assign(alert, { state: 'open', ackBy: null, ackAt: null, episodeAt });
 }

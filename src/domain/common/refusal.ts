@@ -11,6 +11,7 @@ const STATUS_OF = {
   alreadyExists: 409,
   ownAddress: 409,
   sensorTaken: 409,
+  sensorMoved: 409,
   sensorOnOwnVehicle: 409,
   tooLarge: 413,
   limitReached: 422,

@@ -29,7 +29,7 @@ export function alertNews(
 }
 
 function deservesNotice(vehicle: Vehicle, alert: Alert, profile: Profile): boolean {
-  if (!isOpenAlert(alert) || alert.briefDip || roleOf(vehicle, profile) === 'invited') return false;
+  if (!isOpenAlert(alert) || roleOf(vehicle, profile) === 'invited') return false;
   const outranked =
     alert.type === 'lowCharge' &&
     wantsTopic(profile, 'deepDischarge') &&

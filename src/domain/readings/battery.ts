@@ -21,6 +21,8 @@ export const batterySummarySchema = z.object({
   drain: drainRecordSchema,
   /** When the battery was replaced, oldest first. Trends start at the last of these. */
   replacedAt: z.array(z.number()),
+  /** When a sensor last left the vehicle. What it sent after that is another battery's. */
+  sensorLeftAt: z.number().optional(),
 });
 export type BatterySummary = z.infer<typeof batterySummarySchema>;
 

@@ -29,12 +29,16 @@ export interface Judgement extends HeldStatus {
   unchargedSince: number | null;
 }
 
-/** Judges a connection's next good frame. `previous` is null for its first. */
+/**
+ * Judges a connection's next good frame. `previous` is null for its first, and `earlierFault` is
+ * the first frame's fault that the connection before did not see the end of.
+ */
 export function judgeFrame(
   previous: Judgement | null,
   frame: Frame,
   vehicle: Vehicle,
   at: number,
+  earlierFault: Judgement['firstFault'],
 ): Judgement {
   const { seq, ...values } = frame;
   const { battery } = vehicle;
@@ -57,7 +61,7 @@ export function judgeFrame(
   const charging = held.status === 'ok';
 
   const faultNow = isAlternatorFault(held.status) ? { fault: held.status, at } : null;
-  const firstFault = previous ? previous.firstFault : faultNow;
+  const firstFault = previous ? previous.firstFault : (faultNow ?? earlierFault);
   const dipEnded = charging && firstFault !== null && at - firstFault.at <= FAULT_HOLD_MS;
 
   const startedAt = crankedNow ? at : (previous?.unchargedSince ?? null);

@@ -12,6 +12,7 @@ import {
   deleteReminder,
   editReminder,
 } from '../reminders/changeReminders';
+import { readWhilePaired } from '../sensor/pairing';
 import { requireAccess, requireOwner } from '../sharing/access';
 import { acceptInvite } from '../sharing/invites';
 import { createVehicle, editVehicle } from '../vehicle/changeVehicle';
@@ -53,7 +54,8 @@ export function applyWrite(
   const vehicle = acceptInvite(requireAccess(found, actor), actor);
   if (isReadingsWrite(write)) {
     const fillSlots = write.type === 'readings.add';
-    return keepReadings(vehicle, readingsIn(write, context), { storedAt, fillSlots });
+    const readings = readWhilePaired(vehicle, write.sensorId, readingsIn(write, context));
+    return keepReadings(vehicle, readings, { storedAt, fillSlots });
   }
   return { vehicle: changed(vehicle, write, actor, at), kept: [] };
 }

@@ -44,6 +44,7 @@ const failure: Record<Failure, string> = {
   alreadyExists: 'That exists already.',
   ownAddress: 'That is your own address.',
   sensorTaken: SENSOR_TAKEN_REFUSAL,
+  sensorMoved: 'The sensor had left this vehicle by then.',
   sensorOnOwnVehicle: 'This sensor is paired with another of your vehicles.',
   tooLarge: 'That is too much to send at once.',
   limitReached: 'The limit is reached. Remove some to make room.',

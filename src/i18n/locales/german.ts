@@ -18,6 +18,7 @@ export const german: Dictionary = {
     alreadyExists: 'Das gibt es schon.',
     ownAddress: 'Das ist deine eigene Adresse.',
     sensorTaken: 'Sensor ist bei einem anderen Konto registriert',
+    sensorMoved: 'Der Sensor gehörte da nicht mehr zu diesem Fahrzeug.',
     sensorOnOwnVehicle: 'Dieser Sensor ist mit einem anderen deiner Fahrzeuge gekoppelt.',
     tooLarge: 'Das ist zu viel auf einmal.',
     limitReached: 'Die Grenze ist erreicht. Entferne Einträge, um Platz zu schaffen.',

@@ -17,6 +17,7 @@ export const italian: Dictionary = {
     alreadyExists: 'Esiste già.',
     ownAddress: 'Questo è il tuo indirizzo.',
     sensorTaken: 'Sensore registrato su un altro account',
+    sensorMoved: 'Il sensore non era più associato a questo veicolo.',
     sensorOnOwnVehicle: 'Questo sensore è associato a un altro tuo veicolo.',
     tooLarge: 'Sono troppi dati per un solo invio.',
     limitReached: 'Hai raggiunto il limite. Rimuovi qualche voce per fare spazio.',

@@ -104,8 +104,22 @@ describe('episodes', () => {
       .read(HOUR_MS, { alternator: 'ok' });
     story.read(DAY_MS, { alternator: 'low' }).read(DAY_MS + 5000, { alternator: 'ok' });
     story.write(DAY_MS + 5000, 'alert.closeDip', { type: 'alternatorLow' });
-    expect(story.vehicle.alerts).toMatchObject([{ state: 'open', briefDip: true }]);
+    expect(story.vehicle.alerts).toMatchObject([
+      { state: 'open', briefDip: false, episodeAt: STORY_START },
+    ]);
   });
+
+  test.each([
+    ['a recharge', HOUR_MS, 95],
+    ['a day', 2 * DAY_MS, 45],
+  ])(
+    'an acknowledgement uploaded late does not close the fault as seen again after %s',
+    (_, seenAgainAt, between) => {
+      const story = charges(45).read(seenAgainAt, { socPct: 30 });
+      story.acknowledge(1, 'lowCharge', 0).read(HOUR_MS / 2, { socPct: between });
+      expect(story.vehicle.alerts).toMatchObject([{ state: 'open', value: 30, recoveredAt: null }]);
+    },
+  );
 });
 
 describe('a fault in a late upload', () => {
