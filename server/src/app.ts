@@ -25,11 +25,11 @@ export async function buildApp(
   context: ServerContext,
   settings: ServerSettings,
 ): Promise<FastifyInstance> {
-  const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key, TRUSTED_PROXIES: proxies } = settings;
+  const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = settings;
   const app = fastify({
     logger: loggerOptions(settings.LOG_LEVEL),
     https: cert && key ? { cert: readFileSync(cert), key: readFileSync(key) } : null,
-    trustProxy: proxies.length > 0 && proxies,
+    trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 30_000,
     connectionTimeout: 90_000,

@@ -21,7 +21,8 @@ const environmentSchema = z
     HOST: z.string().default('127.0.0.1'),
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
-    TRUSTED_PROXIES: list,
+    // Behind an untrusted proxy all callers would share one IP, and so one allowance of codes.
+    TRUSTED_PROXIES: z.string().default('loopback'),
     ALLOWED_ORIGINS: list,
     LOG_LEVEL: z
       .enum(['silent', 'error', 'warn', 'info'], 'silent, error, warn or info')

@@ -128,6 +128,7 @@ async function agreesWithServer(logbook: Logbook, phone: SimPhone, onServer: Veh
   for (const id of logbook.visibleTo(phone.email)) {
     const { members, invites, ...shared } = onServer.find((vehicle) => vehicle.id === id)!;
     const shown = replica.vehicle(id);
+    if (!members.some(({ email }) => email === phone.email)) shared.reminders = [];
     expect(shown, 'a phone agrees with the server').toMatchObject({
       ...shared,
       members: members.map(({ userId }) => ({ userId })),

@@ -66,6 +66,13 @@ describe('a critical alert', () => {
     await finds(FLAT);
     await after(2 * MINUTE_MS);
     expect(countsFor(manager, driver, invitee)).toEqual([1, 1, 0]);
+
+    const opener = await backend.phone(invitee.email);
+    await opener.sync();
+    await opener.submit({ type: 'invite.accept', vehicleId: ids[0], data: {} });
+    await opener.sync();
+    await after(HOUR_MS);
+    expect(countsFor(invitee), 'nor once they accept').toEqual([0]);
   });
 
   test('shares one mail with the rest of the yard, even if reading it takes minutes', async () => {
@@ -114,6 +121,7 @@ describe('a critical alert', () => {
   test.each([
     [451, 'Try later', 1],
     [554, '5.7.1 Relay access denied', 1],
+    [550, '5.1.0 Sender address rejected', 1],
     [550, '5.1.1 No such mailbox', 0],
   ])(
     'after hours of SMTP answering %i %s is sent %i times',

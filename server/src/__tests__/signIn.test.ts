@@ -8,12 +8,12 @@ import { SESSION_IDLE_MS } from '../auth/sessions';
 import { deleteExpired } from '../database/deleteExpired';
 
 const backend = await backendForSuite({
-  settings: { TRUSTED_PROXIES: '127.0.0.1', LOG_LEVEL: 'silent' },
+  settings: { LOG_LEVEL: 'silent' },
 });
 const { pool } = backend.context;
 
-// Only ever written in a header, as the proxy in front of the server would.
-const [HOME_IP, STRANGER_IP] = ['127.0.1.1', '127.0.2.2'];
+// Documentation addresses, only ever written in a header, as a proxy on the server's host would.
+const [HOME_IP, STRANGER_IP] = ['192.0.2.1', '2001:db8::1'];
 
 let email: string;
 beforeEach(() => {
@@ -108,13 +108,13 @@ describe('the limits', () => {
     expect(codes.size).toBeGreaterThan(37);
   });
 
-  test('cannot be dodged with a forged forwarding header', async () => {
+  test('cannot be dodged with a forged forwarding header, or a neighbouring IPv6 address', async () => {
     await ask();
     for (const forged of ['127.0.3.1', '127.0.3.2']) {
       await guess(10, `${forged}, ${STRANGER_IP}`);
       backend.travel(15 * MINUTE_MS);
     }
-    expect(await guess(1, `127.0.3.3, ${STRANGER_IP}`)).toEqual([429]);
+    expect(await guess(1, '127.0.3.3, 2001:db8::2')).toEqual([429]);
   });
 
   test('cover invites', async () => {

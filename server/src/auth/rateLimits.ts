@@ -19,6 +19,7 @@ const RATE_LIMITS = {
   signInTriesFromIp: { most: 20, withinMs: DAY_MS },
   invitesSent: { most: 100, withinMs: HOUR_MS },
   invitesToOneAddress: { most: 30, withinMs: HOUR_MS },
+  invitesReceived: { most: 60, withinMs: HOUR_MS },
 } as const;
 
 type RateRule = keyof typeof RATE_LIMITS;

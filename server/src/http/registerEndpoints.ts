@@ -3,6 +3,7 @@ import { errorReplySchema } from '../../../src/domain/common/refusal';
 import { ENDPOINTS, type Endpoint, type EndpointName } from '../../../src/domain/sync/endpoints';
 import { authenticate } from '../auth/sessions';
 import type { ServerContext } from '../context';
+import { callerNetworkOf } from './callerNetwork';
 import type { Handlers } from './handlers';
 
 /** Makes a route of each endpoint. All need a session unless they are marked open. */
@@ -31,7 +32,8 @@ export function registerEndpoints(
       },
       onRequest: open ? [] : [requireSession],
       handler: (request) => {
-        const { params, query: querystring, body, ip } = request;
+        const { params, query: querystring, body } = request;
+        const ip = callerNetworkOf(request.ip);
         return handle({
           params,
           querystring,

@@ -1,11 +1,13 @@
 import type { Actor } from '../../../src/domain/account/profile';
 import type { Alert } from '../../../src/domain/alerts/alert';
-import { noticeKeyOf, dueFrom } from '../../../src/domain/reminders/reminderDates';
+import { dueFrom, noticeKeyOf } from '../../../src/domain/reminders/reminderDates';
 import { pendingInvitesOf } from '../../../src/domain/sharing/access';
-import type { Vehicle } from '../../../src/domain/vehicle/vehicle';
+import type { Member } from '../../../src/domain/sharing/member';
 import type { Queryable } from '../database/pool';
 import type { Revision } from '../vehicles/saveVehicles';
 import { MAIL_DELAY_MS, queueNews, type PlannedNews } from './outbox';
+
+type Tidings = Omit<PlannedNews, 'vehicleId' | 'notBefore'>;
 
 export const topicOfAlert = (alert: Alert): string => `${alert.id}/${alert.episodeAt}`;
 
@@ -16,48 +18,60 @@ export function announceChanges(
   actor: Actor,
   now: number,
 ): Promise<void> {
-  const keyOf = ({ recipient, topic }: PlannedNews): string => `${recipient} ${topic}`;
-  const news = revisions.flatMap(({ before, after }) => {
-    const known = new Set(before && worthTelling(before, actor, now).map(keyOf));
-    return worthTelling(after, actor, now).filter((item) => !known.has(keyOf(item)));
-  });
+  const news = revisions.flatMap((revision) =>
+    [...newInvites(revision), ...newEpisodes(revision, actor), ...newDeadlines(revision)].map(
+      (tidings) => ({
+        ...tidings,
+        vehicleId: revision.after.id,
+        notBefore: tidings.kind === 'invite' ? now : now + MAIL_DELAY_MS,
+      }),
+    ),
+  );
   return queueNews(db, news);
 }
 
-function worthTelling(vehicle: Vehicle, actor: Actor, now: number): PlannedNews[] {
-  const vehicleId = vehicle.id;
-  const news = pendingInvitesOf(vehicle).map(({ id, email }): PlannedNews => {
-    return {
-      kind: 'invite',
-      recipient: email,
-      vehicleId,
-      topic: id,
-      ownDoing: false,
-      notBefore: now,
-    };
-  });
+function toMember(
+  { userId, email }: Member,
+  causedBy: string | null,
+): Pick<Tidings, 'recipient' | 'ownDoing'> {
+  return { recipient: email!, ownDoing: userId === causedBy };
+}
 
-  const tellMembers = (
-    causedBy: string | null,
-    what: Pick<PlannedNews, 'kind' | 'topic' | 'onDate'>,
-  ): void => {
-    for (const { userId, email } of vehicle.members) {
-      const ownDoing = userId === causedBy;
-      news.push({
-        ...what,
-        recipient: email!,
-        vehicleId,
-        ownDoing,
-        notBefore: now + MAIL_DELAY_MS,
-      });
-    }
-  };
-  for (const alert of vehicle.alerts.filter(({ severity }) => severity === 'critical')) {
-    tellMembers(actor.id, { kind: 'alert', topic: topicOfAlert(alert) });
-  }
-  for (const reminder of vehicle.reminders.filter(({ doneAt }) => doneAt === null)) {
-    const topic = noticeKeyOf(reminder);
-    tellMembers(reminder.createdBy, { kind: 'deadline', topic, onDate: dueFrom(reminder) });
-  }
-  return news;
+function newInvites({ before, after }: Revision): Tidings[] {
+  return pendingInvitesOf(after)
+    .filter(({ id }) => !before?.invites.some((known) => known.id === id))
+    .map(({ id, email }) => ({ kind: 'invite', topic: id, recipient: email, ownDoing: false }));
+}
+
+function newEpisodes({ before, after }: Revision, reader: Actor): Tidings[] {
+  const isKnown = ({ id, episodeAt }: Alert): boolean | undefined =>
+    before?.alerts.some((known) => known.id === id && known.episodeAt >= episodeAt);
+  return after.alerts
+    .filter((alert) => alert.severity === 'critical' && !isKnown(alert))
+    .flatMap((alert) =>
+      after.members.map((member) => ({
+        kind: 'alert',
+        topic: topicOfAlert(alert),
+        ...toMember(member, reader.id),
+      })),
+    );
+}
+
+/** A deadline that is new or moved, for everyone; every open one, for a new member. */
+function newDeadlines({ before, after }: Revision): Tidings[] {
+  const known = new Set(before?.reminders.map(noticeKeyOf));
+  const newcomers = after.members.filter(
+    ({ userId }) => !before?.members.some((member) => member.userId === userId),
+  );
+  return after.reminders
+    .filter(({ doneAt }) => doneAt === null)
+    .flatMap((reminder) => {
+      const topic = noticeKeyOf(reminder);
+      return (known.has(topic) ? newcomers : after.members).map((member) => ({
+        kind: 'deadline',
+        topic,
+        onDate: dueFrom(reminder),
+        ...toMember(member, reminder.createdBy),
+      }));
+    });
 }

@@ -28,8 +28,8 @@ export async function deliverDueMail(
   }
 }
 
-/** Status 5.1.x is a mailbox that does not exist. Any other failure may be ours, and is retried. */
+/** These statuses mean a mailbox that does not exist. Any other failure may be ours, and is retried. */
 function isUnknownRecipient(error: unknown): boolean {
   const { command, response = '' } = error as { command?: string; response?: string };
-  return command === 'RCPT TO' && /^5\d\d[ -]5\.1\./.test(response);
+  return command === 'RCPT TO' && /^5\d\d[ -]5\.1\.(1|2|3|6|10)\b/.test(response);
 }

@@ -7,6 +7,8 @@ export const MAIL_DELAY_MS = 2 * MINUTE_MS;
 /** A steady trickle of news holds a mail back no longer than this. */
 const LONGEST_HOLD_MS = 15 * MINUTE_MS;
 
+const MOST_ATTEMPTS = 320;
+
 type MailKind = 'invite' | 'alert' | 'deadline';
 
 /** One thing to tell one person. The mail is written when it leaves, from the vehicle as it is then. */
@@ -71,17 +73,19 @@ export async function finishMail(db: Queryable, rows: readonly ClaimedNews[]): P
   await db.query('delete from outbox where id = any($1)', [rows.map(({ id }) => id)]);
 }
 
-/** Tries again after 30 s, then twice as long each time, up to about half an hour. */
+/** Tries again after 30 s, then twice as long each time, up to half an hour, for about a week. */
 export async function postponeMail(
   db: Queryable,
   rows: readonly ClaimedNews[],
   now: number,
 ): Promise<void> {
+  const ids = rows.map(({ id }) => id);
+  await db.query('delete from outbox where id = any($1) and attempts >= $2', [ids, MOST_ATTEMPTS]);
   await db.query(
-    `update outbox set attempts = least(attempts + 1, 6),
-       due_at = from_ms($2) + 2 ^ attempts * interval '30 seconds'
+    `update outbox set attempts = attempts + 1,
+       due_at = from_ms($2) + 2 ^ least(attempts, 6) * interval '30 seconds'
      where id = any($1)`,
-    [rows.map(({ id }) => id), now],
+    [ids, now],
   );
 }
 

@@ -29,6 +29,7 @@ export function sharingRoutes(
       spendAllowances(db, context, [
         ['invitesSent', actor.email],
         ['invitesToOneAddress', actor.email, email],
+        ['invitesReceived', email],
       ]),
     );
     return changeEach(actor, ids, (vehicle) => inviteViewer(vehicle, actor, email));

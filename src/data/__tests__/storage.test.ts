@@ -97,6 +97,13 @@ describe('the session', () => {
     },
   );
 
+  test('ends even if there is no room for the marker', async () => {
+    const { stores, accountId } = await signedIn();
+    vi.spyOn(stores.storage, 'setItem').mockRejectedValue(new Error('full'));
+    await endStoredSession(stores, accountId, { keepQueue: false });
+    expect([stores.storage.values.size, await stores.tokenStore.read()]).toEqual([0, null]);
+  });
+
   test('leaves its queue after a 401, for that account alone', async () => {
     const { server, phone, stores, accountId } = await signedIn();
     await endStoredSession(stores, accountId, { keepQueue: true });

@@ -47,7 +47,8 @@ export async function endStoredSession(
   { keepQueue }: { keepQueue: boolean },
 ): Promise<void> {
   const marker = { wiping: accountId, keepQueue };
-  await stores.storage.setItem(SESSION_KEY, JSON.stringify(marker));
+  // The marker only guards against a crash. A disk too full for it must not stop the wipe.
+  await stores.storage.setItem(SESSION_KEY, JSON.stringify(marker)).catch(() => undefined);
   await wipe(stores, marker);
 }
 

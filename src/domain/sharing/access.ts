@@ -39,6 +39,8 @@ export function vehicleAsSeenBy(vehicle: Vehicle, person: Person): Vehicle {
   if (vehicle.ownerId === person.id) return vehicle;
   return {
     ...vehicle,
+    // Anyone can invite anyone, so an invite that nobody opened must not fill a phone.
+    reminders: roleOf(vehicle, person) === 'invited' ? [] : vehicle.reminders,
     members: vehicle.members.map((member) => ({ ...member, email: null })),
     invites: vehicle.invites.filter(({ email }) => email === person.email),
   };
