@@ -56,7 +56,8 @@ export function RootNavigator({ signedIn }: { signedIn: boolean }): ReactElement
       // Screens stay mounted, so the date is checked whenever one comes into view.
       onStateChange={tickClock}
     >
-      <Root.Navigator screenOptions={{ headerShown: false }}>
+      {/* Swiping back only from the edge leaves the rest to the chart and to alerts. */}
+      <Root.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
         {signedIn ? (
           <>
             <Root.Screen name="Home" component={HomeTabs} />

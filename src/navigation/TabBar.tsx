@@ -1,6 +1,6 @@
 import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
@@ -35,7 +35,8 @@ export function TabBar({
           return (
             <Touchable
               key={key}
-              role="tab"
+              // VoiceOver has no word for a tab.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-selected={focused}
               aria-label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
               style={styles.tab}

@@ -4,6 +4,7 @@ import { useAccountStore } from './accountStore';
 import { tickClock } from './clockStore';
 import { accountIfOpen } from './currentAccount';
 import { device, provideDevice } from './device';
+import { useNotificationStore } from './notificationStore';
 import { reviewNotifications } from './notifier';
 import { loadPreferences } from './preferenceStore';
 import { sensorTurns } from './sensorActions';
@@ -64,6 +65,7 @@ export function enterForeground(): void {
 export async function enterBackground(): Promise<void> {
   stopPolling();
   void syncNow();
-  // Android reports its own permission prompt as the background, and the job is waiting for that.
+  // Android reports its own permission prompts as the background too.
+  if (useNotificationStore.getState().prompt === 'showing') return;
   if (await device().sensorLink.isPermitted()) sensorTurns.stop();
 }

@@ -3,12 +3,13 @@ import type { NotificationPermission } from '../services/notifications/notificat
 
 interface NotificationState {
   permission: NotificationPermission;
-  asked: boolean;
+  /** The system's permission prompt, in this launch. */
+  prompt: 'notShown' | 'showing' | 'shown';
   pushToken: string | null;
 }
 
 export const useNotificationStore = create<NotificationState>(() => ({
   permission: 'undecided',
-  asked: false,
+  prompt: 'notShown',
   pushToken: null,
 }));

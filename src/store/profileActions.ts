@@ -28,9 +28,12 @@ export async function describePhoneInProfile(): Promise<void> {
 /** Call where notifications first matter. Unless the user `insists`, it asks once a launch at most. */
 export async function askForNotifications({ insists = false } = {}): Promise<void> {
   const { notifications } = device();
-  if (useNotificationStore.getState().asked && !insists) return;
-  useNotificationStore.setState({ asked: true });
+  const { getState, setState } = useNotificationStore;
   if ((await notifications.permission()) !== 'undecided') return;
-  useNotificationStore.setState({ permission: await notifications.requestPermission() });
+  if (getState().prompt !== 'notShown' && !insists) return;
+
+  setState({ prompt: 'showing' });
+  const answer = notifications.requestPermission().finally(() => setState({ prompt: 'shown' }));
+  setState({ permission: await answer });
   await describePhoneInProfile();
 }

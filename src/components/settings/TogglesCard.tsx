@@ -3,10 +3,9 @@ import { wantsTopic, type NotifyTopic } from '../../domain/account/profile';
 import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/accountStore';
 import { changeProfile } from '../../store/profileActions';
-import { toastIfFails } from '../../store/toastStore';
 import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
 import type { IconName } from '../ui/Icon';
-import { SwitchRow } from '../ui/Row';
+import { SwitchRow } from '../ui/SwitchRow';
 import { PermissionNotice } from './PermissionNotice';
 
 interface TogglesCardProps<Topic> extends FoldProps {
@@ -34,7 +33,7 @@ export function TogglesCard<Topic extends NotifyTopic>({
           key={topic}
           label={labelOf(topic)}
           value={wanted.includes(topic)}
-          onChange={(on) => toastIfFails(changeProfile({ notifyPrefs: { [topic]: on } }))}
+          save={(on) => changeProfile({ notifyPrefs: { [topic]: on } })}
         />
       ))}
       {children}

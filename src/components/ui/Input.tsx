@@ -20,6 +20,8 @@ export function Input({ invalid, style, ...rest }: InputProps): ReactElement {
       selectionColor={palette.accent}
       keyboardAppearance={palette.scheme}
       maxFontSizeMultiplier={2}
+      // A field of several lines grows, so that it is the form that scrolls to the cursor.
+      scrollEnabled={!rest.multiline}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
       style={[

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Switch, View } from 'react-native';
-import { stylesFromPalette, usePalette } from '../../hooks/usePalette';
+import { View } from 'react-native';
+import { stylesFromPalette } from '../../hooks/usePalette';
 import { RADII, SPACE, type Tone } from '../../lib/theme';
 import { Captioned } from './Captioned';
 import { Icon, type IconName } from './Icon';
@@ -60,33 +60,6 @@ export function ChoiceRow({
 export function ChoiceMark({ chosen }: { chosen: boolean }): ReactElement {
   return <Icon name={chosen ? 'ready' : 'circle'} tone={chosen ? 'middling' : 'third'} size={24} />;
 }
-
-export function SwitchRow({
-  label,
-  value,
-  onChange,
-}: {
-  label: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-}): ReactElement {
-  const { accent, third } = usePalette();
-  return (
-    <Row label={label}>
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        hitSlop={SPACE.gap}
-        trackColor={{ true: accent, false: third }}
-        {...WHITE_THUMB}
-      />
-    </Row>
-  );
-}
-
-// react-native-web has a prop of its own for the thumb of a switch that is on.
-const WHITE_THUMB = { thumbColor: '#FFFFFF', activeThumbColor: '#FFFFFF' };
 
 const useStyles = stylesFromPalette((palette) => ({
   row: {

@@ -14,6 +14,8 @@ export function ScreenList<Item>({ header, ...list }: ScreenListProps<Item>): Re
       initialNumToRender={6}
       maxToRenderPerBatch={4}
       windowSize={5}
+      // Android closes a row's sheet when it clips the row, as it would for the keyboard.
+      removeClippedSubviews={false}
       ItemSeparatorComponent={RowGap}
       ListHeaderComponent={
         <Stack>

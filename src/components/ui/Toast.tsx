@@ -7,17 +7,17 @@ import { RADII, SPACE } from '../../lib/theme';
 import { useToastStore } from '../../store/toastStore';
 import { Text } from './Text';
 
-/** Above a tab bar and a pinned button. */
-const CLEARANCE = 148;
+/** Just below the header, where neither the keyboard nor a pinned button is. */
+const CLEARANCE = 64;
 
 export function Toast(): ReactElement {
   const styles = useStyles();
   const { toast, spoken } = useToastStore();
-  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
+  const top = useSafeAreaInsets().top + CLEARANCE;
   useAnnouncement(toast);
   useAnnouncement(spoken);
   return (
-    <View role="status" style={[styles.place, { bottom }]}>
+    <View role="status" style={[styles.place, { top }]}>
       {toast !== null && (
         <Text variant="row" centered style={styles.toast}>
           {toast}

@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
   gauge: {
     width: '100%',
     maxWidth: CANVAS.width,
-    aspectRatio: CANVAS.width / CANVAS.height,
+    height: CANVAS.height,
     alignSelf: 'center',
   },
 });

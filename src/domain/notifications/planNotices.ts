@@ -69,12 +69,14 @@ function deadlineItems(
   scheduledBefore: DeadlineMoments,
   now: number,
 ): NoticeItem[] {
+  // A whole second, since iOS drops the fraction and would deliver it before we expect.
+  const soon = Math.ceil(now / SECOND_MS) * SECOND_MS + LATE_NOTICE_MS;
   return vehicle.reminders
     .filter(({ doneAt }) => doneAt === null)
     .map((reminder) => {
       const key = `${vehicle.id}/${noticeKeyOf(reminder)}`;
       const moment = localMomentOf(dueFrom(reminder), MORNING_HOUR).getTime();
-      const at = moment > now ? moment : (scheduledBefore[key] ?? now + LATE_NOTICE_MS);
+      const at = moment > now ? moment : (scheduledBefore[key] ?? soon);
       return { kind: 'deadline', key, at, vehicle, reminder };
     });
 }

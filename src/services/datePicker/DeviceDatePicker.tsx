@@ -1,34 +1,51 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { calendarDateOf, localMomentOf } from '../../domain/common/calendarDate';
 import type { DatePickerProps } from './datePicker';
 
-/** A calendar in place on iOS. On Android the library opens the system's dialog while mounted. */
-export function DeviceDatePicker({
+const NOON = 12;
+
+function InlineCalendar({
   value,
   label,
   locale,
   scheme,
   accentColor,
   onPick,
-  onClose,
 }: DatePickerProps): ReactElement {
-  const isDialog = Platform.OS === 'android';
   return (
     <DateTimePicker
       mode="date"
-      display={isDialog ? 'default' : 'inline'}
-      value={localMomentOf(value, 12)}
+      display="inline"
+      value={localMomentOf(value, NOON)}
       accessibilityLabel={label}
       locale={locale}
       themeVariant={scheme}
       accentColor={accentColor}
-      onDismiss={onClose}
-      onValueChange={(_, date) => {
-        if (isDialog) onClose();
-        onPick(calendarDateOf(date));
-      }}
+      onValueChange={(_, date) => onPick(calendarDateOf(date))}
     />
   );
 }
+
+/** Opened once: the library's component would open it anew, on the old date, at every render. */
+function SystemDialog({ value, onPick, onClose }: DatePickerProps): null {
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: localMomentOf(value, NOON),
+      onDismiss: onClose,
+      onValueChange(_, date) {
+        onClose();
+        onPick(calendarDateOf(date));
+      },
+    }),
+  );
+  useEffect(() => {
+    open();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+  return null;
+}
+
+export const DeviceDatePicker = Platform.OS === 'android' ? SystemDialog : InlineCalendar;

@@ -4,9 +4,13 @@ import type { Network } from './network';
 export const deviceNetwork: Network = {
   fetch: (url, init) => fetch(url, init),
   onChange(listener) {
-    const subscription = addNetworkStateListener(({ isConnected }) =>
-      listener(isConnected !== false),
-    );
+    let last = '';
+    const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+      // Android also reports each change of signal strength.
+      const state = [type, isConnected, isInternetReachable].join();
+      if (state !== last) listener(isConnected !== false);
+      last = state;
+    });
     return () => subscription.remove();
   },
 };

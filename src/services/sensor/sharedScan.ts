@@ -1,3 +1,4 @@
+import { AppState } from 'react-native';
 import { ScanMode, type BleManager, type Device } from 'react-native-ble-plx';
 import type { NearbySensor } from '../../domain/sensor/sensor';
 import { identityIn, SERVICE_UUID } from './advertisement';
@@ -21,7 +22,9 @@ export class SharedScan {
   private running = false;
   private linger?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly manager: BleManager) {}
+  constructor(private readonly manager: BleManager) {
+    AppState.addEventListener('change', () => this.windDown());
+  }
 
   /** Reports each advertisement until the time is up, `signal` aborts, or `isEnough` says so. */
   listen(
@@ -35,7 +38,7 @@ export class SharedScan {
         clearTimeout(timer);
         signal?.removeEventListener('abort', end);
         this.ears.delete(ear);
-        if (this.ears.size === 0) this.linger = setTimeout(() => this.stop(), LINGER_MS);
+        this.windDown();
         resolve();
       };
       const ear: Ear = {
@@ -74,6 +77,14 @@ export class SharedScan {
   private fail(error: unknown): void {
     this.stop();
     for (const ear of [...this.ears]) ear.fail(error);
+  }
+
+  /** In the background Android holds timers back, so there the scan cannot linger. */
+  private windDown(): void {
+    if (this.ears.size > 0) return;
+    clearTimeout(this.linger);
+    if (AppState.currentState === 'background') this.stop();
+    else this.linger = setTimeout(() => this.stop(), LINGER_MS);
   }
 
   private stop(): void {

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
-import { NativeModules, PermissionsAndroid, Platform } from 'react-native';
+import { AppState, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 import { fakeBlePlx, radio } from '../../../../test/fakes/fakeBlePlx';
 import { encodeFrame } from '../../../../test/fakes/frames';
 import { MemoryStore } from '../../../../test/fakes/memoryStore';
@@ -62,6 +62,19 @@ describe('scanning', () => {
     expect(await outcomeOf(scan, 14_900)).toBe('pending');
     expect(await outcomeOf(scan, 200)).toEqual([{ serial: SERIAL, firmware: '1.4', rssiDbm: -61 }]);
     expect(onFound).toHaveBeenCalledTimes(1);
+  });
+
+  test('stops at once in the background, where no timer would stop it', async () => {
+    const leaving = new AbortController();
+    await outcomeOf(link.scan(15_000, { signal: leaving.signal }), 1000);
+    const appState = jest.replaceProperty(
+      Object.assign(AppState, { currentState: 'active' }),
+      'currentState',
+      'background',
+    );
+    leaving.abort();
+    appState.restore();
+    expect(radio.scan).toBeUndefined();
   });
 
   test('counts as permitted only once it has been allowed, and checking never asks', async () => {
