@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
 import type { CatalogEntry } from '../../../src/domain/catalog/catalogEntry';
-import { looseText } from '../../../src/domain/common/looseText';
+import { makeKeyOf } from '../../../src/domain/catalog/matchCatalog';
 import { inTransaction, rowsOf, type Queryable } from '../database/pool';
 
 export function catalogOfMake(db: Queryable, make: string): Promise<CatalogEntry[]> {
@@ -9,13 +9,13 @@ export function catalogOfMake(db: Queryable, make: string): Promise<CatalogEntry
     `select id, make, model_pattern as "modelPattern", year_from as "yearFrom", year_to as "yearTo",
        battery_code as "batteryCode", kit_fits as "kitFits"
      from catalog_entries where make_key = $1 order by battery_code`,
-    [looseText(make)],
+    [makeKeyOf(make)],
   );
 }
 
 /** Readers see the old catalog until the whole new one is in. */
 export function replaceCatalog(pool: Pool, entries: readonly CatalogEntry[]): Promise<void> {
-  const rows = entries.map((entry) => ({ ...entry, makeKey: looseText(entry.make) }));
+  const rows = entries.map((entry) => ({ ...entry, makeKey: makeKeyOf(entry.make) }));
   return inTransaction(pool, async (db) => {
     await db.query('lock catalog_entries in exclusive mode');
     await db.query('delete from catalog_entries');

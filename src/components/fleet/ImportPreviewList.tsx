@@ -21,6 +21,10 @@ const ROW_TONES = {
   unchanged: 'third',
 } as const;
 
+function namesOf({ formerName, fields: { name, plate } }: PreviewRow): string | undefined {
+  return formerName && formerName !== name ? `${formerName} → ${name}` : (name ?? plate);
+}
+
 /** What a file would do, row by row, the wrong rows first. */
 export function ImportPreviewList({
   preview: { rows, ignoredColumns },
@@ -58,9 +62,7 @@ export function ImportPreviewList({
       keyExtractor={({ row }) => String(row)}
       renderItem={({ item }) => (
         <Row
-          label={[t.fleetImport.row(item.row), item.fields.name ?? item.fields.plate]
-            .filter(Boolean)
-            .join(' · ')}
+          label={[t.fleetImport.row(item.row), namesOf(item)].filter(Boolean).join(' · ')}
           detail={previewRowText(t, item)}
         >
           <Text variant="label" tone={ROW_TONES[item.status]}>

@@ -7,6 +7,17 @@ export interface CatalogQuery {
   year: number;
 }
 
+const EVERYDAY_MAKES = new Map([
+  ['vw', 'volkswagen'],
+  ['mercedes', 'mercedesbenz'],
+  ['alfa', 'alfaromeo'],
+  ['chevy', 'chevrolet'],
+]);
+
+export function makeKeyOf(make: string): string {
+  return EVERYDAY_MAKES.get(looseText(make)) ?? looseText(make);
+}
+
 export function matchesCatalogEntry(
   entry: CatalogEntry,
   { make, model, year }: CatalogQuery,
@@ -14,7 +25,7 @@ export function matchesCatalogEntry(
   return (
     year >= entry.yearFrom &&
     year <= entry.yearTo &&
-    looseText(entry.make) === looseText(make) &&
+    makeKeyOf(entry.make) === makeKeyOf(make) &&
     matchesPattern(looseText(entry.modelPattern), looseText(model))
   );
 }

@@ -14,6 +14,8 @@ export type RowStatus = (typeof ROW_STATUSES)[number];
 
 export interface PreviewRow extends FleetRow {
   status: RowStatus;
+  /** What the vehicle that it matched is called now. */
+  formerName?: string;
   /** The writes that importing this row queues. */
   changes: VehicleChange[];
 }
@@ -104,6 +106,7 @@ function updating(
   return {
     ...row,
     status: changes.length > 0 ? 'changed' : 'unchanged',
+    formerName: vehicle.name,
     fields: { ...vehicle, ...edit },
     changes,
   };

@@ -33,7 +33,7 @@ function wordsFor(meanings: Record<string, string[]>): (cell: string) => string 
 }
 
 const readType = wordsFor({
-  car: ['auto', 'pkw'],
+  car: ['van', 'pickup', 'suv', 'auto', 'pkw', 'transporter', 'furgone'],
   truck: ['lorry', 'lkw', 'camion'],
   camper: ['campervan', 'motorhome', 'wohnmobil'],
   bus: ['coach', 'autobus'],
@@ -92,7 +92,7 @@ export function readFleetRows(
   );
 
   return rows.map(({ row, cells, overflows }) => {
-    const reader = new CellReader(cells, dateOrders);
+    const reader = new CellReader(withoutPlaceholders(cells), dateOrders);
     if (readYesNo(cells.startStop ?? '')) reader.faults.push({ code: 'startStop' });
     else reader.value('startStop', shape.startStop, readYesNo);
 
@@ -115,6 +115,18 @@ export function readFleetRows(
       faults: overflows ? [{ code: 'shifted' }] : reader.faults,
     };
   });
+}
+
+/** What people type for "nothing here". As a plate, it would match an unrelated vehicle. */
+const PLACEHOLDER = /^([-–—?]+|n\/a|n\.a\.|none|tbd|unknown)$/i;
+
+function withoutPlaceholders({
+  name,
+  repeat,
+  ...others
+}: CellReader['cells']): CellReader['cells'] {
+  const filled = Object.entries(others).filter(([, cell]) => !PLACEHOLDER.test(cell));
+  return { name, repeat, ...Object.fromEntries(filled) };
 }
 
 function deadlinesIn(reader: CellReader, titles: DeadlineTitles): RowDeadline[] {

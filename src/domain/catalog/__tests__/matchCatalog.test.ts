@@ -26,3 +26,8 @@ test.each([
     matches,
   );
 });
+
+test('VW is Volkswagen', () => {
+  const golf = { ...entry, make: 'Volkswagen', modelPattern: 'Golf' };
+  expect(matchesCatalogEntry(golf, { make: 'VW', model: 'Golf', year: 2010 })).toBe(true);
+});

@@ -35,6 +35,14 @@ test('rows match by plate, then by name, and a blank cell changes nothing', asyn
   ]);
 });
 
+test('"n/a" and "-" are blank cells, and match no other vehicle', async () => {
+  const first = await imported(fileOf('One,n/a,van,-,none,tbd'));
+  expect(await imported(fileOf('Two,N/A,bus'), first)).toMatchObject([
+    { name: 'One', type: 'car', plate: '', year: null },
+    { name: 'Two' },
+  ]);
+});
+
 test('vehicles of one name are told apart by their plates', async () => {
   const twins = await imported(fileOf('Van,B-AB 123,car', 'Van,BA-B 123,car'));
   expect(await outcomesOf(fileOf('Van,BA-B 123', 'Van,B-AB 123', 'Van,M-X 1,car'), twins)).toEqual([
