@@ -200,7 +200,7 @@ test('Acceptance 11: a viewer sees the shared vehicle, with no delete option', a
   await phone.sees('Pending invites', viewer);
   await expect
     .poll(() => site.mailbox.mails.find(({ to }) => to === viewer)?.text)
-    .toContain('Van, shared by');
+    .toMatch(/^- Van\n[^@]*$/);
 
   await otherPhone.signIn(viewer);
   await otherPhone.openVehicle('Van');

@@ -32,8 +32,8 @@ export function inviteLetter(
   items: { name: string; owner: Member }[],
 ): Letter {
   const { mail } = wordingFor(language);
-  const lines = items.map(({ name, owner: { displayName, email } }) =>
-    mail.sharedBy(name, displayName ? `${displayName} (${email})` : email!),
+  const lines = items.map(({ name, owner: { displayName } }) =>
+    displayName ? mail.sharedBy(name, displayName) : name,
   );
   return letter(language, mail.inviteSubject(items.length), lines, [mail.inviteClosing]);
 }
