@@ -18,6 +18,9 @@ interface DraftFormOptions<Typed extends FieldValues, Parsed> {
 export interface DraftForm<Typed extends FieldValues> {
   control: Control<Typed, unknown, unknown>;
   submit: Action<[]>;
+  /** It opened with what was typed earlier and never saved. */
+  restored: boolean;
+  discard: () => void;
 }
 
 export function useDraftForm<Typed extends FieldValues, Parsed extends FieldValues>({
@@ -27,7 +30,10 @@ export function useDraftForm<Typed extends FieldValues, Parsed extends FieldValu
   save,
 }: DraftFormOptions<Typed, Parsed>): DraftForm<Typed> {
   const [opening] = useState(initial);
-  const { control, handleSubmit, getValues, subscribe } = useForm<Typed, unknown, Parsed>({
+  const [restored, setRestored] = useState(
+    () => Object.keys(formDrafts.get(draft) ?? {}).length > 0,
+  );
+  const { control, handleSubmit, getValues, subscribe, reset } = useForm<Typed, unknown, Parsed>({
     resolver: zodResolver(schema),
     defaultValues: { ...opening, ...formDrafts.get(draft) } as DefaultValues<Typed>,
   });
@@ -49,5 +55,11 @@ export function useDraftForm<Typed extends FieldValues, Parsed extends FieldValu
       formDrafts.delete(draft);
     })(),
   );
-  return { control: control as DraftForm<Typed>['control'], submit };
+
+  function discard(): void {
+    reset(opening);
+    formDrafts.delete(draft);
+    setRestored(false);
+  }
+  return { control: control as DraftForm<Typed>['control'], submit, restored, discard };
 }

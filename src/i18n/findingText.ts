@@ -1,6 +1,8 @@
 import { chargeForecastAt, forecastOf, parkedDrawOf } from '../domain/forecast/forecast';
+import { DAY_MS } from '../domain/common/time';
+import { currentReading } from '../domain/readings/battery';
 import type { Vehicle } from '../domain/vehicle/vehicle';
-import type { Finding } from '../domain/verdict/verdict';
+import { READING_STALE_MS, type Finding } from '../domain/verdict/verdict';
 import { nearDayText, timeAgoText } from './timeText';
 import type { Wording } from './wording';
 
@@ -12,15 +14,32 @@ export function findingText(
   now: number,
 ): string {
   const { format, verdict } = wording;
-  const { takenAt = now, socPct = 0, healthPct = 0 } = vehicle.battery.latest ?? {};
+  const { takenAt = now, socPct = 0, healthPct = 0 } = currentReading(vehicle.battery) ?? {};
   const forecast = forecastOf(vehicle);
-  return verdict.reason[finding]({
+  const facts = {
     charge: format.percent(socPct),
     health: format.percent(healthPct),
     readAgo: timeAgoText(wording, takenAt, now),
     lowOn: nearDayText(wording, forecast?.toLow?.likely ?? takenAt, now),
     chargeByNow: forecast && format.percent(chargeForecastAt(forecast, forecast.rate.likely, now)),
-  });
+  };
+  const isOld = now - takenAt >= READING_STALE_MS && finding !== 'likelyDrained';
+  const findings = new Set([finding, isOld ? 'stale' : finding]);
+  return [...findings].map((each) => verdict.reason[each](facts)).join(' ');
+}
+
+/** What to do about a verdict. While there is still time, that is the day to recharge by. */
+export function nextStepText(
+  wording: Wording,
+  finding: Finding,
+  vehicle: Vehicle,
+  now: number,
+): string {
+  const lowAt = forecastOf(vehicle)?.toLow?.earliest ?? now;
+  const inTime = (finding === 'healthy' || finding === 'draining') && lowAt - now >= DAY_MS;
+  return inTime
+    ? wording.verdict.rechargeBefore(nearDayText(wording, lowAt, now))
+    : wording.verdict.next[finding];
 }
 
 /** The one line that a fleet card has room for: what is wrong or, if nothing is, the forecast. */

@@ -1,15 +1,27 @@
 import type { ReminderFields } from '../domain/reminders/reminder';
+import { changedFields } from '../domain/common/fieldEdits';
+import { useAccountStore } from './accountStore';
 import { device } from './device';
 import { askForNotifications } from './profileActions';
 import { saveChanges } from './syncActions';
 import { toastIfFails } from './toastStore';
 
+/** Passes over a vehicle that has this very deadline, so that overlapping selections double none. */
 export async function addDeadline(
   vehicleIds: readonly string[],
   fields: ReminderFields,
 ): Promise<void> {
+  const { vehicles } = useAccountStore.getState();
+  const lacksIt = (id: string): boolean =>
+    !vehicles
+      .get(id)
+      ?.reminders.some(
+        (held) =>
+          held.doneAt === null &&
+          Object.keys(changedFields<ReminderFields>(held, fields)).length === 0,
+      );
   await saveChanges(
-    vehicleIds.map((vehicleId) => ({
+    vehicleIds.filter(lacksIt).map((vehicleId) => ({
       type: 'reminder.create',
       vehicleId,
       data: { id: device().newId(), ...fields },

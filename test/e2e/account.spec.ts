@@ -132,7 +132,7 @@ test('other phones can be signed out, and the account deleted', async ({ phone, 
   await expect(owner.sync()).rejects.toMatchObject({ reason: 'signedOut' });
 
   await phone.tap('Delete account');
-  await phone.sees(/erases your profile and your 1 vehicle,/);
+  await phone.sees(/erases your profile and the vehicles that you own \(1\)/);
   await phone.tap('Delete account');
   await phone.sees('Know before you turn the key.');
   expect(await site.rows('select from vehicles where id = $1', [vehicleId])).toEqual([]);

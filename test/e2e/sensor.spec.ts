@@ -158,7 +158,12 @@ test('Parked camper: from healthy to the early warning, without a tap on Read no
   for (const day of [3, 6, 9, 12]) await openBesideIt(day);
   await expect(phone.card('Camper')).toContainText(/Ready.*half empty around.*High drain/);
   await phone.openVehicle('Camper');
-  await phone.sees(/^−2\.0.% a day · about 8\d.mA$/, /^50.%: /, /^20.%: /, 'High drain');
+  await phone.sees(
+    /^−2\.0.% a day · about 8\d.mA$/,
+    /^Down to 50.%: /,
+    /^Down to 20.%: /,
+    'High drain',
+  );
 
   const lastWarning = async () => {
     const { scheduled } = await phone.system();
@@ -201,13 +206,11 @@ test('the workbench plays a frame file to the gauge, into PostgreSQL and onto a 
   const lines = [12_480, 14_010, 14_230].map(
     (voltageMv, place) => `${place / 2} ${Buffer.from(encodeFrame({ voltageMv })).toString('hex')}`,
   );
-  await workbench
-    .getByLabel('Play a frame file')
-    .setInputFiles({
-      name: 'start.frames',
-      mimeType: 'text/plain',
-      buffer: Buffer.from(lines.join('\n')),
-    });
+  await workbench.getByLabel('Play a frame file').setInputFiles({
+    name: 'start.frames',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(lines.join('\n')),
+  });
   await expect(workbench).toContainText('plays 3 frames');
   await phone.tap('Read now');
   await phone.sees('14.23 V', 'OK');

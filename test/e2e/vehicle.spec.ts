@@ -25,6 +25,8 @@ test('the vehicle form names each fault, keeps its draft, and deletes only after
   await phone.tap('Back');
   await phone.tap('Edit vehicle');
   await expect(phone.role('textbox', 'Year')).toHaveValue('1949');
+  await phone.tap('Discard');
+  await expect(phone.role('textbox', 'Name')).toHaveValue('Van');
   await phone.fill('Name', 'x'.repeat(40));
   await phone.fill('Year', '1950');
   await phone.fill('Capacity (Ah)', '250');
@@ -59,6 +61,38 @@ test('a swipe acknowledges an alert, and the card still shows the fault', async 
   await phone.sees(/^Acknowledged by you/);
   await phone.tap('Back');
   await expect(phone.card('Van')).toContainText('Worn 35 %');
+});
+
+test('a double tap closes one alert, and completes one repeat', async ({ phone, site }) => {
+  const { owner, vehicleId } = await pairedVehicle(site, [
+    sampleReading(daysAgo(1), { socPct: 10 }),
+  ]);
+  await owner.submit({
+    type: 'reminder.create',
+    vehicleId,
+    data: sampleDeadline({ repeat: 'yearly' }),
+  });
+  await owner.sync();
+  await phone.signIn(owner.email);
+  await phone.openVehicle('Van');
+
+  // However slowly the test runs, no time passes between its two taps.
+  await phone.page.evaluate('performance.now = ((frozen) => () => frozen)(performance.now())');
+  await phone.openTab('Alerts');
+  await phone.role('button', 'Acknowledge').first().click();
+  await expect(phone.role('group')).toHaveCount(1);
+  await phone.tap('Acknowledge');
+
+  await phone.openTab('Deadlines');
+  await phone.tap('Mark done: Inspection');
+  await phone.sees('Done');
+  await phone.tap('Mark done: Inspection');
+  await phone.tap('Back');
+  await phone.tap('Sync now');
+  await phone.sees('Everything is up to date', '1 alert');
+  expect(await site.rows('select from reminders where vehicle_id = $1', [vehicleId])).toHaveLength(
+    2,
+  );
 });
 
 test('statistics show each period, the value under the finger and the cranks, offline too', async ({

@@ -5,6 +5,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 import { isOpenAlert, type Alert } from '../../domain/alerts/alert';
 import { useAction } from '../../hooks/useAction';
 import { useWording } from '../../hooks/useWording';
+import { createTapGuard } from '../../lib/tapGuard';
 import { fillOf, RADII, SPACE } from '../../lib/theme';
 import { acknowledgeAlert } from '../../store/vehicleActions';
 import { VehicleLink } from '../fleet/VehicleLink';
@@ -17,6 +18,8 @@ import { Inline } from '../ui/Layout';
 import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { AlertClosure } from './AlertClosure';
+
+const oneTapOnly = createTapGuard();
 
 interface AlertCardProps {
   vehicleId: string;
@@ -81,7 +84,7 @@ export function AlertCard({ vehicleId, alert, vehicleName }: AlertCardProps): Re
             kind="secondary"
             icon="check"
             label={t.alerts.acknowledge}
-            onPress={acknowledge.run}
+            onPress={oneTapOnly(acknowledge.run)}
           />
         ) : (
           <AlertClosure vehicleId={vehicleId} alert={alert} />

@@ -6,6 +6,7 @@ import { mayEditReminder } from '../../domain/sharing/access';
 import { useAction } from '../../hooks/useAction';
 import { useSheet } from '../../hooks/useSheet';
 import { useWording } from '../../hooks/useWording';
+import { createTapGuard } from '../../lib/tapGuard';
 import { useAccountStore } from '../../store/accountStore';
 import { useClockStore } from '../../store/clockStore';
 import { completeDeadline } from '../../store/deadlineActions';
@@ -26,6 +27,8 @@ const STATE_TONES = {
   overdue: 'critical',
   done: 'good',
 } as const;
+
+const oneTapOnly = createTapGuard();
 
 interface DeadlineCardProps {
   vehicleId: string;
@@ -78,7 +81,11 @@ export function DeadlineCard({
         </Inline>
         {editable && <IconButton icon="edit" label={t.deadlines.editOne(title)} onPress={edit} />}
         {editable && state !== 'done' && (
-          <IconButton icon="check" label={t.deadlines.markDone(title)} onPress={complete.run} />
+          <IconButton
+            icon="check"
+            label={t.deadlines.markDone(title)}
+            onPress={oneTapOnly(complete.run)}
+          />
         )}
       </Inline>
       <EditDeadlineSheet vehicleId={vehicleId} reminder={reminder} {...sheet} />

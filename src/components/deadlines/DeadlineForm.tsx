@@ -6,6 +6,7 @@ import {
 } from '../../domain/reminders/reminder';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
+import { DraftNotice } from '../form/DraftNotice';
 import { ChoiceField, DateField, TextField } from '../form/Fields';
 import { typedNumber } from '../form/typedNumber';
 import { ActionSheetBody } from '../ui/ActionSheetBody';
@@ -35,6 +36,7 @@ export function DeadlineForm({
   const form = useDraftForm({ draft, schema: typedDeadlineSchema, initial, save });
   return (
     <ActionSheetBody action={form.submit} label={t.common.save} onCancel={onCancel}>
+      <DraftNotice form={form} />
       <TextField form={form} name="title" label={t.field.deadlineTitle} rule={t.rule.title} />
       <DateField form={form} name="dueDate" label={t.field.dueDate} rule={t.rule.dueDate} />
       <TextField

@@ -3,7 +3,7 @@ import { isOpenAlert } from '../../domain/alerts/alert';
 import { WEAK_HEALTH_PCT } from '../../domain/alerts/alertRules';
 import { currentReading } from '../../domain/readings/battery';
 import type { Vehicle } from '../../domain/vehicle/vehicle';
-import { findingOf, VERDICT_OF } from '../../domain/verdict/verdict';
+import { findingOf, READING_STALE_MS, VERDICT_OF } from '../../domain/verdict/verdict';
 import { useWording } from '../../hooks/useWording';
 import { outlookText } from '../../i18n/findingText';
 import { timeAgoText } from '../../i18n/timeText';
@@ -64,26 +64,37 @@ export const VehicleCard = memo(function VehicleCard({
           )}
           {selected !== undefined && <ChoiceMark chosen={selected} />}
         </CardHead>
-        <LevelBar percent={reading?.socPct ?? 0} tone={chargeTone} />
-        <Stack gap="hair">
-          <Text variant="button" tone={VERDICT_TONES[verdict]}>
-            {t.verdict.title[verdict]}
-          </Text>
-          <Text variant="caption" tone="second">
-            {outlookText(t, finding, vehicle, now)}
-          </Text>
-        </Stack>
-        <StatusChips vehicle={vehicle} />
+        {selected === undefined && (
+          <>
+            <LevelBar percent={reading?.socPct ?? 0} tone={chargeTone} />
+            <Stack gap="hair">
+              <Text variant="button" tone={VERDICT_TONES[verdict]}>
+                {t.verdict.title[verdict]}
+              </Text>
+              <Text variant="caption" tone="second">
+                {outlookText(t, finding, vehicle, now)}
+              </Text>
+            </Stack>
+            <StatusChips vehicle={vehicle} now={now} />
+          </>
+        )}
       </Card>
     </Touchable>
   );
 });
 
 /** They follow the readings, so acknowledging an alert cannot hide its fault. */
-function StatusChips({ vehicle: { id, battery, alerts } }: { vehicle: Vehicle }): ReactElement {
+function StatusChips({
+  vehicle: { id, battery, alerts },
+  now,
+}: {
+  vehicle: Vehicle;
+  now: number;
+}): ReactElement {
   const t = useWording();
   const healthPct = currentReading(battery)?.healthPct;
-  const alternator = battery.lastAlternator?.status ?? 'unknown';
+  const { status, at } = battery.lastAlternator ?? { status: 'unknown', at: now };
+  const alternator = status === 'ok' && now - at >= READING_STALE_MS ? 'unknown' : status;
   const open = alerts.filter(isOpenAlert);
   const critical = open.some(
     ({ severity, recoveredAt }) => severity === 'critical' && recoveredAt === null,

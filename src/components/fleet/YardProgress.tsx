@@ -1,5 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
+import { isAlternatorFault } from '../../domain/sensor/alternator';
 import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/accountStore';
 import { useYardStore } from '../../store/yardStore';
@@ -11,12 +12,15 @@ export function YardProgress(): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const t = useWording();
   const { phase, heard, visited, readingId } = useYardStore();
-  const name = useAccountStore(({ vehicles }) => vehicles.get(readingId ?? '')?.name);
+  const hint = useAccountStore(({ vehicles }) => {
+    const { name, battery } = vehicles.get(readingId ?? '') ?? {};
+    return isAlternatorFault(battery?.latest?.alternator) ? `${name}\n${t.yard.checking}` : name;
+  });
 
   if (phase === 'scanning')
     return <EmptyState title={t.sensor.scanning} hint={t.yard.heard(heard)} />;
   return (
-    <EmptyState title={t.yard.progress(visited, heard)} hint={name}>
+    <EmptyState title={t.yard.progress(visited, heard)} hint={hint}>
       <LevelBar percent={(100 * visited) / heard} tone="middling" />
     </EmptyState>
   );

@@ -1,14 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { rankFleet } from '../../domain/fleet/fleetOrder';
+import type { Vehicle } from '../../domain/vehicle/vehicle';
+import { verdictOf } from '../../domain/verdict/verdict';
+import { useFleetSnapshot } from '../../hooks/useFleetSnapshot';
 import { useWording } from '../../hooks/useWording';
 import type { StatusTone } from '../../lib/theme';
-import { toneOfCharge } from '../../lib/tones';
-import { useAccountStore } from '../../store/accountStore';
+import { VERDICT_TONES } from '../../lib/tones';
 import type { YardOutcome } from '../../store/yardStore';
 import { Columns } from '../ui/Layout';
 import { Row } from '../ui/Row';
 import { ScreenList } from '../ui/ScreenList';
 import { Text } from '../ui/Text';
 import { Tile } from '../ui/Tile';
+import { Touchable } from '../ui/Touchable';
 
 /** In the order of the list: what needs another try comes first. */
 const OUTCOME_TONES: Record<YardOutcome, StatusTone> = {
@@ -20,41 +25,28 @@ const OUTCOME_TONES: Record<YardOutcome, StatusTone> = {
   cancelled: 'third',
   outOfRange: 'third',
 };
+const ALWAYS_COUNTED: YardOutcome[] = ['read', 'busy', 'outOfRange'];
 
-export function YardResults({
-  outcomes,
-  notice,
-}: {
+interface YardResultsProps {
   outcomes: ReadonlyMap<string, YardOutcome>;
   notice: ReactNode;
-}): ReactElement {
+}
+
+export function YardResults({ outcomes, notice }: YardResultsProps): ReactElement {
   const t = useWording();
-  const vehicles = useAccountStore((state) => state.vehicles);
-  const order = Object.keys(OUTCOME_TONES);
-  const rows = [...outcomes]
-    .flatMap(([id, outcome]) => {
-      const vehicle = vehicles.get(id);
-      return vehicle
-        ? {
-            vehicle,
-            outcome,
-            socPct: outcome === 'read' ? vehicle.battery.latest?.socPct : undefined,
-          }
-        : [];
-    })
-    .sort(
-      (a, b) =>
-        order.indexOf(a.outcome) - order.indexOf(b.outcome) || (a.socPct ?? 0) - (b.socPct ?? 0),
-    );
+  const { vehicles, now } = useFleetSnapshot();
+  const worstFirst = rankFleet(vehicles.values(), now).map(({ vehicle }) => vehicle);
+  const endedIn = (outcome: string): Vehicle[] =>
+    worstFirst.filter(({ id }) => outcomes.get(id) === outcome);
 
   const header = (
     <>
       {notice}
       <Columns gap="tight" minWidth={80}>
-        {(['read', 'busy', 'outOfRange'] as const).map((outcome) => (
+        {[...new Set([...ALWAYS_COUNTED, ...outcomes.values()])].map((outcome) => (
           <Tile
             key={outcome}
-            figure={t.format.count(rows.filter((row) => row.outcome === outcome).length)}
+            figure={t.format.count(endedIn(outcome).length)}
             label={t.yard.outcome[outcome]}
             tone={OUTCOME_TONES[outcome]}
           />
@@ -65,19 +57,43 @@ export function YardResults({
   return (
     <ScreenList
       header={header}
-      data={rows}
+      data={Object.keys(OUTCOME_TONES).flatMap(endedIn)}
       initialNumToRender={12}
-      keyExtractor={({ vehicle }) => vehicle.id}
-      renderItem={({ item: { vehicle, outcome, socPct } }) => (
-        <Row icon={vehicle.type} label={vehicle.name} detail={vehicle.plate}>
-          <Text
-            variant={socPct === undefined ? 'label' : 'button'}
-            tone={socPct === undefined ? OUTCOME_TONES[outcome] : toneOfCharge(socPct)}
-          >
-            {socPct === undefined ? t.yard.outcome[outcome] : t.format.percent(socPct)}
-          </Text>
-        </Row>
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => (
+        <OutcomeRow vehicle={item} outcome={outcomes.get(item.id)!} now={now} />
       )}
     />
+  );
+}
+
+function OutcomeRow({
+  vehicle,
+  outcome,
+  now,
+}: {
+  vehicle: Vehicle;
+  outcome: YardOutcome;
+  now: number;
+}): ReactElement {
+  const t = useWording();
+  const navigation = useNavigation();
+  const reading = outcome === 'read' ? vehicle.battery.latest : null;
+  const verdict = verdictOf(vehicle, now);
+  const result = reading ? t.verdict.title[verdict] : t.yard.outcome[outcome];
+  return (
+    <Touchable onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}>
+      <Row
+        icon={reading ? vehicle.type : 'bluetoothOff'}
+        label={vehicle.name}
+        detail={[result, vehicle.plate].filter(Boolean).join(' · ')}
+      >
+        {reading && (
+          <Text variant="button" tone={VERDICT_TONES[verdict]}>
+            {t.format.percent(reading.socPct)}
+          </Text>
+        )}
+      </Row>
+    </Touchable>
   );
 }

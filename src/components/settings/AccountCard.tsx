@@ -18,6 +18,7 @@ export function AccountCard(fold: FoldProps): ReactElement {
 
 function AccountRows(): ReactElement {
   const { settings } = useWording();
+  const offline = useAccountStore(({ link }) => link === 'offline');
   const unsent = useAccountStore((state) => state.unsent.length);
   const owned = useAccountStore(
     ({ vehicles, profile }) =>
@@ -31,6 +32,7 @@ function AccountRows(): ReactElement {
         effect={settings.signOutEffect}
         onConfirm={signOut}
       >
+        {offline && <Notice icon="offline" tone="third" title={settings.offlineSignOut} />}
         {unsent > 0 && <Notice tone="critical" title={settings.unsentWarning(unsent)} />}
       </ConfirmRow>
       <ConfirmRow

@@ -18,7 +18,7 @@ export function ForecastCard({ vehicleId }: { vehicleId: string }): ReactElement
     const forecast = forecastOf(vehicle);
     const draw = parkedDrawOf(vehicle);
     const reaches = (levelPct: number, range?: DateRange | null): string | null =>
-      range ? `${t.format.percent(levelPct)}: ${dateRangeText(t, range, now)}` : null;
+      range ? t.forecast.reaches(t.format.percent(levelPct), dateRangeText(t, range, now)) : null;
     const parts = [
       forecast && t.forecast.perDay(t.format.oneDecimal(forecast.rate.likely)),
       draw && (forecast || draw.high) && t.forecast.draw(t.format.count(draw.milliamps)),

@@ -8,6 +8,7 @@ import {
 import { useDraftForm, type DraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { currentYear } from '../../store/clockStore';
+import { DraftNotice } from '../form/DraftNotice';
 import { ChoiceField, StartStopField, TextField } from '../form/Fields';
 import { typedNumber } from '../form/typedNumber';
 import { Columns } from '../ui/Layout';
@@ -46,6 +47,7 @@ export function VehicleForm({ form }: { form: DraftForm<TypedVehicle> }): ReactE
   ) => ({ form, name, label: t.field[name], rule: t.rule[name] }) as const;
   return (
     <>
+      <DraftNotice form={form} />
       <TextField {...about('name')} autoCapitalize="sentences" />
       <ChoiceField
         form={form}

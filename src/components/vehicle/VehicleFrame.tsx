@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { verdictOf } from '../../domain/verdict/verdict';
 import { useIsOwner, useVehicle } from '../../hooks/useVehicle';
@@ -30,7 +30,7 @@ export function VehicleFrame({ vehicleId, ...screen }: VehicleFrameProps): React
       {...head}
       {...screen}
       inTabs
-      onBack={() => navigation.dispatch(StackActions.popToTop())}
+      onBack={navigation.goBack}
       actions={isOwner && <IconButton icon="edit" label={t.vehicleForm.edit} onPress={edit} />}
     />
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { findingOf, VERDICT_OF, type Verdict } from '../../domain/verdict/verdict';
 import { useIsOwner, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { findingText } from '../../i18n/findingText';
+import { findingText, nextStepText } from '../../i18n/findingText';
 import { VERDICT_TONES } from '../../lib/tones';
 import { useClockStore } from '../../store/clockStore';
 import { Card } from '../ui/Card';
@@ -25,6 +25,7 @@ export function VerdictCard({ vehicleId }: { vehicleId: string }): ReactElement 
   const isOwner = useIsOwner(vehicleId);
   const finding = useVehicle(vehicleId, (vehicle) => findingOf(vehicle, now));
   const reason = useVehicle(vehicleId, (vehicle) => findingText(t, finding, vehicle, now));
+  const nextStep = useVehicle(vehicleId, (vehicle) => nextStepText(t, finding, vehicle, now));
   const verdict = VERDICT_OF[finding];
   const tone = VERDICT_TONES[verdict];
   return (
@@ -38,7 +39,7 @@ export function VerdictCard({ vehicleId }: { vehicleId: string }): ReactElement 
         </Inline>
         <Text>{reason}</Text>
         <Text tone="second">
-          {finding === 'noSensor' && !isOwner ? t.sensor.askOwner : t.verdict.next[finding]}
+          {finding === 'noSensor' && !isOwner ? t.sensor.askOwner : nextStep}
         </Text>
       </Stack>
     </Card>

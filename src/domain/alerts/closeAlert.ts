@@ -31,6 +31,18 @@ export function acknowledgeEpisode(
   );
 }
 
+/** A replaced battery takes its own faults with it. The alternator's stay. */
+export function closeBatteryAlerts(vehicle: Vehicle, userId: string, at: number): Vehicle {
+  const alerts = vehicle.alerts.map((alert): Alert => {
+    if (alert.type.startsWith('alternator') || alert.lastSeenAt > at) return alert;
+    const recovered = { ...alert, recoveredAt: alert.recoveredAt ?? at };
+    return isOpenAlert(alert)
+      ? { ...recovered, state: 'acknowledged', ackBy: userId, ackAt: at }
+      : recovered;
+  });
+  return { ...vehicle, alerts };
+}
+
 export function closeBriefDip(vehicle: Vehicle, type: AlertType): Vehicle {
   return changeOpenAlert(vehicle, type, (open) => {
     if (open.recoveredAt === null || open.recoveredAt - open.episodeAt > FAULT_HOLD_MS) return open;

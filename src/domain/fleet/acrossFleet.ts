@@ -13,10 +13,13 @@ export interface VehicleReminder {
   reminder: Reminder;
 }
 
+/** Critical ones first, then warnings, then those that have recovered; each the newest first. */
 export function openAlertsAcross(vehicles: Iterable<Vehicle>): VehicleAlert[] {
+  const calmOf = ({ recoveredAt, severity }: Alert): number =>
+    recoveredAt === null ? Number(severity === 'warning') : 2;
   return [...vehicles]
     .flatMap((vehicle) => vehicle.alerts.filter(isOpenAlert).map((alert) => ({ vehicle, alert })))
-    .sort((a, b) => newestEpisodeFirst(a.alert, b.alert));
+    .sort((a, b) => calmOf(a.alert) - calmOf(b.alert) || newestEpisodeFirst(a.alert, b.alert));
 }
 
 export function comingDeadlinesAcross(vehicles: Iterable<Vehicle>): VehicleReminder[] {

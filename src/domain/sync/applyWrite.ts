@@ -1,5 +1,5 @@
 import type { Actor } from '../account/profile';
-import { acknowledgeEpisode, closeBriefDip } from '../alerts/closeAlert';
+import { acknowledgeEpisode, closeBatteryAlerts, closeBriefDip } from '../alerts/closeAlert';
 import { Refusal } from '../common/refusal';
 import type { TimeSpan } from '../common/time';
 import { replaceBattery } from '../readings/battery';
@@ -113,7 +113,10 @@ function changed(
         battery: { ...battery, noChargingAt: Math.max(battery.noChargingAt ?? 0, at) },
       };
     case 'battery.replace':
-      return { ...requireOwner(vehicle, actor), battery: replaceBattery(battery, at) };
+      return {
+        ...closeBatteryAlerts(requireOwner(vehicle, actor), actor.id, at),
+        battery: replaceBattery(battery, at),
+      };
     case 'reminder.create':
       return createReminder(vehicle, write.data, actor, at);
     case 'reminder.edit':

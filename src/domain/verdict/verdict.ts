@@ -4,12 +4,14 @@ import { crankTrendOf } from '../forecast/crankTrend';
 import { forecastOf } from '../forecast/forecast';
 import { currentReading, type BatterySummary } from '../readings/battery';
 import type { Reading } from '../readings/reading';
-import type { Vehicle } from '../vehicle/vehicle';
+import { knownSerialOf, type Vehicle } from '../vehicle/vehicle';
 
 export const READING_STALE_MS = 7 * DAY_MS;
 
 /** How long before the forecast's earliest date people are told to recharge. */
 export const RECHARGE_NOTICE_MS = 3 * DAY_MS;
+
+const LAID_UP_AFTER_MS = 7 * DAY_MS;
 
 /** Worst first. */
 export const VERDICTS = [
@@ -44,14 +46,14 @@ export function verdictOf(vehicle: Vehicle, now: number): Verdict {
   return VERDICT_OF[findingOf(vehicle, now)];
 }
 
-/** A measured fault stands until a reading clears it. Good news and forecasts last only a week. */
+/** A measured fault stands until a reading clears it. Good news lasts only a week. */
 export function findingOf(vehicle: Vehicle, now: number): Finding {
   const reading = currentReading(vehicle.battery);
   const chargingFault = chargingFaultOf(vehicle.battery);
-  if (!reading) return chargingFault ?? (vehicle.sensor ? 'neverRead' : 'noSensor');
+  if (!reading) return chargingFault ?? (knownSerialOf(vehicle) ? 'neverRead' : 'noSensor');
 
   const stale = now - reading.takenAt >= READING_STALE_MS;
-  const forecast = stale ? null : forecastOf(vehicle);
+  const forecast = stale && !wasLaidUp(vehicle.battery, reading) ? null : forecastOf(vehicle);
   const worn = reading.healthPct < WEAK_HEALTH_PCT;
 
   if (reading.socPct < DEEP_DISCHARGE_PCT) return 'deepDischarge';
@@ -59,9 +61,18 @@ export function findingOf(vehicle: Vehicle, now: number): Finding {
   if (worn && isStrained(vehicle, reading)) return 'wornAndStrained';
   if (chargingFault) return chargingFault;
   if (reading.socPct < LOW_CHARGE_PCT) return 'lowCharge';
-  if (forecast && (forecast.toLow?.earliest ?? 0) - RECHARGE_NOTICE_MS <= now) return 'draining';
   if (stale) return 'stale';
+  if (forecast && (forecast.toLow?.earliest ?? 0) - RECHARGE_NOTICE_MS <= now) return 'draining';
   return worn ? 'worn' : 'healthy';
+}
+
+/** One that was in use when last read has probably been driven since, whatever its forecast says. */
+function wasLaidUp({ drain }: BatterySummary, { takenAt }: Reading): boolean {
+  const lastUsedAt = drain.samples.findLast(
+    (sample, place) =>
+      sample.afterCharge || sample.socPct > (drain.samples[place - 1]?.socPct ?? 0),
+  )?.at;
+  return takenAt - Math.max(drain.chargedAt ?? 0, lastUsedAt ?? takenAt) >= LAID_UP_AFTER_MS;
 }
 
 function isStrained(vehicle: Vehicle, { socPct, tempC }: Reading): boolean {

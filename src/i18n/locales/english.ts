@@ -97,6 +97,8 @@ export const english = {
     retry: 'Retry',
     save: 'Save',
     noData: 'No data',
+    discard: 'Discard',
+    unsavedDraft: 'Unsaved draft',
     openSettings: 'Open settings',
     about: (topic: string) => `About: ${topic}`,
     andMore: (count: number) => `and ${count} more`,
@@ -228,6 +230,7 @@ export const english = {
       noRecentReading: 'No recent reading',
     },
     reason,
+    rechargeBefore: (day: string) => `If it stays parked, recharge before ${day}.`,
     next: {
       deepDischarge: 'Put it on a charger before the next trip.',
       likelyDrained: 'Read it again, and have a charger ready.',
@@ -254,7 +257,7 @@ export const english = {
     live: 'Live',
     read: (ago: string) => `Read ${ago}`,
     neverRead: 'Not read yet',
-    unreadable: 'The sensor’s data is unreadable. These are the last good values.',
+    unreadable: 'The sensor’s data is unreadable.',
     health: 'health',
     healthChip: (percent: string) => `Health ${percent}`,
     wornChip: (percent: string) => `Worn ${percent}`,
@@ -284,6 +287,7 @@ export const english = {
     title: 'If left parked',
     perDay: (points: string) => `−${points}\u00a0% a day`,
     draw: (milliamps: string) => `about ${milliamps}\u00a0mA`,
+    reaches: (level: string, dates: string) => `Down to ${level}: ${dates}`,
     highDrain: 'High drain',
     highDrainAdvice: 'Something draws power while parked. Unplug accessories, or have it traced.',
     tooLittle: 'Too little data for a forecast. It takes a few parked readings, days apart.',
@@ -474,6 +478,8 @@ export const english = {
     account: 'Account',
     signOut: 'Sign out',
     signOutEffect: 'Your data leaves this phone, and stays in your account.',
+    offlineSignOut:
+      'You are offline, so the server is not told. This phone forgets its sign-in all the same.',
     unsentWarning: (count: number) =>
       `${counted(count, 'change has', 'changes have')} not reached the server, and will be lost if you sign out now.`,
     signOutOthers: 'Sign out other phones',
@@ -481,7 +487,7 @@ export const english = {
     othersSignedOut: 'The other phones are signed out',
     deleteAccount: 'Delete account',
     deleteEffect: (owned: number) =>
-      `This erases your profile and your ${vehicles(owned)}, with all readings, alerts and deadlines. You also leave the vehicles shared with you. It cannot be undone.`,
+      `This erases your profile and the vehicles that you own (${owned}), with all readings, alerts and deadlines. You also leave the vehicles shared with you. It cannot be undone.`,
   },
   yard: {
     title: 'Read all nearby',
@@ -496,6 +502,7 @@ export const english = {
       sensorTaken: 'Paired elsewhere',
       pairingNeedsLink: 'Pair when online',
     },
+    checking: 'Checking the alternator, for up to 30 s.',
     retryRest: 'Retry the rest',
     noSensors: 'No sensors to read',
     noSensorsHint: 'Pair a sensor with a vehicle, or import their serials.',

@@ -50,6 +50,8 @@ export const german: Dictionary = {
     retry: 'Wiederholen',
     save: 'Speichern',
     noData: 'Keine Daten',
+    discard: 'Verwerfen',
+    unsavedDraft: 'Offener Entwurf',
     openSettings: 'Einstellungen öffnen',
     about: (topic) => `Info: ${topic}`,
     andMore: (count) => `und ${count} mehr`,
@@ -216,6 +218,7 @@ export const german: Dictionary = {
       worn: ({ health }) => `Geladen, aber verschlissen: Der Zustand liegt bei ${health}.`,
       healthy: () => 'Die Batterie ist geladen und in Ordnung.',
     },
+    rechargeBefore: (day) => `Bleibt es stehen, lade vor dem ${day} nach.`,
     next: {
       deepDischarge: 'Lade sie vor der nächsten Fahrt.',
       likelyDrained: 'Miss erneut und halte ein Ladegerät bereit.',
@@ -242,7 +245,7 @@ export const german: Dictionary = {
     live: 'Live',
     read: (ago) => `Gemessen ${ago}`,
     neverRead: 'Nie gemessen',
-    unreadable: 'Die Sensordaten sind unlesbar. Dies sind die letzten gültigen Werte.',
+    unreadable: 'Die Sensordaten sind unlesbar.',
     health: 'Zustand',
     healthChip: (percent) => `Zustand ${percent}`,
     wornChip: (percent) => `Schwach ${percent}`,
@@ -272,6 +275,7 @@ export const german: Dictionary = {
     title: 'Wenn es steht',
     perDay: (points) => `−${points}\u00a0% pro Tag`,
     draw: (milliamps) => `etwa ${milliamps}\u00a0mA`,
+    reaches: (level, dates) => `Sinkt auf ${level}: ${dates}`,
     highDrain: 'Hoher Ruhestrom',
     highDrainAdvice: 'Etwas zieht im Stand Strom. Stecke Zubehör aus oder lass die Ursache suchen.',
     tooLittle:
@@ -463,6 +467,8 @@ export const german: Dictionary = {
     account: 'Konto',
     signOut: 'Abmelden',
     signOutEffect: 'Deine Daten verlassen dieses Handy und bleiben in deinem Konto.',
+    offlineSignOut:
+      'Du bist offline, der Server erfährt also nichts davon. Dieses Handy vergisst die Anmeldung trotzdem.',
     unsentWarning: (count) =>
       `${counted(count, 'Änderung ist', 'Änderungen sind')} noch nicht auf dem Server. Was ungesendet ist, geht beim Abmelden verloren.`,
     signOutOthers: 'Andere Handys abmelden',
@@ -470,7 +476,7 @@ export const german: Dictionary = {
     othersSignedOut: 'Die anderen Handys sind abgemeldet',
     deleteAccount: 'Konto löschen',
     deleteEffect: (owned) =>
-      `Das löscht dein Profil und ${vehicles(owned)} mit allen Messungen, Alarmen und Terminen. Du verlässt auch die mit dir geteilten Fahrzeuge. Das lässt sich nicht rückgängig machen.`,
+      `Das löscht dein Profil und deine eigenen Fahrzeuge (${owned}) mit allen Messungen, Alarmen und Terminen. Du verlässt auch die mit dir geteilten Fahrzeuge. Das lässt sich nicht rückgängig machen.`,
   },
   yard: {
     title: 'Alle in der Nähe messen',
@@ -485,6 +491,7 @@ export const german: Dictionary = {
       sensorTaken: 'Anderswo gekoppelt',
       pairingNeedsLink: 'Online koppeln',
     },
+    checking: 'Die Lichtmaschine wird geprüft, bis zu 30 s lang.',
     retryRest: 'Rest wiederholen',
     noSensors: 'Keine Sensoren zu messen',
     noSensorsHint: 'Kopple einen Sensor mit einem Fahrzeug oder importiere die Seriennummern.',

@@ -48,6 +48,8 @@ export const italian: Dictionary = {
     retry: 'Riprova',
     save: 'Salva',
     noData: 'Nessun dato',
+    discard: 'Scarta',
+    unsavedDraft: 'Bozza non salvata',
     openSettings: 'Apri impostazioni',
     about: (topic) => `Informazioni: ${topic}`,
     andMore: (count) => (count === 1 ? 'e un altro' : `e altri ${count}`),
@@ -211,6 +213,7 @@ export const italian: Dictionary = {
       worn: ({ health }) => `Carica, ma usurata: la salute è ${health}.`,
       healthy: () => 'La batteria è carica e in salute.',
     },
+    rechargeBefore: (day) => `Se resta fermo, ricarica entro questa data: ${day}.`,
     next: {
       deepDischarge: 'Mettila in carica prima del prossimo viaggio.',
       likelyDrained: 'Fai una nuova lettura e tieni pronto un caricabatterie.',
@@ -237,7 +240,7 @@ export const italian: Dictionary = {
     live: 'In diretta',
     read: (ago) => `Letto ${ago}`,
     neverRead: 'Mai letto',
-    unreadable: 'I dati del sensore sono illeggibili. Questi sono gli ultimi valori validi.',
+    unreadable: 'I dati del sensore sono illeggibili.',
     health: 'salute',
     healthChip: (percent) => `Salute ${percent}`,
     wornChip: (percent) => `Debole ${percent}`,
@@ -267,6 +270,7 @@ export const italian: Dictionary = {
     title: 'Se resta fermo',
     perDay: (points) => `−${points}\u00a0% al giorno`,
     draw: (milliamps) => `circa ${milliamps}\u00a0mA`,
+    reaches: (level, dates) => `Scende a ${level}: ${dates}`,
     highDrain: 'Consumo alto',
     highDrainAdvice:
       'Qualcosa assorbe corrente da fermo. Scollega gli accessori o fai cercare la causa.',
@@ -460,6 +464,8 @@ export const italian: Dictionary = {
     account: 'Account',
     signOut: 'Esci',
     signOutEffect: 'I tuoi dati lasciano questo telefono e restano nel tuo account.',
+    offlineSignOut:
+      'Sei offline, quindi il server non viene avvisato. Questo telefono dimentica comunque l’accesso.',
     unsentWarning: (count) =>
       `${counted(count, 'modifica non è', 'modifiche non sono')} ancora sul server. Se esci ora, perdi ciò che non è stato inviato.`,
     signOutOthers: 'Disconnetti gli altri telefoni',
@@ -467,7 +473,7 @@ export const italian: Dictionary = {
     othersSignedOut: 'Gli altri telefoni sono disconnessi',
     deleteAccount: 'Elimina account',
     deleteEffect: (owned) =>
-      `Elimina il tuo profilo e ${vehicles(owned)}, con letture, avvisi e scadenze. Lasci anche i veicoli condivisi con te. Non si può annullare.`,
+      `Elimina il tuo profilo e i tuoi veicoli (${owned}), con letture, avvisi e scadenze. Lasci anche i veicoli condivisi con te. Non si può annullare.`,
   },
   yard: {
     title: 'Leggi tutti i vicini',
@@ -482,6 +488,7 @@ export const italian: Dictionary = {
       sensorTaken: 'Associato altrove',
       pairingNeedsLink: 'Associa online',
     },
+    checking: 'Verifica dell’alternatore, fino a 30 s.',
     retryRest: 'Riprova gli altri',
     noSensors: 'Nessun sensore da leggere',
     noSensorsHint: 'Associa un sensore a un veicolo o importa i seriali.',

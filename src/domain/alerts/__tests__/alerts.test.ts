@@ -136,6 +136,12 @@ describe('a fault in a late upload', () => {
   });
 });
 
+test("a new battery closes the old one's alerts, and alerts at once if it is low itself", () => {
+  const story = new VehicleStory().read(0, { socPct: 10, healthPct: 30, alternator: 'low' });
+  expect(story.write(1, 'battery.replace', {}).openTypes).toEqual(['alternatorLow']);
+  expect(story.read(HOUR_MS, { socPct: 45 }).openTypes).toEqual(['lowCharge', 'alternatorLow']);
+});
+
 test('old alerts are archived, but never one that is open or still keeps a fault quiet', () => {
   const story = new VehicleStory()
     .read(0, { healthPct: 30, alternator: 'over' })
