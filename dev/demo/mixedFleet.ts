@@ -33,7 +33,7 @@ export const MIXED_FLEET: DemoVehicle[] = [
       plate: 'FC 107 RT',
     },
     serial: 'CL-1A2B3C02',
-    story: { ...daily, healthPct: 76, drainPctPerDay: 1.3, drivenEveryDays: 6, parkedDays: 22 },
+    story: { ...daily, healthPct: 76, drainPctPerDay: 1.3, drivenEveryDays: 6, parkedDays: 20 },
     deadlines: [{ title: 'Gas system test', inDays: 96, repeat: 'none' }],
   },
   {

@@ -69,8 +69,10 @@ export async function deleteAccount(): Promise<void> {
 
 /** What happens each time that the app comes to the front. */
 export async function refreshAccount(): Promise<void> {
-  await syncNow();
-  await Promise.all([describePhoneInProfile(), readNearbyQuietly()]);
+  const synced = syncNow();
+  // Reading waits for the link only while the phone does not know its vehicles yet.
+  if (!useAccountStore.getState().hasSynced) await synced;
+  await Promise.all([synced.then(describePhoneInProfile), readNearbyQuietly()]);
 }
 
 async function openAccount({ token, profile }: StoredSession): Promise<void> {

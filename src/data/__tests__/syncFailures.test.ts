@@ -26,6 +26,17 @@ test.each([
   expect(phone.replica.state()).toMatchObject({ unsent: { length: 1 }, refused: [] });
 });
 
+test('history that the server no longer has is asked for once a sync, not for ever', async () => {
+  const { server, fetch, phone, vehicleId } = await phoneWithQueuedVehicle();
+  await phone.addReadings(vehicleId, [sampleReading(Date.now())]);
+  fetch.mockImplementation(async (...request) =>
+    Response.json({ ...(await (await server.fetch(...request)).json()), history: [] }),
+  );
+  expect(await phone.downloadHistory(vehicleId)).toEqual([]);
+  await phone.syncer.fillHistory();
+  expect(fetch).toHaveBeenCalledTimes(3);
+});
+
 test('a server error leaves the queue alone', async () => {
   const { fetch, phone } = await phoneWithQueuedVehicle();
   fetch.mockResolvedValueOnce(

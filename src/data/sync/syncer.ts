@@ -27,7 +27,8 @@ export class Syncer {
 
   /** Downloads the other histories that fit. It lets any sync go first between its pages. */
   async fillHistory(): Promise<void> {
-    while (this.replica.missingHistory('all').length > 0) await this.turns(() => this.round('all'));
+    let more = this.replica.missingHistory('all').length > 0;
+    while (more) more = await this.turns(() => this.round('all'));
   }
 
   /** One request and its reply. True if there is more to send or fetch. */
@@ -48,6 +49,9 @@ export class Syncer {
     this.pageScale = scaleAfterRound(pageScale, chars, reply, this.deviceNow() - sentAt);
 
     await replica.absorb(reply, writes);
-    return more || reply.more || replica.missingHistory('watched').length > 0;
+    // A server that has less history than the phone believes would be asked for ever.
+    const stalled =
+      history.length > 0 && reply.history.every((page) => page.toVersion <= page.fromVersion);
+    return more || reply.more || (!stalled && replica.missingHistory(reach).length > 0);
   }
 }

@@ -273,7 +273,7 @@ export const english = {
     },
     lastKnown: (status: string, day: string) => `Last known: ${status}, ${day}`,
     needsEngine: 'Shows with the engine on',
-    engineRunning: 'Engine running',
+    engineRunning: 'With the engine on',
     checking: 'Checking a change…',
     surfaceCharge:
       'Probably surface charge or a trickle charger. With the engine running, this voltage would be low.',

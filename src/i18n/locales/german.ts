@@ -261,7 +261,7 @@ export const german: Dictionary = {
     },
     lastKnown: (status, day) => `Zuletzt: ${status}, ${day}`,
     needsEngine: 'Nur bei laufendem Motor',
-    engineRunning: 'Motor läuft',
+    engineRunning: 'Bei laufendem Motor',
     checking: 'Änderung wird geprüft…',
     surfaceCharge:
       'Wohl Oberflächenladung oder ein Ladegerät. Bei laufendem Motor wäre diese Spannung zu niedrig.',

@@ -256,7 +256,7 @@ export const italian: Dictionary = {
     },
     lastKnown: (status, day) => `Ultimo stato: ${status}, ${day}`,
     needsEngine: 'Solo a motore acceso',
-    engineRunning: 'Motore acceso',
+    engineRunning: 'A motore acceso',
     checking: 'Verifica in corso…',
     surfaceCharge:
       'Probabile carica superficiale o mantenitore. A motore acceso questa tensione sarebbe bassa.',
