@@ -36,13 +36,20 @@ const readingsOf = (logbook: Logbook, id: string) =>
 
 function refusalsHaveACause(logbook: Logbook) {
   for (const saved of [...logbook.writes, ...logbook.readings].filter(wasRefused)) {
-    const { vehicleId, data } = 'change' in saved ? saved.change : { ...saved, data: {} };
+    const { vehicleId } = 'change' in saved ? saved.change : saved;
+    const target =
+      'change' in saved && /reminder.(edit|complete)/.test(saved.change.type) && saved.deadline;
     const hasCause =
       logbook.accepted('vehicle.delete', vehicleId).length > 0 ||
       logbook.everRemoved.has(`${vehicleId} ${saved.phone.email}`) ||
       logbook
         .accepted('reminder.delete', vehicleId)
-        .some((deleted) => 'id' in data && deleted.data.id === data.id);
+
+        // Deleting a repeat before it was completed means that its successors never existed.
+        .some(
+          ({ deadline }) =>
+            target && deadline.title === target.title && deadline.dueDate <= target.dueDate,
+        );
     expect(hasCause, 'a write is refused only if its target or the access to it is gone').toBe(
       true,
     );
@@ -70,13 +77,13 @@ function eachRepeatHasOneSuccessor(logbook: Logbook, vehicle: Vehicle) {
     `${title} ${parseInt(dueDate) + yearsOn}`;
   const completed = logbook
     .accepted('reminder.complete', vehicle.id)
-    .map(({ data }) => data as Reminder);
+    .map(({ deadline }) => deadline);
   const expected = new Set([
     ...logbook.accepted('reminder.create', vehicle.id).map(({ data }) => nameOf(data)),
     ...completed.filter(({ repeat }) => repeat === 'yearly').map((done) => nameOf(done, 1)),
   ]);
-  for (const { data } of logbook.accepted('reminder.delete', vehicle.id))
-    expected.delete(nameOf(data as Reminder));
+  for (const { deadline } of logbook.accepted('reminder.delete', vehicle.id))
+    expected.delete(nameOf(deadline));
 
   expect(
     vehicle.reminders.map((reminder) => `${nameOf(reminder)} ${reminder.doneAt !== null}`).sort(),

@@ -1,4 +1,5 @@
 import type { Reading } from '../../src/domain/readings/reading';
+import type { Reminder } from '../../src/domain/reminders/reminder';
 import type { VehicleChange } from '../../src/domain/sync/write';
 import type { SimPhone } from './simPhone';
 
@@ -6,6 +7,8 @@ export interface SavedWrite {
   writeId: string;
   phone: SimPhone;
   change: VehicleChange;
+  /** The deadline on screen, for a write about one. */
+  deadline?: Reminder;
 }
 
 export interface SavedReading {
@@ -33,7 +36,8 @@ export class Logbook {
           saved.change.vehicleId === (vehicleId ?? saved.change.vehicleId) &&
           !wasRefused(saved),
       )
-      .map(({ change, phone }) => ({
+      .map(({ change, phone, deadline }) => ({
+        deadline: deadline!,
         ...(change as Extract<VehicleChange, { type: Type }>),
         email: phone.email,
       }));

@@ -85,7 +85,7 @@ export class World {
       if (!vehicleId || !data) return;
       const change = { type, vehicleId, data } as VehicleChange;
       const writeId = await phone.save((replica) => replica.submit([change]));
-      if (writeId) logbook.writes.push({ writeId, phone, change });
+      if (writeId) logbook.writes.push({ writeId, phone, change, deadline });
     }
     const editVehicle = () => save('vehicle.edit', choice % 2 ? { name: text } : { make: text });
     const syncAfter = (arrange: () => unknown) => () => {
@@ -104,9 +104,8 @@ export class World {
           sampleDeadline({ title: text, repeat: choice % 2 ? 'yearly' : 'none' }),
         ),
       editDeadline: () => save('reminder.edit', deadline && { id: deadline.id, notes: text }),
-      // The whole deadline, so that the logbook has its title and date. The app sends only the id.
-      completeDeadline: () => save('reminder.complete', deadline),
-      deleteDeadline: () => save('reminder.delete', deadline),
+      completeDeadline: () => save('reminder.complete', deadline && { id: deadline.id }),
+      deleteDeadline: () => save('reminder.delete', deadline && { id: deadline.id }),
       acknowledge: () =>
         save('alert.acknowledge', alert && { type: alert.type, seenAt: alert.lastSeenAt }),
       read: () => vehicle && this.read(phone, vehicle.id, CHARGES[choice]),
