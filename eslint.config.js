@@ -44,6 +44,7 @@ export default defineConfig([
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       'prefer-const': 'error',
+      curly: ['error', 'multi-line'],
       // The compiler checks these, and far quicker.
       'import/namespace': 'off',
       'import/default': 'off',

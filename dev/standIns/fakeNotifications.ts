@@ -46,7 +46,8 @@ export const fakeNotificationCenter: NotificationCenter = {
 function deliverDue(): void {
   const { scheduled, tray } = system();
   const due = scheduled.filter(({ at }) => at <= Date.now());
-  if (due.length > 0)
+  if (due.length > 0) {
     setSystem({ scheduled: scheduled.slice(due.length), tray: [...due.reverse(), ...tray] });
+  }
 }
 setInterval(deliverDue, 1000);

@@ -5,8 +5,9 @@ export function applyTextScale(fontScale: number): void {
   for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
     if (!(rule instanceof CSSStyleRule) || rule.selectorText.startsWith('#workbench')) continue;
     for (const size of ['fontSize', 'lineHeight'] as const) {
-      if (rule.style[size].endsWith('px'))
+      if (rule.style[size].endsWith('px')) {
         rule.style[size] = `${parseFloat(rule.style[size]) * fontScale}px`;
+      }
     }
   }
   const report = (): unknown => Object.assign(Dimensions.get('window'), { fontScale });

@@ -16,8 +16,9 @@ function valuesSetBy(
   { field, format, vehicleType, deadlines }: Wording,
   change: VehicleChange,
 ): unknown[] {
-  if (change.type === 'reminder.create')
+  if (change.type === 'reminder.create') {
     return [`${change.data.title}: ${format.date(change.data.dueDate)}`];
+  }
   if (change.type === 'reminder.edit') {
     const { dueDate, repeat, notifyDaysBefore: days } = change.data;
     return [
@@ -39,8 +40,9 @@ function valuesSetBy(
     expectedSerial: sensorId,
   } = change.data;
   const kind = type && vehicleType[type];
-  if (change.type === 'vehicle.create')
+  if (change.type === 'vehicle.create') {
     return [kind, plate, make, model, year, capacityAh && `${capacityAh}\u00a0Ah`, sensorId];
+  }
   return Object.entries({ name, type: kind, plate, make, model, year, capacityAh, sensorId }).map(
     ([column, value]) => value && `${field[column as keyof typeof field]}: ${value}`,
   );

@@ -43,8 +43,9 @@ export function RootNavigator({ signedIn }: { signedIn: boolean }): ReactElement
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    if (ready && signedIn)
+    if (ready && signedIn) {
       return device().notifications.onTap((target) => container.resetRoot(routesTo(target)));
+    }
   }, [ready, signedIn]);
 
   return (

@@ -75,8 +75,9 @@ async function review(run: NotifierRun): Promise<void> {
 
   for (const { title, body, target } of alertMessages(wording, news, { summarise: !remembered })) {
     speak(`${title}. ${body}`);
-    if (permission === 'granted')
+    if (permission === 'granted') {
       await push.send(useNotificationStore.getState().pushToken, title, body, target);
+    }
   }
 
   if (permission === 'granted') {
@@ -93,8 +94,9 @@ async function review(run: NotifierRun): Promise<void> {
     );
     memory.deadlines = plan.scheduled;
   }
-  if (JSON.stringify(memory) !== JSON.stringify(remembered))
+  if (JSON.stringify(memory) !== JSON.stringify(remembered)) {
     await run.storage.writeIfRoom([[MEMORY_KEY, memory]]);
+  }
 }
 
 async function holdExactly(wanted: readonly ScheduledNotification[]): Promise<void> {
@@ -105,8 +107,10 @@ async function holdExactly(wanted: readonly ScheduledNotification[]): Promise<vo
       ({ id, at, title, body }) =>
         id === one.id && at === one.at && title === one.title && body === one.body,
     );
-  for (const outdated of held.filter((one) => !isAmong(wanted, one)))
+  for (const outdated of held.filter((one) => !isAmong(wanted, one))) {
     await notifications.cancel(outdated.id);
-  for (const missing of wanted.filter((one) => !isAmong(held, one)))
+  }
+  for (const missing of wanted.filter((one) => !isAmong(held, one))) {
     await notifications.schedule(missing);
+  }
 }

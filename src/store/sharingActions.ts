@@ -13,8 +13,9 @@ async function changeInvites(
 }
 
 export function shareVehicles(ids: readonly string[], email: string): Promise<void> {
-  if (ids.length === 1)
+  if (ids.length === 1) {
     return changeOnServer('invite', { params: { id: ids[0]! }, body: { email } });
+  }
   return changeInvites('inviteToMany', ids, email);
 }
 

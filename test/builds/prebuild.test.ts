@@ -5,8 +5,9 @@ import { inScratchFolder, runExpo } from '../support/phoneBuild';
 
 // Prebuild writes the native projects from app.json. It needs no platform SDK, and nothing is compiled.
 const written = await inScratchFolder(async (cwd) => {
-  for (const part of ['app.json', 'app.config.ts', 'package.json', 'assets', 'src'])
+  for (const part of ['app.json', 'app.config.ts', 'package.json', 'assets', 'src']) {
     cpSync(part, join(cwd, part), { recursive: true });
+  }
   symlinkSync(resolve('node_modules'), join(cwd, 'node_modules'));
   await runExpo(['prebuild', '--no-install'], { cwd });
   const read = (path: string) => readFileSync(join(cwd, path), 'utf8');
@@ -54,8 +55,9 @@ test('iOS gives its reason for Bluetooth in three languages, and asks for nothin
   expect(written.plist).toMatch(
     /NSBluetoothAlwaysUsageDescription<\/key>\s*<string>Cranklight uses Bluetooth to/,
   );
-  for (const strings of written.translations)
+  for (const strings of written.translations) {
     expect(strings).toMatch(/NSBluetoothAlwaysUsageDescription.*Cranklight/);
+  }
 
   expect(written.plist.match(/\w+UsageDescription|UIBackgroundModes/g)).toEqual([
     'NSBluetoothAlwaysUsageDescription',

@@ -86,8 +86,9 @@ test('the demo fleet shows every verdict, and its alerts and deadlines in one pl
     'Tipper truck': 'No recent reading',
     'Family car': 'Ready',
   };
-  for (const [name, verdict] of Object.entries(verdicts))
+  for (const [name, verdict] of Object.entries(verdicts)) {
     await expect(phone.card(name)).toContainText(verdict);
+  }
 
   await phone.tap('Bus', 'radio');
   await expect(phone.role('button', /Alternator/)).toHaveText([/^School bus/]);

@@ -16,11 +16,12 @@ function examining(
   return async (name, text) => {
     await phone.sees(text);
     const folder = process.env.SCREENSHOTS;
-    if (folder)
+    if (folder) {
       await phone.page.screenshot({
         path: `${folder}/${look}/${name}.png`,
         style: '#workbench, [role=status] { display: none !important }',
       });
+    }
     await expect
       .configure({ soft: true, timeout: 3000 })
       .poll(() => layoutFaults(phone.app), name)

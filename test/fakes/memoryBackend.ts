@@ -153,8 +153,9 @@ export class MemoryBackend {
   }
 
   private close(account: MemoryAccount, { profile, vehicles, kept }: Ledger): void {
-    if (profile !== account.profile)
+    if (profile !== account.profile) {
       Object.assign(account, { profile, profileChangedAt: ++this.changes });
+    }
     for (const { vehicleId, readings } of kept) {
       this.readings.set(vehicleId, [...(this.readings.get(vehicleId) ?? []), ...readings]);
     }

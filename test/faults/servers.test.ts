@@ -131,8 +131,9 @@ test('database connections cut under load lose and double nothing', async () => 
     await sleep(200);
   }
 
-  for (const { phone, vehicleId, taken } of await drives)
+  for (const { phone, vehicleId, taken } of await drives) {
     expect(await phone.downloadHistory(vehicleId)).toEqual(taken);
+  }
   expect([failures >= 20, server.child.exitCode]).toEqual([true, null]);
 });
 

@@ -82,8 +82,9 @@ function eachRepeatHasOneSuccessor(logbook: Logbook, vehicle: Vehicle) {
     ...logbook.accepted('reminder.create', vehicle.id).map(({ data }) => nameOf(data)),
     ...completed.filter(({ repeat }) => repeat === 'yearly').map((done) => nameOf(done, 1)),
   ]);
-  for (const { deadline } of logbook.accepted('reminder.delete', vehicle.id))
+  for (const { deadline } of logbook.accepted('reminder.delete', vehicle.id)) {
     expected.delete(nameOf(deadline));
+  }
 
   expect(
     vehicle.reminders.map((reminder) => `${nameOf(reminder)} ${reminder.doneAt !== null}`).sort(),

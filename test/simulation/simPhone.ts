@@ -64,8 +64,9 @@ export class SimPhone {
       await write(this.replica);
       return this.lastId;
     } catch (error) {
-      if (this.storage.killed || error instanceof StorageFull || error instanceof Refusal)
+      if (this.storage.killed || error instanceof StorageFull || error instanceof Refusal) {
         return null;
+      }
       throw error;
     }
   }
@@ -77,8 +78,9 @@ export class SimPhone {
     } catch (error) {
       const reason = error instanceof Refusal && error.reason;
       if (reason === 'signedOut') await this.expire();
-      else if (!(this.storage.killed || error instanceof Unreachable || reason === 'serverError'))
+      else if (!(this.storage.killed || error instanceof Unreachable || reason === 'serverError')) {
         throw error;
+      }
     }
   }
 
@@ -109,18 +111,22 @@ export class SimPhone {
     this.requests.push(deliver);
     await meanwhile?.();
 
-    if (fault === 'captivePortal')
+    if (fault === 'captivePortal') {
       return new Response('<html>Log in</html>', { status: this.requests.length % 2 ? 200 : 403 });
-    if (fault === 'expiredSession')
+    }
+    if (fault === 'expiredSession') {
       await fetch(`${this.backend.url}/auth/session`, {
         method: 'DELETE',
         headers: request.headers,
       });
+    }
     if (fault === 'lostReply' || fault === 'duplicate') await deliver();
-    if (fault === 'lostRequest' || fault === 'lostReply')
+    if (fault === 'lostRequest' || fault === 'lostReply') {
       throw new TypeError('Network request failed');
-    if (fault === 'serverError')
+    }
+    if (fault === 'serverError') {
       return Response.json({ reason: 'serverError', message: '' }, { status: 500 });
+    }
 
     const response = await deliver();
     if (response.status >= 500) this.realServerErrors++;

@@ -37,8 +37,9 @@ async function stage() {
     await owner.api('invite', { params: { id }, body: { email: guest.email } });
     await guest.sync();
     await guest.submit({ type: 'invite.accept', vehicleId: id, data: {} });
-    if (guest === viewer)
+    if (guest === viewer) {
       await guest.submit({ type: 'reminder.create', vehicleId: id, data: viewersDeadline });
+    }
     await guest.sync();
   }
   await owner.api('removeMember', { params: { id, userId: removed.session.profile.id } });

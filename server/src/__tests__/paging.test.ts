@@ -62,8 +62,9 @@ test('a viewer of two fleets misses nothing that changes between the pages of a 
     );
     await owner.sync();
   });
-  for (const { owner, ids } of fleets)
+  for (const { owner, ids } of fleets) {
     await owner.api('inviteToMany', { body: { email: viewer.email, vehicleIds: ids } });
+  }
 
   while (changesLeft >= 0) await viewer.sync();
   expect(namesOn(viewer)).toEqual(namesOn(...fleets.map(({ owner }) => owner)));

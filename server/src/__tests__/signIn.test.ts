@@ -90,8 +90,9 @@ describe('the limits', () => {
   test('do not let a stranger who keeps trying lock an address out for an hour', async () => {
     for (let quarter = 0; quarter < 4; quarter++) {
       backend.travel(15 * MINUTE_MS);
-      for (let round = 0; round < 6; round++)
+      for (let round = 0; round < 6; round++) {
         await ask(STRANGER_IP).then(() => guess(3, STRANGER_IP));
+      }
     }
     expect([await ask(), await enterMailed()]).toEqual([200, 200]);
   });

@@ -9,8 +9,9 @@ function refuse(reply: FastifyReply, { reason, message }: Refusal): FastifyReply
 function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500 } = error;
-  if (statusCode === 413)
+  if (statusCode === 413) {
     return new Refusal('tooLarge', `A body is at most ${LIMITS.bodyBytes} bytes`);
+  }
   if (statusCode < 500) return new Refusal('invalid', error.message);
   return new Refusal('serverError', 'The server failed; try again');
 }

@@ -20,8 +20,9 @@ export async function composeMail(db: Queryable, rows: readonly News[]): Promise
   vehicles.sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
   const profile = await findProfile(db, recipient);
   if (kind === 'invite') return composeInvite(db, recipient, profile, vehicles);
-  if (!profile || !wantsTopic(profile, kind === 'alert' ? 'alertMail' : 'deadlineMail'))
+  if (!profile || !wantsTopic(profile, kind === 'alert' ? 'alertMail' : 'deadlineMail')) {
     return null;
+  }
 
   const hasOtherPhone = (await countSessions(db, profile.id)) > 1;
   const topics = new Set(

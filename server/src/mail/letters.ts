@@ -17,8 +17,9 @@ function letter(
   closing: string[],
 ): Letter {
   const shown = lines.slice(0, MOST_LINES).map((line) => `- ${oneLine(line)}`);
-  if (lines.length > MOST_LINES)
+  if (lines.length > MOST_LINES) {
     shown.push(wordingFor(language).common.andMore(lines.length - MOST_LINES));
+  }
   return { subject: oneLine(subject), text: [shown.join('\n'), ...closing].join('\n\n') };
 }
 

@@ -15,8 +15,9 @@ export function releaseSensor(pool: Pool, serial: string): Promise<void> {
   return inTransaction(pool, async (db) => {
     const checkedOut = await checkOutVehicles(db, await lockSerial(db, serial.toUpperCase()), null);
     const [holder] = checkedOut.vehicles.values();
-    if (holder?.sensor?.id !== serial.toUpperCase())
+    if (holder?.sensor?.id !== serial.toUpperCase()) {
       throw new Error(`No vehicle has the sensor ${serial}.`);
+    }
     await checkedOut.save([withoutSensor(holder, Date.now())]);
   });
 }

@@ -13,8 +13,9 @@ export function NoVehicles(): ReactElement {
   const online = useAccountStore(({ link }) => link === 'online');
 
   if (!hasSynced && online) return <EmptyState title={t.common.loading} />;
-  if (!hasSynced)
+  if (!hasSynced) {
     return <EmptyState icon="offline" title={t.fleet.notLoaded} hint={t.fleet.notLoadedHint} />;
+  }
   return (
     <EmptyState icon="car" title={t.fleet.empty} hint={t.fleet.emptyHint}>
       <Button icon="plus" label={t.fleet.add} onPress={() => navigation.navigate('AddVehicle')} />

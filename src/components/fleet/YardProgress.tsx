@@ -17,8 +17,9 @@ export function YardProgress(): ReactElement {
     return isAlternatorFault(battery?.latest?.alternator) ? `${name}\n${t.yard.checking}` : name;
   });
 
-  if (phase === 'scanning')
+  if (phase === 'scanning') {
     return <EmptyState title={t.sensor.scanning} hint={t.yard.heard(heard)} />;
+  }
   return (
     <EmptyState title={t.yard.progress(visited, heard)} hint={hint}>
       <LevelBar percent={(100 * visited) / heard} tone="middling" />

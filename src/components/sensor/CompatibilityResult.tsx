@@ -17,7 +17,7 @@ export function CompatibilityResult({ startStop, entries }: CompatibilityResultP
   const { compatibility, rowFault } = useWording();
   useAnnouncement(entries?.map(({ batteryCode }) => batteryCode).join(', '));
 
-  if (startStop)
+  if (startStop) {
     return (
       <Notice
         icon="critical"
@@ -26,8 +26,10 @@ export function CompatibilityResult({ startStop, entries }: CompatibilityResultP
         detail={rowFault.startStop}
       />
     );
-  if (entries?.length === 0)
+  }
+  if (entries?.length === 0) {
     return <Notice icon="info" tone="good" title={compatibility.noMatch} />;
+  }
   return entries?.map(({ id, batteryCode, yearFrom, yearTo, kitFits }) => (
     <Card key={id}>
       <CardHead

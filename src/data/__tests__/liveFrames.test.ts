@@ -68,8 +68,9 @@ describe('the alternator', () => {
     [[[14_200], [24_000, 0, 30]], 'over', ['alternatorOver open']],
   ])('%j ends %s with %j', async (stretches, status, alerts) => {
     const sensor = await connected();
-    for (const [millivolts, alternator = 0, seconds] of stretches)
+    for (const [millivolts, alternator = 0, seconds] of stretches) {
       await sensor.send(millivolts, { alternator }, seconds);
+    }
     expect(await sensor.synced()).toMatchObject({ status, alerts });
   });
 

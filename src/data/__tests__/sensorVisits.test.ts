@@ -11,8 +11,9 @@ afterEach(() => void vi.useRealTimers());
 
 async function yardOf(sensors: FakeSensor[]) {
   const phone = await HeadlessPhone.signIn(createMemoryApi(() => Date.now()));
-  for (const { serial } of sensors)
+  for (const { serial } of sensors) {
     await phone.addVehicle({ name: serial, expectedSerial: serial });
+  }
   const { replica } = phone;
   const link = new FakeSensorLink(() => ({ radio: 'ready', sensors }));
   const vehicles = () => [...replica.state().vehicles.values()];

@@ -62,8 +62,9 @@ test('history keeps to its budget by last use, and a launch reads none of it', a
   await phone.syncer.fillHistory();
   expect(stored()).toEqual([0, 1, 2, 3]);
 
-  for (const place of [0, 6, 5])
+  for (const place of [0, 6, 5]) {
     expect(await phone.downloadHistory(ids[place])).toHaveLength(25_920);
+  }
   await phone.syncer.fillHistory();
   expect(stored()).toEqual([0, 2, 3, 5, 6]);
   expect([...phone.storage.values.values()].join('').length).toBeLessThan(HISTORY_BUDGET_CHARS);

@@ -42,8 +42,9 @@ export class Syncer {
     const body = { cursor, sentAt: new Date(sentAt).toISOString(), pageScale, writes, history };
 
     const reply = await this.api('sync', { body }).catch((error: unknown) => {
-      if (error instanceof Unreachable && error.timedOut)
+      if (error instanceof Unreachable && error.timedOut) {
         this.pageScale = scaleAfterTimeout(pageScale);
+      }
       throw error;
     });
     this.pageScale = scaleAfterRound(pageScale, chars, reply, this.deviceNow() - sentAt);

@@ -12,8 +12,9 @@ export function textSchema(minimum: number, maximum: number): z.ZodString {
       const length = Array.from(input.slice(0, 2 * maximum + 1)).length;
       if (length < minimum) issues.push({ code: 'too_small', origin: 'string', minimum, input });
       else if (length > maximum) issues.push({ code: 'too_big', origin: 'string', maximum, input });
-      else if (UNSTORABLE.test(input))
+      else if (UNSTORABLE.test(input)) {
         issues.push({ code: 'invalid_format', format: 'text', input });
+      }
     })
     .meta({ minLength: minimum, maxLength: maximum });
 }

@@ -60,8 +60,9 @@ export async function previewImport(
     if (holder) return wrong(row, { code: 'serialInUse', name: holder });
 
     const previewed = vehicle ? updating(vehicle, row, context) : creating(row, context);
-    if (newSerial && previewed.status !== 'wrong')
+    if (newSerial && previewed.status !== 'wrong') {
       nameOfSerial.set(newSerial, previewed.fields.name!);
+    }
     return previewed;
   });
   return { rows, ignoredColumns: table.ignored };
@@ -98,8 +99,9 @@ function updating(
 ): PreviewRow {
   const edit = fieldsChangedBy(row, vehicle);
   const changes = row.deadlines.flatMap((deadline) => deadlineChanges(vehicle, deadline, newId));
-  if (Object.keys(edit).length > 0)
+  if (Object.keys(edit).length > 0) {
     changes.unshift({ type: 'vehicle.edit', vehicleId: vehicle.id, data: edit });
+  }
 
   if (changes.length > 0 && vehicle.ownerId !== accountId) return wrong(row, { code: 'notOwner' });
   if (edit.expectedSerial && vehicle.sensor) return wrong(row, { code: 'otherSensorPaired' });

@@ -11,8 +11,9 @@ const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 
 export function refuseIfTooBig(sizeBytes: number): void {
-  if (sizeBytes > MOST_FILE_MB * MB)
+  if (sizeBytes > MOST_FILE_MB * MB) {
     throw new UnreadableFile({ code: 'tooBig', limit: MOST_FILE_MB });
+  }
 }
 
 /** The cells of a CSV file, or of a workbook's first sheet that has the header. */

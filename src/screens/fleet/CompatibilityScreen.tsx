@@ -45,8 +45,9 @@ export function CompatibilityScreen({
       const { startStop, ...query } = values;
       Keyboard.dismiss();
       setAnswer(undefined);
-      if (!startStop)
+      if (!startStop) {
         setAnswer({ query: JSON.stringify(values), entries: await lookUpBatteries(query) });
+      }
     },
   });
 

@@ -23,8 +23,9 @@ export function PairSensorScreen({ route, navigation }: RouteProps<'PairSensor'>
   function scanState(): ReactElement {
     if (scanning) return <EmptyState title={t.sensor.scanning} />;
     if (failure) return retry;
-    if (sensors.length > 0)
+    if (sensors.length > 0) {
       return <Button kind="quiet" label={t.sensor.scanAgain} onPress={scanAgain} />;
+    }
     return (
       <EmptyState icon="bluetoothOff" title={t.sensor.noneFound} hint={t.sensor.noneFoundHint}>
         {retry}

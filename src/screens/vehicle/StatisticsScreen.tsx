@@ -33,12 +33,14 @@ export function StatisticsScreen({ vehicleId }: { vehicleId: string }): ReactEle
   const share = useAction(() => exportReadings(vehicleId));
 
   function nothingToChart(): ReactElement {
-    if (!everRead)
+    if (!everRead) {
       return <EmptyState icon="chart" title={statistics.empty} hint={statistics.emptyHint} />;
-    if (history.complete)
+    }
+    if (history.complete) {
       return (
         <EmptyState icon="chart" title={statistics.emptyPeriod} hint={statistics.emptyPeriodHint} />
       );
+    }
     if (online) return <EmptyState title={statistics.downloading} />;
     return (
       <EmptyState

@@ -77,8 +77,9 @@ export function createDeviceNotifications(): NotificationCenter {
     async dismiss(matches) {
       for (const { request } of await Notifications.getPresentedNotificationsAsync()) {
         const payload = payloadOf(request);
-        if (payload && matches(payload.target))
+        if (payload && matches(payload.target)) {
           await Notifications.dismissNotificationAsync(request.identifier);
+        }
       }
     },
 

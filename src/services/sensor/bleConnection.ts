@@ -100,8 +100,9 @@ export class BleConnection {
         FRAME_CHARACTERISTIC_UUID,
         (error, characteristic) => {
           if (error) drop();
-          else if (!this.closing.signal.aborted)
+          else if (!this.closing.signal.aborted) {
             this.events.frame(toByteArray(characteristic?.value ?? ''));
+          }
         },
       ),
     ];
@@ -109,7 +110,8 @@ export class BleConnection {
 
   private async release(): Promise<void> {
     // Cancelling rejects when there is no connection, which is the state that is wanted.
-    if (this.deviceId)
+    if (this.deviceId) {
       await this.manager.cancelDeviceConnection(this.deviceId).catch(() => undefined);
+    }
   }
 }

@@ -42,8 +42,9 @@ export async function hasAndroidPermission(): Promise<boolean> {
 export async function requireBluetooth(manager: BleManager): Promise<void> {
   if (Platform.OS === 'android') {
     const answers = await PermissionsAndroid.requestMultiple(androidPermissions());
-    if (Object.values(answers).some((answer) => answer !== 'granted'))
+    if (Object.values(answers).some((answer) => answer !== 'granted')) {
       throw new SensorError('denied');
+    }
   }
   // iOS reports Unknown for as long as its own permission prompt is up.
   const state = await new Promise<State>((resolve) => {

@@ -14,8 +14,9 @@ export function layoutFaults(app: Locator): Promise<string[]> {
     const texts = document.createTreeWalker(root, NodeFilter.SHOW_TEXT);
     for (let node = texts.nextNode(); node; node = texts.nextNode()) {
       const parent = node.parentElement!;
-      if (parent.closest('[aria-hidden=true], [role=status]') || !parent.checkVisibility())
+      if (parent.closest('[aria-hidden=true], [role=status]') || !parent.checkVisibility()) {
         continue;
+      }
       const ancestors = ancestorsOf(parent);
       const scroller =
         ancestors.find((element) => getComputedStyle(element).overflowY === 'auto') ?? root;
@@ -33,10 +34,12 @@ export function layoutFaults(app: Locator): Promise<string[]> {
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
         const box = range.getBoundingClientRect();
-        if (range.getClientRects().length > 1 && !word.includes('@'))
+        if (range.getClientRects().length > 1 && !word.includes('@')) {
           faults.push(`broken: ${word}`);
-        if (frames.some(({ left, right }) => box.left < left - 1 || box.right > right + 1))
+        }
+        if (frames.some(({ left, right }) => box.left < left - 1 || box.right > right + 1)) {
           faults.push(`cut: ${word}`);
+        }
         const under = placed.find(
           (other) =>
             other.node !== node &&

@@ -32,8 +32,9 @@ describe('the drain forecast', () => {
 
   test('says nothing on many readings of one afternoon', () => {
     const story = new VehicleStory();
-    for (let slot = 0; slot < 50; slot++)
+    for (let slot = 0; slot < 50; slot++) {
       story.read(slot * 5 * MINUTE_MS, { socPct: 90 - Math.floor(slot / 10) });
+    }
     expect(rateOf(story)).toBeUndefined();
   });
 

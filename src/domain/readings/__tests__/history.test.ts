@@ -35,8 +35,9 @@ test('a repeated crank value is one crank, whichever phone uploads first', () =>
     [1, 9800],
     [4, 9650],
     [5, 9800],
-  ])
+  ]) {
     story.read(hour * HOUR_MS, { crankMinMv });
+  }
   expect(story.history.map(({ crankMinMv }) => crankMinMv)).toEqual([9800, null, null, 9650, 9800]);
 });
 
