@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './test/support/chromium';
 
@@ -5,6 +6,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/globalSetup.ts',
   fullyParallel: true,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: true,
   retries: 0,
   timeout: 180_000,

@@ -1,7 +1,10 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Each test file has a pool of its own, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(4, availableParallelism()),
     projects: [
       {
         // Everything that runs in plain Node. What needs React Native runs in Jest.

@@ -14,6 +14,6 @@ export const inviteSchema = z.object({
   id: z.string(),
   email: z.string(),
   role: z.literal('viewer'),
-  state: z.enum(['pending', 'accepted', 'revoked']),
+  state: z.enum(['pending', 'accepted']),
 });
 export type Invite = z.infer<typeof inviteSchema>;
