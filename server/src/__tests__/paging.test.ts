@@ -71,6 +71,21 @@ test('a viewer of two fleets misses nothing that changes between the pages of a 
   expect(namesOn(viewer).size).toBe(134);
 });
 
+test('a phone that died between a shared vehicle and its cursor still loses that vehicle', async () => {
+  const [{ owner, ids }, viewer] = [await ownerOf(1), await backend.phone()];
+  const invite = { body: { email: viewer.email, vehicleIds: ids } };
+  await viewer.sync();
+  await owner.api('inviteToMany', invite);
+  viewer.storage.changesLeft = 1;
+  await viewer.sync();
+  expect(viewer.storage.killed).toBe(true);
+
+  await owner.api('revokeInvites', invite);
+  const relaunched = await viewer.relaunch();
+  await relaunched.sync();
+  expect([...viewer.storage.values.keys()].join()).not.toContain(ids[0]);
+});
+
 test('history comes in pages, and years before the window cost none', async () => {
   const { owner, ids } = await ownerOf(1);
   const recent = steadyReadings(1500);

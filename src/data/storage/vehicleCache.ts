@@ -17,6 +17,8 @@ type CachedVehicle = z.infer<typeof cachedVehicleSchema>;
 
 const positionSchema = z.object({
   cursor: z.string().nullable(),
+  /** Whose vehicles the phone held at this cursor. The cursor tells of no other owner's losses. */
+  ownerIds: z.array(z.string()),
   epoch: z.string().nullable(),
   skewMs: z.number(),
   /** By the server's clock. */
@@ -50,6 +52,7 @@ export class VehicleCache {
     ]);
     const position = stored ?? {
       cursor: null,
+      ownerIds: [],
       epoch: null,
       skewMs: 0,
       syncedAt: null,
@@ -62,6 +65,13 @@ export class VehicleCache {
       await storage.remove(damaged);
       position.cursor = null;
     }
+
+    // The app died between a new owner's vehicles and their cursor. They will be sent again.
+    const knownOwners = new Set([profile.id, ...position.ownerIds]);
+    const strays = [...sound].filter(([, { vehicle }]) => !knownOwners.has(vehicle.ownerId));
+    await storage.remove(strays.map(([key]) => key));
+    for (const [key] of strays) sound.delete(key);
+
     const entries = [...sound.values()];
     const vehicles = new Map(entries.map(({ vehicle }) => [vehicle.id, vehicle]));
     return {
@@ -106,7 +116,8 @@ export class VehicleCache {
 
     const { cursor, epoch, clockSkewMs: skewMs, syncedAt, profile = this.position.profile } = reply;
     const hasSynced = this.position.hasSynced || !reply.more;
-    this.position = { cursor, epoch, skewMs, syncedAt, hasSynced, profile };
+    const ownerIds = [...new Set(Array.from(this.vehicles.values(), ({ ownerId }) => ownerId))];
+    this.position = { cursor, ownerIds, epoch, skewMs, syncedAt, hasSynced, profile };
     if (await this.flush()) return;
     await makeRoom();
     await this.flush();
