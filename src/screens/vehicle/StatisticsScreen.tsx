@@ -1,3 +1,4 @@
+import { endOfHour } from 'date-fns/endOfHour';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ChartCard } from '../../components/statistics/ChartCard';
 import { CrankCard } from '../../components/statistics/CrankCard';
@@ -9,7 +10,6 @@ import { ScreenBody } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { VehicleFrame } from '../../components/vehicle/VehicleFrame';
 import { CHART_DAYS, periodOf, type ChartDays } from '../../domain/charts/seriesFigures';
-import { HOUR_MS } from '../../domain/common/time';
 import { useAction } from '../../hooks/useAction';
 import { useHistory } from '../../hooks/useHistory';
 import { useVehicle } from '../../hooks/useVehicle';
@@ -22,7 +22,7 @@ export function StatisticsScreen({ vehicleId }: { vehicleId: string }): ReactEle
   const { statistics, battery } = useWording();
   const [days, setDays] = useState<ChartDays>(7);
   // The axis moves by the hour, so that the clock's ticks redraw nothing.
-  const until = useClockStore(({ now }) => Math.ceil(now / HOUR_MS) * HOUR_MS);
+  const until = useClockStore(({ now }) => endOfHour(now).getTime());
   const online = useAccountStore(({ link }) => link === 'online');
   const everRead = useVehicle(vehicleId, ({ historyVersion }) => historyVersion > 0);
   const history = useHistory(vehicleId);

@@ -124,7 +124,7 @@ const vehicle: Tour = async (phone, site, stop) => {
 const fleetTools: Tour = async (phone, site, stop) => {
   const { t } = phone;
   const fleet = await signInToDemo(phone, site);
-  await stop('fleet', t.fleet.standing.attention);
+  await stop('fleet', 'Holiday camper');
   await phone.fill(t.fleet.search, 'zzz');
   await stop('fleet-no-match', t.fleet.noMatch);
   await phone.tap(t.fleet.showAll);
