@@ -2,7 +2,7 @@ import { chargeForecastAt, forecastOf, parkedDrawOf } from '../domain/forecast/f
 import { DAY_MS } from '../domain/common/time';
 import { currentReading } from '../domain/readings/battery';
 import type { Vehicle } from '../domain/vehicle/vehicle';
-import { READING_STALE_MS, type Finding } from '../domain/verdict/verdict';
+import { isStale, type Finding } from '../domain/verdict/verdict';
 import { nearDayText, timeAgoText } from './timeText';
 import type { Wording } from './wording';
 
@@ -23,7 +23,7 @@ export function findingText(
     lowOn: nearDayText(wording, forecast?.toLow?.likely ?? takenAt, now),
     chargeByNow: forecast && format.percent(chargeForecastAt(forecast, forecast.rate.likely, now)),
   };
-  const isOld = now - takenAt >= READING_STALE_MS && finding !== 'likelyDrained';
+  const isOld = isStale(takenAt, now) && finding !== 'likelyDrained';
   const findings = new Set([finding, isOld ? 'stale' : finding]);
   return [...findings].map((each) => verdict.reason[each](facts)).join(' ');
 }

@@ -1,5 +1,5 @@
 import type { Profile } from '../domain/account/profile';
-import type { Alert } from '../domain/alerts/alert';
+import { isAlternatorAlert, type Alert } from '../domain/alerts/alert';
 import { localMomentOf } from '../domain/common/calendarDate';
 
 /** An instant, or a calendar date as `YYYY-MM-DD`. */
@@ -46,8 +46,8 @@ export function createFormats(locale: string): Formats {
         ? withUnit(figure(celsius, 0), '°C')
         : withUnit(figure(Math.round(celsius * 1.8) + 32, 0), '°F'),
     oneDecimal: (value) => figure(value, 1),
-    alertValue: ({ type, value }) =>
-      type.startsWith('alternator') ? formats.volts(value) : formats.percent(value),
+    alertValue: (alert) =>
+      isAlternatorAlert(alert) ? formats.volts(alert.value) : formats.percent(alert.value),
     day: calendar({}),
     date: calendar({ year: 'numeric' }),
     dayAndTime: calendar({ hour: 'numeric', minute: '2-digit' }),

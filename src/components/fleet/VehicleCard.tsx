@@ -3,7 +3,7 @@ import { isOpenAlert } from '../../domain/alerts/alert';
 import { WEAK_HEALTH_PCT } from '../../domain/alerts/alertRules';
 import { currentReading } from '../../domain/readings/battery';
 import type { Vehicle } from '../../domain/vehicle/vehicle';
-import { findingOf, READING_STALE_MS, VERDICT_OF } from '../../domain/verdict/verdict';
+import { findingOf, isStale, VERDICT_OF } from '../../domain/verdict/verdict';
 import { useWording } from '../../hooks/useWording';
 import { outlookText } from '../../i18n/findingText';
 import { timeAgoText } from '../../i18n/timeText';
@@ -94,7 +94,7 @@ function StatusChips({
   const t = useWording();
   const healthPct = currentReading(battery)?.healthPct;
   const { status, at } = battery.lastAlternator ?? { status: 'unknown', at: now };
-  const alternator = status === 'ok' && now - at >= READING_STALE_MS ? 'unknown' : status;
+  const alternator = status === 'ok' && isStale(at, now) ? 'unknown' : status;
   const open = alerts.filter(isOpenAlert);
   const critical = open.some(
     ({ severity, recoveredAt }) => severity === 'critical' && recoveredAt === null,

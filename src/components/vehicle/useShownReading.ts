@@ -1,6 +1,6 @@
 import { currentReading } from '../../domain/readings/battery';
 import type { Reading, ReadingSource } from '../../domain/readings/reading';
-import { READING_STALE_MS } from '../../domain/verdict/verdict';
+import { isStale } from '../../domain/verdict/verdict';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useClockStore } from '../../store/clockStore';
 import { useLiveStore } from '../../store/liveStore';
@@ -20,9 +20,8 @@ export function useShownReading<Values>(
   const now = useClockStore((clock) => clock.now);
   const source = useLiveStore(({ phase }) => (phase === 'live' ? 'live' : 'cached'));
   const outOfRange = useLiveStore(({ failure }) => failure === 'outOfRange');
-  const stale = useVehicle(
-    vehicleId,
-    ({ battery }) => now - (currentReading(battery)?.takenAt ?? 0) >= READING_STALE_MS,
+  const stale = useVehicle(vehicleId, ({ battery }) =>
+    isStale(currentReading(battery)?.takenAt ?? 0, now),
   );
   const values = useVehicle(vehicleId, ({ battery }) => {
     const reading = currentReading(battery);

@@ -39,6 +39,10 @@ export function isSameEpisode(alert: Alert, seenAt: number): boolean {
   return seenAt > alert.episodeAfter;
 }
 
+export function isAlternatorAlert({ type }: Pick<Alert, 'type'>): boolean {
+  return type === 'alternatorLow' || type === 'alternatorOver';
+}
+
 export function isOpenAlert(alert: Alert): boolean {
   return alert.state === 'open';
 }

@@ -1,7 +1,7 @@
 import { FAULT_HOLD_MS } from '../sensor/alternator';
 import { CLOCK_TOLERANCE_MS } from '../sync/clock';
 import type { Vehicle } from '../vehicle/vehicle';
-import { isOpenAlert, isSameEpisode, type Alert, type AlertType } from './alert';
+import { isAlternatorAlert, isOpenAlert, isSameEpisode, type Alert, type AlertType } from './alert';
 import { ALERT_RULES } from './alertRules';
 
 function changeOpenAlert(
@@ -34,7 +34,7 @@ export function acknowledgeEpisode(
 /** A replaced battery takes its own faults with it. The alternator's stay. */
 export function closeBatteryAlerts(vehicle: Vehicle, userId: string, at: number): Vehicle {
   const alerts = vehicle.alerts.map((alert): Alert => {
-    if (alert.type.startsWith('alternator') || alert.lastSeenAt > at) return alert;
+    if (isAlternatorAlert(alert) || alert.lastSeenAt > at) return alert;
     const recovered = { ...alert, recoveredAt: alert.recoveredAt ?? at };
     return isOpenAlert(alert)
       ? { ...recovered, state: 'acknowledged', ackBy: userId, ackAt: at }

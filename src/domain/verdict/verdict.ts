@@ -42,6 +42,11 @@ export const VERDICT_OF = {
 /** The reason behind a verdict. */
 export type Finding = keyof typeof VERDICT_OF;
 
+/** Whether what was read at `readAt` is too old to vouch for the vehicle. */
+export function isStale(readAt: number, now: number): boolean {
+  return now - readAt >= READING_STALE_MS;
+}
+
 export function verdictOf(vehicle: Vehicle, now: number): Verdict {
   return VERDICT_OF[findingOf(vehicle, now)];
 }
@@ -52,7 +57,7 @@ export function findingOf(vehicle: Vehicle, now: number): Finding {
   const chargingFault = chargingFaultOf(vehicle.battery);
   if (!reading) return chargingFault ?? (knownSerialOf(vehicle) ? 'neverRead' : 'noSensor');
 
-  const stale = now - reading.takenAt >= READING_STALE_MS;
+  const stale = isStale(reading.takenAt, now);
   const forecast = stale && !wasLaidUp(vehicle.battery, reading) ? null : forecastOf(vehicle);
   const worn = reading.healthPct < WEAK_HEALTH_PCT;
 
