@@ -7,9 +7,9 @@ import { useWording } from '../../hooks/useWording';
 import { device } from '../../store/device';
 import { Input } from '../ui/Input';
 import { Row } from '../ui/Row';
-import { Segments, type SegmentsProps } from '../ui/Segments';
+import type { SegmentsProps } from '../ui/Segments';
 import { Touchable } from '../ui/Touchable';
-import { Labelled } from './Labelled';
+import { Labelled, LabelledSegments } from './Labelled';
 
 interface FieldProps<Typed extends FieldValues> {
   form: DraftForm<Typed>;
@@ -74,26 +74,11 @@ export function ChoiceField<Typed extends FieldValues, Value>({
     fieldState: { invalid },
   } = useController({ control: form.control, name });
   return (
-    <Labelled label={segments.label} problem={invalid ? rule : undefined}>
-      <Segments<Value> {...segments} value={value} onChange={onChange} />
-    </Labelled>
-  );
-}
-
-export function StartStopField<Typed extends { startStop: boolean }>({
-  form,
-}: {
-  form: DraftForm<Typed>;
-}): ReactElement {
-  const t = useWording();
-  return (
-    <ChoiceField
-      form={form}
-      name={'startStop' as Path<Typed>}
-      label={t.field.startStop}
-      rule={t.rowFault.startStop}
-      options={[false, true]}
-      textOf={(fitted) => (fitted ? t.common.yes : t.common.no)}
+    <LabelledSegments<Value>
+      {...segments}
+      value={value}
+      onChange={onChange}
+      problem={invalid ? rule : undefined}
     />
   );
 }

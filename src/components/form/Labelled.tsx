@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWording } from '../../hooks/useWording';
 import { Stack } from '../ui/Layout';
+import { Segments, type SegmentsProps } from '../ui/Segments';
 import { Text } from '../ui/Text';
 
 interface LabelledProps {
@@ -28,5 +29,16 @@ export function Labelled({ label, optional, problem, children }: LabelledProps):
         </Text>
       )}
     </Stack>
+  );
+}
+
+export function LabelledSegments<Value>({
+  problem,
+  ...segments
+}: SegmentsProps<Value> & Pick<LabelledProps, 'problem'>): ReactElement {
+  return (
+    <Labelled label={segments.label} problem={problem}>
+      <Segments {...segments} />
+    </Labelled>
   );
 }

@@ -7,10 +7,9 @@ import { failureOf } from '../../store/failure';
 import { askForNotifications } from '../../store/profileActions';
 import { pairWith } from '../../store/sensorActions';
 import { showToast, toastIfFails } from '../../store/toastStore';
-import { Labelled } from '../form/Labelled';
+import { LabelledSegments } from '../form/Labelled';
 import { SubmitFooter } from '../form/SubmitFooter';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { Segments } from '../ui/Segments';
 import { useSensorHolders } from './SensorChoices';
 
 interface PairControlsProps {
@@ -40,15 +39,13 @@ export function PairControls({ vehicleId, sensor, onPaired }: PairControlsProps)
 
   return (
     <>
-      <Labelled label={t.sensor.kindLabel}>
-        <Segments
-          label={t.sensor.kindLabel}
-          options={SENSOR_KINDS}
-          textOf={(option) => t.sensor.kind[option]}
-          value={kind}
-          onChange={setKind}
-        />
-      </Labelled>
+      <LabelledSegments
+        label={t.sensor.kindLabel}
+        options={SENSOR_KINDS}
+        textOf={(option) => t.sensor.kind[option]}
+        value={kind}
+        onChange={setKind}
+      />
       <SubmitFooter label={t.sensor.confirm} action={pairOrAsk} />
       <ConfirmSheet
         {...sheet}

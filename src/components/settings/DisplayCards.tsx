@@ -10,11 +10,10 @@ import {
 } from '../../store/preferenceStore';
 import { changeProfile, describePhoneInProfile } from '../../store/profileActions';
 import { toastIfFails } from '../../store/toastStore';
-import { Labelled } from '../form/Labelled';
+import { LabelledSegments } from '../form/Labelled';
 import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
 import { Stack } from '../ui/Layout';
 import { ChoiceRow } from '../ui/Row';
-import { Segments } from '../ui/Segments';
 
 export function UnitsAndThemeCard(fold: FoldProps): ReactElement {
   const { settings } = useWording();
@@ -27,24 +26,20 @@ export function UnitsAndThemeCard(fold: FoldProps): ReactElement {
       title={settings.display}
       summary={`${settings.unit[unit]} · ${settings.themeChoice[theme]}`}
     >
-      <Labelled label={settings.units}>
-        <Segments
-          label={settings.units}
-          options={['celsius', 'fahrenheit'] as const}
-          textOf={(option) => settings.unit[option]}
-          value={unit}
-          onChange={(temperatureUnit) => toastIfFails(changeProfile({ temperatureUnit }))}
-        />
-      </Labelled>
-      <Labelled label={settings.theme}>
-        <Segments
-          label={settings.theme}
-          options={THEME_CHOICES}
-          textOf={(option) => settings.themeChoice[option]}
-          value={theme}
-          onChange={(choice) => toastIfFails(changePreferences({ theme: choice }))}
-        />
-      </Labelled>
+      <LabelledSegments
+        label={settings.units}
+        options={['celsius', 'fahrenheit'] as const}
+        textOf={(option) => settings.unit[option]}
+        value={unit}
+        onChange={(temperatureUnit) => toastIfFails(changeProfile({ temperatureUnit }))}
+      />
+      <LabelledSegments
+        label={settings.theme}
+        options={THEME_CHOICES}
+        textOf={(option) => settings.themeChoice[option]}
+        value={theme}
+        onChange={(choice) => toastIfFails(changePreferences({ theme: choice }))}
+      />
     </FoldingCard>
   );
 }

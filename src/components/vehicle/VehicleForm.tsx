@@ -9,10 +9,11 @@ import { useDraftForm, type DraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { currentYear } from '../../store/clockStore';
 import { DraftNotice } from '../form/DraftNotice';
-import { ChoiceField, StartStopField, TextField } from '../form/Fields';
+import { ChoiceField, TextField } from '../form/Fields';
 import { typedNumber } from '../form/typedNumber';
 import { Columns } from '../ui/Layout';
 import { Heading } from '../ui/Text';
+import { MakeAndModelFields, StartStopField, YearField } from './ModelFields';
 
 type TypedVehicle = Omit<VehicleFields, 'year' | 'capacityAh'> & {
   year: string;
@@ -42,9 +43,8 @@ export function useVehicleForm(
 
 export function VehicleForm({ form }: { form: DraftForm<TypedVehicle> }): ReactElement {
   const t = useWording();
-  const about = <Name extends 'name' | 'plate' | 'make' | 'model' | 'year' | 'capacityAh'>(
-    name: Name,
-  ) => ({ form, name, label: t.field[name], rule: t.rule[name] }) as const;
+  const about = <Name extends 'name' | 'plate' | 'capacityAh'>(name: Name) =>
+    ({ form, name, label: t.field[name], rule: t.rule[name] }) as const;
   return (
     <>
       <DraftNotice form={form} />
@@ -58,12 +58,9 @@ export function VehicleForm({ form }: { form: DraftForm<TypedVehicle> }): ReactE
       />
       <StartStopField form={form} />
       <Heading>{t.vehicleForm.details}</Heading>
+      <MakeAndModelFields form={form} />
       <Columns>
-        <TextField {...about('make')} autoCapitalize="words" autoCorrect={false} />
-        <TextField {...about('model')} autoCapitalize="words" autoCorrect={false} />
-      </Columns>
-      <Columns>
-        <TextField {...about('year')} inputMode="numeric" />
+        <YearField form={form} />
         <TextField {...about('capacityAh')} inputMode="numeric" />
       </Columns>
       <TextField {...about('plate')} autoCapitalize="characters" autoCorrect={false} />

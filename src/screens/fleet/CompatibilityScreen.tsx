@@ -2,13 +2,17 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
-import { StartStopField, TextField } from '../../components/form/Fields';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { typedNumber } from '../../components/form/typedNumber';
 import { CompatibilityResult } from '../../components/sensor/CompatibilityResult';
 import { Columns } from '../../components/ui/Layout';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import {
+  MakeAndModelFields,
+  StartStopField,
+  YearField,
+} from '../../components/vehicle/ModelFields';
 import type { CatalogEntry } from '../../domain/catalog/catalogEntry';
 import { ENDPOINTS } from '../../domain/sync/endpoints';
 import { modelYearSchema } from '../../domain/vehicle/vehicleFields';
@@ -60,32 +64,9 @@ export function CompatibilityScreen({
     <Screen title={t.compatibility.title} subtitle={vehicle?.name} onBack={navigation.goBack}>
       <ScreenBody>
         <Text tone="second">{t.compatibility.intro}</Text>
+        <MakeAndModelFields form={form} />
         <Columns>
-          <TextField
-            form={form}
-            name="make"
-            label={t.field.make}
-            rule={t.rule.make}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-          <TextField
-            form={form}
-            name="model"
-            label={t.field.model}
-            rule={t.rule.model}
-            autoCapitalize="words"
-            autoCorrect={false}
-          />
-        </Columns>
-        <Columns>
-          <TextField
-            form={form}
-            name="year"
-            label={t.field.year}
-            rule={t.rule.year}
-            inputMode="numeric"
-          />
+          <YearField form={form} />
           <StartStopField form={form} />
         </Columns>
         <SubmitFooter label={t.compatibility.check} action={form.submit} />
