@@ -1,15 +1,13 @@
 import type { PreviewRow } from '../domain/fleetFile/previewImport';
 import type { VehicleChange } from '../domain/sync/write';
+import { detailLine } from './detailLine';
 import { rowFaultText } from './fileFaultText';
 import type { Wording } from './wording';
 
 /** What is wrong with a row of an import, or else what it would set. */
 export function previewRowText(wording: Wording, { faults, changes }: PreviewRow): string {
   if (faults.length > 0) return faults.map((fault) => rowFaultText(wording, fault)).join('\n');
-  return changes
-    .flatMap((change) => valuesSetBy(wording, change))
-    .filter(Boolean)
-    .join(' · ');
+  return detailLine(changes.flatMap((change) => valuesSetBy(wording, change)));
 }
 
 function valuesSetBy(

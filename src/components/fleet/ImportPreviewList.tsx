@@ -6,6 +6,7 @@ import {
   type RowStatus,
 } from '../../domain/fleetFile/previewImport';
 import { useWording } from '../../hooks/useWording';
+import { detailLine } from '../../i18n/detailLine';
 import { previewRowText } from '../../i18n/previewRowText';
 import { Columns } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
@@ -62,7 +63,7 @@ export function ImportPreviewList({
       keyExtractor={({ row }) => String(row)}
       renderItem={({ item }) => (
         <Row
-          label={[t.fleetImport.row(item.row), namesOf(item)].filter(Boolean).join(' · ')}
+          label={detailLine([t.fleetImport.row(item.row), namesOf(item)])}
           detail={previewRowText(t, item)}
         >
           <Text variant="label" tone={ROW_TONES[item.status]}>

@@ -5,6 +5,7 @@ import { currentReading } from '../../domain/readings/battery';
 import type { Vehicle } from '../../domain/vehicle/vehicle';
 import { findingOf, isStale, VERDICT_OF } from '../../domain/verdict/verdict';
 import { useWording } from '../../hooks/useWording';
+import { detailLine } from '../../i18n/detailLine';
 import { outlookText } from '../../i18n/findingText';
 import { timeAgoText } from '../../i18n/timeText';
 import { ALTERNATOR_TONES, toneOfCharge, toneOfHealth, VERDICT_TONES } from '../../lib/tones';
@@ -52,11 +53,7 @@ export const VehicleCard = memo(function VehicleCard({
       onPress={() => onPress(vehicle.id)}
     >
       <Card chosen={selected}>
-        <CardHead
-          icon={vehicle.type}
-          title={vehicle.name}
-          detail={detail.filter(Boolean).join(' · ')}
-        >
+        <CardHead icon={vehicle.type} title={vehicle.name} detail={detailLine(detail)}>
           {reading && (
             <Text variant="figure" tone={chargeTone === 'good' ? 'main' : chargeTone} tabular>
               {t.format.percent(reading.socPct)}

@@ -5,6 +5,7 @@ import type { Vehicle } from '../../domain/vehicle/vehicle';
 import { verdictOf } from '../../domain/verdict/verdict';
 import { useFleetSnapshot } from '../../hooks/useFleetSnapshot';
 import { useWording } from '../../hooks/useWording';
+import { detailLine } from '../../i18n/detailLine';
 import type { StatusTone } from '../../lib/theme';
 import { VERDICT_TONES } from '../../lib/tones';
 import type { YardOutcome } from '../../store/yardStore';
@@ -86,7 +87,7 @@ function OutcomeRow({
       <Row
         icon={reading ? vehicle.type : 'bluetoothOff'}
         label={vehicle.name}
-        detail={[result, vehicle.plate].filter(Boolean).join(' · ')}
+        detail={detailLine([result, vehicle.plate])}
       >
         {reading && (
           <Text variant="button" tone={VERDICT_TONES[verdict]}>

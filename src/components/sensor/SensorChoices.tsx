@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import type { NearbySensor } from '../../domain/sensor/sensor';
 import { useWording } from '../../hooks/useWording';
+import { detailLine } from '../../i18n/detailLine';
 import { useAccountStore } from '../../store/accountStore';
 import { Stack } from '../ui/Layout';
 import { ChoiceRow } from '../ui/Row';
@@ -47,7 +48,7 @@ export function SensorChoices({
             key={serial}
             icon="bluetooth"
             label={serial}
-            detail={detail.filter(Boolean).join(' · ')}
+            detail={detailLine(detail)}
             chosen={serial === chosenSerial}
             onPress={() => onChoose(sensor)}
           />

@@ -4,6 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useSheet } from '../../hooks/useSheet';
 import { useIsOwner } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
+import { detailLine } from '../../i18n/detailLine';
 import { useAccountStore } from '../../store/accountStore';
 import { dismissMember, stopSharing } from '../../store/sharingActions';
 import { IconButton } from '../ui/Button';
@@ -28,7 +29,7 @@ export function MemberRow({
     <Row
       icon="person"
       label={who}
-      detail={[t.sharing.role[role], email !== who && email].filter(Boolean).join(' · ')}
+      detail={detailLine([t.sharing.role[role], email !== who && email])}
     >
       {isOwner && !isSelf && (
         <IconButton kind="quiet" icon="uninvite" label={t.sharing.removeOne(who)} onPress={ask} />

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { viewersAcross, type FleetViewer } from '../../domain/fleet/acrossFleet';
 import type { Vehicle } from '../../domain/vehicle/vehicle';
 import { useWording } from '../../hooks/useWording';
+import { detailLine } from '../../i18n/detailLine';
 import { stopSharing } from '../../store/sharingActions';
 import { showToast } from '../../store/toastStore';
 import { Button } from '../ui/Button';
@@ -54,9 +55,7 @@ function PickAndRemove({ vehicles, onClose }: RemoveViewerProps): ReactElement {
           key={viewer.email}
           icon="person"
           label={viewer.email}
-          detail={[viewer.displayName, t.common.vehicles(viewer.vehicleIds.length)]
-            .filter(Boolean)
-            .join(' · ')}
+          detail={detailLine([viewer.displayName, t.common.vehicles(viewer.vehicleIds.length)])}
           onPress={() => setPicked(viewer)}
         />
       ))}

@@ -5,6 +5,7 @@ import { CHART_FRAME, chartGeometry, type ChartInput } from '../../domain/charts
 import { readingNearest } from '../../domain/charts/seriesFigures';
 import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
+import { detailLine } from '../../i18n/detailLine';
 import { IconButton } from '../ui/Button';
 import { Inline, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -75,11 +76,11 @@ export function HistoryChart({ input, summary }: HistoryChartProps): ReactElemen
           onPress={() => step(-1)}
         />
         <Text variant="label" centered aria-live="polite" style={styles.caption}>
-          {[
+          {detailLine([
             t.format.dayAndTime(picked.takenAt),
             t.format.percent(picked.socPct),
             t.format.volts(picked.voltageMv),
-          ].join(' · ')}
+          ])}
         </Text>
         <IconButton kind="quiet" icon="right" label={t.statistics.later} onPress={() => step(1)} />
       </Inline>

@@ -3,6 +3,7 @@ import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT } from '../../domain/alerts/alertRul
 import { forecastOf, parkedDrawOf, type DateRange } from '../../domain/forecast/forecast';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
+import { detailLine } from '../../i18n/detailLine';
 import { dateRangeText } from '../../i18n/timeText';
 import { useClockStore } from '../../store/clockStore';
 import { Card, CardHead } from '../ui/Card';
@@ -24,7 +25,7 @@ export function ForecastCard({ vehicleId }: { vehicleId: string }): ReactElement
       draw && (forecast || draw.high) && t.forecast.draw(t.format.count(draw.milliamps)),
     ];
     return {
-      figures: parts.filter(Boolean).join(' · '),
+      figures: detailLine(parts),
       toLow: reaches(LOW_CHARGE_PCT, forecast?.toLow),
       toDeep: reaches(DEEP_DISCHARGE_PCT, forecast?.toDeep),
       highDrain: draw?.high === true,

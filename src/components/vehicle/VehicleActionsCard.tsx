@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useIsOwner, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
+import { detailLine } from '../../i18n/detailLine';
 import { unpair } from '../../store/sensorActions';
 import { markBatteryReplaced } from '../../store/vehicleActions';
 import { Card, CardHead } from '../ui/Card';
@@ -19,13 +20,11 @@ export function VehicleActionsCard({ vehicleId }: { vehicleId: string }): ReactE
     ({ sensor, expectedSerial, battery }) => ({
       serial: sensor?.id ?? expectedSerial,
       detail: sensor
-        ? [
+        ? detailLine([
             t.sensor.title,
             t.sensor.kind[sensor.kind],
             sensor.firmware && t.sensor.firmware(sensor.firmware),
-          ]
-            .filter(Boolean)
-            .join(' · ')
+          ])
         : t.sensor.expected,
       paired: sensor !== null,
       wasRead: battery.latest !== null,

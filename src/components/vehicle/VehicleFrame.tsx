@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { verdictOf } from '../../domain/verdict/verdict';
 import { useIsOwner, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
+import { detailLine } from '../../i18n/detailLine';
 import { VERDICT_TONES } from '../../lib/tones';
 import { useClockStore } from '../../store/clockStore';
 import { IconButton } from '../ui/Button';
@@ -20,7 +21,7 @@ export function VehicleFrame({ vehicleId, ...screen }: VehicleFrameProps): React
     const kind = `${vehicle.make} ${vehicle.model}`.trim() || t.vehicleType[vehicle.type];
     return {
       title: vehicle.name,
-      subtitle: [kind, vehicle.year, vehicle.plate].filter(Boolean).join(' · '),
+      subtitle: detailLine([kind, vehicle.year, vehicle.plate]),
       haze: VERDICT_TONES[verdictOf(vehicle, now)],
     };
   });
