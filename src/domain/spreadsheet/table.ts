@@ -47,17 +47,16 @@ export const tidyCell = (cell: string): string =>
 
 const headingKey = (heading: string): string => looseText(heading).replace(/[^a-z0-9]/g, '');
 
-function columnsOf<Column extends string>(
-  headings: readonly string[],
+function headingReader<Column extends string>(
   shape: TableShape<Column>,
-): (Column | undefined)[] {
+): (heading: string) => Column | undefined {
   const names = Object.keys(shape.headings) as Column[];
   const columnOfKey = new Map(
     names.flatMap((name) =>
       [name, ...shape.headings[name]].map((text) => [headingKey(text), name]),
     ),
   );
-  return headings.map((heading) => columnOfKey.get(headingKey(heading)));
+  return (heading) => columnOfKey.get(headingKey(heading));
 }
 
 /** The header's place in the grid, or -1. */
@@ -65,8 +64,9 @@ export function findHeader<Column extends string>(
   grid: readonly string[][],
   shape: TableShape<Column>,
 ): number {
+  const columnOf = headingReader(shape);
   return grid.slice(0, HEADER_SEARCH_ROWS).findIndex((cells) => {
-    const columns = columnsOf(cells, shape).filter(Boolean);
+    const columns = cells.map(columnOf).filter(Boolean);
     // One known word alone is likelier a title, such as "Vehicle".
     return (
       columns.length > 1 &&
@@ -84,7 +84,7 @@ export function toTable<Column extends string>(
   const header = grid[headerAt]?.map(tidyCell);
   if (!header) throw new UnreadableFile({ code: 'noHeader', columns: [...shape.required[0]!] });
 
-  const columns = columnsOf(header, shape);
+  const columns = header.map(headingReader(shape));
   const doubled = columns.findIndex((name, place) => name && columns.indexOf(name) !== place);
   if (doubled >= 0) throw new UnreadableFile({ code: 'doubledColumn', column: header[doubled]! });
   const width = header.findLastIndex(Boolean) + 1;
