@@ -47,8 +47,6 @@ const sleep = (ms: number): Promise<void> => new Promise((resolve) => setTimeout
 interface FakeLinkHooks {
   /** The user was asked for permission, and gave it. */
   onAsked?: () => void;
-  /** Waits out the time between two recorded frames. Hand one in to play them faster. */
-  passTime?: (ms: number) => Promise<void>;
 }
 
 export class FakeSensorLink implements SensorLink {
@@ -113,10 +111,9 @@ export class FakeSensorLink implements SensorLink {
   }
 
   private async stream(connection: { serial: string }, recording?: TimedFrame[]): Promise<void> {
-    const { passTime = sleep } = this.hooks;
     for (let seq = 0; seq < (recording?.length ?? Infinity); seq++) {
       const recorded = recording?.[seq];
-      if (recorded) await passTime(1000 * (recorded.seconds - (recording[seq - 1]?.seconds ?? 0)));
+      if (recorded) await sleep(1000 * (recorded.seconds - (recording[seq - 1]?.seconds ?? 0)));
       else await sleep(seq === 0 ? 0 : FRAME_EVERY_MS);
 
       if (this.connection !== connection) return;
