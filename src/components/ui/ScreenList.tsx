@@ -1,17 +1,27 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View, type FlatListProps } from 'react-native';
 import { SPACE } from '../../lib/theme';
 import { Stack } from './Layout';
 import { BODY_PROPS } from './Screen';
 
-export type ScreenListProps<Item> = FlatListProps<Item> & { header?: ReactNode };
+export type ScreenListProps<Item> = FlatListProps<Item> & {
+  header?: ReactNode;
+  /** The least room that a row takes, which tells how many fill the window. */
+  rowHeight?: number;
+};
 
 /** A screen's body as a list that draws only the rows near the window. */
-export function ScreenList<Item>({ header, ...list }: ScreenListProps<Item>): ReactElement {
+export function ScreenList<Item>({
+  header,
+  rowHeight = 120,
+  ...list
+}: ScreenListProps<Item>): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <FlatList
       {...BODY_PROPS}
-      initialNumToRender={6}
+      // These rows are always drawn. The rest rely on measurements, which go stale under another screen.
+      initialNumToRender={Math.ceil(height / (rowHeight + SPACE.gap))}
       maxToRenderPerBatch={4}
       windowSize={5}
       // Android closes a row's sheet when it clips the row, as it would for the keyboard.

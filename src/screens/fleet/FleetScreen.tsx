@@ -79,7 +79,7 @@ export function FleetScreen(): ReactElement {
         {...listProps}
         header={isFleet && <FleetFilters fleet={ranked} filter={filter} onChange={setFilter} />}
         data={listed}
-        initialNumToRender={2}
+        rowHeight={160}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <VehicleCard
