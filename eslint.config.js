@@ -4,25 +4,55 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 /** What each folder of src may import besides itself. Calls go downward only. */
 const layers = {
   domain: [],
+  protocol: ['domain'],
   lib: ['domain'],
-  i18n: ['domain', 'lib'],
-  services: ['domain', 'lib'],
-  data: ['domain', 'lib', 'services'],
-  store: ['domain', 'lib', 'services', 'data', 'i18n'],
-  hooks: ['domain', 'lib', 'i18n', 'store'],
-  components: ['domain', 'lib', 'i18n', 'store', 'hooks'],
-  screens: ['domain', 'lib', 'i18n', 'store', 'hooks', 'components', 'navigation/routes.ts'],
-  navigation: ['domain', 'lib', 'i18n', 'store', 'hooks', 'components', 'screens'],
+  i18n: ['domain', 'protocol', 'lib'],
+  services: ['domain', 'protocol', 'lib'],
+  data: ['domain', 'protocol', 'lib', 'services'],
+  store: ['domain', 'protocol', 'lib', 'services', 'data', 'i18n'],
+  hooks: ['domain', 'protocol', 'lib', 'i18n', 'store'],
+  components: ['domain', 'protocol', 'lib', 'i18n', 'store', 'hooks'],
+  screens: [
+    'domain',
+    'protocol',
+    'lib',
+    'i18n',
+    'store',
+    'hooks',
+    'components',
+    'navigation/routes.ts',
+  ],
+  navigation: ['domain', 'protocol', 'lib', 'i18n', 'store', 'hooks', 'components', 'screens'],
 };
 
+/** The domain's lower folders, from the bottom up. Its views, such as the verdict, stand on all of them. */
+const domainFloors = [
+  'common',
+  'records',
+  'access',
+  'alerts',
+  'forecast',
+  'readings',
+  'sensor',
+  'deadlines',
+  'sharing',
+  'vehicle',
+];
+
 const zones = [
+  ...domainFloors.map((floor, height) => ({
+    target: `./src/domain/${floor}`,
+    from: './src/domain',
+    except: domainFloors.slice(0, height + 1).map((path) => `./${path}`),
+    message: `Imports in the domain go downward only: ${domainFloors.join(' < ')} < the rest.`,
+  })),
   ...Object.entries(layers).map(([layer, below]) => ({
     target: `./src/${layer}`,
     from: './src',
     except: [layer, ...below].map((path) => `./${path}`),
     message: `src/${layer} may import only: ${[layer, ...below].join(', ')}.`,
   })),
-  { target: './server/src', from: './src', except: ['./domain', './i18n'] },
+  { target: './server/src', from: './src', except: ['./domain', './protocol', './i18n'] },
   { target: './src', from: './server' },
   {
     target: ['./index.ts', './App.tsx', './src', './server/src'],

@@ -25,7 +25,7 @@ async function previewFile(file: string): Promise<PrintedPreview> {
     refuseIfTooBig((await stat(file)).size);
     const { rows } = await previewImport(await readFile(file), {
       fleet: [],
-      accountId: '',
+      actor: { id: '', email: '', displayName: '' },
       currentYear: new Date().getFullYear(),
       titles: wording.field,
       newId: randomUUID,

@@ -1,5 +1,5 @@
 import { createFrameRecorder } from '../../src/data/sensor/frameRecorder';
-import { isOpenAlert, type AlertType } from '../../src/domain/alerts/alert';
+import { isOpenAlert, type AlertType } from '../../src/domain/records/alert';
 import type { TimedFrame } from '../../test/fakes/frames';
 import { createMemoryApi } from '../../test/fakes/memoryApi';
 import { freshAddress, HeadlessPhone } from '../../test/support/headlessPhone';

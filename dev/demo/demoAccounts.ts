@@ -1,4 +1,4 @@
-import type { Reading } from '../../src/domain/readings/reading';
+import type { Reading } from '../../src/domain/records/reading';
 import { fakeSensor, type FakeSensor } from '../../test/fakes/fakeSensorLink';
 import { seededRandom } from '../../test/support/seededRandom';
 import type { DemoVehicle } from './demoVehicle';

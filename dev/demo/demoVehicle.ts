@@ -1,5 +1,5 @@
-import type { ReminderFields } from '../../src/domain/reminders/reminder';
-import type { NewVehicleFields } from '../../src/domain/vehicle/vehicleFields';
+import type { DeadlineFields } from '../../src/domain/records/deadline';
+import type { NewVehicleFields } from '../../src/domain/records/vehicleFields';
 import type { FakeSensor } from '../../test/fakes/fakeSensorLink';
 import type { BatteryStory } from './simulateHistory';
 
@@ -7,7 +7,7 @@ export interface DemoVehicle {
   fields: NewVehicleFields;
   serial: string;
   story: BatteryStory;
-  deadlines: { title: string; inDays: number; repeat: ReminderFields['repeat'] }[];
+  deadlines: { title: string; inDays: number; repeat: DeadlineFields['repeat'] }[];
   /** What its simulated sensor does. */
   fault?: FakeSensor['fault'];
 }

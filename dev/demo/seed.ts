@@ -5,8 +5,8 @@ import { readCatalogFile } from '../../server/src/catalog/catalogFile';
 import { replaceCatalog } from '../../server/src/catalog/catalogRepository';
 import { calendarDateOf, plusDays } from '../../src/domain/common/calendarDate';
 import { DAY_MS } from '../../src/domain/common/time';
-import { USUAL_NOTICE_DAYS } from '../../src/domain/reminders/reminder';
-import type { Change } from '../../src/domain/sync/write';
+import { USUAL_LEAD_DAYS } from '../../src/domain/records/deadline';
+import type { Change } from '../../src/protocol/write';
 import { HeadlessPhone, readingBatches, type Backend } from '../../test/support/headlessPhone';
 import type { LocalBackend } from '../run/localBackend';
 import { DEMO_ACCOUNTS, demoHistoryOf } from './demoAccounts';
@@ -70,7 +70,7 @@ export function changesForDemoVehicle(vehicleId: string, vehicle: DemoVehicle): 
       id: randomUUID(),
       title,
       dueDate,
-      notifyDaysBefore: USUAL_NOTICE_DAYS,
+      notifyDaysBefore: USUAL_LEAD_DAYS,
       repeat,
       notes: '',
     };

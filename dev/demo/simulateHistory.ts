@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/common/time';
-import type { Reading } from '../../src/domain/readings/reading';
+import type { Reading } from '../../src/domain/records/reading';
 import type { SeededRandom } from '../../test/support/seededRandom';
 
 /** How a made-up vehicle was used. Days count back from today. */

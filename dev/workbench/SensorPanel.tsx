@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { knownSerialOf } from '../../src/domain/records/vehicle';
 import type { Frame } from '../../src/domain/sensor/frame';
-import { knownSerialOf } from '../../src/domain/vehicle/vehicle';
 import { useAccountStore } from '../../src/store/accountStore';
 import { fakeSensor, type FakeSensor } from '../../test/fakes/fakeSensorLink';
 import { parseFrameFile } from '../../test/fakes/frames';

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import type { Vehicle } from '../domain/vehicle/vehicle';
+import type { Vehicle } from '../domain/records/vehicle';
 import { useAccountStore } from '../store/accountStore';
 import { useClockStore } from '../store/clockStore';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import type { Reading } from '../domain/readings/reading';
+import type { Reading } from '../domain/records/reading';
 import { useAccountStore } from '../store/accountStore';
 import { historyWithQueued, queuedHistoryOf } from '../store/historyView';
 

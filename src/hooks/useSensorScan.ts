@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Failure } from '../domain/common/failure';
-import type { NearbySensor } from '../domain/sensor/sensor';
+import type { NearbySensor } from '../domain/records/sensor';
 import { failureOf } from '../store/failure';
 import { scanForSensors } from '../store/sensorActions';
 

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import type { Vehicle } from '../domain/vehicle/vehicle';
+import { may, type Right } from '../domain/access/rights';
+import type { Vehicle } from '../domain/records/vehicle';
 import { useAccountStore } from '../store/accountStore';
 
 /**
@@ -18,8 +19,6 @@ export function useVehicleData<Part>(vehicleId: string, select: (vehicle: Vehicl
   return useMemo(() => JSON.parse(text) as Part, [text]);
 }
 
-export function useIsOwner(vehicleId: string): boolean {
-  return useAccountStore(
-    ({ vehicles, profile }) => vehicles.get(vehicleId)?.ownerId === profile.id,
-  );
+export function useRight(right: Right, vehicleId: string): boolean {
+  return useAccountStore(({ vehicles, profile }) => may(profile, right, vehicles.get(vehicleId)));
 }

@@ -1,7 +1,7 @@
-import { chargeForecastAt, forecastOf, parkedDrawOf } from '../domain/forecast/forecast';
 import { DAY_MS } from '../domain/common/time';
-import { currentReading } from '../domain/readings/battery';
-import type { Vehicle } from '../domain/vehicle/vehicle';
+import { chargeForecastAt, forecastOf, parkedDrawOf } from '../domain/forecast/forecast';
+import { currentReading } from '../domain/records/battery';
+import type { Vehicle } from '../domain/records/vehicle';
 import { isStale, type Finding } from '../domain/verdict/verdict';
 import { nearDayText, timeAgoText } from './timeText';
 import type { Wording } from './wording';

@@ -1,6 +1,6 @@
-import type { Profile } from '../domain/account/profile';
-import { isAlternatorAlert, type Alert } from '../domain/alerts/alert';
 import { localMomentOf } from '../domain/common/calendarDate';
+import { isAlternatorAlert, type Alert } from '../domain/records/alert';
+import type { Profile } from '../domain/records/profile';
 
 /** An instant, or a calendar date as `YYYY-MM-DD`. */
 type Moment = number | string;
@@ -53,4 +53,9 @@ export function createFormats(locale: string): Formats {
     dayAndTime: calendar({ hour: 'numeric', minute: '2-digit' }),
   };
   return formats;
+}
+
+/** The parts that are there, on one line with dots between them. */
+export function detailLine(parts: readonly unknown[]): string {
+  return parts.filter(Boolean).join(' · ');
 }

@@ -2,8 +2,11 @@ import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT } from '../domain/alerts/alertRules'
 import type { VehicleAlert } from '../domain/fleet/acrossFleet';
 import { forecastOf } from '../domain/forecast/forecast';
 import type { NotificationTarget } from '../domain/notifications/notificationTarget';
-import type { NoticeItem, PlannedNotice } from '../domain/notifications/planNotices';
-import type { Vehicle } from '../domain/vehicle/vehicle';
+import type {
+  NotificationItem,
+  PlannedNotification,
+} from '../domain/notifications/planNotifications';
+import type { Vehicle } from '../domain/records/vehicle';
 import { dateRangeText } from './timeText';
 import type { Wording } from './wording';
 
@@ -53,15 +56,18 @@ export function alertMessages(
   }));
 }
 
-export function noticeMessage(wording: Wording, { items }: PlannedNotice): NotificationMessage {
-  const { notices } = wording;
+export function plannedMessage(
+  wording: Wording,
+  { items }: PlannedNotification,
+): NotificationMessage {
+  const { notifications } = wording;
   const [{ kind, vehicle }] = items;
   const tab = kind === 'deadline' ? 'deadlines' : 'status';
   if (items.length > 1) {
     const titleOf = {
-      deadline: notices.deadlinesDue,
-      drainForecast: notices.rechargeMany,
-      noRecentReading: notices.unreadMany,
+      deadline: notifications.deadlinesDue,
+      drainForecast: notifications.rechargeMany,
+      noRecentReading: notifications.unreadMany,
     };
     return aboutSeveral(wording, titleOf[kind](items.length), items, tab);
   }
@@ -69,14 +75,17 @@ export function noticeMessage(wording: Wording, { items }: PlannedNotice): Notif
   return { title: `${vehicle.name}: ${subject}`, body, target: { vehicleId: vehicle.id, tab } };
 }
 
-function aboutOne(wording: Wording, { kind, vehicle, reminder, at }: NoticeItem): [string, string] {
-  const { deadlines, format, notices, verdict } = wording;
-  if (reminder) return [reminder.title, deadlines.dueOn(format.date(reminder.dueDate))];
-  if (kind === 'noRecentReading') return [verdict.title.noRecentReading, notices.unread];
+function aboutOne(
+  wording: Wording,
+  { kind, vehicle, deadline, at }: NotificationItem,
+): [string, string] {
+  const { deadlines, format, notifications, verdict } = wording;
+  if (deadline) return [deadline.title, deadlines.dueOn(format.date(deadline.dueDate))];
+  if (kind === 'noRecentReading') return [verdict.title.noRecentReading, notifications.unread];
   const { toLow, toDeep } = forecastOf(vehicle)!;
   const level = format.percent(toLow ? LOW_CHARGE_PCT : DEEP_DISCHARGE_PCT);
   return [
     verdict.title.rechargeSoon,
-    notices.reaches(level, dateRangeText(wording, (toLow ?? toDeep)!, at)),
+    notifications.reaches(level, dateRangeText(wording, (toLow ?? toDeep)!, at)),
   ];
 }

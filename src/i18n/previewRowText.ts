@@ -1,7 +1,7 @@
 import type { PreviewRow } from '../domain/fleetFile/previewImport';
-import type { VehicleChange } from '../domain/sync/write';
-import { detailLine } from './detailLine';
+import type { VehicleChange } from '../protocol/write';
 import { rowFaultText } from './fileFaultText';
+import { detailLine } from './formats';
 import type { Wording } from './wording';
 
 /** What is wrong with a row of an import, or else what it would set. */

@@ -1,10 +1,6 @@
-import { LANGUAGE_CODES, type LanguageCode } from '../domain/account/profile';
+import { LANGUAGE_CODES, type LanguageCode } from '../domain/records/profile';
+import { DICTIONARIES, type Dictionary } from './dictionaries';
 import { createFormats, type Formats } from './formats';
-import { german } from './locales/german';
-import { english, type Dictionary } from './locales/english';
-import { italian } from './locales/italian';
-
-const DICTIONARY_OF: Record<LanguageCode, Dictionary> = { en: english, de: german, it: italian };
 
 export interface Wording extends Dictionary {
   language: LanguageCode;
@@ -16,7 +12,7 @@ const wordingOfLocale: Record<string, Wording> = {};
 
 export function wordingFor(language: LanguageCode, locale: string = language): Wording {
   return (wordingOfLocale[locale] ??= {
-    ...DICTIONARY_OF[language],
+    ...DICTIONARIES[language],
     language,
     locale,
     format: createFormats(locale),

@@ -1,5 +1,5 @@
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT, WEAK_HEALTH_PCT } from '../domain/alerts/alertRules';
-import type { AlternatorStatus } from '../domain/readings/reading';
+import type { AlternatorStatus } from '../domain/records/reading';
 import type { Verdict } from '../domain/verdict/verdict';
 import type { StatusTone } from './theme';
 

@@ -1,12 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { isOpenAlert } from '../domain/alerts/alert';
 import { FLEET_CONTROLS_FROM } from '../domain/fleet/fleetOrder';
+import { isOpenAlert } from '../domain/records/alert';
 import { useWording } from '../hooks/useWording';
+import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { FleetAlertsScreen } from '../screens/fleet/FleetAlertsScreen';
 import { FleetDeadlinesScreen } from '../screens/fleet/FleetDeadlinesScreen';
 import { FleetScreen } from '../screens/fleet/FleetScreen';
-import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { useAccountStore, type AccountState } from '../store/accountStore';
 import type { HomeRoutes } from './routes';
 import { TabBar, tabOptions } from './TabBar';

@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
-import { isOpenAlert } from '../domain/alerts/alert';
-import { reminderStateOn } from '../domain/reminders/reminderDates';
+import { deadlineStateOn } from '../domain/deadlines/deadlineDates';
+import { isOpenAlert } from '../domain/records/alert';
 import { useVehicle } from '../hooks/useVehicle';
 import { useWording } from '../hooks/useWording';
 import { AlertsScreen } from '../screens/vehicle/AlertsScreen';
@@ -25,8 +25,8 @@ export function VehicleTabs({ route }: RouteProps<'Vehicle'>): ReactElement {
   const today = useClockStore((clock) => clock.today);
   const counts = useVehicle(vehicleId, ({ alerts, reminders }) => ({
     alerts: alerts.filter(isOpenAlert).length,
-    due: reminders.filter((reminder) =>
-      ['due', 'overdue'].includes(reminderStateOn(today, reminder)),
+    due: reminders.filter((deadline) =>
+      ['due', 'overdue'].includes(deadlineStateOn(today, deadline)),
     ).length,
   }));
 

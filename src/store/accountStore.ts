@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { ReplicaState } from '../data/sync/replica';
 import { createProfile } from '../domain/account/changeProfile';
-import type { Write } from '../domain/sync/write';
+import type { Write } from '../protocol/write';
 
 export interface AccountState extends ReplicaState {
   /** `unreadable` means that the phone's storage or keychain could not be opened just now. */

@@ -1,5 +1,5 @@
-import type { ReminderFields } from '../domain/reminders/reminder';
 import { changedFields } from '../domain/common/fieldEdits';
+import type { DeadlineFields } from '../domain/records/deadline';
 import { useAccountStore } from './accountStore';
 import { device } from './device';
 import { askForNotifications } from './profileActions';
@@ -9,7 +9,7 @@ import { toastIfFails } from './toastStore';
 /** Passes over a vehicle that has this very deadline, so that overlapping selections double none. */
 export async function addDeadline(
   vehicleIds: readonly string[],
-  fields: ReminderFields,
+  fields: DeadlineFields,
 ): Promise<void> {
   const { vehicles } = useAccountStore.getState();
   const lacksIt = (id: string): boolean =>
@@ -18,7 +18,7 @@ export async function addDeadline(
       ?.reminders.some(
         (held) =>
           held.doneAt === null &&
-          Object.keys(changedFields<ReminderFields>(held, fields)).length === 0,
+          Object.keys(changedFields<DeadlineFields>(held, fields)).length === 0,
       );
   await saveChanges(
     vehicleIds.filter(lacksIt).map((vehicleId) => ({
@@ -33,7 +33,7 @@ export async function addDeadline(
 export async function changeDeadline(
   vehicleId: string,
   id: string,
-  edit: Partial<ReminderFields>,
+  edit: Partial<DeadlineFields>,
 ): Promise<void> {
   if (Object.keys(edit).length === 0) return;
   await saveChanges([{ type: 'reminder.edit', vehicleId, data: { id, ...edit } }]);

@@ -29,7 +29,7 @@ export async function pickFleetFile(): Promise<PickedFleetFile | null> {
     const { vehicles, profile } = useAccountStore.getState();
     const preview = await previewImport(bytes, {
       fleet: [...vehicles.values()],
-      accountId: profile.id,
+      actor: profile,
       currentYear: currentYear(),
       titles: currentWording().field,
       newId: device().newId,

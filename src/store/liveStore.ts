@@ -3,7 +3,7 @@ import { createFrameRecorder } from '../data/sensor/frameRecorder';
 import { listenFor } from '../data/sensor/readYard';
 import { streamSensor } from '../data/sensor/streamSensor';
 import type { Failure } from '../domain/common/failure';
-import type { Vehicle } from '../domain/vehicle/vehicle';
+import type { Vehicle } from '../domain/records/vehicle';
 import { SCAN_DURATION_MS, SensorError } from '../services/sensor/sensorLink';
 import { tickClock } from './clockStore';
 import { currentAccount } from './currentAccount';

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { oneAtATime } from '../data/oneAtATime';
 import type { AccountStorage } from '../data/storage/accountStorage';
 import { alertNews } from '../domain/notifications/alertNews';
-import { planNotices } from '../domain/notifications/planNotices';
-import { alertMessages, noticeMessage } from '../i18n/notificationText';
+import { planNotifications } from '../domain/notifications/planNotifications';
+import { alertMessages, plannedMessage } from '../i18n/notificationText';
 import type { ScheduledNotification } from '../services/notifications/notificationCenter';
 import { useAccountStore } from './accountStore';
 import { device } from './device';
@@ -81,12 +81,12 @@ async function review(run: NotifierRun): Promise<void> {
   }
 
   if (permission === 'granted') {
-    const plan = planNotices(vehicles.values(), profile, memory.deadlines, now());
+    const plan = planNotifications(vehicles.values(), profile, memory.deadlines, now());
     await holdExactly(
-      plan.notices.map((notice) => ({
-        id: notice.id,
-        at: notice.at,
-        ...noticeMessage(wording, notice),
+      plan.notifications.map((notification) => ({
+        id: notification.id,
+        at: notification.at,
+        ...plannedMessage(wording, notification),
       })),
     );
     await notifications.dismiss(

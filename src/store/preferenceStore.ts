@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 import { FORMAT_PREFIX, parseStored } from '../data/storage/accountStorage';
-import { LANGUAGE_CODES } from '../domain/account/profile';
+import { LANGUAGE_CODES } from '../domain/records/profile';
 import { wordingForPhone, type Wording } from '../i18n/wording';
 import { device } from './device';
 

@@ -1,5 +1,5 @@
-import type { ProfileEdit } from '../domain/account/profile';
 import { changedFields } from '../domain/common/fieldEdits';
+import type { ProfileEdit } from '../domain/records/profile';
 import { useAccountStore } from './accountStore';
 import { device } from './device';
 import { useNotificationStore } from './notificationStore';

@@ -1,10 +1,10 @@
 import { readYard, type PairingObstacle } from '../data/sensor/readYard';
 import { SensorTurns } from '../data/sensor/sensorTurns';
+import { roleOf } from '../domain/access/rights';
 import { SECOND_MS } from '../domain/common/time';
 import { HISTORY_SLOT_MS } from '../domain/readings/keepReadings';
-import type { NearbySensor, SensorKind } from '../domain/sensor/sensor';
-import { roleOf } from '../domain/sharing/access';
-import type { Vehicle } from '../domain/vehicle/vehicle';
+import type { NearbySensor, SensorKind } from '../domain/records/sensor';
+import type { Vehicle } from '../domain/records/vehicle';
 import { SCAN_DURATION_MS } from '../services/sensor/sensorLink';
 import { useAccountStore } from './accountStore';
 import { currentAccount } from './currentAccount';

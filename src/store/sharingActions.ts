@@ -1,5 +1,5 @@
-import { inChunks } from '../domain/common/inChunks';
 import { LIMITS } from '../domain/common/limits';
+import { inChunks } from '../domain/common/lists';
 import { changeOnServer } from './syncActions';
 
 async function changeInvites(

@@ -1,7 +1,7 @@
 import type { QueuedWrite } from '../data/storage/writeQueue';
 import { SECOND_MS } from '../domain/common/time';
-import type { EndpointInput, EndpointName } from '../domain/sync/endpoints';
-import type { Change } from '../domain/sync/write';
+import type { EndpointInput, EndpointName } from '../protocol/endpoints';
+import type { Change } from '../protocol/write';
 import { useAccountStore } from './accountStore';
 import { tickClock } from './clockStore';
 import { accountIfOpen, currentAccount } from './currentAccount';

@@ -1,9 +1,9 @@
-import type { Alert } from '../domain/alerts/alert';
-import type { CatalogEntry } from '../domain/catalog/catalogEntry';
+import { roleOf } from '../domain/access/rights';
 import type { CatalogQuery } from '../domain/catalog/matchCatalog';
-import { roleOf } from '../domain/sharing/access';
-import type { EndpointReply } from '../domain/sync/endpoints';
-import type { NewVehicleFields, VehicleFields } from '../domain/vehicle/vehicleFields';
+import type { Alert } from '../domain/records/alert';
+import type { CatalogEntry } from '../domain/records/catalogEntry';
+import type { NewVehicleFields, VehicleFields } from '../domain/records/vehicleFields';
+import type { EndpointReply } from '../protocol/endpoints';
 import { useAccountStore } from './accountStore';
 import { currentAccount } from './currentAccount';
 import { device } from './device';

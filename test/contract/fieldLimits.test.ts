@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import type { Change } from '../../src/domain/sync/write';
+import type { Change } from '../../src/protocol/write';
 import { sampleDeadline } from '../support/samples';
 import { backendForSuite, rawCall, rawWrite } from '../support/serverSuite';
 

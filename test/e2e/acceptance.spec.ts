@@ -103,7 +103,7 @@ test('Acceptance 6: a bad frame is not stored, and the last value stays', async 
   ).toEqual([{ soc_pct: 85 }]);
 });
 
-test('Acceptance 7: a deadline within its notice is due, with a notification', async ({
+test('Acceptance 7: a deadline within its lead time is due, with a notification', async ({
   phone,
   site,
 }) => {
@@ -136,7 +136,7 @@ test('Acceptance 8: a yearly deadline returns on 31 Jan of the next year', async
   ]);
 });
 
-test('Acceptance 9: a second phone shows the same vehicle, readings and reminders', async ({
+test('Acceptance 9: a second phone shows the same vehicle, readings and deadlines', async ({
   phone,
   otherPhone,
   site,
@@ -161,7 +161,7 @@ test('Acceptance 9: a second phone shows the same vehicle, readings and reminder
   await otherPhone.sees('Service');
 });
 
-test('Acceptance 10: a reminder added offline reaches the cloud after a relaunch', async ({
+test('Acceptance 10: a deadline added offline reaches the cloud after a relaunch', async ({
   phone,
   site,
 }) => {

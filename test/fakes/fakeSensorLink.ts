@@ -1,5 +1,6 @@
+import type { SensorProblem } from '../../src/domain/common/failure';
+import type { NearbySensor } from '../../src/domain/records/sensor';
 import type { Frame } from '../../src/domain/sensor/frame';
-import type { NearbySensor, SensorProblem } from '../../src/domain/sensor/sensor';
 import { createListeners } from '../../src/lib/listeners';
 import {
   SensorError,

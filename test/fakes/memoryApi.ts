@@ -1,18 +1,18 @@
 import type { z } from 'zod';
+import { requireRight } from '../../src/domain/access/rights';
 import { ALERT_PAGE_SIZE } from '../../src/domain/alerts/archiveAlerts';
-import type { CatalogEntry } from '../../src/domain/catalog/catalogEntry';
 import { matchesCatalogEntry } from '../../src/domain/catalog/matchCatalog';
 import { parseOrRefuse, Refusal, statusOfRefusal } from '../../src/domain/common/refusal';
+import type { CatalogEntry } from '../../src/domain/records/catalogEntry';
 import { pairSensor, unpairSensor } from '../../src/domain/sensor/pairing';
-import { requireAccess } from '../../src/domain/sharing/access';
 import { inviteViewer, removeMember, revokeInvite } from '../../src/domain/sharing/invites';
 import {
   ENDPOINTS,
-  type Endpoint,
   type EndpointInput,
   type EndpointName,
   type EndpointReply,
-} from '../../src/domain/sync/endpoints';
+} from '../../src/protocol/endpoints';
+import type { Endpoint } from '../../src/protocol/routes/endpoint';
 import { MemoryBackend, type MemoryAccount } from './memoryBackend';
 
 type FakeRoutes = {
@@ -33,7 +33,7 @@ function routesOf(data: MemoryBackend, catalog: readonly CatalogEntry[]): FakeRo
     deleteAccount: (_input, account) => data.deleteAccount(account),
     sync: ({ body }, account) => data.sync(account, body),
     olderAlerts({ params, querystring }, { profile }) {
-      requireAccess(data.find(params.id), profile);
+      requireRight(profile, 'see', data.find(params.id));
       const older = data.archive
         .get(params.id)!
         .filter(({ episodeAt }) => episodeAt <= querystring.until);

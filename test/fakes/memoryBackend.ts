@@ -1,15 +1,17 @@
 import { MAX as LAST_ID, v4 as randomId } from 'uuid';
+import { roleOf, vehicleAsSeenBy } from '../../src/domain/access/rights';
 import { createProfile } from '../../src/domain/account/changeProfile';
-import type { Profile } from '../../src/domain/account/profile';
 import { CODE_LIFE_MS, TRIES_PER_CODE } from '../../src/domain/account/signInCode';
-import { newestEpisodeFirst, type Alert } from '../../src/domain/alerts/alert';
 import { archiveAlerts } from '../../src/domain/alerts/archiveAlerts';
 import { Refusal } from '../../src/domain/common/refusal';
-import { packReadings } from '../../src/domain/readings/columns';
-import type { Reading } from '../../src/domain/readings/reading';
-import { roleOf, vehicleAsSeenBy } from '../../src/domain/sharing/access';
+import { newestEpisodeFirst, type Alert } from '../../src/domain/records/alert';
+import type { Profile } from '../../src/domain/records/profile';
+import type { Reading } from '../../src/domain/records/reading';
+import { packReadings } from '../../src/domain/records/readingColumns';
+import type { Vehicle } from '../../src/domain/records/vehicle';
 import { forgetPerson } from '../../src/domain/sharing/invites';
-import { clockSkewOf } from '../../src/domain/sync/clock';
+import { clockSkewOf } from '../../src/protocol/clock';
+import { checkSubmission, settleWrites, type Ledger } from '../../src/protocol/settleWrites';
 import {
   HISTORY_WINDOW_MS,
   vehiclesNamedIn,
@@ -18,9 +20,7 @@ import {
   type SyncReply,
   type SyncRequest,
   type WriteResult,
-} from '../../src/domain/sync/protocol';
-import { checkSubmission, settleWrites, type Ledger } from '../../src/domain/sync/settleWrites';
-import type { Vehicle } from '../../src/domain/vehicle/vehicle';
+} from '../../src/protocol/syncMessages';
 
 export interface MemoryAccount {
   profile: Profile;

@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
 import { loadVehicles } from '../../server/src/vehicles/loadVehicles';
-import { unpackReadings } from '../../src/domain/readings/columns';
-import type { Reminder } from '../../src/domain/reminders/reminder';
-import type { Vehicle } from '../../src/domain/vehicle/vehicle';
+import type { Deadline } from '../../src/domain/records/deadline';
+import { unpackReadings } from '../../src/domain/records/readingColumns';
+import type { Vehicle } from '../../src/domain/records/vehicle';
 import { wasRefused, type Logbook } from './logbook';
 import type { SimPhone } from './simPhone';
 import type { World } from './world';
@@ -73,7 +73,7 @@ function theLastEditWins(logbook: Logbook, vehicle: Vehicle) {
 }
 
 function eachRepeatHasOneSuccessor(logbook: Logbook, vehicle: Vehicle) {
-  const nameOf = ({ title, dueDate }: Pick<Reminder, 'title' | 'dueDate'>, yearsOn = 0) =>
+  const nameOf = ({ title, dueDate }: Pick<Deadline, 'title' | 'dueDate'>, yearsOn = 0) =>
     `${title} ${parseInt(dueDate) + yearsOn}`;
   const completed = logbook
     .accepted('reminder.complete', vehicle.id)

@@ -1,6 +1,6 @@
-import type { Reading } from '../../src/domain/readings/reading';
-import type { Reminder } from '../../src/domain/reminders/reminder';
-import type { VehicleChange } from '../../src/domain/sync/write';
+import type { Deadline } from '../../src/domain/records/deadline';
+import type { Reading } from '../../src/domain/records/reading';
+import type { VehicleChange } from '../../src/protocol/write';
 import type { SimPhone } from './simPhone';
 
 export interface SavedWrite {
@@ -8,7 +8,7 @@ export interface SavedWrite {
   phone: SimPhone;
   change: VehicleChange;
   /** The deadline on screen, for a write about one. */
-  deadline?: Reminder;
+  deadline?: Deadline;
 }
 
 export interface SavedReading {

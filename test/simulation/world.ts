@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../src/domain/common/refusal';
 import { DAY_MS } from '../../src/domain/common/time';
-import type { VehicleChange, WriteData } from '../../src/domain/sync/write';
+import type { VehicleChange, WriteData } from '../../src/protocol/write';
 import { freshAddress } from '../support/headlessPhone';
 import { sampleDeadline, sampleReading } from '../support/samples';
 import type { TestBackend } from '../support/testBackend';

@@ -3,12 +3,12 @@ import { createApiClient, type ApiClient } from '../../src/data/api/apiClient';
 import type { StoredSession } from '../../src/data/storage/storedSession';
 import { Replica } from '../../src/data/sync/replica';
 import { Syncer } from '../../src/data/sync/syncer';
-import { inChunks } from '../../src/domain/common/inChunks';
 import { LIMITS } from '../../src/domain/common/limits';
-import { packReadings, unpackReadings } from '../../src/domain/readings/columns';
-import type { Reading } from '../../src/domain/readings/reading';
-import type { Change } from '../../src/domain/sync/write';
-import type { VehicleFields } from '../../src/domain/vehicle/vehicleFields';
+import { inChunks } from '../../src/domain/common/lists';
+import type { Reading } from '../../src/domain/records/reading';
+import { packReadings, unpackReadings } from '../../src/domain/records/readingColumns';
+import type { VehicleFields } from '../../src/domain/records/vehicleFields';
+import type { Change } from '../../src/protocol/write';
 import type { Network } from '../../src/services/network/network';
 import { MemoryStore } from '../fakes/memoryStore';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HISTORY_SLOT_MS } from '../../src/domain/readings/keepReadings';
-import type { Reading } from '../../src/domain/readings/reading';
-import type { WriteData } from '../../src/domain/sync/write';
+import type { Reading } from '../../src/domain/records/reading';
+import type { WriteData } from '../../src/protocol/write';
 import { RESTING_FRAME } from '../fakes/frames';
 
 /** A healthy battery at rest, unless told otherwise. */

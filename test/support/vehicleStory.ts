@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { createProfile } from '../../src/domain/account/changeProfile';
-import type { Actor } from '../../src/domain/account/profile';
-import { isOpenAlert, type AlertType } from '../../src/domain/alerts/alert';
-import { packReadings } from '../../src/domain/readings/columns';
-import type { Reading } from '../../src/domain/readings/reading';
-import { applyWrite } from '../../src/domain/sync/applyWrite';
-import type { VehicleWrite, WriteData } from '../../src/domain/sync/write';
+import { isOpenAlert, type AlertType } from '../../src/domain/records/alert';
+import type { Actor } from '../../src/domain/records/profile';
+import type { Reading } from '../../src/domain/records/reading';
+import { packReadings } from '../../src/domain/records/readingColumns';
+import type { Vehicle } from '../../src/domain/records/vehicle';
+import type { VehicleFields } from '../../src/domain/records/vehicleFields';
 import { createVehicle } from '../../src/domain/vehicle/changeVehicle';
-import type { Vehicle } from '../../src/domain/vehicle/vehicle';
-import type { VehicleFields } from '../../src/domain/vehicle/vehicleFields';
+import { applyWrite } from '../../src/protocol/applyWrite';
+import type { VehicleWrite, WriteData } from '../../src/protocol/write';
 import { freshSerial, sampleReading } from './samples';
 
 export const STORY_START = Date.UTC(2027, 0, 1);

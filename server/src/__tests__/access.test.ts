@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { packReadings } from '../../../src/domain/readings/columns';
-import { writeDataSchemas } from '../../../src/domain/sync/write';
+import { packReadings } from '../../../src/domain/records/readingColumns';
+import { WRITE_SHAPES } from '../../../src/protocol/write';
 import { freshAddress } from '../../../test/support/headlessPhone';
 import { freshSerial, sampleDeadline, sampleReading } from '../../../test/support/samples';
 import { backendForSuite, rawCall, rawWrite } from '../../../test/support/serverSuite';
@@ -173,9 +173,7 @@ test('every route and every write type has a row', async () => {
   expect(new Set(ROUTES.map(([route]) => route.split('?')[0]))).toEqual(
     new Set(served.filter((route) => !/^(HEAD|OPTIONS)/.test(route))),
   );
-  expect(new Set(WRITES.map(([type]) => type))).toEqual(
-    new Set(Object.keys(writeDataSchemas(2027))),
-  );
+  expect(new Set(WRITES.map(([type]) => type))).toEqual(new Set(Object.keys(WRITE_SHAPES)));
 });
 
 test("borrowed ids do nothing from a stranger's own vehicle either", async () => {

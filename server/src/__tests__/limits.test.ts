@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { expect, test } from 'vitest';
 import { LIMITS } from '../../../src/domain/common/limits';
-import { packReadings } from '../../../src/domain/readings/columns';
+import { packReadings } from '../../../src/domain/records/readingColumns';
 import { sampleDeadline, steadyReadings } from '../../../test/support/samples';
 import { backendForSuite, rawCall, rawWrite } from '../../../test/support/serverSuite';
 

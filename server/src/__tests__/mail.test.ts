@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/domain/common/time';
-import type { Reading } from '../../../src/domain/readings/reading';
+import type { Reading } from '../../../src/domain/records/reading';
 import type { HeadlessPhone } from '../../../test/support/headlessPhone';
 import { sampleDeadline, sampleReading } from '../../../test/support/samples';
 import { backendForSuite } from '../../../test/support/serverSuite';

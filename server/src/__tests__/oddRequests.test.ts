@@ -3,10 +3,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { LAST_INSTANT } from '../../../src/domain/common/fields';
 import { errorReplySchema } from '../../../src/domain/common/refusal';
-import { packReadings } from '../../../src/domain/readings/columns';
-import { ENDPOINTS, type Endpoint, type EndpointName } from '../../../src/domain/sync/endpoints';
-import type { WriteType } from '../../../src/domain/sync/write';
-import { BLANK_VEHICLE_FIELDS } from '../../../src/domain/vehicle/vehicleFields';
+import { packReadings } from '../../../src/domain/records/readingColumns';
+import { BLANK_VEHICLE_FIELDS } from '../../../src/domain/records/vehicleFields';
+import { ENDPOINTS, type EndpointName } from '../../../src/protocol/endpoints';
+import type { Endpoint } from '../../../src/protocol/routes/endpoint';
+import type { WriteType } from '../../../src/protocol/write';
 import { freshSerial, sampleDeadline, sampleReading } from '../../../test/support/samples';
 import { backendForSuite, rawCall, rawWrite } from '../../../test/support/serverSuite';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { writeDataSchemas } from '../../../src/domain/sync/write';
-import { ENDPOINTS } from '../../../src/domain/sync/endpoints';
+import { ENDPOINTS } from '../../../src/protocol/endpoints';
+import { WRITE_SHAPES } from '../../../src/protocol/write';
 import { backendForSuite, rawCall } from '../../../test/support/serverSuite';
 
 const backend = await backendForSuite();
@@ -17,7 +17,7 @@ test('the OpenAPI description has every route and write, with their limits', asy
   const writes =
     paths['/sync'].post.requestBody.content['application/json'].schema.properties.writes.items
       .oneOf;
-  expect(writes).toHaveLength(Object.keys(writeDataSchemas(2027)).length);
+  expect(writes).toHaveLength(Object.keys(WRITE_SHAPES).length);
   expect(writes[0].properties.data).toMatchObject({
     required: ['name', 'type'],
     properties: { name: { minLength: 1, maxLength: 40 } },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { DAY_MS } from '../../../src/domain/common/time';
-import { PAGE_SCALE, pageSizes, type SyncReply } from '../../../src/domain/sync/protocol';
+import { PAGE_SCALE, pageSizes, type SyncReply } from '../../../src/protocol/syncMessages';
 import type { HeadlessPhone } from '../../../test/support/headlessPhone';
 import { steadyReadings } from '../../../test/support/samples';
 import { backendForSuite } from '../../../test/support/serverSuite';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createProfile } from '../../../src/domain/account/changeProfile';
-import type { Profile } from '../../../src/domain/account/profile';
+import type { Profile } from '../../../src/domain/records/profile';
 import { rowsOf, type Queryable } from '../database/pool';
 
 const EDITABLE = `display_name, temperature_unit, language, utc_offset_minutes, notify_prefs,

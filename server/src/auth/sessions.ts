@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
-import type { Actor } from '../../../src/domain/account/profile';
 import { Refusal } from '../../../src/domain/common/refusal';
 import { DAY_MS } from '../../../src/domain/common/time';
+import type { Actor } from '../../../src/domain/records/profile';
 import type { ServerContext } from '../context';
 import { rowsOf, type Queryable } from '../database/pool';
 

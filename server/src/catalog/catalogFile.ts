@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import type { CatalogEntry } from '../../../src/domain/catalog/catalogEntry';
-import { derivedId } from '../../../src/domain/common/derivedId';
-import { textSchema } from '../../../src/domain/common/fields';
+import { derivedId, textSchema } from '../../../src/domain/common/fields';
+import type { CatalogEntry } from '../../../src/domain/records/catalogEntry';
 import { readWholeNumber, readYesNo } from '../../../src/domain/spreadsheet/cells';
 import { readCsvGrid } from '../../../src/domain/spreadsheet/csvGrid';
 import { toTable, type TableRow, type TableShape } from '../../../src/domain/spreadsheet/table';

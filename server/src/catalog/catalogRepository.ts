@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
-import type { CatalogEntry } from '../../../src/domain/catalog/catalogEntry';
 import { makeKeyOf } from '../../../src/domain/catalog/matchCatalog';
+import type { CatalogEntry } from '../../../src/domain/records/catalogEntry';
 import { inTransaction, rowsOf, type Queryable } from '../database/pool';
 
 export function catalogOfMake(db: Queryable, make: string): Promise<CatalogEntry[]> {

@@ -3,7 +3,7 @@ import type {
   EndpointName,
   EndpointReply,
   ENDPOINTS,
-} from '../../../src/domain/sync/endpoints';
+} from '../../../src/protocol/endpoints';
 import type { Session } from '../auth/sessions';
 
 type Caller<Name extends EndpointName> = (typeof ENDPOINTS)[Name] extends { open: true }

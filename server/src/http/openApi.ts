@@ -3,8 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { LIMITS } from '../../../src/domain/common/limits';
-import { syncRequestSchema } from '../../../src/domain/sync/protocol';
-import { writeSchema } from '../../../src/domain/sync/write';
+import { syncRequestSchema } from '../../../src/protocol/syncMessages';
+import { writeSchema } from '../../../src/protocol/write';
 
 /** Serves `/openapi.json`, generated from the schemas of the routes that are registered after it. */
 export async function describeApi(app: FastifyInstance, currentYear: number): Promise<void> {

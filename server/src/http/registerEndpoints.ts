@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { errorReplySchema } from '../../../src/domain/common/refusal';
-import { ENDPOINTS, type Endpoint, type EndpointName } from '../../../src/domain/sync/endpoints';
+import { ENDPOINTS, type EndpointName } from '../../../src/protocol/endpoints';
+import type { Endpoint } from '../../../src/protocol/routes/endpoint';
 import { authenticate } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { callerNetworkOf } from './callerNetwork';

@@ -1,10 +1,10 @@
-import type { Actor } from '../../../src/domain/account/profile';
-import type { Alert } from '../../../src/domain/alerts/alert';
-import { dueFrom, noticeKeyOf } from '../../../src/domain/reminders/reminderDates';
-import { pendingInvitesOf } from '../../../src/domain/sharing/access';
-import type { Member } from '../../../src/domain/sharing/member';
+import { dueFrom, notificationKeyOf } from '../../../src/domain/deadlines/deadlineDates';
+import type { Alert } from '../../../src/domain/records/alert';
+import type { Member } from '../../../src/domain/records/member';
+import type { Actor } from '../../../src/domain/records/profile';
+import { pendingInvitesOf } from '../../../src/domain/records/vehicle';
 import type { Queryable } from '../database/pool';
-import type { Revision } from '../vehicles/saveVehicles';
+import type { Revision } from '../vehicles/children/childTable';
 import { MAIL_DELAY_MS, queueNews, type PlannedNews } from './outbox';
 
 type Tidings = Omit<PlannedNews, 'vehicleId' | 'notBefore'>;
@@ -59,19 +59,19 @@ function newEpisodes({ before, after }: Revision, reader: Actor): Tidings[] {
 
 /** A deadline that is new or moved, for everyone; every open one, for a new member. */
 function newDeadlines({ before, after }: Revision): Tidings[] {
-  const known = new Set(before?.reminders.map(noticeKeyOf));
+  const known = new Set(before?.reminders.map(notificationKeyOf));
   const newcomers = after.members.filter(
     ({ userId }) => !before?.members.some((member) => member.userId === userId),
   );
   return after.reminders
     .filter(({ doneAt }) => doneAt === null)
-    .flatMap((reminder) => {
-      const topic = noticeKeyOf(reminder);
+    .flatMap((deadline) => {
+      const topic = notificationKeyOf(deadline);
       return (known.has(topic) ? newcomers : after.members).map((member) => ({
         kind: 'deadline',
         topic,
-        onDate: dueFrom(reminder),
-        ...toMember(member, reminder.createdBy),
+        onDate: dueFrom(deadline),
+        ...toMember(member, deadline.createdBy),
       }));
     });
 }

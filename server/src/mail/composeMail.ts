@@ -1,6 +1,6 @@
-import { wantsTopic, type Profile } from '../../../src/domain/account/profile';
-import { noticeKeyOf } from '../../../src/domain/reminders/reminderDates';
-import type { Vehicle } from '../../../src/domain/vehicle/vehicle';
+import { notificationKeyOf } from '../../../src/domain/deadlines/deadlineDates';
+import { wantsTopic, type Profile } from '../../../src/domain/records/profile';
+import type { Vehicle } from '../../../src/domain/records/vehicle';
 import { findProfile } from '../accounts/accountRepository';
 import { countSessions } from '../auth/sessions';
 import type { Queryable } from '../database/pool';
@@ -43,8 +43,10 @@ export async function composeMail(db: Queryable, rows: readonly News[]): Promise
   }
   const items = stillShared.flatMap(({ id, name, reminders }) =>
     reminders
-      .filter((reminder) => reminder.doneAt === null && topics.has(id + noticeKeyOf(reminder)))
-      .map((reminder) => ({ name, reminder })),
+      .filter(
+        (deadline) => deadline.doneAt === null && topics.has(id + notificationKeyOf(deadline)),
+      )
+      .map((deadline) => ({ name, deadline })),
   );
   return items.length > 0 ? deadlineLetter(profile.language, items) : null;
 }

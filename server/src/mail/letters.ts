@@ -1,7 +1,7 @@
-import type { LanguageCode } from '../../../src/domain/account/profile';
-import type { Alert } from '../../../src/domain/alerts/alert';
-import type { Reminder } from '../../../src/domain/reminders/reminder';
-import type { Member } from '../../../src/domain/sharing/member';
+import type { Alert } from '../../../src/domain/records/alert';
+import type { Deadline } from '../../../src/domain/records/deadline';
+import type { Member } from '../../../src/domain/records/member';
+import type { LanguageCode } from '../../../src/domain/records/profile';
 import { wordingFor } from '../../../src/i18n/wording';
 import type { Letter } from './mailer';
 
@@ -57,18 +57,18 @@ export function alertLetter(
 
 export function deadlineLetter(
   language: LanguageCode,
-  items: { name: string; reminder: Reminder }[],
+  items: { name: string; deadline: Deadline }[],
 ): Letter {
-  const { deadlines, notices, format } = wordingFor(language);
+  const { deadlines, notifications, format } = wordingFor(language);
   const lines = items.map(
-    ({ name, reminder }) =>
-      `${name}: ${reminder.title}. ${deadlines.dueOn(format.date(reminder.dueDate))}`,
+    ({ name, deadline }) =>
+      `${name}: ${deadline.title}. ${deadlines.dueOn(format.date(deadline.dueDate))}`,
   );
-  const subject = items.length === 1 ? lines[0]! : notices.deadlinesDue(items.length);
+  const subject = items.length === 1 ? lines[0]! : notifications.deadlinesDue(items.length);
   return letter(language, subject, lines, [howToTurnOff(language, 'deadlineMail')]);
 }
 
 function howToTurnOff(language: LanguageCode, topic: 'alertMail' | 'deadlineMail'): string {
   const { mail, settings } = wordingFor(language);
-  return mail.turnOff([settings.title, settings.notices, settings.notice[topic]].join(' > '));
+  return mail.turnOff([settings.title, settings.warnings, settings.warning[topic]].join(' > '));
 }

@@ -1,6 +1,6 @@
-import type { Actor } from '../../../src/domain/account/profile';
+import type { Actor } from '../../../src/domain/records/profile';
+import type { Vehicle } from '../../../src/domain/records/vehicle';
 import { inviteViewer, removeMember, revokeInvite } from '../../../src/domain/sharing/invites';
-import type { Vehicle } from '../../../src/domain/vehicle/vehicle';
 import { spendAllowances } from '../auth/rateLimits';
 import type { ServerContext } from '../context';
 import { inTransaction } from '../database/pool';

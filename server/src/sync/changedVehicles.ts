@@ -1,5 +1,5 @@
 import { MAX as LAST_ID } from 'uuid';
-import type { Actor } from '../../../src/domain/account/profile';
+import type { Actor } from '../../../src/domain/records/profile';
 import { rowsOf, type Queryable } from '../database/pool';
 import type { Cursor, OwnerPosition } from './cursor';
 import type { OwnerHead } from './syncHead';

@@ -1,6 +1,6 @@
 import { MAX as LAST_ID } from 'uuid';
-import type { Actor } from '../../../src/domain/account/profile';
-import { roleOf, vehicleAsSeenBy } from '../../../src/domain/sharing/access';
+import { roleOf, vehicleAsSeenBy } from '../../../src/domain/access/rights';
+import type { Actor } from '../../../src/domain/records/profile';
 import {
   HISTORY_WINDOW_MS,
   pageSizes,
@@ -8,12 +8,11 @@ import {
   type RemainingVehicles,
   type SyncReply,
   type SyncRequest,
-} from '../../../src/domain/sync/protocol';
+} from '../../../src/protocol/syncMessages';
 import { findProfile } from '../accounts/accountRepository';
 import type { Queryable } from '../database/pool';
 import { visibleVehicleIds } from '../vehicles/findVehicles';
 import { loadVehicles } from '../vehicles/loadVehicles';
-
 import { findChangedVehicles } from './changedVehicles';
 import { decodeCursor, encodeCursor, type Cursor } from './cursor';
 import { loadHistoryPages } from './historyPages';

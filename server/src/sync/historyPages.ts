@@ -1,6 +1,6 @@
-import type { Actor } from '../../../src/domain/account/profile';
-import type { ReadingColumns } from '../../../src/domain/readings/columns';
-import type { HistoryPage, HistoryRequest } from '../../../src/domain/sync/protocol';
+import type { Actor } from '../../../src/domain/records/profile';
+import type { ReadingColumns } from '../../../src/domain/records/readingColumns';
+import type { HistoryPage, HistoryRequest } from '../../../src/protocol/syncMessages';
 import { rowsOf, type Queryable } from '../database/pool';
 
 type PageRow = Omit<HistoryPage, 'columns'> &

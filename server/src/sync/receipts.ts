@@ -1,7 +1,6 @@
 import { DAY_MS } from '../../../src/domain/common/time';
-import { isReadingsWrite } from '../../../src/domain/sync/applyWrite';
-import type { WriteResult } from '../../../src/domain/sync/protocol';
-import type { Write } from '../../../src/domain/sync/write';
+import type { WriteResult } from '../../../src/protocol/syncMessages';
+import { isReadingsWrite, type Write } from '../../../src/protocol/write';
 import { rowsOf, type Queryable } from '../database/pool';
 
 const READING_RECEIPT_LIFE_MS = 7 * DAY_MS;

@@ -1,4 +1,4 @@
-import type { Actor } from '../../../src/domain/account/profile';
+import type { Actor } from '../../../src/domain/records/profile';
 import { signedOut } from '../auth/sessions';
 import { rowsOf, type Queryable } from '../database/pool';
 

@@ -1,11 +1,12 @@
+import { requireRight } from '../../../src/domain/access/rights';
 import { ALERT_PAGE_SIZE } from '../../../src/domain/alerts/archiveAlerts';
-import { requireAccess } from '../../../src/domain/sharing/access';
-import { clockSkewOf } from '../../../src/domain/sync/clock';
-import { checkSubmission } from '../../../src/domain/sync/settleWrites';
+import { clockSkewOf } from '../../../src/protocol/clock';
+import { checkSubmission } from '../../../src/protocol/settleWrites';
 import type { ServerContext } from '../context';
 import { inSnapshot, inTransaction } from '../database/pool';
 import type { Handlers } from '../http/handlers';
-import { loadArchivedAlerts, loadVehicles } from '../vehicles/loadVehicles';
+import { loadArchivedAlerts } from '../vehicles/children/alertTable';
+import { loadVehicles } from '../vehicles/loadVehicles';
 import { downloadChanges } from './downloadChanges';
 import { uploadWrites } from './uploadWrites';
 
@@ -25,7 +26,7 @@ export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'old
     olderAlerts: ({ actor, params, querystring }) =>
       inSnapshot(pool, async (db) => {
         const [vehicle] = await loadVehicles(db, [params.id]);
-        requireAccess(vehicle, actor);
+        requireRight(actor, 'see', vehicle);
         const found = await loadArchivedAlerts(
           db,
           params.id,

@@ -1,15 +1,15 @@
-import type { Actor } from '../../../src/domain/account/profile';
-import { historyOverlapOf } from '../../../src/domain/sync/applyWrite';
-import type { ClockView } from '../../../src/domain/sync/clock';
-import type { WriteResult } from '../../../src/domain/sync/protocol';
+import type { Actor } from '../../../src/domain/records/profile';
+import type { Vehicle } from '../../../src/domain/records/vehicle';
+import { historyOverlapOf } from '../../../src/protocol/applyWrite';
+import type { ClockView } from '../../../src/protocol/clock';
 import {
   settleWrites,
   validWritesIn,
   type Ledger,
   type Submission,
-} from '../../../src/domain/sync/settleWrites';
-import { vehicleIdsIn, type Write } from '../../../src/domain/sync/write';
-import type { Vehicle } from '../../../src/domain/vehicle/vehicle';
+} from '../../../src/protocol/settleWrites';
+import type { WriteResult } from '../../../src/protocol/syncMessages';
+import { vehicleIdsIn, type Write } from '../../../src/protocol/write';
 import { findProfile, saveProfile } from '../accounts/accountRepository';
 import type { Queryable } from '../database/pool';
 import { announceChanges } from '../mail/announceChanges';

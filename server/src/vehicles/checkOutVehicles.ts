@@ -1,8 +1,9 @@
-import type { Vehicle } from '../../../src/domain/vehicle/vehicle';
+import type { Vehicle } from '../../../src/domain/records/vehicle';
 import { signedOut } from '../auth/sessions';
 import { rowsOf, type Queryable } from '../database/pool';
+import type { Revision } from './children/childTable';
 import { loadVehicles } from './loadVehicles';
-import { deleteVehicles, saveVehicles, type Revision } from './saveVehicles';
+import { deleteVehicles, saveVehicles } from './saveVehicles';
 
 export interface CheckedOut {
   vehicles: ReadonlyMap<string, Vehicle>;

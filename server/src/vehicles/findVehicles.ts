@@ -1,4 +1,4 @@
-import type { Actor } from '../../../src/domain/account/profile';
+import type { Actor } from '../../../src/domain/records/profile';
 import { rowsOf, type Queryable } from '../database/pool';
 
 async function idsOf(db: Queryable, sql: string, values: unknown[]): Promise<string[]> {

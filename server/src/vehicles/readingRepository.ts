@@ -1,6 +1,6 @@
 import type { TimeSpan } from '../../../src/domain/common/time';
-import { packReadings } from '../../../src/domain/readings/columns';
-import type { Ledger } from '../../../src/domain/sync/settleWrites';
+import { packReadings } from '../../../src/domain/records/readingColumns';
+import type { Ledger } from '../../../src/protocol/settleWrites';
 import { rowsOf, type Queryable } from '../database/pool';
 
 // pg quotes and escapes each element of an array, which whole numbers do not need.

@@ -1,12 +1,6 @@
-import type { Vehicle } from '../../../src/domain/vehicle/vehicle';
 import type { Queryable } from '../database/pool';
-
+import type { Revision } from './children/childTable';
 import { saveChildren } from './saveChildren';
-
-export interface Revision {
-  before: Vehicle | undefined;
-  after: Vehicle;
-}
 
 const CHANGING = `name, type, make, model, year, capacity_ah, plate, system_volts, expected_serial,
   updated_at, edited_at, battery, history_version, stamp`;

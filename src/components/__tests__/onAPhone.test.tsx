@@ -9,7 +9,7 @@ import { speak } from '../../store/toastStore';
 import { AlertCard } from '../alerts/AlertCard';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { SyncedList } from '../sync/SyncedList';
-import { FailureNotice } from '../ui/Notice';
+import { FailureBanner } from '../ui/Banner';
 import { Toast } from '../ui/Toast';
 
 // What a browser cannot show: haptics, pulling to refresh, and speech.
@@ -51,7 +51,7 @@ test('pulling a list down syncs', async () => {
 test('errors and new alerts are spoken', () => {
   render(
     <>
-      <FailureNotice failure="busy" />
+      <FailureBanner failure="busy" />
       <Toast />
     </>,
     { wrapper },
@@ -68,7 +68,7 @@ test('a screen that crashes offers a retry', () => {
   let broken = true;
   function Fragile() {
     if (broken) throw new Error('Broken');
-    return <FailureNotice failure="busy" />;
+    return <FailureBanner failure="busy" />;
   }
   render(
     <ErrorBoundary>

@@ -2,7 +2,7 @@ import * as Haptics from 'expo-haptics';
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { isOpenAlert, type Alert } from '../../domain/alerts/alert';
+import { isOpenAlert, type Alert } from '../../domain/records/alert';
 import { useAction } from '../../hooks/useAction';
 import { useWording } from '../../hooks/useWording';
 import { createTapGuard } from '../../lib/tapGuard';
@@ -10,12 +10,12 @@ import { fillOf, RADII, SPACE } from '../../lib/theme';
 import { acknowledgeAlert } from '../../store/vehicleActions';
 import { VehicleLink } from '../fleet/VehicleLink';
 import { PendingChip } from '../sync/PendingChip';
+import { FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card, CardHead } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { Inline } from '../ui/Layout';
-import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { AlertClosure } from './AlertClosure';
 
@@ -78,7 +78,7 @@ export function AlertCard({ vehicleId, alert, vehicleName }: AlertCardProps): Re
           />
         </Inline>
         <Text tone="second">{`${t.alerts.meaning[alert.type]} ${t.alerts.advice[alert.type]}`}</Text>
-        <FailureNotice failure={acknowledge.failure} />
+        <FailureBanner failure={acknowledge.failure} />
         {open ? (
           <Button
             kind="secondary"

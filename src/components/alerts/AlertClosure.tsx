@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { Alert } from '../../domain/alerts/alert';
+import type { Alert } from '../../domain/records/alert';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/accountStore';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { may, rightToChange } from '../../domain/access/rights';
 import { daysFromTo } from '../../domain/common/calendarDate';
-import type { Reminder } from '../../domain/reminders/reminder';
-import { nextDueDate, reminderStateOn } from '../../domain/reminders/reminderDates';
-import { mayEditReminder } from '../../domain/sharing/access';
+import { deadlineStateOn, nextDueDate } from '../../domain/deadlines/deadlineDates';
+import type { Deadline } from '../../domain/records/deadline';
 import { useAction } from '../../hooks/useAction';
 import { useSheet } from '../../hooks/useSheet';
 import { useWording } from '../../hooks/useWording';
@@ -13,11 +13,11 @@ import { completeDeadline } from '../../store/deadlineActions';
 import { showToast } from '../../store/toastStore';
 import { VehicleLink } from '../fleet/VehicleLink';
 import { PendingChip } from '../sync/PendingChip';
+import { FailureBanner } from '../ui/Banner';
 import { IconButton } from '../ui/Button';
 import { Card, CardHead } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Inline } from '../ui/Layout';
-import { FailureNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { EditDeadlineSheet } from './DeadlineSheets';
 
@@ -32,30 +32,30 @@ const oneTapOnly = createTapGuard();
 
 interface DeadlineCardProps {
   vehicleId: string;
-  reminder: Reminder;
+  deadline: Deadline;
   /** Given in a list across the fleet. */
   vehicleName?: string;
 }
 
 export function DeadlineCard({
   vehicleId,
-  reminder,
+  deadline,
   vehicleName,
 }: DeadlineCardProps): ReactElement {
   const t = useWording();
   const today = useClockStore((clock) => clock.today);
   const editable = useAccountStore(({ vehicles, profile }) =>
-    mayEditReminder(vehicles.get(vehicleId)?.ownerId ?? '', reminder, profile.id),
+    may(profile, rightToChange(deadline, profile), vehicles.get(vehicleId)),
   );
   const [sheet, edit] = useSheet();
   const complete = useAction(async () => {
-    await completeDeadline(vehicleId, reminder.id);
-    const next = nextDueDate(reminder);
+    await completeDeadline(vehicleId, deadline.id);
+    const next = nextDueDate(deadline);
     if (next) showToast(t.deadlines.nextOn(t.format.date(next)));
   });
 
-  const { id, title, dueDate, repeat, notes } = reminder;
-  const state = reminderStateOn(today, reminder);
+  const { id, title, dueDate, repeat, notes } = deadline;
+  const state = deadlineStateOn(today, deadline);
   const daysLeft = daysFromTo(today, dueDate);
   const countdown = daysLeft === 0 ? t.deadlines.today : t.deadlines.inDays(daysLeft);
   const coming = state === 'pending' || state === 'due';
@@ -72,7 +72,7 @@ export function DeadlineCard({
         detail={coming ? `${t.format.date(dueDate)} · ${countdown}` : t.format.date(dueDate)}
       />
       {notes !== '' && <Text tone="second">{notes}</Text>}
-      <FailureNotice failure={complete.failure} />
+      <FailureBanner failure={complete.failure} />
       <Inline gap="tight">
         <Inline wrap fill>
           <Chip tone={STATE_TONES[state]} label={t.deadlines.state[state]} />
@@ -88,7 +88,7 @@ export function DeadlineCard({
           />
         )}
       </Inline>
-      <EditDeadlineSheet vehicleId={vehicleId} reminder={reminder} {...sheet} />
+      <EditDeadlineSheet vehicleId={vehicleId} deadline={deadline} {...sheet} />
     </Card>
   );
 }

@@ -1,24 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  reminderFieldsSchema,
-  REPEATS,
-  type ReminderFields,
-} from '../../domain/reminders/reminder';
+import { deadlineFieldsSchema, REPEATS, type DeadlineFields } from '../../domain/records/deadline';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
-import { DraftNotice } from '../form/DraftNotice';
+import { DraftBanner } from '../form/DraftBanner';
 import { ChoiceField, DateField, TextField } from '../form/Fields';
 import { typedNumber } from '../form/typedNumber';
 import { ActionSheetBody } from '../ui/ActionSheetBody';
 
-const typedDeadlineSchema = reminderFieldsSchema.extend({
-  notifyDaysBefore: typedNumber(reminderFieldsSchema.shape.notifyDaysBefore),
+const typedDeadlineSchema = deadlineFieldsSchema.extend({
+  notifyDaysBefore: typedNumber(deadlineFieldsSchema.shape.notifyDaysBefore),
 });
 
 interface DeadlineFormProps {
   draft: string;
-  fields: ReminderFields;
-  save: (values: ReminderFields, edited: Partial<ReminderFields>) => Promise<unknown>;
+  fields: DeadlineFields;
+  save: (values: DeadlineFields, edited: Partial<DeadlineFields>) => Promise<unknown>;
   onCancel: () => void;
   children?: ReactNode;
 }
@@ -36,7 +32,7 @@ export function DeadlineForm({
   const form = useDraftForm({ draft, schema: typedDeadlineSchema, initial, save });
   return (
     <ActionSheetBody action={form.submit} label={t.common.save} onCancel={onCancel}>
-      <DraftNotice form={form} />
+      <DraftBanner form={form} />
       <TextField form={form} name="title" label={t.field.deadlineTitle} rule={t.rule.title} />
       <DateField form={form} name="dueDate" label={t.field.dueDate} rule={t.rule.dueDate} />
       <TextField

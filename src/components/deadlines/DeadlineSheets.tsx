@@ -1,11 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { plusDays } from '../../domain/common/calendarDate';
-import {
-  USUAL_NOTICE_DAYS,
-  type Reminder,
-  type ReminderFields,
-} from '../../domain/reminders/reminder';
-import { useIsOwner } from '../../hooks/useVehicle';
+import { USUAL_LEAD_DAYS, type Deadline, type DeadlineFields } from '../../domain/records/deadline';
+import { useRight } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { useClockStore } from '../../store/clockStore';
 import { addDeadline, changeDeadline, deleteDeadline } from '../../store/deadlineActions';
@@ -23,7 +19,7 @@ export function AddDeadlineSheet({
   const today = useClockStore((clock) => clock.today);
   const many = vehicleIds.length > 1;
 
-  async function save(fields: ReminderFields): Promise<void> {
+  async function save(fields: DeadlineFields): Promise<void> {
     await addDeadline(vehicleIds, fields);
     if (many) showToast(t.deadlines.addedTo(vehicleIds.length));
     sheet.onClose();
@@ -40,7 +36,7 @@ export function AddDeadlineSheet({
         fields={{
           title: '',
           dueDate: plusDays(today, 30),
-          notifyDaysBefore: USUAL_NOTICE_DAYS,
+          notifyDaysBefore: USUAL_LEAD_DAYS,
           repeat: 'none',
           notes: '',
         }}
@@ -51,7 +47,7 @@ export function AddDeadlineSheet({
   );
 }
 
-type EditDeadlineProps = SheetControl & { vehicleId: string; reminder: Reminder };
+type EditDeadlineProps = SheetControl & { vehicleId: string; deadline: Deadline };
 
 export function EditDeadlineSheet(props: EditDeadlineProps): ReactElement {
   return (
@@ -61,30 +57,30 @@ export function EditDeadlineSheet(props: EditDeadlineProps): ReactElement {
   );
 }
 
-function EditOrDelete({ vehicleId, reminder, onClose }: EditDeadlineProps): ReactElement {
+function EditOrDelete({ vehicleId, deadline, onClose }: EditDeadlineProps): ReactElement {
   const t = useWording();
-  const isOwner = useIsOwner(vehicleId);
+  const mayDelete = useRight('changeAnyDeadline', vehicleId);
   const [deleting, setDeleting] = useState(false);
 
   if (deleting) {
     return (
       <Confirmation
         danger
-        effect={t.deadlines.deleteQuestion(reminder.title)}
+        effect={t.deadlines.deleteQuestion(deadline.title)}
         confirmLabel={t.common.delete}
-        onConfirm={() => deleteDeadline(vehicleId, reminder.id)}
+        onConfirm={() => deleteDeadline(vehicleId, deadline.id)}
         onCancel={() => setDeleting(false)}
       />
     );
   }
   return (
     <DeadlineForm
-      draft={`deadline/${reminder.id}`}
-      fields={reminder}
-      save={(_, edited) => changeDeadline(vehicleId, reminder.id, edited).then(onClose)}
+      draft={`deadline/${deadline.id}`}
+      fields={deadline}
+      save={(_, edited) => changeDeadline(vehicleId, deadline.id, edited).then(onClose)}
       onCancel={onClose}
     >
-      {isOwner && (
+      {mayDelete && (
         <Button
           kind="danger"
           icon="trash"

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { Vehicle } from '../../domain/vehicle/vehicle';
+import { may } from '../../domain/access/rights';
+import type { Vehicle } from '../../domain/records/vehicle';
 import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/accountStore';
 import { showToast } from '../../store/toastStore';
@@ -21,14 +22,14 @@ interface BulkActionsProps {
 
 export function BulkActions({ chosen, listed, onChoose }: BulkActionsProps): ReactElement {
   const t = useWording();
-  const ownId = useAccountStore(({ profile }) => profile.id);
+  const profile = useAccountStore((state) => state.profile);
   const [action, setAction] = useState<BulkAction | null>(null);
   const sheetOf = (name: BulkAction): SheetControl => ({
     open: action === name,
     onClose: () => setAction(null),
   });
 
-  const owned = chosen.filter(({ ownerId }) => ownerId === ownId);
+  const owned = chosen.filter((vehicle) => may(profile, 'share', vehicle));
   const idsOf = (vehicles: readonly Vehicle[]): string[] => vehicles.map(({ id }) => id);
   const withListed = new Set(idsOf([...chosen, ...listed]));
   const allChosen = withListed.size === chosen.length;

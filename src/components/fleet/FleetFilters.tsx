@@ -5,7 +5,7 @@ import {
   type FleetFilter,
   type RankedVehicle,
 } from '../../domain/fleet/fleetOrder';
-import { VEHICLE_TYPES } from '../../domain/vehicle/vehicleFields';
+import { VEHICLE_TYPES } from '../../domain/records/vehicleFields';
 import { useWording } from '../../hooks/useWording';
 import { SearchInput } from '../ui/Input';
 import { Columns, Stack } from '../ui/Layout';

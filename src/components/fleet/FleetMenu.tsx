@@ -5,9 +5,9 @@ import { useAction } from '../../hooks/useAction';
 import { useSheet } from '../../hooks/useSheet';
 import { useWording } from '../../hooks/useWording';
 import { exportFleet } from '../../store/fileActions';
+import { FailureBanner } from '../ui/Banner';
 import { Button, IconButton } from '../ui/Button';
 import { Stack } from '../ui/Layout';
-import { FailureNotice } from '../ui/Notice';
 import { ActionRow } from '../ui/Row';
 import { Sheet, SheetBody } from '../ui/Sheet';
 
@@ -51,7 +51,7 @@ export function FleetMenu({
               label={t.compatibility.title}
               onPress={closeAnd(() => navigation.navigate('Compatibility', {}))}
             />
-            <FailureNotice failure={share.failure} />
+            <FailureBanner failure={share.failure} />
           </Stack>
         </SheetBody>
       </Sheet>

@@ -6,10 +6,10 @@ import {
   type RowStatus,
 } from '../../domain/fleetFile/previewImport';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/detailLine';
+import { detailLine } from '../../i18n/formats';
 import { previewRowText } from '../../i18n/previewRowText';
+import { Banner } from '../ui/Banner';
 import { Columns } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { ScreenList } from '../ui/ScreenList';
 import { Text } from '../ui/Text';
@@ -52,7 +52,7 @@ export function ImportPreviewList({
         ))}
       </Columns>
       {ignoredColumns.length > 0 && (
-        <Notice icon="info" tone="third" title={t.fleetImport.ignored(ignoredColumns.join(', '))} />
+        <Banner icon="info" tone="third" title={t.fleetImport.ignored(ignoredColumns.join(', '))} />
       )}
     </>
   );

@@ -1,12 +1,13 @@
 import { memo, type ReactElement } from 'react';
-import { isOpenAlert } from '../../domain/alerts/alert';
+import { roleOf } from '../../domain/access/rights';
 import { WEAK_HEALTH_PCT } from '../../domain/alerts/alertRules';
-import { currentReading } from '../../domain/readings/battery';
-import type { Vehicle } from '../../domain/vehicle/vehicle';
+import { isOpenAlert } from '../../domain/records/alert';
+import { currentReading } from '../../domain/records/battery';
+import type { Vehicle } from '../../domain/records/vehicle';
 import { findingOf, isStale, VERDICT_OF } from '../../domain/verdict/verdict';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/detailLine';
 import { outlookText } from '../../i18n/findingText';
+import { detailLine } from '../../i18n/formats';
 import { timeAgoText } from '../../i18n/timeText';
 import { ALTERNATOR_TONES, toneOfCharge, toneOfHealth, VERDICT_TONES } from '../../lib/tones';
 import { useAccountStore } from '../../store/accountStore';
@@ -34,7 +35,7 @@ export const VehicleCard = memo(function VehicleCard({
 }: VehicleCardProps): ReactElement {
   const t = useWording();
   const now = useClockStore((clock) => clock.now);
-  const ownId = useAccountStore(({ profile }) => profile.id);
+  const role = useAccountStore(({ profile }) => roleOf(vehicle, profile));
 
   const reading = currentReading(vehicle.battery);
   const finding = findingOf(vehicle, now);
@@ -43,7 +44,7 @@ export const VehicleCard = memo(function VehicleCard({
   const detail = [
     reading ? timeAgoText(t, reading.takenAt, now) : t.battery.neverRead,
     vehicle.plate,
-    vehicle.ownerId !== ownId && t.fleet.shared,
+    role !== 'owner' && t.fleet.shared,
   ];
 
   return (

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { rankFleet } from '../../domain/fleet/fleetOrder';
-import type { Vehicle } from '../../domain/vehicle/vehicle';
+import type { Vehicle } from '../../domain/records/vehicle';
 import { verdictOf } from '../../domain/verdict/verdict';
 import { useFleetSnapshot } from '../../hooks/useFleetSnapshot';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/detailLine';
+import { detailLine } from '../../i18n/formats';
 import type { StatusTone } from '../../lib/theme';
 import { VERDICT_TONES } from '../../lib/tones';
 import type { YardOutcome } from '../../store/yardStore';
@@ -30,10 +30,10 @@ const ALWAYS_COUNTED: YardOutcome[] = ['read', 'busy', 'outOfRange'];
 
 interface YardResultsProps {
   outcomes: ReadonlyMap<string, YardOutcome>;
-  notice: ReactNode;
+  banner: ReactNode;
 }
 
-export function YardResults({ outcomes, notice }: YardResultsProps): ReactElement {
+export function YardResults({ outcomes, banner }: YardResultsProps): ReactElement {
   const t = useWording();
   const { vehicles, now } = useFleetSnapshot();
   const worstFirst = rankFleet(vehicles.values(), now).map(({ vehicle }) => vehicle);
@@ -42,7 +42,7 @@ export function YardResults({ outcomes, notice }: YardResultsProps): ReactElemen
 
   const header = (
     <>
-      {notice}
+      {banner}
       <Columns gap="tight" minWidth={80}>
         {[...new Set([...ALWAYS_COUNTED, ...outcomes.values()])].map((outcome) => (
           <Tile

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Action } from '../../hooks/useAction';
+import { FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { FailureNotice } from '../ui/Notice';
 
 /** A screen's main button, under the reason why it last failed. */
 export function SubmitFooter({
@@ -13,7 +13,7 @@ export function SubmitFooter({
 }): ReactElement {
   return (
     <>
-      <FailureNotice failure={action.failure} />
+      <FailureBanner failure={action.failure} />
       <Button label={label} busy={action.busy} onPress={action.run} />
     </>
   );

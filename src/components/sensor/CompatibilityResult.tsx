@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { CatalogEntry } from '../../domain/catalog/catalogEntry';
+import type { CatalogEntry } from '../../domain/records/catalogEntry';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWording } from '../../hooks/useWording';
+import { Banner } from '../ui/Banner';
 import { Card, CardHead } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Inline } from '../ui/Layout';
-import { Notice } from '../ui/Notice';
 
 interface CompatibilityResultProps {
   startStop: boolean;
@@ -19,7 +19,7 @@ export function CompatibilityResult({ startStop, entries }: CompatibilityResultP
 
   if (startStop) {
     return (
-      <Notice
+      <Banner
         icon="critical"
         tone="critical"
         title={compatibility.notCompatible}
@@ -28,7 +28,7 @@ export function CompatibilityResult({ startStop, entries }: CompatibilityResultP
     );
   }
   if (entries?.length === 0) {
-    return <Notice icon="info" tone="good" title={compatibility.noMatch} />;
+    return <Banner icon="info" tone="good" title={compatibility.noMatch} />;
   }
   return entries?.map(({ id, batteryCode, yearFrom, yearTo, kitFits }) => (
     <Card key={id}>

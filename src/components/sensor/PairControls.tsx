@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { SENSOR_KINDS, type NearbySensor, type SensorKind } from '../../domain/sensor/sensor';
+import { SENSOR_KINDS, type NearbySensor, type SensorKind } from '../../domain/records/sensor';
 import { useAction } from '../../hooks/useAction';
 import { useSheet } from '../../hooks/useSheet';
 import { useWording } from '../../hooks/useWording';

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import type { NearbySensor } from '../../domain/sensor/sensor';
+import type { NearbySensor } from '../../domain/records/sensor';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/detailLine';
+import { detailLine } from '../../i18n/formats';
 import { useAccountStore } from '../../store/accountStore';
 import { Stack } from '../ui/Layout';
 import { ChoiceRow } from '../ui/Row';

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { may } from '../../domain/access/rights';
 import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/accountStore';
 import { deleteAccount, signOut, signOutOtherPhones } from '../../store/sessionActions';
 import { showToast } from '../../store/toastStore';
+import { Banner } from '../ui/Banner';
 import { ConfirmRow } from '../ui/ConfirmSheet';
 import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
-import { Notice } from '../ui/Notice';
 
 export function AccountCard(fold: FoldProps): ReactElement {
   const email = useAccountStore(({ profile }) => profile.email);
@@ -22,7 +23,7 @@ function AccountRows(): ReactElement {
   const unsent = useAccountStore((state) => state.unsent.length);
   const owned = useAccountStore(
     ({ vehicles, profile }) =>
-      [...vehicles.values()].filter(({ ownerId }) => ownerId === profile.id).length,
+      [...vehicles.values()].filter((vehicle) => may(profile, 'deleteVehicle', vehicle)).length,
   );
   return (
     <>
@@ -32,8 +33,8 @@ function AccountRows(): ReactElement {
         effect={settings.signOutEffect}
         onConfirm={signOut}
       >
-        {offline && <Notice icon="offline" tone="third" title={settings.offlineSignOut} />}
-        {unsent > 0 && <Notice tone="critical" title={settings.unsentWarning(unsent)} />}
+        {offline && <Banner icon="offline" tone="third" title={settings.offlineSignOut} />}
+        {unsent > 0 && <Banner tone="critical" title={settings.unsentWarning(unsent)} />}
       </ConfirmRow>
       <ConfirmRow
         icon="phone"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { profileFieldsSchema } from '../../domain/account/profile';
+import { profileFieldsSchema } from '../../domain/records/profile';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/accountStore';

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { wantsTopic, type NotifyTopic } from '../../domain/account/profile';
+import { wantsTopic, type NotifyTopic } from '../../domain/records/profile';
 import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/accountStore';
 import { changeProfile } from '../../store/profileActions';
 import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
 import type { IconName } from '../ui/Icon';
 import { SwitchRow } from '../ui/SwitchRow';
-import { PermissionNotice } from './PermissionNotice';
+import { PermissionBanner } from './PermissionBanner';
 
 interface TogglesCardProps<Topic> extends FoldProps {
   icon: IconName;
@@ -27,7 +27,7 @@ export function TogglesCard<Topic extends NotifyTopic>({
   const wanted = topics.filter((topic) => wantsTopic(profile, topic));
   return (
     <FoldingCard {...card} summary={t.settings.togglesOn(wanted.length, topics.length)}>
-      <PermissionNotice />
+      <PermissionBanner />
       {topics.map((topic) => (
         <SwitchRow
           key={topic}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ENDPOINTS } from '../../domain/sync/endpoints';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
+import { ENDPOINTS } from '../../protocol/endpoints';
 import { shareVehicles } from '../../store/sharingActions';
 import { showToast } from '../../store/toastStore';
 import { EmailField } from '../form/Fields';

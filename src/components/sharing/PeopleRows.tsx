@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import type { Member } from '../../domain/sharing/member';
+import type { Member } from '../../domain/records/member';
 import { useAction } from '../../hooks/useAction';
 import { useSheet } from '../../hooks/useSheet';
-import { useIsOwner } from '../../hooks/useVehicle';
+import { useRight } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/detailLine';
+import { detailLine } from '../../i18n/formats';
 import { useAccountStore } from '../../store/accountStore';
 import { dismissMember, stopSharing } from '../../store/sharingActions';
+import { FailureBanner } from '../ui/Banner';
 import { IconButton } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { FailureNotice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 
 export function MemberRow({
@@ -20,7 +20,7 @@ export function MemberRow({
   member: Member;
 }): ReactElement {
   const t = useWording();
-  const isOwner = useIsOwner(vehicleId);
+  const mayShare = useRight('share', vehicleId);
   const isSelf = useAccountStore(({ profile }) => profile.id === member.userId);
   const [sheet, ask] = useSheet();
   const { userId, displayName, email, role } = member;
@@ -31,7 +31,7 @@ export function MemberRow({
       label={who}
       detail={detailLine([t.sharing.role[role], email !== who && email])}
     >
-      {isOwner && !isSelf && (
+      {mayShare && !isSelf && (
         <IconButton kind="quiet" icon="uninvite" label={t.sharing.removeOne(who)} onPress={ask} />
       )}
       <ConfirmSheet
@@ -66,7 +66,7 @@ export function PendingInviteRow({
           onPress={revoke.run}
         />
       </Row>
-      <FailureNotice failure={revoke.failure} />
+      <FailureBanner failure={revoke.failure} />
     </>
   );
 }

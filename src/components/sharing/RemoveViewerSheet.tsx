@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { viewersAcross, type FleetViewer } from '../../domain/fleet/acrossFleet';
-import type { Vehicle } from '../../domain/vehicle/vehicle';
+import type { Vehicle } from '../../domain/records/vehicle';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/detailLine';
+import { detailLine } from '../../i18n/formats';
 import { stopSharing } from '../../store/sharingActions';
 import { showToast } from '../../store/toastStore';
 import { Button } from '../ui/Button';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { crankTrendOf } from '../../domain/forecast/crankTrend';
-import type { Reading } from '../../domain/readings/reading';
+import type { Reading } from '../../domain/records/reading';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/accountStore';

@@ -5,7 +5,7 @@ import { CHART_FRAME, chartGeometry, type ChartInput } from '../../domain/charts
 import { readingNearest } from '../../domain/charts/seriesFigures';
 import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/detailLine';
+import { detailLine } from '../../i18n/formats';
 import { IconButton } from '../ui/Button';
 import { Inline, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import type { Write } from '../../domain/sync/write';
 import { useWording } from '../../hooks/useWording';
+import type { Write } from '../../protocol/write';
 import { hasPending, useAccountStore } from '../../store/accountStore';
 import { Chip } from '../ui/Chip';
 

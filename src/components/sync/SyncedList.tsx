@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { usePalette } from '../../hooks/usePalette';
 import { syncNow } from '../../store/syncActions';
 import { ScreenList, type ScreenListProps } from '../ui/ScreenList';
-import { SyncNotices } from './SyncNotices';
+import { SyncBanners } from './SyncBanners';
 
 /** A list of the account's data: pulling it down syncs, and it says when that fails. */
 export function SyncedList<Item>({ header, ...list }: ScreenListProps<Item>): ReactElement {
@@ -23,7 +23,7 @@ export function SyncedList<Item>({ header, ...list }: ScreenListProps<Item>): Re
       }
       header={
         <>
-          <SyncNotices />
+          <SyncBanners />
           {header}
         </>
       }

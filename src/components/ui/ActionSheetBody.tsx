@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Action } from '../../hooks/useAction';
 import { useWording } from '../../hooks/useWording';
+import { FailureBanner } from './Banner';
 import { Button } from './Button';
-import { FailureNotice } from './Notice';
 import { SheetBody } from './Sheet';
 
 interface ActionSheetBodyProps {
@@ -35,7 +35,7 @@ export function ActionSheetBody({
         />,
       ]}
     >
-      <FailureNotice failure={action.failure} />
+      <FailureBanner failure={action.failure} />
       {children}
     </SheetBody>
   );

@@ -3,7 +3,7 @@ import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT } from '../../domain/alerts/alertRul
 import { forecastOf, parkedDrawOf, type DateRange } from '../../domain/forecast/forecast';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/detailLine';
+import { detailLine } from '../../i18n/formats';
 import { dateRangeText } from '../../i18n/timeText';
 import { useClockStore } from '../../store/clockStore';
 import { Card, CardHead } from '../ui/Card';

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useIsOwner, useVehicle } from '../../hooks/useVehicle';
+import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { readNow, stopReading, useLiveStore } from '../../store/liveStore';
+import { Banner, FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
-import { FailureNotice, Notice } from '../ui/Notice';
 
 /** The screen's main action, and whatever stands in its way. */
 export function ReadControl({ vehicleId }: { vehicleId: string }): ReactElement | null {
   const t = useWording();
   const navigation = useNavigation();
-  const isOwner = useIsOwner(vehicleId);
+  const mayPair = useRight('pairSensor', vehicleId);
   const readable = useVehicle(
     vehicleId,
-    ({ sensor, expectedSerial }) => sensor !== null || (isOwner && expectedSerial !== null),
+    ({ sensor, expectedSerial }) => sensor !== null || (mayPair && expectedSerial !== null),
   );
   const phase = useLiveStore((live) => live.phase);
   const failure = useLiveStore((live) => live.failure);
@@ -21,7 +21,7 @@ export function ReadControl({ vehicleId }: { vehicleId: string }): ReactElement 
 
   if (!readable) {
     const pair = (): void => navigation.navigate('PairSensor', { vehicleId });
-    return isOwner ? <Button icon="bluetooth" label={t.sensor.pair} onPress={pair} /> : null;
+    return mayPair ? <Button icon="bluetooth" label={t.sensor.pair} onPress={pair} /> : null;
   }
   const connecting = phase === 'connecting';
   return (
@@ -36,9 +36,9 @@ export function ReadControl({ vehicleId }: { vehicleId: string }): ReactElement 
           onPress={stopReading}
         />
       )}
-      <FailureNotice failure={failure} />
-      {phase === 'unreadable' && <Notice title={t.battery.unreadable} />}
-      {surfaceCharge && <Notice icon="info" tone="third" title={t.battery.surfaceCharge} />}
+      <FailureBanner failure={failure} />
+      {phase === 'unreadable' && <Banner title={t.battery.unreadable} />}
+      {surfaceCharge && <Banner icon="info" tone="third" title={t.battery.surfaceCharge} />}
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useIsOwner, useVehicle } from '../../hooks/useVehicle';
+import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/detailLine';
+import { detailLine } from '../../i18n/formats';
 import { unpair } from '../../store/sensorActions';
 import { markBatteryReplaced } from '../../store/vehicleActions';
 import { Card, CardHead } from '../ui/Card';
@@ -14,7 +14,8 @@ import { ActionRow } from '../ui/Row';
 export function VehicleActionsCard({ vehicleId }: { vehicleId: string }): ReactElement {
   const t = useWording();
   const navigation = useNavigation();
-  const isOwner = useIsOwner(vehicleId);
+  const mayEdit = useRight('editVehicle', vehicleId);
+  const mayPair = useRight('pairSensor', vehicleId);
   const { serial, detail, paired, wasRead } = useVehicle(
     vehicleId,
     ({ sensor, expectedSerial, battery }) => ({
@@ -39,7 +40,7 @@ export function VehicleActionsCard({ vehicleId }: { vehicleId: string }): ReactE
       <Stack gap="tight">
         <ActionRow icon="people" label={t.sharing.title} onPress={open('Sharing')} />
         <ActionRow icon="fits" label={t.compatibility.title} onPress={open('Compatibility')} />
-        {isOwner && wasRead && (
+        {mayEdit && wasRead && (
           <ConfirmRow
             icon="replace"
             label={t.battery.replaced}
@@ -48,7 +49,7 @@ export function VehicleActionsCard({ vehicleId }: { vehicleId: string }): ReactE
             onConfirm={() => markBatteryReplaced(vehicleId)}
           />
         )}
-        {isOwner && paired && (
+        {mayPair && paired && (
           <ConfirmRow
             icon="unlink"
             label={t.sensor.unpair}
@@ -56,7 +57,7 @@ export function VehicleActionsCard({ vehicleId }: { vehicleId: string }): ReactE
             onConfirm={() => unpair(vehicleId)}
           />
         )}
-        {isOwner && !paired && serial !== null && (
+        {mayPair && !paired && serial !== null && (
           <ActionRow icon="bluetooth" label={t.sensor.pair} onPress={open('PairSensor')} />
         )}
       </Stack>

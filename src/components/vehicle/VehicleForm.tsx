@@ -4,11 +4,11 @@ import {
   VEHICLE_TYPES,
   vehicleFieldsSchema,
   type VehicleFields,
-} from '../../domain/vehicle/vehicleFields';
+} from '../../domain/records/vehicleFields';
 import { useDraftForm, type DraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { currentYear } from '../../store/clockStore';
-import { DraftNotice } from '../form/DraftNotice';
+import { DraftBanner } from '../form/DraftBanner';
 import { ChoiceField, TextField } from '../form/Fields';
 import { typedNumber } from '../form/typedNumber';
 import { Columns } from '../ui/Layout';
@@ -47,7 +47,7 @@ export function VehicleForm({ form }: { form: DraftForm<TypedVehicle> }): ReactE
     ({ form, name, label: t.field[name], rule: t.rule[name] }) as const;
   return (
     <>
-      <DraftNotice form={form} />
+      <DraftBanner form={form} />
       <TextField {...about('name')} autoCapitalize="sentences" />
       <ChoiceField
         form={form}

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { verdictOf } from '../../domain/verdict/verdict';
-import { useIsOwner, useVehicle } from '../../hooks/useVehicle';
+import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/detailLine';
+import { detailLine } from '../../i18n/formats';
 import { VERDICT_TONES } from '../../lib/tones';
 import { useClockStore } from '../../store/clockStore';
 import { IconButton } from '../ui/Button';
@@ -16,7 +16,7 @@ export function VehicleFrame({ vehicleId, ...screen }: VehicleFrameProps): React
   const t = useWording();
   const navigation = useNavigation();
   const now = useClockStore((clock) => clock.now);
-  const isOwner = useIsOwner(vehicleId);
+  const mayEdit = useRight('editVehicle', vehicleId);
   const head = useVehicle(vehicleId, (vehicle) => {
     const kind = `${vehicle.make} ${vehicle.model}`.trim() || t.vehicleType[vehicle.type];
     return {
@@ -32,7 +32,7 @@ export function VehicleFrame({ vehicleId, ...screen }: VehicleFrameProps): React
       {...screen}
       inTabs
       onBack={navigation.goBack}
-      actions={isOwner && <IconButton icon="edit" label={t.vehicleForm.edit} onPress={edit} />}
+      actions={mayEdit && <IconButton icon="edit" label={t.vehicleForm.edit} onPress={edit} />}
     />
   );
 }

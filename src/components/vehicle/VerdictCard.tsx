@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { findingOf, VERDICT_OF, type Verdict } from '../../domain/verdict/verdict';
-import { useIsOwner, useVehicle } from '../../hooks/useVehicle';
+import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { findingText, nextStepText } from '../../i18n/findingText';
 import { VERDICT_TONES } from '../../lib/tones';
@@ -22,7 +22,7 @@ const VERDICT_ICONS: Record<Verdict, IconName> = {
 export function VerdictCard({ vehicleId }: { vehicleId: string }): ReactElement {
   const t = useWording();
   const now = useClockStore((clock) => clock.now);
-  const isOwner = useIsOwner(vehicleId);
+  const mayPair = useRight('pairSensor', vehicleId);
   const finding = useVehicle(vehicleId, (vehicle) => findingOf(vehicle, now));
   const reason = useVehicle(vehicleId, (vehicle) => findingText(t, finding, vehicle, now));
   const nextStep = useVehicle(vehicleId, (vehicle) => nextStepText(t, finding, vehicle, now));
@@ -39,7 +39,7 @@ export function VerdictCard({ vehicleId }: { vehicleId: string }): ReactElement 
         </Inline>
         <Text>{reason}</Text>
         <Text tone="second">
-          {finding === 'noSensor' && !isOwner ? t.sensor.askOwner : nextStep}
+          {finding === 'noSensor' && !mayPair ? t.sensor.askOwner : nextStep}
         </Text>
       </Stack>
     </Card>

@@ -1,5 +1,5 @@
-import { currentReading } from '../../domain/readings/battery';
-import type { Reading, ReadingSource } from '../../domain/readings/reading';
+import { currentReading } from '../../domain/records/battery';
+import type { Reading, ReadingSource } from '../../domain/records/reading';
 import { isStale } from '../../domain/verdict/verdict';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useClockStore } from '../../store/clockStore';

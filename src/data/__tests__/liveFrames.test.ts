@@ -3,8 +3,8 @@ import { replayFrames } from '../../../dev/commands/replayFrames';
 import { encodeFrame, parseFrameFile, withBadChecksum } from '../../../test/fakes/frames';
 import { createMemoryApi } from '../../../test/fakes/memoryApi';
 import { HeadlessPhone } from '../../../test/support/headlessPhone';
+import type { VehicleFields } from '../../domain/records/vehicleFields';
 import type { Frame } from '../../domain/sensor/frame';
-import type { VehicleFields } from '../../domain/vehicle/vehicleFields';
 import { createFrameRecorder } from '../sensor/frameRecorder';
 
 /** A new vehicle whose sensor sends a frame a second. */

@@ -1,11 +1,11 @@
 import { errorReplySchema, Refusal } from '../../domain/common/refusal';
 import {
   ENDPOINTS,
-  type Endpoint,
   type EndpointInput,
   type EndpointName,
   type EndpointReply,
-} from '../../domain/sync/endpoints';
+} from '../../protocol/endpoints';
+import type { Endpoint } from '../../protocol/routes/endpoint';
 import type { Network } from '../../services/network/network';
 
 export const REQUEST_TIMEOUT_MS = 15_000;

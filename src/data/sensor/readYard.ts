@@ -1,5 +1,5 @@
-import type { NearbySensor } from '../../domain/sensor/sensor';
-import { knownSerialOf, type Vehicle } from '../../domain/vehicle/vehicle';
+import type { NearbySensor } from '../../domain/records/sensor';
+import { knownSerialOf, type Vehicle } from '../../domain/records/vehicle';
 import { SensorError, type SensorLink } from '../../services/sensor/sensorLink';
 import type { Replica } from '../sync/replica';
 import { createFrameRecorder } from './frameRecorder';

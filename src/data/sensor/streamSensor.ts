@@ -1,4 +1,4 @@
-import { FAULT_HOLD_MS } from '../../domain/sensor/alternator';
+import { FAULT_HOLD_MS } from '../../domain/alerts/alertRules';
 import type { Judgement } from '../../domain/sensor/judgeFrame';
 import { SensorError, type SensorLink } from '../../services/sensor/sensorLink';
 import type { FrameRecorder } from './frameRecorder';

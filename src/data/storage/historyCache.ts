@@ -1,12 +1,12 @@
 import { LIMITS } from '../../domain/common/limits';
-import { mergeReadings, packReadings, unpackReadings } from '../../domain/readings/columns';
 import { HISTORY_SLOT_MS } from '../../domain/readings/keepReadings';
+import { mergeReadings, packReadings, unpackReadings } from '../../domain/records/readingColumns';
+import type { Vehicle } from '../../domain/records/vehicle';
 import {
   HISTORY_WINDOW_MS,
   type HistoryPage,
   type HistoryRequest,
-} from '../../domain/sync/protocol';
-import type { Vehicle } from '../../domain/vehicle/vehicle';
+} from '../../protocol/syncMessages';
 import type { HistoryFile, HistoryFiles } from './historyFiles';
 
 const NO_HISTORY: HistoryFile = { version: 0, columns: packReadings([]) };

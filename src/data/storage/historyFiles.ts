@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { readingColumnsSchema } from '../../domain/readings/columns';
+import { readingColumnsSchema } from '../../domain/records/readingColumns';
 import type { AccountStorage } from './accountStorage';
 
 const HISTORY_FOLDER = 'history/';

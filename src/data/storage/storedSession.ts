@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { profileSchema, type Profile } from '../../domain/account/profile';
+import { profileSchema, type Profile } from '../../domain/records/profile';
 import type { Services } from '../../services/services';
 import { AccountStorage, FORMAT_PREFIX, parseStored, QUEUE_FOLDER } from './accountStorage';
 

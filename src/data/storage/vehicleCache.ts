@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { profileSchema, type Profile } from '../../domain/account/profile';
-import type { SyncReply } from '../../domain/sync/protocol';
-import type { Write } from '../../domain/sync/write';
-import { vehicleSchema, type Vehicle } from '../../domain/vehicle/vehicle';
+import { profileSchema, type Profile } from '../../domain/records/profile';
+import { vehicleSchema, type Vehicle } from '../../domain/records/vehicle';
+import type { SyncReply } from '../../protocol/syncMessages';
+import type { Write } from '../../protocol/write';
 import type { AccountStorage } from './accountStorage';
 
 const VEHICLE_FOLDER = 'vehicle/';

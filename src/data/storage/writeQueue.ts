@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { LAST_YEAR } from '../../domain/common/fields';
 import { LIMITS } from '../../domain/common/limits';
 import { refusalReasonSchema } from '../../domain/common/refusal';
-import { lastTakenAt, packReadings, unpackReadings } from '../../domain/readings/columns';
 import { HOUR_MS } from '../../domain/common/time';
-import type { WriteResult } from '../../domain/sync/protocol';
-import { writeSchema, type Write } from '../../domain/sync/write';
+import { lastTakenAt, packReadings, unpackReadings } from '../../domain/records/readingColumns';
+import type { WriteResult } from '../../protocol/syncMessages';
+import { writeSchema, type Write } from '../../protocol/write';
 import { QUEUE_FOLDER, type AccountStorage } from './accountStorage';
 
 const queuedWriteSchema = z.object({

@@ -1,4 +1,4 @@
-import { PAGE_SCALE, pageSizes, type SyncReply } from '../../domain/sync/protocol';
+import { PAGE_SCALE, pageSizes, type SyncReply } from '../../protocol/syncMessages';
 import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
 
 const TARGET_MS = 0.4 * REQUEST_TIMEOUT_MS;

@@ -1,10 +1,10 @@
 import { editProfile } from '../../domain/account/changeProfile';
-import type { Profile } from '../../domain/account/profile';
 import { Refusal } from '../../domain/common/refusal';
-import { applyWrite } from '../../domain/sync/applyWrite';
-import { correctedTimeOf, type ClockView } from '../../domain/sync/clock';
-import type { Write } from '../../domain/sync/write';
-import type { Vehicle } from '../../domain/vehicle/vehicle';
+import type { Profile } from '../../domain/records/profile';
+import type { Vehicle } from '../../domain/records/vehicle';
+import { applyWrite } from '../../protocol/applyWrite';
+import { correctedTimeOf, type ClockView } from '../../protocol/clock';
+import type { Write } from '../../protocol/write';
 
 /** The server's state with queued writes applied, which is what the screens show. */
 export interface QueuedView {

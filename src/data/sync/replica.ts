@@ -1,13 +1,13 @@
-import type { Profile } from '../../domain/account/profile';
+import { requireRight } from '../../domain/access/rights';
 import { Refusal } from '../../domain/common/refusal';
-import { packReadings } from '../../domain/readings/columns';
 import { weighReading } from '../../domain/readings/keepReadings';
-import type { Reading } from '../../domain/readings/reading';
-import { requireAccess } from '../../domain/sharing/access';
-import type { HistoryRequest, SyncReply } from '../../domain/sync/protocol';
-import { parseWrite } from '../../domain/sync/settleWrites';
-import { vehicleIdsIn, type Change, type Write } from '../../domain/sync/write';
-import type { Vehicle } from '../../domain/vehicle/vehicle';
+import type { Profile } from '../../domain/records/profile';
+import type { Reading } from '../../domain/records/reading';
+import { packReadings } from '../../domain/records/readingColumns';
+import type { Vehicle } from '../../domain/records/vehicle';
+import { parseWrite } from '../../protocol/settleWrites';
+import type { HistoryRequest, SyncReply } from '../../protocol/syncMessages';
+import { vehicleIdsIn, type Change, type Write } from '../../protocol/write';
 import type { Services } from '../../services/services';
 import { oneAtATime } from '../oneAtATime';
 import { AccountStorage, StorageFull } from '../storage/accountStorage';
@@ -83,7 +83,7 @@ export class Replica {
 
   /** Throws a Refusal if the account does not see it. */
   vehicle(id: string): Vehicle {
-    return requireAccess(this.view.vehicles.get(id), this.view.profile);
+    return requireRight(this.view.profile, 'see', this.view.vehicles.get(id));
   }
 
   /** Queues all or none. Resolves once they are on disk; rejects with a Refusal or StorageFull. */

@@ -1,4 +1,4 @@
-import { pageSizes } from '../../domain/sync/protocol';
+import { pageSizes } from '../../protocol/syncMessages';
 import { Unreachable, type ApiClient } from '../api/apiClient';
 import { oneAtATime } from '../oneAtATime';
 import { scaleAfterRound, scaleAfterTimeout } from './pace';

@@ -1,5 +1,6 @@
-import { CLOCK_TOLERANCE_MS, type ClockView } from '../../domain/sync/clock';
-import type { Change, Write } from '../../domain/sync/write';
+import { CLOCK_TOLERANCE_MS } from '../../domain/common/time';
+import type { ClockView } from '../../protocol/clock';
+import type { Change, Write } from '../../protocol/write';
 import type { QueuedView } from './queuedView';
 
 export type PhoneClock = ClockView & { syncedAt: number | null };

@@ -1,6 +1,6 @@
 import { mergeEdit } from '../common/fieldEdits';
 import { LIMITS } from '../common/limits';
-import type { Profile, ProfileEdit } from './profile';
+import type { Profile, ProfileEdit } from '../records/profile';
 
 export function createProfile(id: string, email: string, createdAt: number): Profile {
   return {

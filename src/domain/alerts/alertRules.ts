@@ -1,7 +1,6 @@
-import { DAY_MS } from '../common/time';
-import type { Reading } from '../readings/reading';
-import type { AlternatorFault } from '../sensor/alternator';
-import type { Alert, AlertType } from './alert';
+import { DAY_MS, SECOND_MS } from '../common/time';
+import type { Alert, AlertType } from '../records/alert';
+import type { AlternatorFault, Reading } from '../records/reading';
 
 export const LOW_CHARGE_PCT = 50;
 export const DEEP_DISCHARGE_PCT = 20;
@@ -9,6 +8,9 @@ export const WEAK_HEALTH_PCT = 40;
 
 /** A value that hovers at its limit must not alert again and again. */
 const RECOVERY_MARGIN_PCT = 5;
+
+/** Healthy alternators dip for seconds under load, so a fault must last this long to count. */
+export const FAULT_HOLD_MS = 30 * SECOND_MS;
 
 export const ALERT_OF_FAULT = { low: 'alternatorLow', over: 'alternatorOver' } as const;
 

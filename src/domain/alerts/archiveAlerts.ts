@@ -1,4 +1,4 @@
-import { isOpenAlert, type Alert } from './alert';
+import { isOpenAlert, type Alert } from '../records/alert';
 
 export const RECENT_ALERTS = 10;
 export const ALERT_PAGE_SIZE = 50;

@@ -1,8 +1,13 @@
-import { FAULT_HOLD_MS } from '../sensor/alternator';
-import { CLOCK_TOLERANCE_MS } from '../sync/clock';
-import type { Vehicle } from '../vehicle/vehicle';
-import { isAlternatorAlert, isOpenAlert, isSameEpisode, type Alert, type AlertType } from './alert';
-import { ALERT_RULES } from './alertRules';
+import { CLOCK_TOLERANCE_MS } from '../common/time';
+import {
+  isAlternatorAlert,
+  isOpenAlert,
+  isSameEpisode,
+  type Alert,
+  type AlertType,
+} from '../records/alert';
+import type { Vehicle } from '../records/vehicle';
+import { ALERT_RULES, FAULT_HOLD_MS } from './alertRules';
 
 function changeOpenAlert(
   vehicle: Vehicle,

@@ -1,7 +1,7 @@
-import { derivedId } from '../common/derivedId';
-import { readingIdOf, type Reading } from '../readings/reading';
-import type { Vehicle } from '../vehicle/vehicle';
-import { isOpenAlert, type Alert, type AlertType } from './alert';
+import { derivedId } from '../common/fields';
+import { isOpenAlert, type Alert, type AlertType } from '../records/alert';
+import { readingIdOf, type Reading } from '../records/reading';
+import type { Vehicle } from '../records/vehicle';
 import { ALERT_RULES } from './alertRules';
 
 /** One alert type of one vehicle while readings run through it. It works on its own copies. */

@@ -1,5 +1,5 @@
-import { looseText } from '../common/looseText';
-import type { CatalogEntry } from './catalogEntry';
+import { looseText } from '../common/fields';
+import type { CatalogEntry } from '../records/catalogEntry';
 
 export interface CatalogQuery {
   make: string;

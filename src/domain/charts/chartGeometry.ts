@@ -3,8 +3,8 @@ import { area, line } from 'd3-shape';
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT } from '../alerts/alertRules';
 import type { TimeSpan } from '../common/time';
 import { chargeForecastAt, type DrainCourse } from '../forecast/forecast';
-import type { Reading } from '../readings/reading';
-import type { VoltageLimits } from '../vehicle/voltageLimits';
+import type { Reading } from '../records/reading';
+import type { VoltageLimits } from '../records/voltageLimits';
 import { figuresOf } from './seriesFigures';
 import { splitAtGaps, thinSeries, type Measure } from './thinSeries';
 

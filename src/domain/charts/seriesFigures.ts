@@ -1,5 +1,5 @@
 import { DAY_MS, type TimeSpan } from '../common/time';
-import type { Reading } from '../readings/reading';
+import type { Reading } from '../records/reading';
 import type { Measure } from './thinSeries';
 
 export const CHART_DAYS = [7, 30, 90] as const;

@@ -1,6 +1,6 @@
-import { medianOf } from '../common/median';
+import { medianOf } from '../common/lists';
 import { DAY_MS, type TimeSpan } from '../common/time';
-import type { Reading } from '../readings/reading';
+import type { Reading } from '../records/reading';
 
 export type Measure = 'socPct' | 'voltageMv';
 

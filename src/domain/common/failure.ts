@@ -1,5 +1,7 @@
-import type { SensorProblem } from '../sensor/sensor';
 import type { RefusalReason } from './refusal';
+
+export type SensorProblem =
+  'denied' | 'off' | 'locationOff' | 'unsupported' | 'busy' | 'outOfRange';
 
 /** Every way in which something that a user asked for can fail. Each has its own words. */
 export type Failure = RefusalReason | SensorProblem | 'offline' | 'storageFull' | 'unexpected';

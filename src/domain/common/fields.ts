@@ -1,3 +1,4 @@
+import { v5 } from 'uuid';
 import { z } from 'zod';
 
 // With the u flag a whole surrogate pair is one code point, so this finds only lone halves.
@@ -50,3 +51,18 @@ export const calendarDateSchema = z.iso
 /** When each field was last edited, which settles conflicts. */
 export const editTimesSchema = z.record(z.string(), z.number());
 export type EditTimes = z.infer<typeof editTimesSchema>;
+
+const NAMESPACE = '6f1d3c0a-52b7-4e19-9a44-c7a1f0e8b2d5';
+
+/** An id that every phone and the server work out alike, so that they create one record. */
+export function derivedId(...parts: (string | number)[]): string {
+  return v5(parts.join('/'), NAMESPACE);
+}
+
+/** Text as people mean it when they compare: without case, accents, spaces or hyphens. */
+export function looseText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\s\u200b\u2010-\u2015-]/g, '')
+    .toLowerCase();
+}

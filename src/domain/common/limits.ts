@@ -7,7 +7,7 @@ export const LIMITS = {
   historiesPerRequest: 200,
   vehiclesPerBulkChange: 1000,
   vehiclesPerOwner: 20_000,
-  remindersPerVehicle: 500,
+  deadlinesPerVehicle: 500,
   /** Members and pending invites together. */
   peoplePerVehicle: 100,
   pushTokensPerProfile: 20,

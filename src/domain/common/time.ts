@@ -3,6 +3,9 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** How far two corrected clocks may still disagree. */
+export const CLOCK_TOLERANCE_MS = MINUTE_MS;
+
 export interface TimeSpan {
   from: number;
   to: number;

@@ -1,16 +1,16 @@
-import { isOpenAlert, newestEpisodeFirst, type Alert } from '../alerts/alert';
-import type { Reminder } from '../reminders/reminder';
-import { soonestFirst } from '../reminders/reminderDates';
-import type { Vehicle } from '../vehicle/vehicle';
+import { soonestFirst } from '../deadlines/deadlineDates';
+import { isOpenAlert, newestEpisodeFirst, type Alert } from '../records/alert';
+import type { Deadline } from '../records/deadline';
+import type { Vehicle } from '../records/vehicle';
 
 export interface VehicleAlert {
   vehicle: Vehicle;
   alert: Alert;
 }
 
-export interface VehicleReminder {
+export interface VehicleDeadline {
   vehicle: Vehicle;
-  reminder: Reminder;
+  deadline: Deadline;
 }
 
 /** Critical ones first, then warnings, then those that have recovered; each the newest first. */
@@ -22,12 +22,12 @@ export function openAlertsAcross(vehicles: Iterable<Vehicle>): VehicleAlert[] {
     .sort((a, b) => calmOf(a.alert) - calmOf(b.alert) || newestEpisodeFirst(a.alert, b.alert));
 }
 
-export function comingDeadlinesAcross(vehicles: Iterable<Vehicle>): VehicleReminder[] {
+export function comingDeadlinesAcross(vehicles: Iterable<Vehicle>): VehicleDeadline[] {
   return [...vehicles]
-    .flatMap((vehicle) => vehicle.reminders.map((reminder) => ({ vehicle, reminder })))
-    .filter(({ reminder }) => reminder.doneAt === null)
+    .flatMap((vehicle) => vehicle.reminders.map((deadline) => ({ vehicle, deadline })))
+    .filter(({ deadline }) => deadline.doneAt === null)
     .sort(
-      (a, b) => soonestFirst(a.reminder, b.reminder) || (a.vehicle.name < b.vehicle.name ? -1 : 1),
+      (a, b) => soonestFirst(a.deadline, b.deadline) || (a.vehicle.name < b.vehicle.name ? -1 : 1),
     );
 }
 

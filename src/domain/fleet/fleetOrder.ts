@@ -1,7 +1,7 @@
-import { isOpenAlert } from '../alerts/alert';
-import { looseText } from '../common/looseText';
-import { knownSerialOf, type Vehicle } from '../vehicle/vehicle';
-import type { VehicleType } from '../vehicle/vehicleFields';
+import { looseText } from '../common/fields';
+import { isOpenAlert } from '../records/alert';
+import { knownSerialOf, type Vehicle } from '../records/vehicle';
+import type { VehicleType } from '../records/vehicleFields';
 import { verdictOf, VERDICTS, type Verdict } from '../verdict/verdict';
 
 /** From this many vehicles on, the list gets totals, search and fleet actions. */

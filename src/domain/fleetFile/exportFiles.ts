@@ -1,9 +1,9 @@
 import { formatISO } from 'date-fns/formatISO';
-import { isOpenAlert } from '../alerts/alert';
-import { currentReading } from '../readings/battery';
-import type { Reading } from '../readings/reading';
+import { isOpenAlert } from '../records/alert';
+import { currentReading } from '../records/battery';
+import type { Reading } from '../records/reading';
+import { knownSerialOf, type Vehicle } from '../records/vehicle';
 import { writeCsv } from '../spreadsheet/csvGrid';
-import { knownSerialOf, type Vehicle } from '../vehicle/vehicle';
 
 const VEHICLE_HEADINGS = [
   'Name',

@@ -1,5 +1,5 @@
+import { knownSerialOf, type Vehicle } from '../records/vehicle';
 import { tidyCell } from '../spreadsheet/table';
-import { knownSerialOf, type Vehicle } from '../vehicle/vehicle';
 import type { RowFault } from './fleetColumns';
 import type { FleetRow } from './readFleetRows';
 

@@ -1,13 +1,14 @@
+import { may } from '../access/rights';
 import { changedFields } from '../common/fieldEdits';
+import type { Actor } from '../records/profile';
+import { knownSerialOf, type Vehicle } from '../records/vehicle';
+import { BLANK_VEHICLE_FIELDS, type VehicleFields } from '../records/vehicleFields';
 import { readGrid } from '../spreadsheet/readGrid';
 import { toTable } from '../spreadsheet/table';
-import type { VehicleChange } from '../sync/write';
-import { knownSerialOf, type Vehicle } from '../vehicle/vehicle';
-import { BLANK_VEHICLE_FIELDS, type VehicleFields } from '../vehicle/vehicleFields';
 import { FLEET_SHAPE, type DeadlineTitles, type RowFault } from './fleetColumns';
 import { matchRows } from './matchRows';
 import { readFleetRows, type FleetRow } from './readFleetRows';
-import { deadlineChanges, fieldsChangedBy } from './rowChanges';
+import { deadlineChanges, fieldsChangedBy, type ImportChange } from './rowChanges';
 
 export const ROW_STATUSES = ['wrong', 'new', 'changed', 'unchanged'] as const;
 export type RowStatus = (typeof ROW_STATUSES)[number];
@@ -17,7 +18,7 @@ export interface PreviewRow extends FleetRow {
   /** What the vehicle that it matched is called now. */
   formerName?: string;
   /** The writes that importing this row queues. */
-  changes: VehicleChange[];
+  changes: ImportChange[];
 }
 
 export interface ImportPreview {
@@ -28,7 +29,7 @@ export interface ImportPreview {
 
 export interface ImportContext {
   fleet: readonly Vehicle[];
-  accountId: string;
+  actor: Actor;
   currentYear: number;
   titles: DeadlineTitles;
   newId: () => string;
@@ -83,7 +84,7 @@ function creating(row: FleetRow, { newId }: ImportContext): PreviewRow {
     type,
     ...changedFields(blank, { ...row.fields, expectedSerial: row.serial }),
   };
-  const changes: VehicleChange[] = [
+  const changes: ImportChange[] = [
     { type: 'vehicle.create', vehicleId, data },
     ...row.deadlines.flatMap((deadline) =>
       deadlineChanges({ id: vehicleId, reminders: [] }, deadline, newId),
@@ -92,18 +93,16 @@ function creating(row: FleetRow, { newId }: ImportContext): PreviewRow {
   return { ...row, status: 'new', fields: { ...blank, ...data }, changes };
 }
 
-function updating(
-  vehicle: Vehicle,
-  row: FleetRow,
-  { accountId, newId }: ImportContext,
-): PreviewRow {
+function updating(vehicle: Vehicle, row: FleetRow, { actor, newId }: ImportContext): PreviewRow {
   const edit = fieldsChangedBy(row, vehicle);
   const changes = row.deadlines.flatMap((deadline) => deadlineChanges(vehicle, deadline, newId));
   if (Object.keys(edit).length > 0) {
     changes.unshift({ type: 'vehicle.edit', vehicleId: vehicle.id, data: edit });
   }
 
-  if (changes.length > 0 && vehicle.ownerId !== accountId) return wrong(row, { code: 'notOwner' });
+  if (changes.length > 0 && !may(actor, 'editVehicle', vehicle)) {
+    return wrong(row, { code: 'notOwner' });
+  }
   if (edit.expectedSerial && vehicle.sensor) return wrong(row, { code: 'otherSensorPaired' });
   return {
     ...row,

@@ -1,11 +1,10 @@
 import type { z } from 'zod';
-import { serialSchema } from '../common/fields';
-import { looseText } from '../common/looseText';
-import { reminderFieldsSchema, type ReminderFields } from '../reminders/reminder';
+import { looseText, serialSchema } from '../common/fields';
+import { deadlineFieldsSchema, type DeadlineFields } from '../records/deadline';
+import { vehicleFieldsSchema, type VehicleFields } from '../records/vehicleFields';
 import { readWholeNumber, readYesNo } from '../spreadsheet/cells';
 import { provenDateOrder, readDates, type DateOrder } from '../spreadsheet/dates';
 import type { TableRow } from '../spreadsheet/table';
-import { vehicleFieldsSchema, type VehicleFields } from '../vehicle/vehicleFields';
 import {
   NAMED_DEADLINES,
   type DeadlineTitles,
@@ -13,7 +12,7 @@ import {
   type RowFault,
 } from './fleetColumns';
 
-export type RowDeadline = Pick<ReminderFields, 'title' | 'dueDate'> & Partial<ReminderFields>;
+export type RowDeadline = Pick<DeadlineFields, 'title' | 'dueDate'> & Partial<DeadlineFields>;
 
 /** What a row says. A blank cell says nothing, and is undefined here. */
 export interface FleetRow {
@@ -130,7 +129,7 @@ function withoutPlaceholders({
 }
 
 function deadlinesIn(reader: CellReader, titles: DeadlineTitles): RowDeadline[] {
-  const { shape } = reminderFieldsSchema;
+  const { shape } = deadlineFieldsSchema;
   const dateOfTitle = new Map(
     NAMED_DEADLINES.map((column) => [titles[column], reader.date(column)]),
   );

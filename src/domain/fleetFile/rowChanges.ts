@@ -1,11 +1,23 @@
 import { changedFields } from '../common/fieldEdits';
-import { USUAL_NOTICE_DAYS, type ReminderFields } from '../reminders/reminder';
+import {
+  USUAL_LEAD_DAYS,
+  type DeadlineEdit,
+  type DeadlineFields,
+  type NewDeadline,
+} from '../records/deadline';
+import type { Vehicle } from '../records/vehicle';
+import type { NewVehicleFields, VehicleFields } from '../records/vehicleFields';
 import { tidyCell } from '../spreadsheet/table';
-import type { VehicleChange } from '../sync/write';
-import type { Vehicle } from '../vehicle/vehicle';
-import type { VehicleFields } from '../vehicle/vehicleFields';
 import { comparableName } from './matchRows';
 import type { FleetRow, RowDeadline } from './readFleetRows';
+
+/** The writes that an import can queue. */
+export type ImportChange = { vehicleId: string } & (
+  | { type: 'vehicle.create'; data: NewVehicleFields }
+  | { type: 'vehicle.edit'; data: Partial<VehicleFields> }
+  | { type: 'reminder.create'; data: NewDeadline }
+  | { type: 'reminder.edit'; data: DeadlineEdit }
+);
 
 /** The fields in which a row differs from its vehicle. Spacing alone is no difference. */
 export function fieldsChangedBy(
@@ -25,20 +37,20 @@ export function deadlineChanges(
   { id: vehicleId, reminders }: Pick<Vehicle, 'id' | 'reminders'>,
   { title, ...given }: RowDeadline,
   newId: () => string,
-): VehicleChange[] {
+): ImportChange[] {
   const namesakes = reminders.filter(
-    (reminder) => comparableName(reminder.title) === comparableName(title),
+    (deadline) => comparableName(deadline.title) === comparableName(title),
   );
   const held =
     namesakes.find(({ dueDate }) => dueDate === given.dueDate) ??
     namesakes.find(({ doneAt }) => doneAt === null);
   if (held) {
-    const edit = changedFields<ReminderFields>(held, given);
+    const edit = changedFields<DeadlineFields>(held, given);
     return Object.keys(edit).length > 0
       ? [{ type: 'reminder.edit', vehicleId, data: { id: held.id, ...edit } }]
       : [];
   }
-  const { dueDate, notifyDaysBefore = USUAL_NOTICE_DAYS, repeat = 'none' } = given;
+  const { dueDate, notifyDaysBefore = USUAL_LEAD_DAYS, repeat = 'none' } = given;
   const data = { id: newId(), title, dueDate, notifyDaysBefore, repeat, notes: '' };
   return [{ type: 'reminder.create', vehicleId, data }];
 }

@@ -1,7 +1,7 @@
-import { medianOf } from '../common/median';
-import { batteryFittedAt } from '../readings/battery';
-import type { Vehicle } from '../vehicle/vehicle';
-import { systemVoltsOf } from '../vehicle/voltageLimits';
+import { medianOf } from '../common/lists';
+import { batteryFittedAt } from '../records/battery';
+import type { Vehicle } from '../records/vehicle';
+import { systemVoltsOf } from '../records/voltageLimits';
 
 const LIKE_TEMPERATURE_C = 5;
 /** Of three starts the middle one counts, so a single odd start changes nothing. */

@@ -1,17 +1,5 @@
-import { z } from 'zod';
 import { DAY_MS } from '../common/time';
-
-export const parkedSampleSchema = z.object({
-  at: z.number(),
-  socPct: z.number(),
-  /** A drive or a charge is known to lie between the sample before and this one. */
-  afterCharge: z.boolean(),
-});
-export type ParkedSample = z.infer<typeof parkedSampleSchema>;
-
-/** Points of charge lost in a parked day: the likeliest figure, and a range around it. */
-export const drainRateSchema = z.object({ likely: z.number(), low: z.number(), high: z.number() });
-export type DrainRate = z.infer<typeof drainRateSchema>;
+import type { DrainRate, ParkedSample } from '../records/drain';
 
 /** The chance that is left outside the range, on each side. */
 const RANGE_TAIL = 0.03;

@@ -1,13 +1,8 @@
-import { z } from 'zod';
 import { DAY_MS, HOUR_MS } from '../common/time';
-import type { Reading } from '../readings/reading';
-import type { VoltageLimits } from '../vehicle/voltageLimits';
-import {
-  drainRateSchema,
-  estimateDrainRate,
-  parkedSampleSchema,
-  type ParkedSample,
-} from './drainRate';
+import type { DrainRecord, ParkedSample } from '../records/drain';
+import type { Reading } from '../records/reading';
+import type { VoltageLimits } from '../records/voltageLimits';
+import { estimateDrainRate } from './drainRate';
 
 /** A charge leaves the voltage, and so the sensor's percentage, too high for some hours. */
 const SURFACE_CHARGE_MS = 4 * HOUR_MS;
@@ -16,17 +11,6 @@ const SAMPLE_LIFE_MS = 90 * DAY_MS;
 const MOST_SAMPLES = 12;
 /** An empty battery stops falling, which says nothing about the drain. */
 const EMPTY_PCT = 3;
-
-/** The few parked readings that a forecast needs. It travels with the vehicle, unlike history. */
-export const drainRecordSchema = z.object({
-  samples: z.array(parkedSampleSchema),
-  /** The last reading that showed a drive or a charger. */
-  chargedAt: z.number().nullable(),
-  rate: drainRateSchema.nullable(),
-});
-export type DrainRecord = z.infer<typeof drainRecordSchema>;
-
-export const EMPTY_DRAIN_RECORD: DrainRecord = { samples: [], chargedAt: null, rate: null };
 
 type Sighting = ParkedSample & { charging?: boolean };
 

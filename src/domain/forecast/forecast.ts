@@ -1,9 +1,9 @@
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT } from '../alerts/alertRules';
 import { DAY_MS } from '../common/time';
-import { currentReading } from '../readings/battery';
-import type { Reading } from '../readings/reading';
-import type { Vehicle } from '../vehicle/vehicle';
-import type { DrainRate } from './drainRate';
+import { currentReading } from '../records/battery';
+import type { DrainRate } from '../records/drain';
+import type { Reading } from '../records/reading';
+import type { Vehicle } from '../records/vehicle';
 
 const HIGH_DRAIN_MA = 50;
 /** A drain is flagged only if even the low end of its range is above what a healthy vehicle draws. */

@@ -1,8 +1,8 @@
-import { wantsTopic, type Profile } from '../account/profile';
-import { isOpenAlert, isSameEpisode, type Alert } from '../alerts/alert';
+import { may } from '../access/rights';
 import type { VehicleAlert } from '../fleet/acrossFleet';
-import { roleOf } from '../sharing/access';
-import type { Vehicle } from '../vehicle/vehicle';
+import { isOpenAlert, isSameEpisode, type Alert } from '../records/alert';
+import { wantsTopic, type Profile } from '../records/profile';
+import type { Vehicle } from '../records/vehicle';
 
 /** For each vehicle and alert type, the episode that this phone last dealt with. */
 export type KnownEpisodes = Readonly<Record<string, number>>;
@@ -20,7 +20,7 @@ export function alertNews(
       const key = `${vehicle.id}/${alert.type}`;
       const knownAt = knownBefore[key] ?? 0;
       known[key] = Math.max(known[key] ?? 0, alert.episodeAt);
-      if (!isSameEpisode(alert, knownAt) && deservesNotice(vehicle, alert, profile)) {
+      if (!isSameEpisode(alert, knownAt) && deservesNotification(vehicle, alert, profile)) {
         news.push({ vehicle, alert });
       }
     }
@@ -28,8 +28,8 @@ export function alertNews(
   return { news, known };
 }
 
-function deservesNotice(vehicle: Vehicle, alert: Alert, profile: Profile): boolean {
-  if (!isOpenAlert(alert) || roleOf(vehicle, profile) === 'invited') return false;
+function deservesNotification(vehicle: Vehicle, alert: Alert, profile: Profile): boolean {
+  if (!isOpenAlert(alert) || !may(profile, 'beNotified', vehicle)) return false;
   const outranked =
     alert.type === 'lowCharge' &&
     wantsTopic(profile, 'deepDischarge') &&

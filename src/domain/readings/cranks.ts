@@ -1,4 +1,4 @@
-import type { Crank } from './battery';
+import type { Crank } from '../records/battery';
 
 export const REMEMBERED_CRANKS = 24;
 

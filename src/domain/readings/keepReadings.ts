@@ -1,7 +1,7 @@
 import { MINUTE_MS, type TimeSpan } from '../common/time';
-import type { Vehicle } from '../vehicle/vehicle';
+import type { Reading } from '../records/reading';
+import type { Vehicle } from '../records/vehicle';
 import { observeReadings, type Observation } from './observeReadings';
-import type { Reading } from './reading';
 
 export const HISTORY_SLOT_MS = 5 * MINUTE_MS;
 

@@ -1,11 +1,11 @@
-import { ALERT_TYPES, newestEpisodeFirst } from '../alerts/alert';
 import { followAlert } from '../alerts/followAlert';
 import { recordDrain } from '../forecast/drainRecord';
-import type { Vehicle } from '../vehicle/vehicle';
-import { systemShownBy, systemVoltsOf, voltageLimits } from '../vehicle/voltageLimits';
-import { batteryFittedAt, type BatterySummary, type Crank } from './battery';
+import { ALERT_TYPES, newestEpisodeFirst } from '../records/alert';
+import { batteryFittedAt, type BatterySummary, type Crank } from '../records/battery';
+import type { Reading } from '../records/reading';
+import type { Vehicle } from '../records/vehicle';
+import { systemShownBy, systemVoltsOf, voltageLimits } from '../records/voltageLimits';
 import { isNewCrank, thinCranks } from './cranks';
-import type { Reading } from './reading';
 
 export interface Observation {
   vehicle: Vehicle;

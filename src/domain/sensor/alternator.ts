@@ -1,12 +1,7 @@
-import { SECOND_MS } from '../common/time';
-import type { AlternatorStatus } from '../readings/reading';
-import type { VoltageLimits } from '../vehicle/voltageLimits';
+import { FAULT_HOLD_MS } from '../alerts/alertRules';
+import type { AlternatorFault, AlternatorStatus } from '../records/reading';
+import type { VoltageLimits } from '../records/voltageLimits';
 import type { Frame } from './frame';
-
-/** Healthy alternators dip for seconds under load, so a fault must last this long to count. */
-export const FAULT_HOLD_MS = 30 * SECOND_MS;
-
-export type AlternatorFault = 'low' | 'over';
 
 export function isAlternatorFault(status: AlternatorStatus | undefined): status is AlternatorFault {
   return status === 'low' || status === 'over';

@@ -1,4 +1,4 @@
-import { READING_RANGES } from '../readings/reading';
+import { READING_RANGES } from '../records/reading';
 
 const FRAME_BYTES = 12;
 

@@ -1,16 +1,10 @@
+import { FAULT_HOLD_MS } from '../alerts/alertRules';
 import { MINUTE_MS } from '../common/time';
 import { isNewCrank } from '../readings/cranks';
-import type { Reading } from '../readings/reading';
-import type { Vehicle } from '../vehicle/vehicle';
-import { systemShownBy, systemVoltsOf, voltageLimits } from '../vehicle/voltageLimits';
-import {
-  classifyAlternator,
-  FAULT_HOLD_MS,
-  holdStatus,
-  isAlternatorFault,
-  type AlternatorFault,
-  type HeldStatus,
-} from './alternator';
+import type { AlternatorFault, Reading } from '../records/reading';
+import type { Vehicle } from '../records/vehicle';
+import { systemShownBy, systemVoltsOf, voltageLimits } from '../records/voltageLimits';
+import { classifyAlternator, holdStatus, isAlternatorFault, type HeldStatus } from './alternator';
 import type { Frame } from './frame';
 
 const CHARGING_DUE_MS = MINUTE_MS;

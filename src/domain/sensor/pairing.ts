@@ -1,13 +1,18 @@
-import type { Actor } from '../account/profile';
+import { may, requireRight } from '../access/rights';
 import { Refusal } from '../common/refusal';
-import type { Reading } from '../readings/reading';
-import { requireOwner } from '../sharing/access';
-import type { EndpointInput } from '../sync/endpoints';
-import type { Vehicle } from '../vehicle/vehicle';
+import type { Actor } from '../records/profile';
+import type { SensorKind } from '../records/sensor';
+import type { Vehicle } from '../records/vehicle';
 
 export const SENSOR_TAKEN_REFUSAL = 'Sensor registered to another account';
 
-export type PairRequest = EndpointInput<'pairSensor'>['body'];
+export interface PairRequest {
+  serial: string;
+  kind: SensorKind;
+  firmware?: string;
+  /** Takes the sensor from another of the account's vehicles. */
+  move?: boolean;
+}
 
 /** The vehicles that a pairing changes. `holder` is the one that has the sensor now. */
 export function pairSensor(
@@ -16,7 +21,7 @@ export function pairSensor(
   actor: Actor,
   now: number,
 ): Vehicle[] {
-  const vehicle = requireOwner(target, actor);
+  const vehicle = requireRight(actor, 'pairSensor', target);
   const keepsSystem = holder?.id === vehicle.id || vehicle.editedAt.systemVolts !== undefined;
   const paired: Vehicle = {
     ...withoutSensor(vehicle, now),
@@ -25,13 +30,13 @@ export function pairSensor(
     systemVolts: keepsSystem ? vehicle.systemVolts : null,
   };
   if (!holder || holder.id === vehicle.id) return [paired];
-  if (holder.ownerId !== actor.id) throw new Refusal('sensorTaken', SENSOR_TAKEN_REFUSAL);
+  if (!may(actor, 'pairSensor', holder)) throw new Refusal('sensorTaken', SENSOR_TAKEN_REFUSAL);
   if (!move) throw new Refusal('sensorOnOwnVehicle', 'Sensor paired with another of your vehicles');
   return [withoutSensor(holder, now), paired];
 }
 
 export function unpairSensor(vehicle: Vehicle | undefined, actor: Actor, now: number): Vehicle {
-  return withoutSensor(requireOwner(vehicle, actor), now);
+  return withoutSensor(requireRight(actor, 'pairSensor', vehicle), now);
 }
 
 export function withoutSensor(vehicle: Vehicle, now: number): Vehicle {
@@ -39,16 +44,14 @@ export function withoutSensor(vehicle: Vehicle, now: number): Vehicle {
   return { ...vehicle, sensor: null, battery: { ...vehicle.battery, sensorLeftAt: now } };
 }
 
+export const sensorMoved = (): Refusal =>
+  new Refusal('sensorMoved', 'The sensor had left this vehicle by then');
+
 /** A phone that has not heard of a sensor's move still reads it as the old vehicle's. */
-export function readWhilePaired(
-  vehicle: Vehicle,
-  sensorId: string | undefined,
-  readings: Reading[],
-): Reading[] {
-  if (!sensorId || sensorId === vehicle.sensor?.id) return readings;
-  const own = readings.filter(
-    ({ takenAt }) => takenAt <= (vehicle.battery.sensorLeftAt ?? Infinity),
-  );
-  if (own.length > 0) return own;
-  throw new Refusal('sensorMoved', 'The sensor had left this vehicle by then');
+export function wasPairedAt(
+  { sensor, battery }: Vehicle,
+  serial: string | undefined,
+  at: number,
+): boolean {
+  return !serial || serial === sensor?.id || at <= (battery.sensorLeftAt ?? Infinity);
 }

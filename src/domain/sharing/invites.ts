@@ -1,14 +1,14 @@
-import type { Actor } from '../account/profile';
-import { derivedId } from '../common/derivedId';
+import { may, requireRight, roleOf } from '../access/rights';
+import { derivedId } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { Refusal } from '../common/refusal';
-import type { Vehicle } from '../vehicle/vehicle';
-import { requireAccess, requireOwner, roleOf } from './access';
-import type { Invite, Member } from './member';
+import type { Invite, Member } from '../records/member';
+import type { Actor } from '../records/profile';
+import type { Vehicle } from '../records/vehicle';
 
 /** An address that is invited or a member already leaves the vehicle as it is. */
 export function inviteViewer(found: Vehicle | undefined, actor: Actor, email: string): Vehicle {
-  const vehicle = requireOwner(found, actor);
+  const vehicle = requireRight(actor, 'share', found);
   if (email === actor.email) throw new Refusal('ownAddress', 'That is your own address');
   if (vehicle.invites.some((invite) => invite.email === email)) return vehicle;
   if (vehicle.invites.length >= LIMITS.peoplePerVehicle) {
@@ -35,14 +35,16 @@ export function acceptInvite(vehicle: Vehicle, actor: Actor): Vehicle {
 }
 
 export function revokeInvite(found: Vehicle | undefined, actor: Actor, email: string): Vehicle {
-  return withoutViewer(requireOwner(found, actor), email);
+  return withoutViewer(requireRight(actor, 'share', found), email);
 }
 
 /** The owner removes a member, or a viewer leaves. */
 export function removeMember(found: Vehicle | undefined, actor: Actor, userId: string): Vehicle {
   const leaving = userId === actor.id;
-  const vehicle = leaving ? requireAccess(found, actor) : requireOwner(found, actor);
-  if (userId === vehicle.ownerId) throw new Refusal('invalid', 'The owner cannot leave a vehicle');
+  const vehicle = requireRight(actor, leaving ? 'see' : 'share', found);
+  if (leaving && !may(actor, 'leave', vehicle)) {
+    throw new Refusal('invalid', 'The owner cannot leave a vehicle');
+  }
   const email = leaving ? actor.email : vehicle.members.find((m) => m.userId === userId)?.email;
   return email ? withoutViewer(vehicle, email) : vehicle;
 }
@@ -54,8 +56,8 @@ export function forgetPerson(vehicle: Vehicle, person: Actor): Vehicle {
     alerts: vehicle.alerts.map((alert) =>
       alert.ackBy === person.id ? { ...alert, ackBy: null } : alert,
     ),
-    reminders: vehicle.reminders.map((reminder) =>
-      reminder.createdBy === person.id ? { ...reminder, createdBy: null } : reminder,
+    reminders: vehicle.reminders.map((deadline) =>
+      deadline.createdBy === person.id ? { ...deadline, createdBy: null } : deadline,
     ),
   };
 }

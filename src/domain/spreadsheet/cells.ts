@@ -1,4 +1,4 @@
-import { looseText } from '../common/looseText';
+import { looseText } from '../common/fields';
 
 const YES = ['yes', 'y', 'true', '1', 'x', 'ja', 'j', 'wahr', 'si', 'vero'];
 const NO = ['no', 'n', 'false', '0', 'nein', 'falsch', 'falso'];

@@ -1,5 +1,4 @@
-import { calendarDateSchema } from '../common/fields';
-import { looseText } from '../common/looseText';
+import { calendarDateSchema, looseText } from '../common/fields';
 import { DAY_MS } from '../common/time';
 
 /** In English, German and Italian. Three letters or more of a name are enough. */

@@ -1,4 +1,4 @@
-import { looseText } from '../common/looseText';
+import { looseText } from '../common/fields';
 
 /** Why a whole file cannot be read. */
 export type FileFault =

@@ -1,9 +1,13 @@
-import type { Actor } from '../account/profile';
 import { changedFields, mergeEdit } from '../common/fieldEdits';
-import { UNREAD_BATTERY } from '../readings/battery';
+import { UNREAD_BATTERY } from '../records/battery';
+import type { Actor } from '../records/profile';
+import type { Vehicle } from '../records/vehicle';
+import {
+  BLANK_VEHICLE_FIELDS,
+  type NewVehicleFields,
+  type VehicleFields,
+} from '../records/vehicleFields';
 import { asMember } from '../sharing/invites';
-import type { Vehicle } from './vehicle';
-import { BLANK_VEHICLE_FIELDS, type NewVehicleFields, type VehicleFields } from './vehicleFields';
 
 export function createVehicle(
   id: string,

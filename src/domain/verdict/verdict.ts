@@ -2,14 +2,14 @@ import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT, WEAK_HEALTH_PCT } from '../alerts/a
 import { DAY_MS } from '../common/time';
 import { crankTrendOf } from '../forecast/crankTrend';
 import { forecastOf } from '../forecast/forecast';
-import { currentReading, type BatterySummary } from '../readings/battery';
-import type { Reading } from '../readings/reading';
-import { knownSerialOf, type Vehicle } from '../vehicle/vehicle';
+import { currentReading, type BatterySummary } from '../records/battery';
+import type { Reading } from '../records/reading';
+import { knownSerialOf, type Vehicle } from '../records/vehicle';
 
 export const READING_STALE_MS = 7 * DAY_MS;
 
 /** How long before the forecast's earliest date people are told to recharge. */
-export const RECHARGE_NOTICE_MS = 3 * DAY_MS;
+export const RECHARGE_LEAD_MS = 3 * DAY_MS;
 
 const LAID_UP_AFTER_MS = 7 * DAY_MS;
 
@@ -67,7 +67,7 @@ export function findingOf(vehicle: Vehicle, now: number): Finding {
   if (chargingFault) return chargingFault;
   if (reading.socPct < LOW_CHARGE_PCT) return 'lowCharge';
   if (stale) return 'stale';
-  if (forecast && (forecast.toLow?.earliest ?? 0) - RECHARGE_NOTICE_MS <= now) return 'draining';
+  if (forecast && (forecast.toLow?.earliest ?? 0) - RECHARGE_LEAD_MS <= now) return 'draining';
   return worn ? 'worn' : 'healthy';
 }
 

@@ -4,16 +4,16 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { TextField } from '../../components/form/Fields';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
+import { FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { FailureNotice } from '../../components/ui/Notice';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { ENDPOINTS } from '../../domain/sync/endpoints';
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { TYPE_SCALE } from '../../lib/theme';
 import type { RouteProps } from '../../navigation/routes';
+import { ENDPOINTS } from '../../protocol/endpoints';
 import { requestSignInCode, signInWithCode } from '../../store/sessionActions';
 import { showToast } from '../../store/toastStore';
 
@@ -60,7 +60,7 @@ export function EnterCodeScreen({ route, navigation }: RouteProps<'EnterCode'>):
         />
         <SubmitFooter label={t.welcome.verify} action={form.submit} />
         <Button kind="quiet" label={t.welcome.resend} busy={resend.busy} onPress={resend.run} />
-        <FailureNotice failure={resend.failure} />
+        <FailureBanner failure={resend.failure} />
       </ScreenBody>
     </Screen>
   );

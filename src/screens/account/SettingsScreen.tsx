@@ -4,13 +4,13 @@ import { LanguageCard, UnitsAndThemeCard } from '../../components/settings/Displ
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import { TogglesCard } from '../../components/settings/TogglesCard';
 import { PendingChip } from '../../components/sync/PendingChip';
-import { SyncNotices } from '../../components/sync/SyncNotices';
+import { SyncBanners } from '../../components/sync/SyncBanners';
 import type { FoldProps } from '../../components/ui/FoldingCard';
 import { Inline } from '../../components/ui/Layout';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { NOTICE_TYPES } from '../../domain/account/profile';
-import { ALERT_TYPES } from '../../domain/alerts/alert';
+import { ALERT_TYPES } from '../../domain/records/alert';
+import { WARNING_TOPICS } from '../../domain/records/profile';
 import { useWording } from '../../hooks/useWording';
 
 export function SettingsScreen(): ReactElement {
@@ -23,7 +23,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t.settings.title} inTabs>
       <ScreenBody>
-        <SyncNotices />
+        <SyncBanners />
         <ProfileCard {...fold('profile')} />
         <TogglesCard
           {...fold('alerts')}
@@ -37,11 +37,11 @@ export function SettingsScreen(): ReactElement {
           </Text>
         </TogglesCard>
         <TogglesCard
-          {...fold('notices')}
+          {...fold('warnings')}
           icon="mail"
-          title={t.settings.notices}
-          topics={NOTICE_TYPES}
-          labelOf={(type) => t.settings.notice[type]}
+          title={t.settings.warnings}
+          topics={WARNING_TOPICS}
+          labelOf={(type) => t.settings.warning[type]}
         />
         <UnitsAndThemeCard {...fold('display')} />
         <LanguageCard {...fold('language')} />

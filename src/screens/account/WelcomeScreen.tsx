@@ -1,18 +1,18 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { EmailField } from '../../components/form/Fields';
+import { Banner, FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { IconWell } from '../../components/ui/Icon';
 import { Inline, Stack } from '../../components/ui/Layout';
-import { FailureNotice, Notice } from '../../components/ui/Notice';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { BatteryGauge } from '../../components/vehicle/BatteryGauge';
-import { ENDPOINTS } from '../../domain/sync/endpoints';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { SPACE } from '../../lib/theme';
 import type { RouteProps } from '../../navigation/routes';
+import { ENDPOINTS } from '../../protocol/endpoints';
 import { useAccountStore } from '../../store/accountStore';
 import { probeLink, requestSignInCode } from '../../store/sessionActions';
 
@@ -46,9 +46,9 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactEleme
   const { failure, busy, run } = form.submit;
   const footer = (
     <>
-      {offline && <Notice icon="offline" title={t.welcome.offline} />}
+      {offline && <Banner icon="offline" title={t.welcome.offline} />}
       {failure !== 'offline' && (
-        <FailureNotice failure={failure ?? (expired ? 'signedOut' : null)} />
+        <FailureBanner failure={failure ?? (expired ? 'signedOut' : null)} />
       )}
       <EmailField form={form} />
       <Button label={t.welcome.signIn} busy={busy} onPress={run} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { useVehicleForm, VehicleForm } from '../../components/vehicle/VehicleForm';
-import { BLANK_VEHICLE_FIELDS } from '../../domain/vehicle/vehicleFields';
+import { BLANK_VEHICLE_FIELDS } from '../../domain/records/vehicleFields';
 import { useWording } from '../../hooks/useWording';
 import type { RouteProps } from '../../navigation/routes';
 import { addVehicle } from '../../store/vehicleActions';

@@ -13,12 +13,12 @@ import {
   StartStopField,
   YearField,
 } from '../../components/vehicle/ModelFields';
-import type { CatalogEntry } from '../../domain/catalog/catalogEntry';
-import { ENDPOINTS } from '../../domain/sync/endpoints';
-import { modelYearSchema } from '../../domain/vehicle/vehicleFields';
+import type { CatalogEntry } from '../../domain/records/catalogEntry';
+import { modelYearSchema } from '../../domain/records/vehicleFields';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import type { RouteProps } from '../../navigation/routes';
+import { ENDPOINTS } from '../../protocol/endpoints';
 import { useAccountStore } from '../../store/accountStore';
 import { currentYear } from '../../store/clockStore';
 import { lookUpBatteries } from '../../store/vehicleActions';

@@ -15,9 +15,9 @@ export function FleetDeadlinesScreen(): ReactElement {
     <Screen title={t.deadlines.tab} inTabs>
       <SyncedList
         data={coming}
-        keyExtractor={({ vehicle, reminder }) => vehicle.id + reminder.id}
-        renderItem={({ item: { vehicle, reminder } }) => (
-          <DeadlineCard vehicleId={vehicle.id} vehicleName={vehicle.name} reminder={reminder} />
+        keyExtractor={({ vehicle, deadline }) => vehicle.id + deadline.id}
+        renderItem={({ item: { vehicle, deadline } }) => (
+          <DeadlineCard vehicleId={vehicle.id} vehicleName={vehicle.name} deadline={deadline} />
         )}
         ListEmptyComponent={
           <EmptyState icon="calendar" title={t.deadlines.empty} hint={t.deadlines.fleetEmptyHint} />

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { ImportPreviewList } from '../../components/fleet/ImportPreviewList';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
+import { Banner, FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { FailureNotice, Notice } from '../../components/ui/Notice';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useWording } from '../../hooks/useWording';
@@ -32,11 +32,11 @@ export function ImportScreen({ navigation }: RouteProps<'Import'>): ReactElement
 
   const footer = preview ? (
     <>
-      <FailureNotice failure={choose.failure} />
+      <FailureBanner failure={choose.failure} />
       {changing > 0 ? (
         <SubmitFooter label={t.fleetImport.confirm(changing)} action={confirm} />
       ) : (
-        <Notice icon="info" tone="third" title={t.fleetImport.nothing} />
+        <Banner icon="info" tone="third" title={t.fleetImport.nothing} />
       )}
       <Button
         kind="quiet"
@@ -47,7 +47,7 @@ export function ImportScreen({ navigation }: RouteProps<'Import'>): ReactElement
     </>
   ) : (
     <>
-      {file && 'fault' in file && <Notice tone="critical" title={fileFaultText(t, file.fault)} />}
+      {file && 'fault' in file && <Banner tone="critical" title={fileFaultText(t, file.fault)} />}
       <SubmitFooter label={t.fleetImport.choose} action={choose} />
       <Button
         kind="quiet"

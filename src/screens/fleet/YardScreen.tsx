@@ -1,10 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { YardProgress } from '../../components/fleet/YardProgress';
 import { YardResults } from '../../components/fleet/YardResults';
+import { FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Columns } from '../../components/ui/Layout';
-import { FailureNotice } from '../../components/ui/Notice';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { useWording } from '../../hooks/useWording';
 import type { RouteProps } from '../../navigation/routes';
@@ -38,7 +38,7 @@ export function YardScreen({ navigation }: RouteProps<'Yard'>): ReactElement {
   return (
     <Screen title={t.yard.title} haze="good" onBack={navigation.goBack} footer={footer}>
       {finished && outcomes.size > 0 ? (
-        <YardResults outcomes={outcomes} notice={<FailureNotice failure={failure} />} />
+        <YardResults outcomes={outcomes} banner={<FailureBanner failure={failure} />} />
       ) : (
         <ScreenBody>
           {finished ? (

@@ -1,15 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { AlertCard } from '../../components/alerts/AlertCard';
 import { SyncedList } from '../../components/sync/SyncedList';
+import { FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Stack } from '../../components/ui/Layout';
-import { FailureNotice } from '../../components/ui/Notice';
 import { Segments } from '../../components/ui/Segments';
 import { VehicleFrame } from '../../components/vehicle/VehicleFrame';
-import { isOpenAlert, newestEpisodeFirst, type Alert } from '../../domain/alerts/alert';
 import { RECENT_ALERTS } from '../../domain/alerts/archiveAlerts';
 import { LAST_INSTANT } from '../../domain/common/fields';
+import { isOpenAlert, newestEpisodeFirst, type Alert } from '../../domain/records/alert';
 import { useAction } from '../../hooks/useAction';
 import { useVehicleData } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
@@ -55,7 +55,7 @@ export function AlertsScreen({ vehicleId }: { vehicleId: string }): ReactElement
         ListFooterComponent={
           mayHaveOlder ? (
             <Stack>
-              <FailureNotice failure={loadOlder.failure} />
+              <FailureBanner failure={loadOlder.failure} />
               <Button
                 kind="quiet"
                 label={t.alerts.older}

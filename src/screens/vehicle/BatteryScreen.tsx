@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { SyncNotices } from '../../components/sync/SyncNotices';
+import { SyncBanners } from '../../components/sync/SyncBanners';
 import { ScreenBody } from '../../components/ui/Screen';
 import { ChargeDisplay } from '../../components/vehicle/ChargeDisplay';
 import { ForecastCard } from '../../components/vehicle/ForecastCard';
@@ -13,7 +13,7 @@ export function BatteryScreen({ vehicleId }: { vehicleId: string }): ReactElemen
   return (
     <VehicleFrame vehicleId={vehicleId}>
       <ScreenBody>
-        <SyncNotices />
+        <SyncBanners />
         <VerdictCard vehicleId={vehicleId} />
         <ChargeDisplay vehicleId={vehicleId} />
         <ReadControl vehicleId={vehicleId} />

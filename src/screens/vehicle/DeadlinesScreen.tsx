@@ -5,7 +5,7 @@ import { SyncedList } from '../../components/sync/SyncedList';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { VehicleFrame } from '../../components/vehicle/VehicleFrame';
-import { soonestFirst } from '../../domain/reminders/reminderDates';
+import { soonestFirst } from '../../domain/deadlines/deadlineDates';
 import { useSheet } from '../../hooks/useSheet';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
@@ -22,7 +22,7 @@ export function DeadlinesScreen({ vehicleId }: { vehicleId: string }): ReactElem
       <SyncedList
         data={[...reminders].sort(soonestFirst)}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <DeadlineCard vehicleId={vehicleId} reminder={item} />}
+        renderItem={({ item }) => <DeadlineCard vehicleId={vehicleId} deadline={item} />}
         ListEmptyComponent={
           <EmptyState icon="calendar" title={t.deadlines.empty} hint={t.deadlines.emptyHint} />
         }

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/ui/Button';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { useVehicleForm, VehicleForm } from '../../components/vehicle/VehicleForm';
-import { storedFieldsSchema } from '../../domain/vehicle/vehicleFields';
+import { storedFieldsSchema } from '../../domain/records/vehicleFields';
 import { useSheet } from '../../hooks/useSheet';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';

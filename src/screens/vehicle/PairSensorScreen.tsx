@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { PairControls } from '../../components/sensor/PairControls';
 import { SensorChoices } from '../../components/sensor/SensorChoices';
+import { FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card, CardHead } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { FailureNotice } from '../../components/ui/Notice';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
-import type { NearbySensor } from '../../domain/sensor/sensor';
+import type { NearbySensor } from '../../domain/records/sensor';
 import { useSensorScan } from '../../hooks/useSensorScan';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
@@ -51,7 +51,7 @@ export function PairSensorScreen({ route, navigation }: RouteProps<'PairSensor'>
       }
     >
       <ScreenBody>
-        <FailureNotice failure={failure} />
+        <FailureBanner failure={failure} />
         {sensors.length > 0 && (
           <Card>
             <CardHead icon="radar" title={t.sensor.nearby} detail={t.sensor.scanHint} />

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { InviteSheet } from '../../components/sharing/InviteSheet';
 import { MemberRow, PendingInviteRow } from '../../components/sharing/PeopleRows';
-import { SyncNotices } from '../../components/sync/SyncNotices';
+import { SyncBanners } from '../../components/sync/SyncBanners';
 import { Button } from '../../components/ui/Button';
 import { Card, CardHead } from '../../components/ui/Card';
 import { ConfirmRow } from '../../components/ui/ConfirmSheet';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
-import { pendingInvitesOf } from '../../domain/sharing/access';
+import { pendingInvitesOf } from '../../domain/records/vehicle';
 import { useSheet } from '../../hooks/useSheet';
-import { useIsOwner, useVehicle } from '../../hooks/useVehicle';
+import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import type { RouteProps } from '../../navigation/routes';
 import { useAccountStore } from '../../store/accountStore';
@@ -18,7 +18,8 @@ export function SharingScreen({ route, navigation }: RouteProps<'Sharing'>): Rea
   const { vehicleId } = route.params;
   const t = useWording();
   const ownId = useAccountStore(({ profile }) => profile.id);
-  const isOwner = useIsOwner(vehicleId);
+  const mayLeave = useRight('leave', vehicleId);
+  const mayShare = useRight('share', vehicleId);
   const { name, members } = useVehicle(vehicleId, (vehicle) => ({
     name: vehicle.name,
     members: vehicle.members,
@@ -31,17 +32,17 @@ export function SharingScreen({ route, navigation }: RouteProps<'Sharing'>): Rea
       title={t.sharing.title}
       subtitle={name}
       onBack={navigation.goBack}
-      footer={isOwner && <Button icon="invite" label={t.sharing.inviteTitle} onPress={invite} />}
+      footer={mayShare && <Button icon="invite" label={t.sharing.inviteTitle} onPress={invite} />}
     >
       <ScreenBody>
-        <SyncNotices />
+        <SyncBanners />
         <Card>
           <CardHead icon="people" title={t.sharing.members} detail={t.sharing.viewerRights} />
           {members.map((member) => (
             <MemberRow key={member.userId} vehicleId={vehicleId} member={member} />
           ))}
         </Card>
-        {isOwner && pending.length > 0 && (
+        {mayShare && pending.length > 0 && (
           <Card>
             <CardHead icon="clock" title={t.sharing.pending} />
             {pending.map(({ email }) => (
@@ -49,7 +50,7 @@ export function SharingScreen({ route, navigation }: RouteProps<'Sharing'>): Rea
             ))}
           </Card>
         )}
-        {!isOwner && (
+        {mayLeave && (
           <ConfirmRow
             danger
             icon="leave"

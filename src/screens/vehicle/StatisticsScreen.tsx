@@ -2,10 +2,10 @@ import { endOfHour } from 'date-fns/endOfHour';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ChartCard } from '../../components/statistics/ChartCard';
 import { CrankCard } from '../../components/statistics/CrankCard';
-import { SyncNotices } from '../../components/sync/SyncNotices';
+import { SyncBanners } from '../../components/sync/SyncBanners';
+import { Banner, FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { FailureNotice, Notice } from '../../components/ui/Notice';
 import { ScreenBody } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { VehicleFrame } from '../../components/vehicle/VehicleFrame';
@@ -54,7 +54,7 @@ export function StatisticsScreen({ vehicleId }: { vehicleId: string }): ReactEle
   return (
     <VehicleFrame vehicleId={vehicleId}>
       <ScreenBody>
-        <SyncNotices />
+        <SyncBanners />
         <Segments<ChartDays>
           label={statistics.period}
           options={CHART_DAYS}
@@ -73,10 +73,10 @@ export function StatisticsScreen({ vehicleId }: { vehicleId: string }): ReactEle
               period={statistics.days(days)}
             />
             {!history.complete && (
-              <Notice icon="download" tone="third" title={statistics.partlyDownloaded} />
+              <Banner icon="download" tone="third" title={statistics.partlyDownloaded} />
             )}
             <CrankCard vehicleId={vehicleId} readings={readings} />
-            <FailureNotice failure={share.failure} />
+            <FailureBanner failure={share.failure} />
             <Button
               kind="secondary"
               icon="upload"

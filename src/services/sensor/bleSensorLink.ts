@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 import { BleManager } from 'react-native-ble-plx';
-import type { NearbySensor } from '../../domain/sensor/sensor';
+import type { NearbySensor } from '../../domain/records/sensor';
 import { createListeners } from '../../lib/listeners';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import { BleConnection } from './bleConnection';

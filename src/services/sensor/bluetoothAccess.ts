@@ -1,6 +1,6 @@
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import { BleErrorCode, State, type BleError, type BleManager } from 'react-native-ble-plx';
-import type { SensorProblem } from '../../domain/sensor/sensor';
+import type { SensorProblem } from '../../domain/common/failure';
 import { SensorError } from './sensorLink';
 
 const PROBLEM_OF_STATE: Partial<Record<State, SensorProblem>> = {

@@ -1,4 +1,5 @@
-import type { NearbySensor, SensorProblem } from '../../domain/sensor/sensor';
+import type { SensorProblem } from '../../domain/common/failure';
+import type { NearbySensor } from '../../domain/records/sensor';
 
 export const SCAN_DURATION_MS = 15_000;
 

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { ScanMode, type BleManager, type Device } from 'react-native-ble-plx';
-import type { NearbySensor } from '../../domain/sensor/sensor';
+import type { NearbySensor } from '../../domain/records/sensor';
 import { identityIn, SERVICE_UUID } from './advertisement';
 import { asSensorError } from './bluetoothAccess';
 

@@ -1,8 +1,8 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import type { DemoVehicle } from '../../../dev/demo/demoVehicle';
 import { loadSampleCatalog } from '../../../dev/demo/seed';
-import type { Reading } from '../../../src/domain/readings/reading';
-import type { VehicleFields } from '../../../src/domain/vehicle/vehicleFields';
+import type { Reading } from '../../../src/domain/records/reading';
+import type { VehicleFields } from '../../../src/domain/records/vehicleFields';
 import { freshSerial } from '../../support/samples';
 import { startTestBackend, type TestBackend } from '../../support/testBackend';
 import { serveWebBuild } from '../../support/webBuild';

@@ -175,7 +175,7 @@ const settings: Tour = async (phone, _site, stop) => {
   const shownIn = {
     profile: t.settings.nameHint,
     alerts: t.settings.togglesHint,
-    notices: t.settings.notice.alertMail,
+    warnings: t.settings.warning.alertMail,
     display: t.settings.units,
     language: t.settings.phoneLanguage,
     account: t.settings.signOutOthers,

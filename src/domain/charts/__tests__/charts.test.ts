@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { sampleReading } from '../../../../test/support/samples';
 import { DAY_MS, MINUTE_MS } from '../../common/time';
-import { voltageLimits } from '../../vehicle/voltageLimits';
+import { voltageLimits } from '../../records/voltageLimits';
 import { CHART_FRAME, chartGeometry } from '../chartGeometry';
 import { figuresOf, periodOf } from '../seriesFigures';
 import { splitAtGaps, thinSeries } from '../thinSeries';

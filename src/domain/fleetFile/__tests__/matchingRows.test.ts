@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { VehicleStory } from '../../../../test/support/vehicleStory';
-import { storedFieldsSchema } from '../../vehicle/vehicleFields';
+import { storedFieldsSchema } from '../../records/vehicleFields';
 import { fleetCsv, templateCsv } from '../exportFiles';
 import { imported, previewOf } from './previewOf';
 
@@ -78,9 +78,11 @@ test.each([
 test("a file changes neither a paired sensor nor someone else's vehicle", async () => {
   const { vehicle } = new VehicleStory();
   expect(await outcomesOf(fileOf('Van,,,,CL-0009'), [vehicle])).toEqual(['otherSensorPaired']);
-  expect(await outcomesOf(fileOf('Van,,,2020'), [{ ...vehicle, ownerId: 'another' }])).toEqual([
-    'notOwner',
-  ]);
+  expect(
+    await outcomesOf(fileOf('Van,,,2020'), [
+      { ...vehicle, members: [{ ...vehicle.members[0], role: 'viewer' }] },
+    ]),
+  ).toEqual(['notOwner']);
 });
 
 test('the template imports', async () => {

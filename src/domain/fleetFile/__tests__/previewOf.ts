@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { STORY_OWNER, STORY_START } from '../../../../test/support/vehicleStory';
 import { applyToView } from '../../../data/sync/queuedView';
 import { wordingFor } from '../../../i18n/wording';
-import { parseWrite } from '../../sync/settleWrites';
-import type { Vehicle } from '../../vehicle/vehicle';
+import { parseWrite } from '../../../protocol/settleWrites';
+import type { Vehicle } from '../../records/vehicle';
 import { previewImport } from '../previewImport';
 
 export async function previewOf(file: string | Uint8Array, fleet: Vehicle[] = []) {
   const context = {
     fleet,
-    accountId: STORY_OWNER.id,
+    actor: STORY_OWNER,
     currentYear: 2027,
     titles: wordingFor('en').field,
     newId: randomUUID,

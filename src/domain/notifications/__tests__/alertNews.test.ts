@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { STORY_OWNER, VehicleStory } from '../../../../test/support/vehicleStory';
-import type { Profile } from '../../account/profile';
 import { DAY_MS, HOUR_MS } from '../../common/time';
+import type { Profile } from '../../records/profile';
 import { inviteViewer } from '../../sharing/invites';
 import { alertNews } from '../alertNews';
 

@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { STORY_START, VehicleStory } from '../../../../test/support/vehicleStory';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../common/time';
+import { readingIdOf } from '../../records/reading';
 import { REMEMBERED_CRANKS } from '../cranks';
-import { readingIdOf } from '../reading';
 
 const minutesKept = ({ history }: VehicleStory) =>
   history.map(({ takenAt }) => (takenAt - STORY_START) / MINUTE_MS);

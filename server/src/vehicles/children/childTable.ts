@@ -1,0 +1,18 @@
+import type { Vehicle } from '../../../../src/domain/records/vehicle';
+
+export interface Revision {
+  before: Vehicle | undefined;
+  after: Vehicle;
+}
+
+/** How one kind of a vehicle's children is read and stored. */
+export interface ChildTable {
+  /** Its columns in a query on `vehicles v`. */
+  select: string;
+  rowsIn: (vehicle: Vehicle) => object[];
+  clear: string;
+  insert: string;
+}
+
+export const listOf = (select: string): string =>
+  `(select coalesce(json_agg(child), '[]') from (${select}) child)`;

@@ -1,0 +1,74 @@
+import { Refusal } from '../common/refusal';
+import type { Deadline } from '../records/deadline';
+import type { Actor } from '../records/profile';
+import { pendingInvitesOf, type Vehicle } from '../records/vehicle';
+
+type Person = Pick<Actor, 'id' | 'email'>;
+
+/** `invited` sees the vehicle, but has not accepted it yet. */
+export type Role = 'owner' | 'viewer' | 'invited';
+
+const OWNER: readonly Role[] = ['owner'];
+const MEMBERS: readonly Role[] = [...OWNER, 'viewer'];
+const EVERYONE: readonly Role[] = [...MEMBERS, 'invited'];
+
+/** What each role may do. Rules, routes and screens all ask this table. */
+export const RIGHTS = {
+  see: EVERYONE,
+  takeReadings: EVERYONE,
+  acknowledge: EVERYONE,
+  addDeadlines: EVERYONE,
+  /** Anyone can invite anyone, so an unanswered invite must neither fill a phone nor make it ring. */
+  seeDeadlines: MEMBERS,
+  beNotified: MEMBERS,
+  /** A reading accepts an invite, which one that nobody asked for must not. */
+  readUnasked: MEMBERS,
+  changeAnyDeadline: OWNER,
+  editVehicle: OWNER,
+  pairSensor: OWNER,
+  share: OWNER,
+  seeAddresses: OWNER,
+  deleteVehicle: OWNER,
+  leave: EVERYONE.filter((role) => role !== 'owner') as readonly Role[],
+};
+
+export type Right = keyof typeof RIGHTS;
+
+export function roleOf(vehicle: Vehicle, person: Person): Role | null {
+  const member = vehicle.members.find(({ userId }) => userId === person.id);
+  if (member) return member.role;
+  return pendingInvitesOf(vehicle).some(({ email }) => email === person.email) ? 'invited' : null;
+}
+
+export function may(person: Person, right: Right, vehicle: Vehicle | null | undefined): boolean {
+  const role = vehicle ? roleOf(vehicle, person) : null;
+  return role !== null && RIGHTS[right].includes(role);
+}
+
+/** Throws a Refusal, in which a vehicle that is gone and a stranger's look alike. */
+export function requireRight(
+  person: Person,
+  right: Right,
+  vehicle: Vehicle | null | undefined,
+): Vehicle {
+  if (vehicle && may(person, right, vehicle)) return vehicle;
+  throw may(person, 'see', vehicle)
+    ? new Refusal('ownerOnly', "Only the vehicle's owner can do this")
+    : new Refusal('noAccess', 'This vehicle was deleted, or is not shared with you');
+}
+
+/** Whoever added a deadline may edit and complete it. */
+export function rightToChange(deadline: Deadline, person: Pick<Person, 'id'>): Right {
+  return deadline.createdBy === person.id ? 'addDeadlines' : 'changeAnyDeadline';
+}
+
+/** What of a vehicle this person is sent. */
+export function vehicleAsSeenBy(vehicle: Vehicle, person: Person): Vehicle {
+  if (may(person, 'seeAddresses', vehicle)) return vehicle;
+  return {
+    ...vehicle,
+    reminders: may(person, 'seeDeadlines', vehicle) ? vehicle.reminders : [],
+    members: vehicle.members.map((member) => ({ ...member, email: null })),
+    invites: vehicle.invites.filter(({ email }) => email === person.email),
+  };
+}

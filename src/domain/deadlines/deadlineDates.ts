@@ -1,0 +1,40 @@
+import { addMonths } from 'date-fns/addMonths';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { setDate } from 'date-fns/setDate';
+import { calendarDateOf, localMomentOf, plusDays } from '../common/calendarDate';
+import type { Deadline } from '../records/deadline';
+
+export type DeadlineState = 'pending' | 'due' | 'overdue' | 'done';
+
+export function dueFrom(deadline: Pick<Deadline, 'dueDate' | 'notifyDaysBefore'>): string {
+  return plusDays(deadline.dueDate, -deadline.notifyDaysBefore);
+}
+
+/** Worked out from the reader's own date, and never stored. */
+export function deadlineStateOn(today: string, deadline: Deadline): DeadlineState {
+  if (deadline.doneAt !== null) return 'done';
+  if (today > deadline.dueDate) return 'overdue';
+  return today >= dueFrom(deadline) ? 'due' : 'pending';
+}
+
+export function dayOfMonthOf(date: string): number {
+  return localMomentOf(date).getDate();
+}
+
+export function nextDueDate({ dueDate, repeat, anchorDay }: Deadline): string | null {
+  if (repeat === 'none') return null;
+  const month = addMonths(localMomentOf(dueDate), repeat === 'monthly' ? 1 : 12);
+  return calendarDateOf(setDate(month, Math.min(anchorDay, getDaysInMonth(month))));
+}
+
+/** Open ones by date, then done ones, the latest first. */
+export function soonestFirst(a: Deadline, b: Deadline): number {
+  if (a.doneAt !== b.doneAt) return (b.doneAt ?? Infinity) - (a.doneAt ?? Infinity);
+  const [first, second] = [a.dueDate + a.title, b.dueDate + b.title];
+  return Number(first > second) - Number(first < second);
+}
+
+/** A deadline is announced once under this key. Moving its dates makes it news again. */
+export function notificationKeyOf({ id, dueDate, notifyDaysBefore }: Deadline): string {
+  return `${id}/${dueDate}/${notifyDaysBefore}`;
+}

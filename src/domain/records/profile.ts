@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { editTimesSchema, textSchema } from '../common/fields';
+import { ALERT_TYPES } from './alert';
+
+export const LANGUAGE_CODES = ['en', 'de', 'it'] as const;
+export const languageCodeSchema = z.enum(LANGUAGE_CODES);
+export type LanguageCode = z.infer<typeof languageCodeSchema>;
+
+export const WARNING_TOPICS = [
+  'drainForecast',
+  'noRecentReading',
+  'alertMail',
+  'deadlineMail',
+] as const;
+
+const notifyTopicSchema = z.enum([...ALERT_TYPES, ...WARNING_TOPICS]);
+export type NotifyTopic = z.infer<typeof notifyTopicSchema>;
+
+export const profileFieldsSchema = z.object({
+  displayName: textSchema(0, 60),
+  temperatureUnit: z.enum(['celsius', 'fahrenheit']),
+  /** The language of mail, and where its morning is. The phone keeps both up to date. */
+  language: languageCodeSchema,
+  utcOffsetMinutes: z.int().min(-720).max(840),
+  /** A topic that is not listed is on. */
+  notifyPrefs: z.partialRecord(notifyTopicSchema, z.boolean()),
+});
+
+export const profileEditSchema = profileFieldsSchema
+  .extend({ pushToken: textSchema(1, 512) })
+  .partial();
+export type ProfileEdit = z.infer<typeof profileEditSchema>;
+
+export const profileSchema = profileFieldsSchema.extend({
+  id: z.string(),
+  email: z.string(),
+  createdAt: z.number(),
+  pushTokens: z.array(z.string()),
+  editedAt: editTimesSchema,
+});
+export type Profile = z.infer<typeof profileSchema>;
+
+/** Whoever makes a change. */
+export type Actor = Pick<Profile, 'id' | 'email' | 'displayName'>;
+
+/** Who made a change, and when by the server's clock. */
+export interface Authorship {
+  actor: Actor;
+  at: number;
+}
+
+export function wantsTopic(profile: Pick<Profile, 'notifyPrefs'>, topic: NotifyTopic): boolean {
+  return profile.notifyPrefs[topic] ?? true;
+}

@@ -1,0 +1,74 @@
+import { english, german, italian } from '../counts';
+import { defineTexts } from '../defineTexts';
+
+export const notificationTexts = defineTexts({
+  en: {
+    notifications: {
+      reaches: (level: string, dates: string) => `Left parked, it falls to ${level}: ${dates}.`,
+      unread: 'It has not been read for a week. Open Cranklight beside it.',
+      rechargeMany: (count: number) => `Recharge ${english.vehicles(count)} soon`,
+      unreadMany: (count: number) => `${english.vehicles(count)} not read for a week`,
+      deadlinesDue: (count: number) => `${count} deadlines are due`,
+    },
+    settings: {
+      alerts: 'Alert notifications',
+      warnings: 'Warnings and mail',
+      togglesOn: (on: number, all: number) => `${on} of ${all} on`,
+      togglesHint: 'A toggle silences the notification. The alert is still listed.',
+      warning: {
+        drainForecast: 'Recharge warning',
+        noRecentReading: 'No reading for 7 days',
+        alertMail: 'Mail for critical alerts',
+        deadlineMail: 'Mail for due deadlines',
+      },
+      notificationsOff: 'Notifications are not allowed on this phone.',
+      allow: 'Allow',
+    },
+  },
+  de: {
+    notifications: {
+      reaches: (level, dates) => `Ohne Fahrt sinkt die Ladung auf ${level}: ${dates}`,
+      unread: 'Seit einer Woche nicht gemessen. Öffne Cranklight am Fahrzeug.',
+      rechargeMany: (count) => `${german.vehicles(count)} bald nachladen`,
+      unreadMany: (count) => `${german.vehicles(count)} seit einer Woche nicht gemessen`,
+      deadlinesDue: (count) => `${count} Termine sind fällig`,
+    },
+    settings: {
+      alerts: 'Mitteilungen bei Alarm',
+      warnings: 'Hinweise und E-Mail',
+      togglesOn: (on, all) => `${on} von ${all} an`,
+      togglesHint: 'Ein Schalter stellt die Mitteilung stumm. Der Alarm bleibt in der Liste.',
+      warning: {
+        drainForecast: 'Hinweis zum Nachladen',
+        noRecentReading: '7 Tage ohne Messung',
+        alertMail: 'E-Mail bei kritischen Alarmen',
+        deadlineMail: 'E-Mail bei fälligen Terminen',
+      },
+      notificationsOff: 'Mitteilungen sind auf diesem Handy nicht erlaubt.',
+      allow: 'Erlauben',
+    },
+  },
+  it: {
+    notifications: {
+      reaches: (level, dates) => `Se resta fermo, la carica scende a ${level}: ${dates}.`,
+      unread: 'Non viene letto da una settimana. Apri Cranklight vicino al veicolo.',
+      rechargeMany: (count) => `Ricarica presto ${italian.vehicles(count)}`,
+      unreadMany: (count) => `${italian.vehicles(count)} senza letture da una settimana`,
+      deadlinesDue: (count) => `${count} scadenze in arrivo`,
+    },
+    settings: {
+      alerts: 'Notifiche degli avvisi',
+      warnings: 'Promemoria ed e-mail',
+      togglesOn: (on, all) => `Attive: ${on} su ${all}`,
+      togglesHint: 'Un interruttore silenzia la notifica. L’avviso resta in elenco.',
+      warning: {
+        drainForecast: 'Promemoria di ricarica',
+        noRecentReading: '7 giorni senza letture',
+        alertMail: 'E-mail per avvisi critici',
+        deadlineMail: 'E-mail per le scadenze',
+      },
+      notificationsOff: 'Le notifiche non sono consentite su questo telefono.',
+      allow: 'Consenti',
+    },
+  },
+});

@@ -1,0 +1,103 @@
+import { english, german, italian } from '../counts';
+import { defineTexts } from '../defineTexts';
+
+export const sharingTexts = defineTexts({
+  en: {
+    sharing: {
+      title: 'Sharing',
+      members: 'Members',
+      role: { owner: 'Owner', viewer: 'Viewer' },
+      you: 'You',
+      unnamed: 'No name given',
+      pending: 'Pending invites',
+      pendingHint: 'Has not opened it yet',
+      invite: 'Invite',
+      inviteTitle: 'Invite a viewer',
+      viewerRights: 'Viewers see the data, take readings, acknowledge alerts and add deadlines.',
+      send: 'Send invite',
+      invited: (email: string) => `Invite sent to ${email}`,
+      remove: 'Remove',
+      removeMember: 'Remove member',
+      removeOne: (who: string) => `Remove ${who}`,
+      revokeOne: (email: string) => `Revoke the invite of ${email}`,
+      removeEffect: 'They no longer see this vehicle. What they added stays.',
+      removeFrom: (who: string, count: number) => `Remove ${who} from ${english.vehicles(count)}?`,
+      removed: (who: string) => `${who} was removed`,
+      nobody: 'These vehicles are not shared with anyone.',
+      leave: 'Leave vehicle',
+      leaveEffect: 'You no longer see this vehicle, unless its owner invites you again.',
+    },
+    mail: {
+      inviteSubject: (count: number) => `${english.vehicles(count)} shared with you on Cranklight`,
+      sharedBy: (name: string, owner: string) => `${name}, shared by ${owner}`,
+      inviteClosing:
+        'To see the battery, sign in to the Cranklight app with this address. If you do nothing, the owner learns nothing about you.',
+    },
+  },
+  de: {
+    sharing: {
+      title: 'Teilen',
+      members: 'Mitglieder',
+      role: { owner: 'Besitzer', viewer: 'Betrachter' },
+      you: 'Du',
+      unnamed: 'Ohne Namen',
+      pending: 'Offene Einladungen',
+      pendingHint: 'Noch nicht geöffnet',
+      invite: 'Einladen',
+      inviteTitle: 'Betrachter einladen',
+      viewerRights: 'Betrachter sehen die Daten, messen, bestätigen Alarme und legen Termine an.',
+      send: 'Einladung senden',
+      invited: (email) => `Einladung an ${email} gesendet`,
+      remove: 'Entfernen',
+      removeMember: 'Mitglied entfernen',
+      removeOne: (who) => `${who} entfernen`,
+      revokeOne: (email) => `Einladung an ${email} zurückziehen`,
+      removeEffect: 'Die Person sieht das Fahrzeug nicht mehr. Ihre Einträge bleiben.',
+      removeFrom: (who, count) => `${who} von ${german.vehiclesDative(count)} entfernen?`,
+      removed: (who) => `${who} wurde entfernt`,
+      nobody: 'Diese Fahrzeuge sind mit niemandem geteilt.',
+      leave: 'Fahrzeug verlassen',
+      leaveEffect: 'Du siehst das Fahrzeug nicht mehr, außer der Besitzer lädt dich erneut ein.',
+    },
+    mail: {
+      inviteSubject: (count) => `${german.vehicles(count)} in Cranklight mit dir geteilt`,
+      sharedBy: (name, owner) => `${name}, geteilt von ${owner}`,
+      inviteClosing:
+        'Melde dich mit dieser Adresse in der Cranklight-App an, um die Batterie zu sehen. Wenn du nichts tust, erfährt der Besitzer nichts über dich.',
+    },
+  },
+  it: {
+    sharing: {
+      title: 'Condivisione',
+      members: 'Membri',
+      role: { owner: 'Proprietario', viewer: 'Osservatore' },
+      you: 'Tu',
+      unnamed: 'Senza nome',
+      pending: 'Inviti in attesa',
+      pendingHint: 'Non l’ha ancora aperto',
+      invite: 'Invita',
+      inviteTitle: 'Invita un osservatore',
+      viewerRights:
+        'Gli osservatori vedono i dati, fanno letture, confermano avvisi e aggiungono scadenze.',
+      send: 'Invia invito',
+      invited: (email) => `Invito inviato a ${email}`,
+      remove: 'Rimuovi',
+      removeMember: 'Rimuovi membro',
+      removeOne: (who) => `Rimuovi ${who}`,
+      revokeOne: (email) => `Revoca l’invito di ${email}`,
+      removeEffect: 'Non vedrà più questo veicolo. Ciò che ha aggiunto resta.',
+      removeFrom: (who, count) => `Rimuovere ${who} da ${italian.vehicles(count)}?`,
+      removed: (who) => `${who} non ha più accesso`,
+      nobody: 'Questi veicoli non sono condivisi con nessuno.',
+      leave: 'Lascia il veicolo',
+      leaveEffect: 'Non vedrai più questo veicolo, salvo un nuovo invito del proprietario.',
+    },
+    mail: {
+      inviteSubject: (count) =>
+        `${italian.counted(count, 'veicolo condiviso', 'veicoli condivisi')} con te su Cranklight`,
+      sharedBy: (name, owner) => `${name}, condiviso da ${owner}`,
+      inviteClosing:
+        'Per vedere la batteria, accedi all’app Cranklight con questo indirizzo. Se non fai nulla, il proprietario non saprà nulla di te.',
+    },
+  },
+});

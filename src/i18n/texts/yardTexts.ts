@@ -1,0 +1,65 @@
+import { english, german, italian } from '../counts';
+import { defineTexts } from '../defineTexts';
+
+export const yardTexts = defineTexts({
+  en: {
+    yard: {
+      title: 'Read all nearby',
+      heard: (count: number) => `${english.counted(count, 'sensor', 'sensors')} heard`,
+      progress: (done: number, all: number) => `Reading ${done} of ${all}`,
+      outcome: {
+        read: 'Read',
+        busy: 'Busy',
+        outOfRange: 'Out of range',
+        unreadable: 'Unreadable data',
+        cancelled: 'Not tried',
+        sensorTaken: 'Paired elsewhere',
+        pairingNeedsLink: 'Pair when online',
+      },
+      checking: 'Checking the alternator, for up to 30 s.',
+      retryRest: 'Retry the rest',
+      noSensors: 'No sensors to read',
+      noSensorsHint: 'Pair a sensor with a vehicle, or import their serials.',
+    },
+  },
+  de: {
+    yard: {
+      title: 'Alle in der Nähe messen',
+      heard: (count) => `${german.counted(count, 'Sensor', 'Sensoren')} empfangen`,
+      progress: (done, all) => `Messung ${done} von ${all}`,
+      outcome: {
+        read: 'Gemessen',
+        busy: 'Belegt',
+        outOfRange: 'Außer Reichweite',
+        unreadable: 'Daten unlesbar',
+        cancelled: 'Nicht versucht',
+        sensorTaken: 'Anderswo gekoppelt',
+        pairingNeedsLink: 'Online koppeln',
+      },
+      checking: 'Die Lichtmaschine wird geprüft, bis zu 30 s lang.',
+      retryRest: 'Rest wiederholen',
+      noSensors: 'Keine Sensoren zu messen',
+      noSensorsHint: 'Kopple einen Sensor mit einem Fahrzeug oder importiere die Seriennummern.',
+    },
+  },
+  it: {
+    yard: {
+      title: 'Leggi tutti i vicini',
+      heard: (count) => italian.counted(count, 'sensore rilevato', 'sensori rilevati'),
+      progress: (done, all) => `Lettura ${done} di ${all}`,
+      outcome: {
+        read: 'Letto',
+        busy: 'Occupato',
+        outOfRange: 'Fuori portata',
+        unreadable: 'Dati illeggibili',
+        cancelled: 'Non provato',
+        sensorTaken: 'Associato altrove',
+        pairingNeedsLink: 'Associa online',
+      },
+      checking: 'Verifica dell’alternatore, fino a 30 s.',
+      retryRest: 'Riprova gli altri',
+      noSensors: 'Nessun sensore da leggere',
+      noSensorsHint: 'Associa un sensore a un veicolo o importa i seriali.',
+    },
+  },
+});

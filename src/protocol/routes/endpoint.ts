@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { idSchema } from '../../domain/common/fields';
+
+export interface Endpoint {
+  method: 'GET' | 'POST' | 'DELETE';
+  url: string;
+  summary: string;
+  /** Needs no session. */
+  open?: true;
+  params?: z.ZodObject;
+  querystring?: z.ZodObject;
+  body?: z.ZodType;
+  reply: z.ZodType;
+}
+
+export type EndpointTable = Record<string, Endpoint>;
+
+// Every success has a body, so that a captive portal's empty 200 never passes for one.
+export const done = z.object({ ok: z.literal(true) });
+export const vehicleParams = z.object({ id: idSchema });
