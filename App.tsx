@@ -10,19 +10,27 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, Trouble } from './src/components/ErrorBoundary';
 import { Toast } from './src/components/ui/Toast';
+import type { Client } from './src/data/client';
 import { usePalette } from './src/hooks/usePalette';
 import { usePhoneEvents } from './src/hooks/usePhoneEvents';
 import { FONTS } from './src/lib/theme';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { UpdateScreen } from './src/screens/account/UpdateScreen';
 import type { Services } from './src/services/services';
-import { useAccountStore } from './src/store/accountStore';
-import { openStoredData, startApp } from './src/store/appLifecycle';
+import { client, showClient, useAccountStore } from './src/store/clientStore';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App({ services }: { services: Services }): ReactElement | null {
+/** The root component that shows this client. */
+export function appFor(shown: Client<Services>): () => ReactElement | null {
+  showClient(shown);
+  return App;
+}
+
+function App(): ReactElement | null {
   const { scheme } = usePalette();
   const phase = useAccountStore((state) => state.phase);
+  const retired = useAccountStore(({ link }) => link === 'updateApp');
   const [fontsLoaded, fontError] = useFonts({
     [FONTS.regular]: Inter_400Regular,
     [FONTS.semibold]: Inter_600SemiBold,
@@ -32,7 +40,7 @@ export function App({ services }: { services: Services }): ReactElement | null {
   const ready = (fontsLoaded || fontError !== null) && phase !== 'starting';
 
   usePhoneEvents();
-  useEffect(() => startApp(services), [services]);
+
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
@@ -44,7 +52,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <ErrorBoundary>
           {phase === 'unreadable' ? (
-            <Trouble cause="unreadable" onRetry={openStoredData} />
+            <Trouble cause="unreadable" onRetry={client().open} />
+          ) : retired ? (
+            <UpdateScreen />
           ) : (
             <RootNavigator signedIn={phase === 'signedIn'} />
           )}

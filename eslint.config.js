@@ -8,7 +8,7 @@ const layers = {
   lib: ['domain'],
   i18n: ['domain', 'protocol', 'lib'],
   services: ['domain', 'protocol', 'lib'],
-  data: ['domain', 'protocol', 'lib', 'services'],
+  data: ['domain', 'protocol', 'lib', 'services', 'i18n'],
   store: ['domain', 'protocol', 'lib', 'services', 'data', 'i18n'],
   hooks: ['domain', 'protocol', 'lib', 'i18n', 'store'],
   components: ['domain', 'protocol', 'lib', 'i18n', 'store', 'hooks'],

@@ -1,8 +1,7 @@
-import { createFrameRecorder } from '../../src/data/sensor/frameRecorder';
 import { isOpenAlert, type AlertType } from '../../src/domain/records/alert';
+import { decodeFrame } from '../../src/domain/sensor/frame';
 import type { TimedFrame } from '../../test/fakes/frames';
-import { createMemoryApi } from '../../test/fakes/memoryApi';
-import { freshAddress, HeadlessPhone } from '../../test/support/headlessPhone';
+import { sensorBench } from '../../test/support/sensorBench';
 
 export interface ReplayReport {
   frames: number;
@@ -17,17 +16,15 @@ const CONNECTED_AT = Date.UTC(2027, 0, 1);
 /** Plays one connection to a new vehicle through the code behind Read now, and syncs it. */
 export async function replayFrames(frames: readonly TimedFrame[]): Promise<ReplayReport> {
   let time = CONNECTED_AT;
-  const now = (): number => time;
-  const phone = await HeadlessPhone.signIn(createMemoryApi(now), freshAddress(), { now });
-  const vehicleId = await phone.addVehicle();
-  const record = createFrameRecorder(phone.replica, vehicleId);
+  const { phone, vehicleId, send, disconnect } = await sensorBench(() => time);
 
   let dropped = 0;
   for (const { seconds, bytes } of frames) {
     time = CONNECTED_AT + Math.round(seconds * 1000);
-    if (!(await record(bytes))) dropped++;
+    if (!decodeFrame(bytes)) dropped++;
+    await send(bytes);
   }
-  await phone.sync();
+  await disconnect();
 
   const { historyVersion, alerts } = phone.replica.vehicle(vehicleId);
   return {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { deviceLocales } from '../../src/services/locale/deviceLocales';
 import { deviceNetwork } from '../../src/services/network/deviceNetwork';
 import type { Network } from '../../src/services/network/network';
 import type { Services } from '../../src/services/services';
@@ -44,6 +45,8 @@ export const browserServices: Services = {
   DatePicker: BrowserDatePicker,
   openSettings: async () =>
     void usePhoneSystem.setState(({ settingsOpened }) => ({ settingsOpened: settingsOpened + 1 })),
+  locales: deviceLocales,
   newId: randomUUID,
+  steadyNow: () => performance.now(),
   now: () => Date.now(),
 };

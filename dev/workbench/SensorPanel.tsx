@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { knownSerialOf } from '../../src/domain/records/vehicle';
 import type { Frame } from '../../src/domain/sensor/frame';
-import { useAccountStore } from '../../src/store/accountStore';
+import { useAccountStore } from '../../src/store/clientStore';
 import { fakeSensor, type FakeSensor } from '../../test/fakes/fakeSensorLink';
 import { parseFrameFile } from '../../test/fakes/frames';
 import { addSensors, changeSensor, spareSensor, useAir } from '../standIns/surroundings';

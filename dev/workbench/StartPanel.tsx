@@ -1,8 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useAction } from '../../src/hooks/useAction';
 import { wordingFor } from '../../src/i18n/wording';
-import { useAccountStore } from '../../src/store/accountStore';
-import { requestSignInCode, signInWithCode } from '../../src/store/sessionActions';
+import { client, useAccountStore } from '../../src/store/clientStore';
 import { DEMO_ACCOUNTS, sensorsOf } from '../demo/demoAccounts';
 import { newestCodeIn } from '../run/receivedMail';
 import { addSensors } from '../standIns/surroundings';
@@ -12,8 +11,8 @@ export function StartPanel({ onSignedIn }: { onSignedIn: () => void }): ReactEle
   const email = useAccountStore(({ profile }) => profile.email);
   // The ordinary sign-in: it asks for a code, and reads it from the mailbox.
   const signIn = useAction(async (address: string) => {
-    await requestSignInCode(address);
-    await signInWithCode(address, newestCodeIn(await fetchMail(), address) ?? '');
+    await client().session.requestCode(address);
+    await client().session.signIn(address, newestCodeIn(await fetchMail(), address) ?? '');
     onSignedIn();
   });
 

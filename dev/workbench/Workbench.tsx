@@ -1,11 +1,11 @@
+import './workbench.css';
 import { useState, type ReactElement } from 'react';
-import { useAccountStore } from '../../src/store/accountStore';
+import { useAccountStore } from '../../src/store/clientStore';
 import { MailPanel, useMail } from './MailPanel';
 import { NotificationPanel } from './NotificationPanel';
 import { PhonePanel } from './PhonePanel';
 import { SensorPanel } from './SensorPanel';
 import { StartPanel } from './StartPanel';
-import './workbench.css';
 
 /** Everything around the phone. On a narrow window it folds into a tab at the top. */
 export function Workbench(): ReactElement {

@@ -4,10 +4,12 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { LIMITS } from '../../src/domain/common/limits';
 import { accountRoutes } from './accounts/accountRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { catalogRoutes } from './catalog/catalogRoutes';
 import type { ServerContext } from './context';
+import { historyRoutes } from './history/historyRoutes';
 import { answerError, answerErrors } from './http/errors';
 import { closeConnectionsOnShutdown } from './http/gracefulClose';
 import { DONE } from './http/handlers';
@@ -15,11 +17,14 @@ import { acceptJsonBodies } from './http/jsonBodies';
 import { loggerOptions } from './http/logging';
 import { describeApi } from './http/openApi';
 import { registerEndpoints } from './http/registerEndpoints';
+import { retireOldApps } from './http/retireOldApps';
+import { serveUnsubscribe } from './mail/serveUnsubscribe';
+import { serveReports } from './report/serveReports';
 import { sensorRoutes } from './sensors/sensorRoutes';
 import type { ServerSettings } from './settings';
 import { sharingRoutes } from './sharing/sharingRoutes';
 import { syncRoutes } from './sync/syncRoutes';
-import { LIMITS } from '../../src/domain/common/limits';
+import { watchRoutes } from './watch/watchRoutes';
 
 export async function buildApp(
   context: ServerContext,
@@ -55,6 +60,7 @@ export async function buildApp(
     requestEncodings: ['gzip'],
     zlibOptions: { level: 3 },
   });
+  if (settings.MIN_APP_VERSION) retireOldApps(app, settings.MIN_APP_VERSION);
   await describeApi(app, new Date(context.now()).getUTCFullYear());
 
   registerEndpoints(app, context, {
@@ -65,6 +71,10 @@ export async function buildApp(
     ...sensorRoutes(context),
     ...sharingRoutes(context),
     ...catalogRoutes(context),
+    ...watchRoutes(context),
+    ...historyRoutes(context),
   });
+  serveReports(app, context);
+  serveUnsubscribe(app, context);
   return app;
 }

@@ -7,5 +7,7 @@ export interface ServerContext {
   mailer: Mailer;
   /** Keys the hashes of codes and addresses. */
   secret: string;
+  /** Where people reach this server, for the links in mail. */
+  publicUrl: string | undefined;
   now: () => number;
 }

@@ -24,6 +24,16 @@ const environmentSchema = z
     // Behind an untrusted proxy all callers would share one IP, and so one allowance of codes.
     TRUSTED_PROXIES: z.string().default('loopback'),
     ALLOWED_ORIGINS: list,
+    PUBLIC_URL: z
+      .url({
+        protocol: /^https?$/,
+        error: "the server's own address, such as https://api.example.com",
+      })
+      .optional(),
+    MIN_APP_VERSION: z
+      .string()
+      .regex(/^\d+\.\d+\.\d+$/, 'a version such as 1.1.0')
+      .optional(),
     LOG_LEVEL: z
       .enum(['silent', 'error', 'warn', 'info'], 'silent, error, warn or info')
       .default('info'),

@@ -22,7 +22,13 @@ export async function startServer(
 ): Promise<RunningServer> {
   const pool = await openPool(settings.DATABASE_URL);
   await migrate(pool);
-  const context = { pool, mailer: createMailer(settings), secret: settings.AUTH_SECRET, now };
+  const context = {
+    pool,
+    mailer: createMailer(settings),
+    secret: settings.AUTH_SECRET,
+    publicUrl: settings.PUBLIC_URL,
+    now,
+  };
   const app = await buildApp(context, settings);
   const url = await app.listen({ host: settings.HOST, port: settings.PORT });
 

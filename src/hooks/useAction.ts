@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { Failure } from '../domain/common/failure';
-import { failureOf } from '../store/failure';
+import { failureOf } from '../store/clientStore';
 
 export interface Action<Args extends unknown[]> {
   run: (...args: Args) => Promise<void>;

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import type { Vehicle } from '../domain/records/vehicle';
-import { useAccountStore } from '../store/accountStore';
+import { useAccountStore } from '../store/clientStore';
 import { useClockStore } from '../store/clockStore';
 
 interface FleetSnapshot {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Reading } from '../domain/records/reading';
-import { useAccountStore } from '../store/accountStore';
+import { useAccountStore } from '../store/clientStore';
 import { historyWithQueued, queuedHistoryOf } from '../store/historyView';
 
 /** A visited vehicle's readings, oldest first, and whether the server has no more. */

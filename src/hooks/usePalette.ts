@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { PALETTES, type Palette } from '../lib/theme';
-import { usePreferenceStore } from '../store/preferenceStore';
+import { usePreferenceStore } from '../store/clientStore';
 
 export function usePalette(): Palette {
   return usePreferenceStore(

@@ -1,28 +1,33 @@
 import { useLocales } from 'expo-localization';
 import { useEffect, useLayoutEffect } from 'react';
-import { AppState, useColorScheme } from 'react-native';
-import { enterBackground, enterForeground } from '../store/appLifecycle';
-import { usePreferenceStore } from '../store/preferenceStore';
+import { AppState, useColorScheme, type AppStateStatus } from 'react-native';
+import { client } from '../store/clientStore';
+import { followClient } from '../store/screenLifecycle';
+import { toastIfFails } from '../store/toastStore';
 
-/** Tells the stores of the phone's theme and languages, and when the app comes and goes. */
+function followAppState(state: AppStateStatus): void {
+  if (state === 'active') toastIfFails(client().enterForeground());
+  if (state === 'background') toastIfFails(client().enterBackground());
+}
+
+/** Tells the client of the phone's theme and languages, and when the app comes and goes. */
 export function usePhoneEvents(): void {
   const scheme = useColorScheme();
   const locales = useLocales();
-
-  useLayoutEffect(() => {
-    usePreferenceStore.setState({
-      phoneScheme: scheme === 'light' ? 'light' : 'dark',
-      phoneLocales: locales.map(({ languageCode, regionCode }) =>
-        regionCode?.length === 2 ? `${languageCode}-${regionCode}` : `${languageCode}`,
-      ),
-    });
-  }, [scheme, locales]);
+  useLayoutEffect(
+    () => client().preferences.followPhone(scheme === 'light' ? 'light' : 'dark'),
+    [scheme, locales],
+  );
+  useEffect(() => followClient(), []);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') enterForeground();
-      if (state === 'background') void enterBackground();
-    });
-    return () => subscription.remove();
+    // The system also draws the app when it wakes it in the background.
+    if (AppState.currentState === 'background') void client().open();
+    else followAppState('active');
+    const subscription = AppState.addEventListener('change', followAppState);
+    return () => {
+      subscription.remove();
+      followAppState('background');
+    };
   }, []);
 }

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import type { Failure } from '../domain/common/failure';
 import type { NearbySensor } from '../domain/records/sensor';
-import { failureOf } from '../store/failure';
-import { scanForSensors } from '../store/sensorActions';
+import { account, failureOf } from '../store/clientStore';
 
 interface SensorScan {
   /** In the order heard, so that the list never moves under a finger. */
@@ -22,7 +21,8 @@ export function useSensorScan(): SensorScan & { scanAgain: () => void } {
     const turn = new AbortController();
     const add = (sensor: NearbySensor): void =>
       setScan((last) => ({ ...last, sensors: [...last.sensors, sensor] }));
-    void scanForSensors(add, turn)
+    void account()
+      .sensors.scan(add, turn)
       .then(() => null, failureOf)
       .then((failure) => setScan((last) => ({ ...last, scanning: false, failure })));
     return () => turn.abort();

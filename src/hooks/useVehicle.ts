@@ -1,22 +1,33 @@
-import { useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { useSyncExternalStoreWithSelector } from 'use-sync-external-store/with-selector';
 import { may, type Right } from '../domain/access/rights';
 import type { Vehicle } from '../domain/records/vehicle';
-import { useAccountStore } from '../store/accountStore';
+import { useAccountStore, useLiveStore } from '../store/clientStore';
 
-/**
- * A part of a vehicle, which redraws its reader only when that part changes. Use it below a
- * `VehicleGuard`, which leaves the screen once the vehicle is gone.
- */
-export function useVehicle<Part>(vehicleId: string, select: (vehicle: Vehicle) => Part): Part {
-  const [first] = useState(() => useAccountStore.getState().vehicles.get(vehicleId)!);
-  return useAccountStore(useShallow(({ vehicles }) => select(vehicles.get(vehicleId) ?? first)));
+function followVehicles(onChange: () => void): () => void {
+  const unsubscribers = [useAccountStore.subscribe(onChange), useLiveStore.subscribe(onChange)];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }
 
-/** For a part that is rebuilt with each live frame, though its content seldom changes. */
-export function useVehicleData<Part>(vehicleId: string, select: (vehicle: Vehicle) => Part): Part {
-  const text = useVehicle(vehicleId, (vehicle) => JSON.stringify(select(vehicle)));
-  return useMemo(() => JSON.parse(text) as Part, [text]);
+function newestOf(vehicleId: string): Vehicle | undefined {
+  const live = useLiveStore.getState().vehicle;
+  return live?.id === vehicleId ? live : useAccountStore.getState().vehicles.get(vehicleId);
+}
+
+/**
+ * A part of a vehicle, which redraws its reader only when that part's content changes. Use it below
+ * a `VehicleGuard`, which leaves the screen once the vehicle is gone.
+ */
+export function useVehicle<Part>(vehicleId: string, select: (vehicle: Vehicle) => Part): Part {
+  const [first] = useState(() => newestOf(vehicleId)!);
+  return useSyncExternalStoreWithSelector(
+    followVehicles,
+    () => newestOf(vehicleId) ?? first,
+    null,
+    select,
+    isEqual,
+  );
 }
 
 export function useRight(right: Right, vehicleId: string): boolean {

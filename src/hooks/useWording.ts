@@ -1,6 +1,6 @@
 import type { Wording } from '../i18n/wording';
-import { currentWording, usePreferenceStore } from '../store/preferenceStore';
+import { usePreferenceStore, wordingOf } from '../store/clientStore';
 
 export function useWording(): Wording {
-  return usePreferenceStore(currentWording);
+  return usePreferenceStore(wordingOf);
 }

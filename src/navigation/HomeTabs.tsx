@@ -7,7 +7,7 @@ import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { FleetAlertsScreen } from '../screens/fleet/FleetAlertsScreen';
 import { FleetDeadlinesScreen } from '../screens/fleet/FleetDeadlinesScreen';
 import { FleetScreen } from '../screens/fleet/FleetScreen';
-import { useAccountStore, type AccountState } from '../store/accountStore';
+import { useAccountStore, type AccountState } from '../store/clientStore';
 import type { HomeRoutes } from './routes';
 import { TabBar, tabOptions } from './TabBar';
 

@@ -9,16 +9,21 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { VehicleGuard } from '../components/vehicle/VehicleGuard';
 import { usePalette } from '../hooks/usePalette';
 import { EnterCodeScreen } from '../screens/account/EnterCodeScreen';
+import { LicencesScreen } from '../screens/account/LicencesScreen';
 import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { AddVehicleScreen } from '../screens/fleet/AddVehicleScreen';
 import { CompatibilityScreen } from '../screens/fleet/CompatibilityScreen';
+import { DepotWatchScreen } from '../screens/fleet/DepotWatchScreen';
 import { ImportScreen } from '../screens/fleet/ImportScreen';
+import { PeopleScreen } from '../screens/fleet/PeopleScreen';
+import { ReplacementsScreen } from '../screens/fleet/ReplacementsScreen';
 import { YardScreen } from '../screens/fleet/YardScreen';
+import { CheckScreen } from '../screens/vehicle/CheckScreen';
 import { EditVehicleScreen } from '../screens/vehicle/EditVehicleScreen';
 import { PairSensorScreen } from '../screens/vehicle/PairSensorScreen';
 import { SharingScreen } from '../screens/vehicle/SharingScreen';
+import { device } from '../store/clientStore';
 import { tickClock } from '../store/clockStore';
-import { device } from '../store/device';
 import { HomeTabs } from './HomeTabs';
 import type { RootRoutes } from './routes';
 import { routesTo } from './routesTo';
@@ -66,6 +71,11 @@ export function RootNavigator({ signedIn }: { signedIn: boolean }): ReactElement
             <Root.Screen name="Compatibility" component={CompatibilityScreen} />
             <Root.Screen name="Import" component={ImportScreen} />
             <Root.Screen name="Yard" component={YardScreen} />
+            <Root.Screen name="Check" component={CheckScreen} layout={guarded} />
+            <Root.Screen name="DepotWatch" component={DepotWatchScreen} />
+            <Root.Screen name="Replacements" component={ReplacementsScreen} />
+            <Root.Screen name="People" component={PeopleScreen} />
+            <Root.Screen name="Licences" component={LicencesScreen} />
             <Root.Screen name="Vehicle" component={VehicleTabs} layout={guarded} />
             <Root.Screen name="EditVehicle" component={EditVehicleScreen} layout={guarded} />
             <Root.Screen name="PairSensor" component={PairSensorScreen} layout={guarded} />

@@ -9,15 +9,15 @@ import { AlertsScreen } from '../screens/vehicle/AlertsScreen';
 import { BatteryScreen } from '../screens/vehicle/BatteryScreen';
 import { DeadlinesScreen } from '../screens/vehicle/DeadlinesScreen';
 import { StatisticsScreen } from '../screens/vehicle/StatisticsScreen';
+import { client } from '../store/clientStore';
 import { useClockStore } from '../store/clockStore';
-import { stopReading } from '../store/liveStore';
 import { visitVehicle } from '../store/vehicleActions';
 import type { RouteProps, VehicleRoutes } from './routes';
 import { TabBar, tabOptions } from './TabBar';
 
 const Tabs = createBottomTabNavigator<VehicleRoutes>();
 
-const disconnectOnLeaving = (): (() => void) => stopReading;
+const disconnectOnLeaving = (): (() => void) => () => client().session.account?.live.stop();
 
 export function VehicleTabs({ route }: RouteProps<'Vehicle'>): ReactElement {
   const { vehicleId } = route.params;

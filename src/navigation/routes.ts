@@ -22,6 +22,11 @@ export type RootRoutes = {
   Compatibility: Partial<OfVehicle>;
   Import: undefined;
   Yard: undefined;
+  Licences: undefined;
+  People: undefined;
+  Replacements: undefined;
+  DepotWatch: undefined;
+  Check: OfVehicle;
 };
 
 export type RouteProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;

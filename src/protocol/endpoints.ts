@@ -2,7 +2,6 @@ import type { z } from 'zod';
 import { ACCOUNT_ENDPOINTS } from './routes/accountEndpoints';
 import { CATALOG_ENDPOINTS } from './routes/catalogEndpoints';
 import { HISTORY_ENDPOINTS } from './routes/historyEndpoints';
-import { REPORT_ENDPOINTS } from './routes/reportEndpoints';
 import { SENSOR_ENDPOINTS } from './routes/sensorEndpoints';
 import { SHARING_ENDPOINTS } from './routes/sharingEndpoints';
 import { SYNC_ENDPOINTS } from './routes/syncEndpoints';
@@ -16,7 +15,7 @@ export const ENDPOINTS = {
   ...SHARING_ENDPOINTS,
   ...CATALOG_ENDPOINTS,
   ...HISTORY_ENDPOINTS,
-  ...REPORT_ENDPOINTS,
+
   ...WATCH_ENDPOINTS,
 };
 

@@ -6,6 +6,8 @@ import { DAY_MS } from '../domain/common/time';
 import { profileSchema } from '../domain/records/profile';
 import { readingColumnsSchema } from '../domain/records/readingColumns';
 import { vehicleSchema } from '../domain/records/vehicle';
+import { PROTOCOL } from './versions';
+import { protocolNeededBy, type Write } from './write';
 
 /** How far back a phone's history reaches: the longest chart, and a day for clocks that differ. */
 export const HISTORY_WINDOW_MS = 91 * DAY_MS;
@@ -30,18 +32,45 @@ const historyRequestSchema = z.object({
 });
 export type HistoryRequest = z.infer<typeof historyRequestSchema>;
 
+// The rest of each write is checked on its own, so that an invalid one never blocks the others.
+const uncheckedWrite = z.looseObject({ id: z.string().max(64) });
+
 export const syncRequestSchema = z.object({
   cursor: z.string().nullish(),
   sentAt: isoInstantSchema.optional(),
   pageScale: z.number().min(PAGE_SCALE.min).max(PAGE_SCALE.max).default(1),
-  // The rest of each write is checked on its own, so that an invalid one never blocks the others.
-  writes: z
-    .array(z.looseObject({ id: z.string().max(64) }))
+  writes: z.array(uncheckedWrite).max(LIMITS.writesPerRequest).default([]),
+  /**
+   * The writes after those, from the first that needs a protocol above 1. A server stops where it
+   * cannot follow, and one that knows no protocols never looks here, so none applies half a write.
+   */
+  newerWrites: z
+    .array(uncheckedWrite.extend({ needs: z.int() }))
     .max(LIMITS.writesPerRequest)
-    .default([]),
+    .optional(),
   history: z.array(historyRequestSchema).max(LIMITS.historiesPerRequest).default([]),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
+
+export function splitByProtocol(
+  queued: readonly Write[],
+): Pick<SyncRequest, 'writes' | 'newerWrites'> {
+  const firstNewer = queued.findIndex((write) => protocolNeededBy(write) > 1);
+  if (firstNewer < 0) return { writes: [...queued] };
+  return {
+    writes: queued.slice(0, firstNewer),
+    newerWrites: queued
+      .slice(firstNewer)
+      .map((write) => ({ ...write, needs: protocolNeededBy(write) })),
+  };
+}
+
+/** The request with all the writes that this release understands in `writes`. */
+export function joinWrites({ newerWrites = [], ...request }: SyncRequest): SyncRequest {
+  const firstTooNew = newerWrites.findIndex(({ needs }) => needs > PROTOCOL);
+  const understood = firstTooNew < 0 ? newerWrites : newerWrites.slice(0, firstTooNew);
+  return { ...request, writes: [...request.writes, ...understood] };
+}
 
 /** Invalid writes count too: a phone takes a vehicle that is named but not sent back for lost. */
 export function vehiclesNamedIn({ writes }: SyncRequest): string[] {
@@ -52,7 +81,7 @@ const writeResultSchema = z.object({
   id: z.string(),
   /** An HTTP code: 200, or the 4xx of `reason`. Either is final. */
   status: z.number(),
-  reason: refusalReasonSchema.optional(),
+  reason: refusalReasonSchema.catch('updateApp').optional(),
   message: z.string().optional(),
 });
 export type WriteResult = z.infer<typeof writeResultSchema>;
@@ -71,6 +100,7 @@ const remainingSchema = z.object({ after: z.string(), upTo: z.string(), ids: z.a
 export type RemainingVehicles = z.infer<typeof remainingSchema>;
 
 export const syncReplySchema = z.object({
+  protocol: z.number().default(1),
   cursor: z.string(),
   /** More changed vehicles wait behind this cursor. */
   more: z.boolean(),
@@ -89,4 +119,30 @@ export const syncReplySchema = z.object({
   /** In the order asked for, until the page is full. The phone asks again for the rest. */
   history: z.array(historyPageSchema),
 });
-export type SyncReply = z.infer<typeof syncReplySchema>;
+export type SyncReply = z.infer<typeof syncReplySchema> & {
+  /** The ids of vehicles, and of a profile, that were left out for a value which this app does not know. */
+  unreadableIds?: string[];
+};
+
+const someRecord = z.looseObject({ id: z.string() });
+const envelopeSchema = syncReplySchema.extend({
+  vehicles: z.array(someRecord),
+  profile: someRecord.optional(),
+});
+
+/** Reads each record by itself, so that one from a later release does not hold up the rest. */
+export function readSyncReply(body: unknown): SyncReply {
+  const { vehicles, profile, ...envelope } = envelopeSchema.parse(body);
+  const unreadableIds: string[] = [];
+  function read<Value>(schema: z.ZodType<Value>, record: { id: string }): Value | undefined {
+    const { data } = schema.safeParse(record);
+    if (!data) unreadableIds.push(record.id);
+    return data;
+  }
+  return {
+    ...envelope,
+    vehicles: vehicles.flatMap((vehicle) => read(vehicleSchema, vehicle) ?? []),
+    profile: profile && read(profileSchema, profile),
+    unreadableIds,
+  };
+}

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { DeviceDatePicker } from './datePicker/DeviceDatePicker';
 import { deviceFiles } from './files/deviceFiles';
+import { deviceLocales } from './locale/deviceLocales';
 import { deviceNetwork } from './network/deviceNetwork';
 import { createDeviceNotifications } from './notifications/deviceNotifications';
 import { devicePushGateway } from './notifications/devicePushGateway';
@@ -22,7 +23,9 @@ export function createDeviceServices(apiUrl: string): Services {
     files: deviceFiles,
     DatePicker: DeviceDatePicker,
     openSettings,
+    locales: deviceLocales,
     newId: randomUUID,
+    steadyNow: () => performance.now(),
     now: Date.now,
   };
 }

@@ -8,8 +8,8 @@ import type { SensorLink } from './sensor/sensorLink';
 import type { KeyValueStore } from './storage/keyValueStore';
 import type { TokenStore } from './token/tokenStore';
 
-/** Everything that the app needs from the device. The entry point builds it. */
-export interface Services {
+/** What the client needs from the device, with or without a screen. */
+export interface ClientServices {
   apiUrl: string;
   network: Network;
   storage: KeyValueStore;
@@ -17,9 +17,18 @@ export interface Services {
   sensorLink: SensorLink;
   push: PushGateway;
   notifications: NotificationCenter;
+  files: Pick<FileExchange, 'forgetCopies'>;
+  /** The phone's language tags, the preferred one first. */
+  locales: () => string[];
+  newId: () => string;
+  now: () => number;
+  /** Milliseconds on a clock that nobody can set. It may stand still while the phone sleeps. */
+  steadyNow: () => number;
+}
+
+/** Everything that the app needs from the device. The entry point builds it. */
+export interface Services extends ClientServices {
   files: FileExchange;
   DatePicker: ComponentType<DatePickerProps>;
   openSettings: () => Promise<void>;
-  newId: () => string;
-  now: () => number;
 }

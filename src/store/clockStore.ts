@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import { calendarDateOf } from '../domain/common/calendarDate';
-import { useAccountStore } from './accountStore';
-import { device } from './device';
+import { device, useAccountStore } from './clientStore';
 
 interface ClockState {
   /** By the server's clock, like the times of readings. */

@@ -1,8 +1,6 @@
 import { changedFields } from '../domain/common/fieldEdits';
 import type { DeadlineFields } from '../domain/records/deadline';
-import { useAccountStore } from './accountStore';
-import { device } from './device';
-import { askForNotifications } from './profileActions';
+import { account, device, useAccountStore } from './clientStore';
 import { saveChanges } from './syncActions';
 import { toastIfFails } from './toastStore';
 
@@ -27,7 +25,7 @@ export async function addDeadline(
       data: { id: device().newId(), ...fields },
     })),
   );
-  toastIfFails(askForNotifications());
+  toastIfFails(account().phoneProfile.askForNotifications());
 }
 
 export async function changeDeadline(

@@ -1,16 +1,11 @@
-import { Unreachable } from '../data/api/apiClient';
 import { rankFleet } from '../domain/fleet/fleetOrder';
-import { fleetCsv, readingsCsv, templateCsv } from '../domain/fleetFile/exportFiles';
+import { fleetCsv, templateCsv } from '../domain/fleetFile/exportFiles';
 import { previewImport, type ImportPreview } from '../domain/fleetFile/previewImport';
 import { refuseIfTooBig } from '../domain/spreadsheet/readGrid';
 import { UnreadableFile, type FileFault } from '../domain/spreadsheet/table';
 import { verdictOf } from '../domain/verdict/verdict';
-import { useAccountStore } from './accountStore';
+import { account, currentWording, device, useAccountStore } from './clientStore';
 import { currentYear, useClockStore } from './clockStore';
-import { device } from './device';
-import { historyWithQueued, queuedHistoryOf } from './historyView';
-import { currentWording } from './preferenceStore';
-import { askForNotifications } from './profileActions';
 import { saveChanges, syncNow } from './syncActions';
 import { toastIfFails } from './toastStore';
 
@@ -44,7 +39,9 @@ export async function pickFleetFile(): Promise<PickedFleetFile | null> {
 export async function importFleet({ rows }: ImportPreview): Promise<void> {
   const changes = rows.flatMap((row) => row.changes);
   await saveChanges(changes);
-  if (changes.some(({ type }) => type === 'reminder.create')) toastIfFails(askForNotifications());
+  if (changes.some(({ type }) => type === 'reminder.create')) {
+    toastIfFails(account().phoneProfile.askForNotifications());
+  }
 }
 
 export function shareTemplate(): Promise<void> {
@@ -59,21 +56,4 @@ export function exportFleet(): Promise<void> {
   const { verdict } = currentWording();
   const csv = fleetCsv(vehicles, (vehicle) => verdict.title[verdictOf(vehicle, now)]);
   return device().files.shareCsv(`cranklight-fleet-${today}.csv`, csv);
-}
-
-/** Rejects if part of the history is still on the server, since the file would look whole. */
-export async function exportReadings(vehicleId: string): Promise<void> {
-  if (useAccountStore.getState().historyBehind.includes(vehicleId)) await syncNow();
-  const state = useAccountStore.getState();
-  if (state.historyBehind.includes(vehicleId)) throw new Unreachable(false);
-
-  const readings = historyWithQueued(
-    state.histories.get(vehicleId)?.columns,
-    queuedHistoryOf(state, vehicleId),
-  );
-  const name = state.vehicles.get(vehicleId)?.name.replace(/[^\p{L}\p{N}]+/gu, '-');
-  await device().files.shareCsv(
-    `cranklight-${name}-${useClockStore.getState().today}.csv`,
-    readingsCsv(readings),
-  );
 }

@@ -7,8 +7,7 @@ import {
 import { correctedSpanOf } from '../protocol/clock';
 import type { Write } from '../protocol/write';
 import { shiftReadings } from '../protocol/writes/readingWrites';
-import { useAccountStore, type AccountState } from './accountStore';
-import { device } from './device';
+import { device, useAccountStore, type AccountState } from './clientStore';
 
 type HistoryWrite = Extract<Write, { type: 'readings.add' }>;
 

@@ -1,6 +1,6 @@
 import { LIMITS } from '../domain/common/limits';
 import { inChunks } from '../domain/common/lists';
-import { changeOnServer } from './syncActions';
+import { account } from './clientStore';
 
 async function changeInvites(
   name: 'inviteToMany' | 'revokeInvites',
@@ -8,15 +8,16 @@ async function changeInvites(
   email: string,
 ): Promise<void> {
   for (const vehicleIds of inChunks(ids, LIMITS.vehiclesPerBulkChange)) {
-    await changeOnServer(name, { body: { email, vehicleIds } });
+    await account().sync.changeOnServer(name, { body: { email, vehicleIds } });
   }
 }
 
-export function shareVehicles(ids: readonly string[], email: string): Promise<void> {
+export async function shareVehicles(ids: readonly string[], email: string): Promise<void> {
   if (ids.length === 1) {
-    return changeOnServer('invite', { params: { id: ids[0]! }, body: { email } });
+    await account().sync.changeOnServer('invite', { params: { id: ids[0]! }, body: { email } });
+  } else {
+    await changeInvites('inviteToMany', ids, email);
   }
-  return changeInvites('inviteToMany', ids, email);
 }
 
 export function stopSharing(ids: readonly string[], email: string): Promise<void> {
@@ -24,6 +25,6 @@ export function stopSharing(ids: readonly string[], email: string): Promise<void
 }
 
 /** With one's own id, this leaves the vehicle. */
-export function dismissMember(id: string, userId: string): Promise<void> {
-  return changeOnServer('removeMember', { params: { id, userId } });
+export async function dismissMember(id: string, userId: string): Promise<void> {
+  await account().sync.changeOnServer('removeMember', { params: { id, userId } });
 }

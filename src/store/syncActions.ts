@@ -1,59 +1,27 @@
-import type { QueuedWrite } from '../data/storage/writeQueue';
-import { SECOND_MS } from '../domain/common/time';
-import type { EndpointInput, EndpointName } from '../protocol/endpoints';
-import type { Change } from '../protocol/write';
-import { useAccountStore } from './accountStore';
+import type { ProfileEdit } from '../domain/records/profile';
+import type { Change, Write } from '../protocol/write';
+import { account, client, type AccountState } from './clientStore';
 import { tickClock } from './clockStore';
-import { accountIfOpen, currentAccount } from './currentAccount';
-import { failureOf } from './failure';
 
-const STREAM_SYNC_EVERY_MS = 2 * SECOND_MS;
-
-/** Never rejects: what went wrong shows in the banner, and the queue waits for the next try. */
+/** Never rejects: what went wrong shows in the banner. */
 export async function syncNow(): Promise<void> {
-  const account = accountIfOpen();
-  if (!account) return;
-  const noteFailure = (error: unknown): void => {
-    if (account !== accountIfOpen()) return;
-    useAccountStore.setState({ link: failureOf(error) === 'offline' ? 'offline' : 'serverError' });
-  };
-  try {
-    await account.syncer.sync();
-    useAccountStore.setState({ link: 'online' });
-    account.syncer.fillHistory().catch(noteFailure);
-  } catch (error) {
-    noteFailure(error);
-  }
-}
-
-let streamTimer: ReturnType<typeof setTimeout> | undefined;
-
-/** For live frames, which come too often to sync each. */
-export function syncSoon(): void {
-  streamTimer ??= setTimeout(() => {
-    streamTimer = undefined;
-    void syncNow();
-  }, STREAM_SYNC_EVERY_MS);
+  await client().session.account?.sync.now();
 }
 
 /** Resolves once the changes are safe on the phone, link or no link. */
 export async function saveChanges(changes: readonly Change[]): Promise<void> {
-  await currentAccount().replica.submit(changes);
+  await account().sync.save(changes);
   tickClock();
-  void syncNow();
 }
 
-/** For a change that only the server can decide. The queue goes first: it may hold the vehicle. */
-export async function changeOnServer<Name extends EndpointName>(
-  name: Name,
-  input: EndpointInput<Name>,
-): Promise<void> {
-  const { api, syncer, replica } = currentAccount();
-  if (replica.state().unsent.length > 0) await syncer.sync();
-  await api(name, input);
-  await syncNow();
+export function changeProfile(data: ProfileEdit): Promise<void> {
+  return saveChanges([{ type: 'profile.edit', data }]);
 }
 
-export function dismissRefusals(shown: readonly QueuedWrite[]): Promise<void> {
-  return currentAccount().replica.dismissRefusals(shown);
+/** A live stream always has a frame on its way, which is worth a word only without a link. */
+export function hasPending(
+  { unsent, link }: AccountState,
+  matches: (write: Write) => boolean,
+): boolean {
+  return unsent.some(({ write, passing }) => (!passing || link !== 'online') && matches(write));
 }

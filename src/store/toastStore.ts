@@ -1,6 +1,5 @@
 import { create } from 'zustand';
-import { failureOf } from './failure';
-import { currentWording } from './preferenceStore';
+import { client } from './clientStore';
 
 const TOAST_MS = 4000;
 
@@ -24,9 +23,4 @@ export const showToast = (toast: string): void => flash({ toast });
 export const speak = (spoken: string): void => flash({ spoken });
 
 /** For work that has no place of its own on screen to report a failure. */
-export function toastIfFails(work: Promise<unknown>): void {
-  work.catch((error: unknown) => {
-    const failure = failureOf(error);
-    if (failure !== 'signedOut') showToast(currentWording().failure[failure]);
-  });
-}
+export const toastIfFails = (work: Promise<unknown>): void => client().detach(work);

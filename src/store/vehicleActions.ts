@@ -1,13 +1,6 @@
 import { roleOf } from '../domain/access/rights';
-import type { CatalogQuery } from '../domain/catalog/matchCatalog';
-import type { Alert } from '../domain/records/alert';
-import type { CatalogEntry } from '../domain/records/catalogEntry';
 import type { NewVehicleFields, VehicleFields } from '../domain/records/vehicleFields';
-import type { EndpointReply } from '../protocol/endpoints';
-import { useAccountStore } from './accountStore';
-import { currentAccount } from './currentAccount';
-import { device } from './device';
-import { askForNotifications } from './profileActions';
+import { account, device, useAccountStore } from './clientStore';
 import { saveChanges, syncNow } from './syncActions';
 import { toastIfFails } from './toastStore';
 
@@ -28,33 +21,17 @@ export function deleteVehicle(vehicleId: string): Promise<void> {
   return saveChanges([{ type: 'vehicle.delete', vehicleId, data: {} }]);
 }
 
-export function markBatteryReplaced(vehicleId: string): Promise<void> {
-  return saveChanges([{ type: 'battery.replace', vehicleId, data: {} }]);
-}
-
-export function acknowledgeAlert(vehicleId: string, { type, lastSeenAt }: Alert): Promise<void> {
-  return saveChanges([
-    { type: 'alert.acknowledge', vehicleId, data: { type, seenAt: lastSeenAt } },
-  ]);
-}
-
-export function fetchOlderAlerts(id: string, until: number): Promise<EndpointReply<'olderAlerts'>> {
-  return currentAccount().api('olderAlerts', { params: { id }, querystring: { until } });
-}
-
-export async function lookUpBatteries(querystring: CatalogQuery): Promise<CatalogEntry[]> {
-  return (await currentAccount().api('catalog', { querystring })).entries;
-}
-
 /** Opening a vehicle accepts its invite and fetches its history. Returns the function that leaves it. */
 export function visitVehicle(vehicleId: string): () => void {
-  const { replica } = currentAccount();
+  const { replica } = account();
   const { vehicles, profile } = useAccountStore.getState();
   const vehicle = vehicles.get(vehicleId);
   if (vehicle && roleOf(vehicle, profile) === 'invited') {
     toastIfFails(saveChanges([{ type: 'invite.accept', vehicleId, data: {} }]));
   }
-  if (vehicle?.sensor || vehicle?.reminders.length) toastIfFails(askForNotifications());
+  if (vehicle?.sensor || vehicle?.reminders.length) {
+    toastIfFails(account().phoneProfile.askForNotifications());
+  }
   toastIfFails(replica.watchHistory(vehicleId).then(syncNow));
   return () => toastIfFails(replica.unwatchHistory(vehicleId));
 }

@@ -135,7 +135,7 @@ describe.each([
       const vehicleId = await phone.addVehicle();
       await phone.sync();
       const reading = sampleReading(phone.replica.now());
-      await phone.replica.record(vehicleId, reading);
+      await phone.record(vehicleId, reading);
       await phone.submit({ type: 'vehicle.edit', vehicleId, data: { name: 'Renamed' } });
 
       offsetMs = 0;
@@ -186,7 +186,7 @@ describe.each([
     ] as const) {
       await phone.sync();
       await phone.submit({ type: 'vehicle.edit', vehicleId, data: { capacityAh: socPct } });
-      await phone.replica.record(vehicleId, sampleReading(phone.replica.now(), { socPct }));
+      await phone.record(vehicleId, sampleReading(phone.replica.now(), { socPct }));
       await phone.sync();
     }
     expect(owner.replica.vehicle(vehicleId)).toMatchObject({
@@ -262,9 +262,9 @@ describe.each([
     const { owner, vehicleId } = await ownerOfOne();
     await owner.api('pairSensor', { body: { vehicleId, serial: freshSerial(), kind: 'kit' } });
     await owner.sync();
-    await owner.replica.record(vehicleId, sampleReading(Date.now() - 1000));
+    await owner.record(vehicleId, sampleReading(Date.now() - 1000));
     await owner.api('unpairSensor', { params: { id: vehicleId } });
-    await owner.replica.record(vehicleId, sampleReading(Date.now() + 1000, { voltageMv: 25_400 }));
+    await owner.record(vehicleId, sampleReading(Date.now() + 1000, { voltageMv: 25_400 }));
     await owner.sync();
 
     expect(owner.replica.vehicle(vehicleId).battery.latest?.voltageMv).toBe(12_600);

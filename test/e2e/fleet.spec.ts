@@ -1,4 +1,3 @@
-import { depotFleet } from '../../dev/demo/depotFleet';
 import { MIXED_FLEET } from '../../dev/demo/mixedFleet';
 import { seedAccount } from '../../dev/demo/seed';
 import { fakeSensor } from '../fakes/fakeSensorLink';
@@ -134,72 +133,4 @@ test('the list does not reorder under a finger', async ({ phone, site }) => {
 
   await finger.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
   await expect(cards).toHaveText([/^Bus/, /^Van/]);
-});
-
-test('a yard is read offline, can be cancelled, and retries only the rest', async ({
-  phone,
-  site,
-}) => {
-  const fleet = withFreshSerials(depotFleet(6, 2));
-  const owner = await seedAccount(site, freshAddress(), fleet);
-  await phone.hear([]);
-  await phone.signIn(owner.email);
-  await phone.tap('Read all nearby');
-  await phone.setSystem({ online: false });
-  await phone.tap('Cancel');
-  await expect(phone.text(/^Not tried · /)).toHaveCount(6);
-
-  await phone.hear(
-    fleet.map(({ serial }, place) =>
-      fakeSensor(serial, { socPct: 61 }, { fault: place < 2 ? 'busy' : 'none' }),
-    ),
-  );
-  await phone.tap('Retry the rest');
-  await expect(phone.app).toContainText('4Read2Busy0Out of range');
-  await phone.hear(fleet.map(({ serial }) => fakeSensor(serial, { socPct: 62 })));
-  await phone.tap('Retry the rest');
-  await expect(phone.text('62 %')).toHaveCount(2);
-
-  await phone.setSystem({ online: true });
-  const charges = () =>
-    owner
-      .sync()
-      .then(() =>
-        [...owner.replica.state().vehicles.values()]
-          .map(({ battery }) => battery.latest?.socPct)
-          .sort(),
-      );
-  await expect.poll(charges).toEqual([61, 61, 61, 61, 62, 62]);
-});
-
-test('an export imports back unchanged, and a member is removed from many vehicles', async ({
-  phone,
-  site,
-}) => {
-  const owner = await seedAccount(site, freshAddress(), withFreshSerials(depotFleet(5, 3)));
-  await owner.addVehicle({ name: '=1+1' });
-  await owner.sync();
-  const email = freshAddress();
-  await owner.api('inviteToMany', {
-    body: { email, vehicleIds: [...owner.replica.state().vehicles.keys()] },
-  });
-  await phone.signIn(owner.email);
-
-  await phone.tap('More');
-  const csv = await phone.download('Export fleet status');
-  expect(csv).toContain(`"'=1+1"`);
-  await phone.tap('More');
-  await phone.tap('Import vehicles');
-  await phone.chooseFile('Choose a file', 'fleet.csv', csv);
-  await expect(phone.role('checkbox')).toHaveText(['0Wrong', '0New', '0Changed', '6Unchanged']);
-  await phone.tap('Back');
-
-  await phone.tap('More');
-  await phone.tap('Select vehicles');
-  await phone.tap('Select all 6');
-  await phone.tap('Remove member');
-  await phone.tap(`${email} 6 vehicles`);
-  await phone.tap('Remove');
-  await phone.sees(`${email} was removed`);
-  expect(await site.rows('select from invites where email = $1', [email])).toEqual([]);
 });

@@ -3,7 +3,8 @@ import { wordingFor } from '../../src/i18n/wording';
 import type { BrowserPhone } from './support/browserPhone';
 import { expect, test } from './support/fixtures';
 import { layoutFaults } from './support/layoutFaults';
-import { TOURS, type Stop } from './support/tours';
+import { TOURS } from './tours/allTours';
+import type { Stop } from './tours/tour';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 

@@ -123,7 +123,7 @@ test('a start that brings no charging reads "No charging seen after the start"',
 
   await phone.setSystem({ online: false });
   await phone.sees('Showing saved data');
-  await phone.page.clock.fastForward(61_000);
+  await phone.page.clock.runFor(61_000);
   await phone.sees('Have the charging checked', 'No charging seen after the start.');
 });
 

@@ -1,37 +1,32 @@
 import type { z } from 'zod';
 import { requireRight } from '../../src/domain/access/rights';
 import { ALERT_PAGE_SIZE } from '../../src/domain/alerts/archiveAlerts';
-import { matchesCatalogEntry } from '../../src/domain/catalog/matchCatalog';
 import { parseOrRefuse, Refusal, statusOfRefusal } from '../../src/domain/common/refusal';
 import type { CatalogEntry } from '../../src/domain/records/catalogEntry';
-import { pairSensor, unpairSensor } from '../../src/domain/sensor/pairing';
-import { inviteViewer, removeMember, revokeInvite } from '../../src/domain/sharing/invites';
-import {
-  ENDPOINTS,
-  type EndpointInput,
-  type EndpointName,
-  type EndpointReply,
-} from '../../src/protocol/endpoints';
+import { ENDPOINTS, type EndpointInput, type EndpointName } from '../../src/protocol/endpoints';
+import { applyOnlineChange, type OnlineChangeName } from '../../src/protocol/onlineChanges';
 import type { Endpoint } from '../../src/protocol/routes/endpoint';
+import { joinWrites } from '../../src/protocol/syncMessages';
+import { NO_SUCH_ROUTE } from '../../src/protocol/versions';
 import { MemoryBackend, type MemoryAccount } from './memoryBackend';
-
-type FakeRoutes = {
-  [Name in EndpointName]: (
-    input: EndpointInput<Name>,
-    account: MemoryAccount,
-    token: string,
-  ) => EndpointReply<Name> | void;
-};
+import { accountRoutes } from './routes/accountRoutes';
+import type { FakeRoutes } from './routes/fakeRoutes';
+import { historyRoutes } from './routes/historyRoutes';
+import { watchRoutes } from './routes/watchRoutes';
 
 function routesOf(data: MemoryBackend, catalog: readonly CatalogEntry[]): FakeRoutes {
+  const online =
+    <Name extends OnlineChangeName>(name: Name) =>
+    (input: EndpointInput<Name>, { profile }: MemoryAccount): void => {
+      const vehicles = new Map(data.allVehicles().map((vehicle) => [vehicle.id, vehicle]));
+      data.save(applyOnlineChange(name, input, { vehicles, actor: profile, at: data.now() }));
+    };
   return {
     health: () => undefined,
-    requestCode: ({ body }) => data.issueCode(body.email),
-    verifyCode: ({ body }) => data.signIn(body.email, body.code),
-    signOut: (_input, _account, token) => void data.sessions.delete(token),
-    signOutOthers: (_input, account, token) => data.endSessions(account, token),
-    deleteAccount: (_input, account) => data.deleteAccount(account),
-    sync: ({ body }, account) => data.sync(account, body),
+    ...accountRoutes(data, catalog),
+    ...historyRoutes(data),
+    ...watchRoutes(data),
+    sync: ({ body }, account) => data.sync(account, joinWrites(body)),
     olderAlerts({ params, querystring }, { profile }) {
       requireRight(profile, 'see', data.find(params.id));
       const older = data.archive
@@ -39,25 +34,12 @@ function routesOf(data: MemoryBackend, catalog: readonly CatalogEntry[]): FakeRo
         .filter(({ episodeAt }) => episodeAt <= querystring.until);
       return { alerts: older.slice(0, ALERT_PAGE_SIZE), more: older.length > ALERT_PAGE_SIZE };
     },
-    pairSensor({ body }, { profile }) {
-      const holder = data.allVehicles().find(({ sensor }) => sensor?.id === body.serial);
-      data.save(
-        pairSensor({ target: data.find(body.vehicleId), holder }, body, profile, data.now()),
-      );
-    },
-    unpairSensor: ({ params }, { profile }) =>
-      data.save([unpairSensor(data.find(params.id), profile, data.now())]),
-    invite: ({ params, body }, { profile }) =>
-      data.save([inviteViewer(data.find(params.id), profile, body.email)]),
-    inviteToMany: ({ body }, { profile }) =>
-      data.save(body.vehicleIds.map((id) => inviteViewer(data.find(id), profile, body.email))),
-    revokeInvites: ({ body }, { profile }) =>
-      data.save(body.vehicleIds.map((id) => revokeInvite(data.find(id), profile, body.email))),
-    removeMember: ({ params }, { profile }) =>
-      data.save([removeMember(data.find(params.id), profile, params.userId)]),
-    catalog: ({ querystring }) => ({
-      entries: catalog.filter((entry) => matchesCatalogEntry(entry, querystring)),
-    }),
+    pairSensor: online('pairSensor'),
+    unpairSensor: online('unpairSensor'),
+    invite: online('invite'),
+    inviteToMany: online('inviteToMany'),
+    revokeInvites: online('revokeInvites'),
+    removeMember: online('removeMember'),
   };
 }
 
@@ -94,7 +76,7 @@ export function createMemoryApi(now = Date.now, catalog: readonly CatalogEntry[]
       const route = routes[name as EndpointName] as (...call: unknown[]) => unknown;
       return route(input, account, token) ?? { ok: true };
     }
-    throw new Refusal('notFound', 'No such route');
+    throw new Refusal('notFound', NO_SUCH_ROUTE);
   }
 
   return {

@@ -21,6 +21,7 @@ import {
   type SyncRequest,
   type WriteResult,
 } from '../../src/protocol/syncMessages';
+import { PROTOCOL } from '../../src/protocol/versions';
 
 export interface MemoryAccount {
   profile: Profile;
@@ -37,7 +38,7 @@ export class MemoryBackend {
   private readonly vehicles = new Map<string, Vehicle | null>();
   private readonly changedAt = new Map<string, number>();
   /** In the order of their versions. */
-  private readonly readings = new Map<string, Reading[]>();
+  readonly readings = new Map<string, Reading[]>();
   private readonly epoch = randomId();
   private changes = 0;
 
@@ -122,6 +123,7 @@ export class MemoryBackend {
       account.profileChangedAt > since ||
       request.writes.some(({ type }) => type === 'profile.edit');
     return {
+      protocol: PROTOCOL,
       cursor: String(this.changes),
       more: false,
       epoch: this.epoch,

@@ -118,7 +118,7 @@ test('database connections cut under load lose and double nothing', async () => 
     const taken = [];
     for (const reading of steadyReadings(2000)) {
       if (!cutting()) break;
-      await phone.replica.record(vehicleId, reading);
+      await phone.record(vehicleId, reading);
       taken.push(reading);
       await phone.sync().catch(() => failures++);
     }

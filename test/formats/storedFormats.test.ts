@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { ensureDatabase } from '../../dev/run/databases';
 import { openPool } from '../../server/src/database/pool';
 import { migrate } from '../../server/src/migrate';
-import { resumeSession } from '../../src/data/storage/storedSession';
+import { resumeSession } from '../../src/data/session/storedSession';
 import { MemoryStore, memoryTokenStore } from '../fakes/memoryStore';
 import { restoreDump } from '../support/databaseDump';
 import { HeadlessPhone } from '../support/headlessPhone';

@@ -1,23 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import { createApiClient, Unreachable } from '../../src/data/api/apiClient';
+import { Unreachable } from '../../src/data/api/apiClient';
+import { createClient, type Client } from '../../src/data/client';
+import type { OpenAccount } from '../../src/data/openAccount';
 import { StorageFull } from '../../src/data/storage/accountStorage';
-import {
-  endStoredSession,
-  resumeSession,
-  storeSession,
-} from '../../src/data/storage/storedSession';
-import { Replica } from '../../src/data/sync/replica';
-import { Syncer } from '../../src/data/sync/syncer';
+import type { Replica } from '../../src/data/sync/replica';
 import { Refusal } from '../../src/domain/common/refusal';
+import { memoryServices } from '../fakes/memoryServices';
 import { MemoryStore, memoryTokenStore } from '../fakes/memoryStore';
 import type { TestBackend } from '../support/testBackend';
 import type { LinkFault } from './schedule';
 
-/** The app's real data layer, on a link, a disk and a clock that can all go wrong. */
+/** The real client, on a link, a disk and a clock that can all go wrong. */
 export class SimPhone {
   storage = new MemoryStore();
-  replica!: Replica;
-  syncer!: Syncer;
+  client!: Client;
   nextFault: LinkFault | null = null;
   /** Runs while the next request is on its way. */
   meanwhile: (() => Promise<unknown>) | null = null;
@@ -37,25 +33,34 @@ export class SimPhone {
 
   /** Signs in again if the session is gone, for which the user frees storage. */
   async launch(): Promise<void> {
-    this.storage = Object.assign(new MemoryStore(this.storage.values), { full: this.storage.full });
-    const stores = { storage: this.storage, tokenStore: this.tokenStore };
-    let session = await resumeSession(stores);
-    const signsIn = !session;
-    if (!session) {
-      this.storage.full = false;
-      await storeSession(stores, (session = await this.backend.session(this.email)));
-    }
-    const now = () => this.backend.now() + this.clockOffsetMs;
-    this.replica = await Replica.open(
-      { ...stores, now, newId: () => (this.lastId = randomUUID()) },
-      session.profile,
+    const { backend, tokenStore, fetch } = this;
+    const storage = (this.storage = Object.assign(new MemoryStore(this.storage.values), {
+      full: this.storage.full,
+    }));
+    this.client = createClient(
+      memoryServices(backend, {
+        storage,
+        tokenStore,
+        fetch,
+        now: () => backend.now() + this.clockOffsetMs,
+        steadyNow: backend.now,
+        newId: () => (this.lastId = randomUUID()),
+      }),
     );
-    this.syncer = new Syncer(
-      this.replica,
-      createApiClient(this.backend.url, { fetch: this.fetch }, session.token),
-      now,
-    );
-    if (signsIn) await this.sync();
+    await this.client.open();
+    const { session } = this.client;
+    if (session.account) return;
+    storage.full = false;
+    await session.signIn(this.email, '000000');
+    await this.sync();
+  }
+
+  get account(): OpenAccount {
+    return this.client.session.requireAccount();
+  }
+
+  get replica(): Replica {
+    return this.account.replica;
   }
 
   /** Resolves with the write's id if the screen would have called it saved. */
@@ -72,16 +77,17 @@ export class SimPhone {
   }
 
   async sync(): Promise<void> {
+    const { sync } = this.account;
     try {
-      await this.syncer.sync();
-      await this.syncer.fillHistory();
+      await sync.run();
+      await sync.fillHistory();
     } catch (error) {
-      const reason = error instanceof Refusal && error.reason;
-      if (reason === 'signedOut') await this.expire();
-      else if (!(this.storage.killed || error instanceof Unreachable || reason === 'serverError')) {
-        throw error;
-      }
+      const injected =
+        error instanceof Refusal && ['signedOut', 'serverError'].includes(error.reason);
+      if (!(injected || this.storage.killed || error instanceof Unreachable)) throw error;
     }
+    await this.client.session.settled();
+    if (!this.client.session.account) await this.launch();
   }
 
   async dismissRefusals(): Promise<void> {
@@ -90,18 +96,12 @@ export class SimPhone {
     await this.save((replica) => replica.dismissRefusals(refused));
   }
 
-  private async expire(): Promise<void> {
-    const { storage, tokenStore } = this;
-    await this.save((replica) =>
-      endStoredSession({ storage, tokenStore }, replica.state().profile.id, { keepQueue: true }),
-    );
-    await this.launch();
-  }
-
   private readonly fetch = async (
     url: string,
     { signal, ...request }: RequestInit,
   ): Promise<Response> => {
+    // Thousands of sign-ins by mail would only test the limits on codes.
+    if (url.endsWith('/auth/verify')) return Response.json(await this.backend.session(this.email));
     const deliver = async () => {
       const response = await fetch(url, request);
       return new Response(await response.text(), { status: response.status });

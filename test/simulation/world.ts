@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readingChange } from '../../src/data/sync/sensorChange';
 import { Refusal } from '../../src/domain/common/refusal';
 import { DAY_MS } from '../../src/domain/common/time';
 import type { VehicleChange, WriteData } from '../../src/protocol/write';
@@ -131,7 +132,9 @@ export class World {
 
   private async read(phone: SimPhone, vehicleId: string, socPct: number): Promise<void> {
     const saved = await phone.save((replica) =>
-      replica.record(vehicleId, sampleReading(replica.now(), { socPct })),
+      replica.record(
+        readingChange({ vehicleId }, sampleReading(replica.now(), { socPct }), 'history'),
+      ),
     );
     if (!saved) return;
     const batch = phone.replica

@@ -1,15 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient, type ApiClient } from '../../src/data/api/apiClient';
-import type { StoredSession } from '../../src/data/storage/storedSession';
-import { Replica } from '../../src/data/sync/replica';
-import { Syncer } from '../../src/data/sync/syncer';
+import { createClient, type Client } from '../../src/data/client';
+import type { OpenAccount } from '../../src/data/openAccount';
+import {
+  resumeSession,
+  storeSession,
+  type StoredSession,
+} from '../../src/data/session/storedSession';
+import type { Replica } from '../../src/data/sync/replica';
+import { readingChange } from '../../src/data/sync/sensorChange';
 import { LIMITS } from '../../src/domain/common/limits';
 import { inChunks } from '../../src/domain/common/lists';
+import { weighReading } from '../../src/domain/readings/keepReadings';
 import type { Reading } from '../../src/domain/records/reading';
 import { packReadings, unpackReadings } from '../../src/domain/records/readingColumns';
 import type { VehicleFields } from '../../src/domain/records/vehicleFields';
 import type { Change } from '../../src/protocol/write';
 import type { Network } from '../../src/services/network/network';
+import { memoryServices, type MemoryServices, type PhoneParts } from '../fakes/memoryServices';
 import { MemoryStore } from '../fakes/memoryStore';
 
 /** The real server or the in-memory one, with a way to read its sign-in mail. */
@@ -35,23 +43,22 @@ export function readingBatches(vehicleId: string, readings: readonly Reading[]):
   }));
 }
 
-export interface PhoneParts {
-  storage?: MemoryStore;
-  now?: () => number;
-  fetch?: Network['fetch'];
-}
-
-/** The app's real data layer without its screens. */
+/** A signed-in client that does nothing unasked, with shorthands for what tests ask of it. */
 export class HeadlessPhone {
+  readonly account: OpenAccount;
+  readonly api: ApiClient;
+  readonly replica: Replica;
+  readonly storage: MemoryStore;
+
   private constructor(
+    readonly client: Client<MemoryServices>,
     readonly session: StoredSession,
-    readonly storage: MemoryStore,
-    readonly api: ApiClient,
-    readonly replica: Replica,
-    readonly syncer: Syncer,
-    /** A new launch, on the same storage. */
-    readonly relaunch: () => Promise<HeadlessPhone>,
-  ) {}
+  ) {
+    this.account = client.session.requireAccount();
+    this.api = this.account.api;
+    this.replica = this.account.replica;
+    this.storage = client.services.storage;
+  }
 
   static async signIn(
     backend: Backend,
@@ -61,27 +68,30 @@ export class HeadlessPhone {
     return HeadlessPhone.launch(backend, await signInAt(backend, email), parts);
   }
 
+  /** Starts on a session that the server has already granted. */
   static async launch(
     backend: Omit<Backend, 'codeFor'>,
     session: StoredSession,
     parts: PhoneParts = {},
   ): Promise<HeadlessPhone> {
-    const { storage = new MemoryStore(), now = () => Date.now(), fetch = backend.fetch } = parts;
-    const api = createApiClient(backend.url, { fetch }, session.token);
-    const replica = await Replica.open({ storage, now, newId: randomUUID }, session.profile);
-    const relaunch = (): Promise<HeadlessPhone> =>
-      HeadlessPhone.launch(backend, session, {
-        ...parts,
-        storage: new MemoryStore(storage.values),
-      });
-    return new HeadlessPhone(
-      session,
-      storage,
-      api,
-      replica,
-      new Syncer(replica, api, now),
-      relaunch,
-    );
+    const services = memoryServices(backend, parts);
+    await storeSession(services, session);
+    return HeadlessPhone.resume(services);
+  }
+
+  /** Starts on the session that these services have stored. */
+  static async resume(services: MemoryServices): Promise<HeadlessPhone> {
+    const client = createClient(services);
+    await client.open();
+    return new HeadlessPhone(client, (await resumeSession(services))!);
+  }
+
+  /** A new launch, on the same storage. */
+  relaunch(): Promise<HeadlessPhone> {
+    return HeadlessPhone.resume({
+      ...this.client.services,
+      storage: new MemoryStore(this.storage.values),
+    });
   }
 
   get email(): string {
@@ -89,7 +99,7 @@ export class HeadlessPhone {
   }
 
   sync(): Promise<void> {
-    return this.syncer.sync();
+    return this.account.sync.run();
   }
 
   submit(...changes: Change[]): Promise<void> {
@@ -108,6 +118,18 @@ export class HeadlessPhone {
 
   addReadings(vehicleId: string, readings: readonly Reading[]): Promise<void> {
     return this.replica.submit(readingBatches(vehicleId, readings));
+  }
+
+  /** Queues a reading as a sensor connection would. Its time is by the server's clock. */
+  record(vehicleId: string, reading: Reading): Promise<void> {
+    const vehicle = this.replica.vehicle(vehicleId);
+    return this.replica.record(
+      readingChange(
+        { vehicleId, sensorId: vehicle.sensor?.id },
+        reading,
+        weighReading(vehicle, reading),
+      ),
+    );
   }
 
   /** Opens the vehicle, as a user would to see its chart. */

@@ -34,7 +34,12 @@ export async function rawCall(
     },
     body: body instanceof Uint8Array ? body : JSON.stringify(body),
   });
-  return { status: response.status, body: await response.json(), headers: response.headers };
+  const isJson = response.headers.get('content-type')?.includes('json');
+  return {
+    status: response.status,
+    body: await (isJson ? response.json() : response.text()),
+    headers: response.headers,
+  };
 }
 
 export function rawWrite(

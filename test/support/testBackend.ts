@@ -7,8 +7,9 @@ import {
 } from '../../dev/run/localBackend';
 import { ensureProfile } from '../../server/src/accounts/accountRepository';
 import { openSession } from '../../server/src/auth/sessions';
-import type { StoredSession } from '../../src/data/storage/storedSession';
-import { freshAddress, HeadlessPhone, type PhoneParts } from './headlessPhone';
+import type { StoredSession } from '../../src/data/session/storedSession';
+import type { PhoneParts } from '../fakes/memoryServices';
+import { freshAddress, HeadlessPhone } from './headlessPhone';
 
 export interface TestBackend extends LocalBackend {
   /** The server's clock. */

@@ -1,8 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { packReadings } from '../../../src/domain/records/readingColumns';
+import { pathOf } from '../../../src/data/api/apiClient';
+import { ENDPOINTS } from '../../../src/protocol/endpoints';
 import { WRITE_SHAPES } from '../../../src/protocol/write';
+import { PAGE_CASES, ROUTE_CASES, WRITE_CASES } from '../../../test/cases/allCases';
+import type { Circle } from '../../../test/cases/apiCase';
+import { stage, type Stage } from '../../../test/cases/stage';
 import { freshAddress } from '../../../test/support/headlessPhone';
-import { freshSerial, sampleDeadline, sampleReading } from '../../../test/support/samples';
 import { backendForSuite, rawCall, rawWrite } from '../../../test/support/serverSuite';
 import { buildApp } from '../app';
 import { readServerSettings } from '../settings';
@@ -11,110 +14,18 @@ import { loadVehicles } from '../vehicles/loadVehicles';
 const backend = await backendForSuite();
 
 const CALLERS = ['owner', 'viewer', 'removed', 'stranger', 'nobody'] as const;
-type Statuses = [owner: number, viewer: number, removed: number, stranger: number, nobody: number];
+const FIRST_OUTSIDE: Record<Circle, number> = {
+  owner: 1,
+  managers: 1,
+  members: 2,
+  signedIn: 4,
+  anyone: 5,
+};
 
-const ANYONE: Statuses = [200, 200, 200, 200, 200];
-const SIGNED_IN: Statuses = [200, 200, 200, 200, 401];
-const MEMBERS: Statuses = [200, 200, 403, 403, 401];
-const OWNER: Statuses = [200, 403, 403, 403, 401];
-
-/** One vehicle with all that a vehicle can have. Every caller uses its ids. */
-async function stage() {
-  const [owner, viewer, removed, stranger, colleague] = await Promise.all(
-    CALLERS.map(() => backend.phone()),
+const statusesFor = (circle: Circle, status = 200) =>
+  CALLERS.map((caller, place) =>
+    place < FIRST_OUTSIDE[circle] ? status : caller === 'nobody' ? 401 : 403,
   );
-  const id = await owner.addVehicle({ name: 'Secret van' });
-  const [ownersDeadline, viewersDeadline, serial] = [
-    sampleDeadline(),
-    sampleDeadline(),
-    freshSerial(),
-  ];
-  await owner.submit({ type: 'reminder.create', vehicleId: id, data: ownersDeadline });
-  await owner.addReadings(id, [sampleReading(Date.now() - 600_000, { socPct: 30 })]);
-  await owner.sync();
-  await owner.api('pairSensor', { body: { vehicleId: id, serial, kind: 'kit' } });
-  for (const guest of [viewer, removed, colleague]) {
-    await owner.api('invite', { params: { id }, body: { email: guest.email } });
-    await guest.sync();
-    await guest.submit({ type: 'invite.accept', vehicleId: id, data: {} });
-    if (guest === viewer) {
-      await guest.submit({ type: 'reminder.create', vehicleId: id, data: viewersDeadline });
-    }
-    await guest.sync();
-  }
-  await owner.api('removeMember', { params: { id, userId: removed.session.profile.id } });
-  const { cursor } = await owner.replica.nextUpload(0);
-  return {
-    id,
-    serial,
-    ownersDeadline,
-    viewersDeadline,
-    colleague,
-    cursor,
-    phones: { owner, viewer, removed, stranger, nobody: undefined },
-  };
-}
-type Stage = Awaited<ReturnType<typeof stage>>;
-
-const ROUTES: [route: string, Statuses, body?: (stage: Stage) => unknown][] = [
-  ['GET /health', ANYONE],
-  ['GET /openapi.json', ANYONE],
-  ['POST /auth/request', ANYONE, () => ({ email: freshAddress() })],
-  [
-    'POST /auth/verify',
-    [400, 400, 400, 400, 400],
-    ({ phones }) => ({ email: phones.owner.email, code: '000000' }),
-  ],
-  ['DELETE /auth/session', SIGNED_IN],
-  ['DELETE /auth/other-sessions', SIGNED_IN],
-  ['DELETE /account', SIGNED_IN],
-  ['GET /catalog?make=a&model=b&year=2000', SIGNED_IN],
-  [
-    'POST /sync',
-    SIGNED_IN,
-    ({ id, cursor }) => ({ cursor, history: [{ vehicleId: id, fromVersion: 0 }] }),
-  ],
-  ['GET /vehicles/:id/alerts?until=1', MEMBERS],
-  [
-    'POST /sensors/pair',
-    OWNER,
-    ({ id, serial }) => ({ vehicleId: id, serial, kind: 'integrated', move: true }),
-  ],
-  ['DELETE /vehicles/:id/sensor', OWNER],
-  ['POST /vehicles/:id/invites', OWNER, () => ({ email: freshAddress() })],
-  ['POST /invites', OWNER, ({ id }) => ({ email: freshAddress(), vehicleIds: [id] })],
-  [
-    'POST /invites/revoke',
-    OWNER,
-    ({ id, colleague }) => ({ email: colleague.email, vehicleIds: [id] }),
-  ],
-  ['DELETE /vehicles/:id/members/:userId', OWNER],
-];
-
-const WRITES: [type: string, Statuses, data?: (stage: Stage) => unknown][] = [
-  ['vehicle.create', [409, 403, 403, 403, 401], () => ({ name: 'Mine now', type: 'car' })],
-  ['vehicle.edit', OWNER, () => ({ name: 'Renamed' })],
-  ['vehicle.delete', OWNER],
-  ['readings.add', MEMBERS, () => packReadings([sampleReading(Date.now())])],
-  ['readings.latest', MEMBERS, () => sampleReading(Date.now())],
-  ['alert.acknowledge', MEMBERS, () => ({ type: 'lowCharge', seenAt: Date.now() })],
-  ['alert.closeDip', MEMBERS, () => ({ type: 'alternatorLow' })],
-  ['battery.noCharging', MEMBERS],
-  ['battery.replace', OWNER],
-  ['reminder.create', MEMBERS, () => sampleDeadline()],
-  ['reminder.create', [409, 409, 403, 403, 401], ({ ownersDeadline }) => ownersDeadline],
-  ['reminder.edit', OWNER, ({ ownersDeadline }) => ownersDeadline],
-  ['reminder.edit', MEMBERS, ({ viewersDeadline }) => viewersDeadline],
-  ['reminder.complete', OWNER, ({ ownersDeadline }) => ownersDeadline],
-  ['reminder.complete', MEMBERS, ({ viewersDeadline }) => viewersDeadline],
-  ['reminder.delete', OWNER, ({ viewersDeadline }) => viewersDeadline],
-  ['invite.accept', MEMBERS],
-  [
-    'profile.edit',
-    SIGNED_IN,
-    ({ phones }) => ({ ...phones.owner.session.profile, displayName: 'Impostor' }),
-  ],
-];
 
 /** Makes the call as each caller. Outsiders must see nothing, and refused callers change nothing. */
 async function statusesOf(
@@ -122,7 +33,7 @@ async function statusesOf(
 ) {
   return Promise.all(
     CALLERS.map(async (caller) => {
-      const staged = await stage();
+      const staged = await stage(backend);
       const stored = () => loadVehicles(backend.context.pool, [staged.id]);
       const before = await stored();
       const { status, body } = await call(staged, staged.phones[caller]?.session.token);
@@ -137,17 +48,24 @@ async function statusesOf(
 }
 
 describe('as owner, viewer, removed member, stranger and nobody', () => {
-  test.for(ROUTES)('%s answers %j', async ([route, statuses, body]) => {
-    const call = (staged: Stage, token?: string) =>
-      rawCall(
-        backend,
-        route.replace(':id', staged.id).replace(':userId', staged.colleague.session.profile.id),
-        { token, body: body?.(staged) },
-      );
-    expect(await statusesOf(call)).toEqual(statuses);
+  test.for(ROUTE_CASES)('%s is for %s', async ([name, circle, input, status]) => {
+    const call = (staged: Stage, token?: string) => {
+      const given = input?.(staged) ?? {};
+      return rawCall(backend, `${ENDPOINTS[name].method} ${pathOf(ENDPOINTS[name], given)}`, {
+        token,
+        ...given,
+      });
+    };
+    expect(await statusesOf(call)).toEqual(statusesFor(circle, status));
   });
 
-  test.for(WRITES)('%s gets %j', async ([type, statuses, data]) => {
+  test.for(PAGE_CASES)('%s is for %s', async ([route, circle, status]) => {
+    const call = (staged: Stage, token?: string) =>
+      rawCall(backend, route.replace(':id', staged.id), { token });
+    expect(await statusesOf(call)).toEqual(statusesFor(circle, status));
+  });
+
+  test.for(WRITE_CASES)('%s is for %s', async ([type, circle, data, allowed]) => {
     const call = async (staged: Stage, token?: string) => {
       const { status, body } = await rawCall(backend, 'POST /sync', {
         token,
@@ -155,7 +73,7 @@ describe('as owner, viewer, removed member, stranger and nobody', () => {
       });
       return { status: body.results?.[0].status ?? status, body };
     };
-    expect(await statusesOf(call)).toEqual(statuses);
+    expect(await statusesOf(call)).toEqual(statusesFor(circle, allowed));
   });
 });
 
@@ -170,14 +88,17 @@ test('every route and every write type has a row', async () => {
     return methods.split(', ').map((method) => `${method} ${parents.join('')}`);
   });
 
-  expect(new Set(ROUTES.map(([route]) => route.split('?')[0]))).toEqual(
-    new Set(served.filter((route) => !/^(HEAD|OPTIONS)/.test(route))),
-  );
-  expect(new Set(WRITES.map(([type]) => type))).toEqual(new Set(Object.keys(WRITE_SHAPES)));
+  expect(
+    new Set([
+      ...ROUTE_CASES.map(([name]) => `${ENDPOINTS[name].method} ${ENDPOINTS[name].url}`),
+      ...PAGE_CASES.map(([route]) => route.split('?')[0]),
+    ]),
+  ).toEqual(new Set(served.filter((route) => !/^(HEAD|OPTIONS)/.test(route))));
+  expect(new Set(WRITE_CASES.map(([type]) => type))).toEqual(new Set(Object.keys(WRITE_SHAPES)));
 });
 
 test("borrowed ids do nothing from a stranger's own vehicle either", async () => {
-  const { id, serial, ownersDeadline, phones } = await stage();
+  const { id, serial, ownersDeadline, phones } = await stage(backend);
   const before = await loadVehicles(backend.context.pool, [id]);
   const vehicleId = await phones.stranger.addVehicle();
   await phones.stranger.submit(

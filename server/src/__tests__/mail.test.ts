@@ -33,7 +33,7 @@ async function depot(...names: string[]) {
   await manager.api('inviteToMany', { body: { email: driver.email, vehicleIds: ids } });
   await driver.sync();
   const finds = async (values: Partial<Reading>, id = ids[0]) => {
-    await driver.replica.record(id, sampleReading(backend.now(), values));
+    await driver.record(id, sampleReading(backend.now(), values));
     await driver.sync();
   };
   return { manager, driver, ids, finds };

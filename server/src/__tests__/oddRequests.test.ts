@@ -3,21 +3,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { LAST_INSTANT } from '../../../src/domain/common/fields';
 import { errorReplySchema } from '../../../src/domain/common/refusal';
-import { packReadings } from '../../../src/domain/records/readingColumns';
-import { BLANK_VEHICLE_FIELDS } from '../../../src/domain/records/vehicleFields';
-import { ENDPOINTS, type EndpointName } from '../../../src/protocol/endpoints';
+import { ENDPOINTS } from '../../../src/protocol/endpoints';
 import type { Endpoint } from '../../../src/protocol/routes/endpoint';
-import type { WriteType } from '../../../src/protocol/write';
-import { freshSerial, sampleDeadline, sampleReading } from '../../../test/support/samples';
+import { ROUTE_CASES, WRITE_CASES } from '../../../test/cases/allCases';
+import { stage, type Stage } from '../../../test/cases/stage';
 import { backendForSuite, rawCall, rawWrite } from '../../../test/support/serverSuite';
 
 const backend = await backendForSuite();
-const phone = await backend.phone();
-const { token } = phone.session;
-const id = await phone.addVehicle();
-const deadline = sampleDeadline({ repeat: 'monthly' });
-await phone.submit({ type: 'reminder.create', vehicleId: id, data: deadline });
-await phone.sync();
 
 const oddValue = fc.oneof(
   fc.constantFrom(
@@ -73,6 +65,7 @@ function mutationsOf(sound: object) {
 }
 
 async function expectAnswered(
+  { phones }: Stage,
   { method, url, reply }: Endpoint,
   { params, querystring, body }: Record<string, never>,
 ) {
@@ -84,81 +77,33 @@ async function expectAnswered(
     ([name, value]) => `${inUrl(name)}=${inUrl(value)}`,
   );
   const path = url.replace(/:(\w+)/g, (_, name) => inUrl(params?.[name]));
-  const answer = await rawCall(backend, `${method} ${path}?${query.join('&')}`, { token, body });
+  const answer = await rawCall(backend, `${method} ${path}?${query.join('&')}`, {
+    token: phones.owner.session.token,
+    body,
+  });
   expect(answer.status).toBeLessThan(500);
   expect(
     (answer.status === 200 ? reply : errorReplySchema).safeParse(answer.body).error,
   ).toBeUndefined();
 }
 
-const email = 'someone@example.com';
-const SOUND_INPUTS: Record<EndpointName, object | null> = {
-  health: null,
-  signOut: null,
-  signOutOthers: null,
-  deleteAccount: null,
-  requestCode: { body: { email, language: 'de' } },
-  verifyCode: { body: { email, code: '123456' } },
-  sync: {
-    body: {
-      cursor: '',
-      sentAt: new Date().toISOString(),
-      pageScale: 1,
-      writes: [{ id }],
-      history: [{ vehicleId: id, fromVersion: 0 }],
-    },
-  },
-  olderAlerts: { params: { id }, querystring: { until: 1 } },
-  pairSensor: {
-    body: { vehicleId: id, serial: freshSerial(), kind: 'kit', firmware: '1.0', move: true },
-  },
-  unpairSensor: { params: { id } },
-  invite: { params: { id }, body: { email } },
-  inviteToMany: { body: { email, vehicleIds: [id, id] } },
-  revokeInvites: { body: { email, vehicleIds: [id] } },
-  removeMember: { params: { id, userId: id } },
-  catalog: { querystring: { make: 'Fiat', model: 'Panda', year: 2010 } },
-};
-
-test.each(Object.entries(SOUND_INPUTS).filter(([, input]) => input))(
+test.for(ROUTE_CASES.filter(([, , input]) => input))(
   'no %s request fails the server',
-  async (name, sound) => {
-    const property = fc.asyncProperty(mutationsOf(sound!), (input) =>
-      expectAnswered(ENDPOINTS[name as EndpointName], input),
+  async ([name, , sound]) => {
+    const staged = await stage(backend);
+    const property = fc.asyncProperty(mutationsOf(sound!(staged)), (input) =>
+      expectAnswered(staged, ENDPOINTS[name], input),
     );
     await fc.assert(property, { seed: 1, numRuns: 150 });
   },
 );
 
-const fields = { ...BLANK_VEHICLE_FIELDS, name: 'Van', type: 'car' };
-const faulty = sampleReading(Date.now(), { socPct: 10, alternator: 'low', crankMinMv: 9000 });
-const SOUND_DATA: Record<WriteType, object> = {
-  'vehicle.create': fields,
-  'vehicle.edit': fields,
-  'readings.add': packReadings([sampleReading(Date.now() - 600_000), faulty]),
-  'readings.latest': faulty,
-  'alert.acknowledge': { type: 'lowCharge', seenAt: Date.now() },
-  'alert.closeDip': { type: 'alternatorLow' },
-  'battery.noCharging': {},
-  'battery.replace': {},
-  'reminder.create': deadline,
-  'reminder.edit': deadline,
-  'reminder.complete': { id: deadline.id },
-  'reminder.delete': { id: deadline.id },
-  'invite.accept': {},
-  'profile.edit': {
-    displayName: 'A',
-    language: 'it',
-    utcOffsetMinutes: 60,
-    notifyPrefs: { lowCharge: false },
-    pushToken: 't',
-  },
-  'vehicle.delete': {},
-};
-
-test.each(Object.entries(SOUND_DATA))(
+test.for([...new Map(WRITE_CASES.map(([type, , data]) => [type, data]))])(
   'no %s write fails the server, or leaves what a phone cannot read',
-  async (type, data) => {
+  async ([type, sound]) => {
+    const staged = await stage(backend);
+    const { id } = staged;
+    const data = sound?.(staged) ?? {};
     const sentAt = fc.constantFrom(
       undefined,
       undefined,
@@ -173,7 +118,7 @@ test.each(Object.entries(SOUND_DATA))(
           ...rawWrite(type, type === 'vehicle.create' ? randomUUID() : id, data),
           ...mutated,
         };
-        return expectAnswered(ENDPOINTS.sync, {
+        return expectAnswered(staged, ENDPOINTS.sync, {
           body: { sentAt: clock, writes: [write], history: [{ vehicleId: id, fromVersion: 0 }] },
         } as never);
       },
@@ -183,11 +128,12 @@ test.each(Object.entries(SOUND_DATA))(
 );
 
 test('no forged cursor fails the server', async () => {
-  const { cursor } = await phone.replica.nextUpload(0);
+  const staged = await stage(backend);
+  const { cursor, id, phones } = staged;
   const sound = JSON.parse(Buffer.from(cursor!, 'base64url').toString());
-  sound.listAfter = sound.owners[phone.session.profile.id].afterId = id;
+  sound.listAfter = sound.owners[phones.owner.session.profile.id].afterId = id;
   const property = fc.asyncProperty(mutationsOf(sound), (forged) =>
-    expectAnswered(ENDPOINTS.sync, {
+    expectAnswered(staged, ENDPOINTS.sync, {
       body: { cursor: Buffer.from(JSON.stringify(forged)).toString('base64url') },
     } as never),
   );

@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { LIMITS } from '../../../src/domain/common/limits';
 import { Refusal, statusOfRefusal } from '../../../src/domain/common/refusal';
+import { NO_SUCH_ROUTE } from '../../../src/protocol/versions';
 
 function refuse(reply: FastifyReply, { reason, message }: Refusal): FastifyReply {
   return reply.status(statusOfRefusal(reason)).send({ reason, message });
@@ -18,7 +19,7 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
 
 /** Every failure answers in one shape, which is how a phone tells our replies from a portal's. */
 export function answerErrors(app: FastifyInstance): void {
-  app.setNotFoundHandler((_, reply) => refuse(reply, new Refusal('notFound', 'No such route')));
+  app.setNotFoundHandler((_, reply) => refuse(reply, new Refusal('notFound', NO_SUCH_ROUTE)));
   app.setErrorHandler(answerError);
 }
 

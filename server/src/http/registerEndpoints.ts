@@ -20,7 +20,7 @@ export function registerEndpoints(
   };
 
   for (const [name, endpoint] of Object.entries<Endpoint>(ENDPOINTS)) {
-    const { method, url, open, reply, ...schema } = endpoint;
+    const { method, url, open, reply, read, ...schema } = endpoint;
     const handle = handlers[name as EndpointName] as (call: unknown) => Promise<unknown>;
     app.route({
       method,

@@ -24,7 +24,7 @@ export async function downloadChanges(
   actor: Actor,
   request: SyncRequest,
   now: number,
-): Promise<Omit<SyncReply, 'results' | 'clockSkewMs'>> {
+): Promise<Omit<SyncReply, 'protocol' | 'results' | 'clockSkewMs'>> {
   const sizes = pageSizes(request.pageScale);
   const { epoch, profileVersion, owners } = await loadSyncHead(db, actor);
   const scope = epoch + actor.id.slice(0, 8);

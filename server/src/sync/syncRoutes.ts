@@ -2,6 +2,8 @@ import { requireRight } from '../../../src/domain/access/rights';
 import { ALERT_PAGE_SIZE } from '../../../src/domain/alerts/archiveAlerts';
 import { clockSkewOf } from '../../../src/protocol/clock';
 import { checkSubmission } from '../../../src/protocol/settleWrites';
+import { joinWrites } from '../../../src/protocol/syncMessages';
+import { PROTOCOL } from '../../../src/protocol/versions';
 import type { ServerContext } from '../context';
 import { inSnapshot, inTransaction } from '../database/pool';
 import type { Handlers } from '../http/handlers';
@@ -12,7 +14,8 @@ import { uploadWrites } from './uploadWrites';
 
 export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'olderAlerts'> {
   return {
-    async sync({ actor, body }) {
+    async sync({ actor, body: sent }) {
+      const body = joinWrites(sent);
       const clock = { now: now(), skewMs: clockSkewOf(body.sentAt, now()) };
       const submissions = body.writes.map((write) => checkSubmission(write, clock.now));
       const results =
@@ -20,7 +23,7 @@ export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'old
           ? await inTransaction(pool, (db) => uploadWrites(db, actor, submissions, clock))
           : [];
       const changes = await inSnapshot(pool, (db) => downloadChanges(db, actor, body, clock.now));
-      return { ...changes, results, clockSkewMs: clock.skewMs };
+      return { ...changes, protocol: PROTOCOL, results, clockSkewMs: clock.skewMs };
     },
 
     olderAlerts: ({ actor, params, querystring }) =>

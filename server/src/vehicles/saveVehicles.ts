@@ -2,17 +2,17 @@ import type { Queryable } from '../database/pool';
 import type { Revision } from './children/childTable';
 import { saveChildren } from './saveChildren';
 
-const CHANGING = `name, type, make, model, year, capacity_ah, plate, system_volts, expected_serial,
+const CHANGING = `name, type, make, model, year, capacity_ah, plate, group_name, system_volts, expected_serial,
   updated_at, edited_at, battery, history_version, stamp`;
 
 const UPSERT_VEHICLES = `
   insert into vehicles (id, owner_id, created_at, ${CHANGING})
-  select id, "ownerId", from_ms("createdAt"), name, type, make, model, year, "capacityAh", plate,
+  select id, "ownerId", from_ms("createdAt"), name, type, make, model, year, "capacityAh", plate, "group",
     "systemVolts", "expectedSerial", from_ms("updatedAt"), "editedAt", battery, "historyVersion",
     (select stamp from accounts where accounts.id = "ownerId")
   from json_to_recordset($1) as given (
     id uuid, "ownerId" uuid, "createdAt" bigint, name text, type text, make text, model text,
-    year int, "capacityAh" int, plate text, "systemVolts" int, "expectedSerial" text,
+    year int, "capacityAh" int, plate text, "group" text, "systemVolts" int, "expectedSerial" text,
     "updatedAt" bigint, "editedAt" jsonb, battery json, "historyVersion" int
   )
   on conflict (id) do update set (${CHANGING}) = (${CHANGING.replace(/\w+/g, 'excluded.$&')})

@@ -3,7 +3,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { AccessibilityInfo, RefreshControl } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { memoryServices } from '../../../test/fakes/memoryServices';
 import { VehicleStory } from '../../../test/support/vehicleStory';
+import { createClient } from '../../data/client';
+import { showClient } from '../../store/clientStore';
 import { saveChanges, syncNow } from '../../store/syncActions';
 import { speak } from '../../store/toastStore';
 import { AlertCard } from '../alerts/AlertCard';
@@ -15,9 +18,12 @@ import { Toast } from '../ui/Toast';
 // What a browser cannot show: haptics, pulling to refresh, and speech.
 jest.mock('expo-haptics');
 jest.mock('../../store/syncActions', () => ({
+  hasPending: () => false,
   saveChanges: jest.fn(async () => undefined),
   syncNow: jest.fn(async () => undefined),
 }));
+
+showClient(createClient(memoryServices({ url: '', fetch })));
 
 const insets = { top: 0, left: 0, right: 0, bottom: 0 };
 const wrapper = (props: object) => <SafeAreaInsetsContext value={insets} {...props} />;

@@ -7,7 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useWording } from '../../hooks/useWording';
 import { createTapGuard } from '../../lib/tapGuard';
 import { fillOf, RADII, SPACE } from '../../lib/theme';
-import { acknowledgeAlert } from '../../store/vehicleActions';
+import { acknowledgeAlert } from '../../store/batteryActions';
 import { VehicleLink } from '../fleet/VehicleLink';
 import { PendingChip } from '../sync/PendingChip';
 import { FailureBanner } from '../ui/Banner';

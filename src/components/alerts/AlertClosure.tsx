@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Alert } from '../../domain/records/alert';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
 import { Text } from '../ui/Text';
 
 /** Who acknowledged an alert, and when. */

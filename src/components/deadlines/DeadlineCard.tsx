@@ -7,7 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useSheet } from '../../hooks/useSheet';
 import { useWording } from '../../hooks/useWording';
 import { createTapGuard } from '../../lib/tapGuard';
-import { useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
 import { useClockStore } from '../../store/clockStore';
 import { completeDeadline } from '../../store/deadlineActions';
 import { showToast } from '../../store/toastStore';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { may } from '../../domain/access/rights';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { useWording } from '../../hooks/useWording';
-import { useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
 import { showToast } from '../../store/toastStore';
 import { AddDeadlineSheet } from '../deadlines/DeadlineSheets';
 import { InviteSheet } from '../sharing/InviteSheet';

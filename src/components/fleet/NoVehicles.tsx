@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWording } from '../../hooks/useWording';
-import { useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 

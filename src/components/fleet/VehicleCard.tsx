@@ -10,7 +10,7 @@ import { outlookText } from '../../i18n/findingText';
 import { detailLine } from '../../i18n/formats';
 import { timeAgoText } from '../../i18n/timeText';
 import { ALTERNATOR_TONES, toneOfCharge, toneOfHealth, VERDICT_TONES } from '../../lib/tones';
-import { useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
 import { useClockStore } from '../../store/clockStore';
 import { PendingChip } from '../sync/PendingChip';
 import { Card, CardHead } from '../ui/Card';

@@ -8,7 +8,7 @@ import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
 import type { StatusTone } from '../../lib/theme';
 import { VERDICT_TONES } from '../../lib/tones';
-import type { YardOutcome } from '../../store/yardStore';
+import type { YardOutcome } from '../../store/clientStore';
 import { Columns } from '../ui/Layout';
 import { Row } from '../ui/Row';
 import { ScreenList } from '../ui/ScreenList';

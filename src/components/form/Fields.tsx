@@ -4,7 +4,7 @@ import { Keyboard, type TextInputProps } from 'react-native';
 import type { DraftForm } from '../../hooks/useDraftForm';
 import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
-import { device } from '../../store/device';
+import { device } from '../../store/clientStore';
 import { Input } from '../ui/Input';
 import { Row } from '../ui/Row';
 import type { SegmentsProps } from '../ui/Segments';

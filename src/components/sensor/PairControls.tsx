@@ -3,9 +3,7 @@ import { SENSOR_KINDS, type NearbySensor, type SensorKind } from '../../domain/r
 import { useAction } from '../../hooks/useAction';
 import { useSheet } from '../../hooks/useSheet';
 import { useWording } from '../../hooks/useWording';
-import { failureOf } from '../../store/failure';
-import { askForNotifications } from '../../store/profileActions';
-import { pairWith } from '../../store/sensorActions';
+import { account, failureOf } from '../../store/clientStore';
 import { showToast, toastIfFails } from '../../store/toastStore';
 import { LabelledSegments } from '../form/Labelled';
 import { SubmitFooter } from '../form/SubmitFooter';
@@ -25,10 +23,10 @@ export function PairControls({ vehicleId, sensor, onPaired }: PairControlsProps)
   const [sheet, askToMove] = useSheet();
 
   async function pair(move: boolean): Promise<void> {
-    await pairWith(vehicleId, sensor, kind, move);
+    await account().sensors.pair(vehicleId, sensor, kind, move);
     showToast(t.sensor.paired);
     onPaired();
-    toastIfFails(askForNotifications());
+    toastIfFails(account().phoneProfile.askForNotifications());
   }
   const pairOrAsk = useAction(() =>
     pair(false).catch((error: unknown) => {

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import type { NearbySensor } from '../../domain/records/sensor';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
-import { useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
 import { Stack } from '../ui/Layout';
 import { ChoiceRow } from '../ui/Row';
 

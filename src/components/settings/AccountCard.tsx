@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { may } from '../../domain/access/rights';
 import { useWording } from '../../hooks/useWording';
-import { useAccountStore } from '../../store/accountStore';
-import { deleteAccount, signOut, signOutOtherPhones } from '../../store/sessionActions';
+import { client, useAccountStore } from '../../store/clientStore';
 import { showToast } from '../../store/toastStore';
 import { Banner } from '../ui/Banner';
 import { ConfirmRow } from '../ui/ConfirmSheet';
@@ -31,7 +30,7 @@ function AccountRows(): ReactElement {
         icon="leave"
         label={settings.signOut}
         effect={settings.signOutEffect}
-        onConfirm={signOut}
+        onConfirm={() => client().session.signOut()}
       >
         {offline && <Banner icon="offline" tone="third" title={settings.offlineSignOut} />}
         {unsent > 0 && <Banner tone="critical" title={settings.unsentWarning(unsent)} />}
@@ -40,14 +39,18 @@ function AccountRows(): ReactElement {
         icon="phone"
         label={settings.signOutOthers}
         effect={settings.signOutOthersEffect}
-        onConfirm={() => signOutOtherPhones().then(() => showToast(settings.othersSignedOut))}
+        onConfirm={() =>
+          client()
+            .session.signOutOtherPhones()
+            .then(() => showToast(settings.othersSignedOut))
+        }
       />
       <ConfirmRow
         danger
         icon="trash"
         label={settings.deleteAccount}
         effect={settings.deleteEffect(owned)}
-        onConfirm={deleteAccount}
+        onConfirm={() => client().session.deleteAccount()}
       />
     </>
   );

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useWording } from '../../hooks/useWording';
 import { wordingFor } from '../../i18n/wording';
-import { useAccountStore } from '../../store/accountStore';
 import {
-  changePreferences,
+  account,
+  client,
   LANGUAGE_CHOICES,
   THEME_CHOICES,
+  useAccountStore,
   usePreferenceStore,
-} from '../../store/preferenceStore';
-import { changeProfile, describePhoneInProfile } from '../../store/profileActions';
+} from '../../store/clientStore';
+import { changeProfile } from '../../store/syncActions';
 import { toastIfFails } from '../../store/toastStore';
 import { LabelledSegments } from '../form/Labelled';
 import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
@@ -38,7 +39,7 @@ export function UnitsAndThemeCard(fold: FoldProps): ReactElement {
         options={THEME_CHOICES}
         textOf={(option) => settings.themeChoice[option]}
         value={theme}
-        onChange={(choice) => toastIfFails(changePreferences({ theme: choice }))}
+        onChange={(choice) => toastIfFails(client().preferences.change({ theme: choice }))}
       />
     </FoldingCard>
   );
@@ -58,7 +59,11 @@ export function LanguageCard(fold: FoldProps): ReactElement {
             }
             chosen={language === chosen}
             onPress={() =>
-              toastIfFails(changePreferences({ language }).then(describePhoneInProfile))
+              toastIfFails(
+                client()
+                  .preferences.change({ language })
+                  .then(() => account().phoneProfile.describe()),
+              )
             }
           />
         ))}

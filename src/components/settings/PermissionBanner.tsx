@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWording } from '../../hooks/useWording';
-import { device } from '../../store/device';
-import { useNotificationStore } from '../../store/notificationStore';
-import { askForNotifications } from '../../store/profileActions';
+import { account, device, useNotificationStore } from '../../store/clientStore';
 import { toastIfFails } from '../../store/toastStore';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -19,7 +17,9 @@ export function PermissionBanner(): ReactElement | null {
         <Button
           kind="secondary"
           label={t.settings.allow}
-          onPress={() => toastIfFails(askForNotifications({ insists: true }))}
+          onPress={() =>
+            toastIfFails(account().phoneProfile.askForNotifications({ insists: true }))
+          }
         />
       )}
     </Banner>

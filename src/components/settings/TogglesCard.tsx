@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { wantsTopic, type NotifyTopic } from '../../domain/records/profile';
 import { useWording } from '../../hooks/useWording';
-import { useAccountStore } from '../../store/accountStore';
-import { changeProfile } from '../../store/profileActions';
+import { useAccountStore } from '../../store/clientStore';
+import { changeProfile } from '../../store/syncActions';
 import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
 import type { IconName } from '../ui/Icon';
 import { SwitchRow } from '../ui/SwitchRow';

@@ -5,7 +5,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { useRight } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
-import { useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
 import { dismissMember, stopSharing } from '../../store/sharingActions';
 import { FailureBanner } from '../ui/Banner';
 import { IconButton } from '../ui/Button';

@@ -4,7 +4,7 @@ import type { TimeSpan } from '../../domain/common/time';
 import { forecastOf } from '../../domain/forecast/forecast';
 import type { Reading } from '../../domain/records/reading';
 import { systemVoltsOf, voltageLimits } from '../../domain/records/voltageLimits';
-import { useVehicleData } from '../../hooks/useVehicle';
+import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { Card } from '../ui/Card';
 import { Columns, Inline } from '../ui/Layout';
@@ -24,7 +24,7 @@ interface ChartCardProps {
 
 export function ChartCard({ vehicleId, readings, span, period }: ChartCardProps): ReactElement {
   const { statistics, format } = useWording();
-  const battery = useVehicleData(vehicleId, (vehicle) => ({
+  const battery = useVehicle(vehicleId, (vehicle) => ({
     systemVolts: systemVoltsOf(vehicle),
     replacedAt: vehicle.battery.replacedAt,
     rate: forecastOf(vehicle)?.rate,

@@ -3,7 +3,7 @@ import { crankTrendOf } from '../../domain/forecast/crankTrend';
 import type { Reading } from '../../domain/records/reading';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
 import { Button } from '../ui/Button';
 import { Card, CardHead } from '../ui/Card';
 import { Chip } from '../ui/Chip';

@@ -1,7 +1,8 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useWording } from '../../hooks/useWording';
 import type { Write } from '../../protocol/write';
-import { hasPending, useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
+import { hasPending } from '../../store/syncActions';
 import { Chip } from '../ui/Chip';
 
 /** On a good link a write is sent sooner than this, and the chip would only flash. */

@@ -1,18 +1,19 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useWording } from '../../hooks/useWording';
-import { useAccountStore } from '../../store/accountStore';
-import { dismissRefusals } from '../../store/syncActions';
+import { account, useAccountStore } from '../../store/clientStore';
 import { toastIfFails } from '../../store/toastStore';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
 const MOST_REFUSALS_SHOWN = 5;
 
-/** The offline banner, and the writes that the server refused. */
+/** Whatever keeps this phone and the server apart, and the writes that did not get through. */
 export function SyncBanners(): ReactElement {
   const t = useWording();
   const link = useAccountStore((state) => state.link);
+  const outdated = useAccountStore((state) => state.outdated);
+  const damaged = useAccountStore((state) => state.damaged.length);
   const refused = useAccountStore(useShallow((state) => state.refused));
 
   const lines = [
@@ -26,18 +27,32 @@ export function SyncBanners(): ReactElement {
   const hidden = lines.splice(MOST_REFUSALS_SHOWN).length;
   if (hidden > 0) lines.push(t.common.andMore(hidden));
 
+  const dismiss = (
+    <Button
+      kind="secondary"
+      label={t.common.ok}
+      onPress={() => toastIfFails(account().replica.dismissRefusals(refused))}
+    />
+  );
   return (
     <>
-      {link !== 'online' && (
+      {(link === 'offline' || link === 'serverError') && (
         <Banner icon="offline" tone="third" title={t.sync.savedData} detail={t.sync[link]} />
+      )}
+      {outdated === 'app' && (
+        <Banner icon="download" title={t.update.title} detail={t.update.partly} />
+      )}
+      {outdated === 'server' && (
+        <Banner icon="pending" title={t.update.serverTitle} detail={t.update.server} />
+      )}
+      {damaged > 0 && (
+        <Banner tone="critical" title={t.sync.damaged(damaged)} detail={t.sync.damagedHint}>
+          {dismiss}
+        </Banner>
       )}
       {lines.length > 0 && (
         <Banner tone="critical" title={t.sync.refused} detail={lines.join('\n')}>
-          <Button
-            kind="secondary"
-            label={t.common.ok}
-            onPress={() => toastIfFails(dismissRefusals(refused))}
-          />
+          {dismiss}
         </Banner>
       )}
     </>

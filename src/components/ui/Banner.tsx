@@ -4,7 +4,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { stylesFromPalette, usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
 import { RADII, SPACE, type StatusTone } from '../../lib/theme';
-import { device } from '../../store/device';
+import { device } from '../../store/clientStore';
 import { Button } from './Button';
 import { Captioned } from './Captioned';
 import { Icon, type IconName } from './Icon';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useWording } from '../../hooks/useWording';
 import { timeAgoText } from '../../i18n/timeText';
 import { toneOfCharge } from '../../lib/tones';
-import { useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
 import { useClockStore } from '../../store/clockStore';
 import { PendingChip } from '../sync/PendingChip';
 import { Chip } from '../ui/Chip';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { readNow, stopReading, useLiveStore } from '../../store/liveStore';
+import { account, client, useLiveStore } from '../../store/clientStore';
 import { Banner, FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
@@ -27,13 +27,17 @@ export function ReadControl({ vehicleId }: { vehicleId: string }): ReactElement 
   return (
     <>
       {phase === 'idle' ? (
-        <Button icon="bluetooth" label={t.battery.readNow} onPress={() => readNow(vehicleId)} />
+        <Button
+          icon="bluetooth"
+          label={t.battery.readNow}
+          onPress={() => account().live.start(vehicleId)}
+        />
       ) : (
         <Button
           kind="secondary"
           busy={connecting}
           label={connecting ? t.battery.connecting : t.battery.stop}
-          onPress={stopReading}
+          onPress={() => client().session.account?.live.stop()}
         />
       )}
       <FailureBanner failure={failure} />

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
-import { unpair } from '../../store/sensorActions';
-import { markBatteryReplaced } from '../../store/vehicleActions';
+import { markBatteryReplaced } from '../../store/batteryActions';
+import { account } from '../../store/clientStore';
 import { Card, CardHead } from '../ui/Card';
 import { ConfirmRow } from '../ui/ConfirmSheet';
 import { Stack } from '../ui/Layout';
@@ -54,7 +54,7 @@ export function VehicleActionsCard({ vehicleId }: { vehicleId: string }): ReactE
             icon="unlink"
             label={t.sensor.unpair}
             effect={t.sensor.unpairEffect}
-            onConfirm={() => unpair(vehicleId)}
+            onConfirm={() => account().sensors.unpair(vehicleId)}
           />
         )}
         {mayPair && !paired && serial !== null && (

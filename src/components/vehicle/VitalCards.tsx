@@ -4,7 +4,7 @@ import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { SPACE, type Tone } from '../../lib/theme';
 import { ALTERNATOR_TONES, toneOfHealth } from '../../lib/tones';
-import { useLiveStore } from '../../store/liveStore';
+import { useLiveStore } from '../../store/clientStore';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Columns, Inline } from '../ui/Layout';

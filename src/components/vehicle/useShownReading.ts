@@ -2,8 +2,8 @@ import { currentReading } from '../../domain/records/battery';
 import type { Reading, ReadingSource } from '../../domain/records/reading';
 import { isStale } from '../../domain/verdict/verdict';
 import { useVehicle } from '../../hooks/useVehicle';
+import { useLiveStore } from '../../store/clientStore';
 import { useClockStore } from '../../store/clockStore';
-import { useLiveStore } from '../../store/liveStore';
 
 interface ShownReading<Values> {
   values: Values | null;

@@ -10,18 +10,23 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 async function yardOf(sensors: FakeSensor[]) {
-  const phone = await HeadlessPhone.signIn(createMemoryApi(() => Date.now()));
+  const link = new FakeSensorLink(() => ({ radio: 'ready', sensors }));
+  const phone = await HeadlessPhone.signIn(
+    createMemoryApi(() => Date.now()),
+    undefined,
+    { sensorLink: link },
+  );
   for (const { serial } of sensors) {
     await phone.addVehicle({ name: serial, expectedSerial: serial });
   }
   const { replica } = phone;
-  const link = new FakeSensorLink(() => ({ radio: 'ready', sensors }));
+
   const vehicles = () => [...replica.state().vehicles.values()];
   const outcomes: string[] = [];
   const start = (round: Partial<YardRound> = {}) =>
     readYard({
       link,
-      replica,
+      connectionTo: (id, serial) => phone.account.sensors.connectionTo(id, serial),
       vehicles: vehicles(),
       scanMs: 3000,
       signal: new AbortController().signal,
@@ -61,7 +66,12 @@ test('each sensor gets its own outcome, and none stays connected', async () => {
 test('a brief read that lands in a dip waits it out, and a real fault stays open', async () => {
   const low = { voltageMv: 12_900, alternator: 2 };
   const yard = await yardOf([
-    playing('DIPS', [0, encodeFrame(low)], [12, encodeFrame({ voltageMv: 14_200 })]),
+    playing(
+      'DIPS',
+      [0, encodeFrame(low)],
+      [6, encodeFrame(low)],
+      [12, encodeFrame({ voltageMv: 14_200 })],
+    ),
     fakeSensor('FAILS', low),
   ]);
   await yard.read();

@@ -3,9 +3,9 @@ import { createMemoryApi } from '../../../test/fakes/memoryApi';
 import { MemoryStore, memoryTokenStore } from '../../../test/fakes/memoryStore';
 import { HeadlessPhone } from '../../../test/support/headlessPhone';
 import { steadyReadings } from '../../../test/support/samples';
+import { endStoredSession, resumeSession, storeSession } from '../session/storedSession';
 import { StorageFull } from '../storage/accountStorage';
 import { HISTORY_BUDGET_CHARS } from '../storage/historyFiles';
-import { endStoredSession, resumeSession, storeSession } from '../storage/storedSession';
 
 const keysOf = ({ storage }: HeadlessPhone, part: string) =>
   [...storage.values.keys()].filter((key) => key.includes(part));
@@ -59,13 +59,13 @@ test('history keeps to its budget by last use, and a launch reads none of it', a
   const stored = () =>
     ids.flatMap((id, place) => (keysOf(phone, `/history/${id}`).length > 0 ? place : []));
   await phone.sync();
-  await phone.syncer.fillHistory();
+  await phone.account.sync.fillHistory();
   expect(stored()).toEqual([0, 1, 2, 3]);
 
   for (const place of [0, 6, 5]) {
     expect(await phone.downloadHistory(ids[place])).toHaveLength(25_920);
   }
-  await phone.syncer.fillHistory();
+  await phone.account.sync.fillHistory();
   expect(stored()).toEqual([0, 2, 3, 5, 6]);
   expect([...phone.storage.values.values()].join('').length).toBeLessThan(HISTORY_BUDGET_CHARS);
 
@@ -108,7 +108,7 @@ describe('the session', () => {
   test('leaves its queue after a 401, for that account alone', async () => {
     const { server, phone, stores, accountId } = await signedIn();
     await endStoredSession(stores, accountId, { keepQueue: true });
-    expect(keysOf(phone, '')).toEqual(keysOf(phone, '/queue/'));
+    expect(keysOf(phone, '')).toEqual([...keysOf(phone, '/format'), ...keysOf(phone, '/queue/')]);
 
     const unsentOf = async (email?: string) =>
       (await HeadlessPhone.signIn(server, email, stores)).replica.state().unsent.length;

@@ -33,7 +33,7 @@ test('history that the server no longer has is asked for once a sync, not for ev
     Response.json({ ...(await (await server.fetch(...request)).json()), history: [] }),
   );
   expect(await phone.downloadHistory(vehicleId)).toEqual([]);
-  await phone.syncer.fillHistory();
+  await phone.account.sync.fillHistory();
   expect(fetch).toHaveBeenCalledTimes(3);
 });
 
@@ -94,9 +94,9 @@ test('a 403 drops that write alone, undoes it, and is kept until it has been sho
 
 test('a reading taken while its batch is on the way is not lost with it', async () => {
   const { server, fetch, phone, vehicleId } = await phoneWithQueuedVehicle();
-  await phone.replica.record(vehicleId, sampleReading(Date.now() - 10 * MINUTE_MS));
+  await phone.record(vehicleId, sampleReading(Date.now() - 10 * MINUTE_MS));
   fetch.mockImplementationOnce(async (...request) => {
-    await phone.replica.record(vehicleId, sampleReading(Date.now()));
+    await phone.record(vehicleId, sampleReading(Date.now()));
     return server.fetch(...request);
   });
   await phone.sync();

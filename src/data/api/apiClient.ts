@@ -6,6 +6,7 @@ import {
   type EndpointReply,
 } from '../../protocol/endpoints';
 import type { Endpoint } from '../../protocol/routes/endpoint';
+import { APP_VERSION, APP_VERSION_HEADER, NO_SUCH_ROUTE } from '../../protocol/versions';
 import type { Network } from '../../services/network/network';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -20,7 +21,10 @@ export class Unreachable extends Error {
   }
 }
 
-/** Rejects with the server's Refusal, or with Unreachable. */
+/** The server is of an earlier release, which lacks the route. */
+export class OlderServer extends Error {}
+
+/** Rejects with the server's Refusal, or with Unreachable or OlderServer. */
 export type ApiClient = <Name extends EndpointName>(
   name: Name,
   input: EndpointInput<Name>,
@@ -45,6 +49,7 @@ export function createApiClient(
     const response = await network.fetch(apiUrl + pathOf(endpoint, input), {
       method: endpoint.method,
       headers: {
+        [APP_VERSION_HEADER]: APP_VERSION,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(endpoint.body && { 'content-type': 'application/json' }),
       },
@@ -53,9 +58,9 @@ export function createApiClient(
     });
     // A captive portal answers too, with any status. Only a body of our own shape is believed.
     const body: unknown = await response.json();
-    if (response.ok) return endpoint.reply.parse(body);
+    if (response.ok) return endpoint.read?.(body) ?? endpoint.reply.parse(body);
     const { reason, message } = errorReplySchema.parse(body);
-    throw new Refusal(reason, message);
+    throw message === NO_SUCH_ROUTE ? new OlderServer() : new Refusal(reason, message);
   }
 
   return async (name, input) => {
@@ -66,14 +71,15 @@ export function createApiClient(
         typeof name
       >;
     } catch (cause) {
-      throw cause instanceof Refusal ? cause : new Unreachable(timeout.signal.aborted, { cause });
+      if (cause instanceof Refusal || cause instanceof OlderServer) throw cause;
+      throw new Unreachable(timeout.signal.aborted, { cause });
     } finally {
       clearTimeout(timer);
     }
   };
 }
 
-function pathOf({ url }: Endpoint, { params = {}, querystring = {} }: AnyInput): string {
+export function pathOf({ url }: Endpoint, { params = {}, querystring = {} }: AnyInput): string {
   const path = url.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]!));
   const query = Object.entries(querystring).map(
     ([name, value]) => `${name}=${encodeURIComponent(value)}`,

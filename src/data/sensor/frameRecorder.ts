@@ -1,48 +1,86 @@
 import { ALERT_OF_FAULT } from '../../domain/alerts/alertRules';
-import { decodeFrame } from '../../domain/sensor/frame';
+import { SECOND_MS } from '../../domain/common/time';
+import { weighReading } from '../../domain/readings/keepReadings';
+import type { Vehicle } from '../../domain/records/vehicle';
+import type { Frame } from '../../domain/sensor/frame';
 import { judgeFrame, type Judgement } from '../../domain/sensor/judgeFrame';
 import { oneAtATime } from '../oneAtATime';
 import type { Replica } from '../sync/replica';
+import { readingChange, type SensorChange } from '../sync/sensorChange';
 
-/** Resolves once the frame's writes are queued, with null for a frame that was dropped. */
-export type FrameRecorder = (bytes: Uint8Array) => Promise<Judgement | null>;
+/** Passing values are queued at growing intervals, up to that at which other phones poll. */
+const PAUSE_MS = { first: SECOND_MS, growth: 1.5, longest: 20 * SECOND_MS };
 
-/** By vehicle, so that a dip still closes its alert when Read now takes over from a quiet read. */
-const firstFaults = new Map<string, Judgement['firstFault']>();
+export interface SensorSource {
+  vehicleId: string;
+  sensorId?: string;
+}
 
-/** Decodes, judges and queues the frames of one connection. */
-export function createFrameRecorder(replica: Replica, vehicleId: string): FrameRecorder {
-  const inTurn = oneAtATime();
-  let previous: Judgement | null = null;
+/** Judges the frames of one connection, and queues what they say. Judging never waits for the disk. */
+export class FrameRecorder {
+  private previous: Judgement | null = null;
+  private readonly unsaved: SensorChange[] = [];
+  /** The newest frame, if it changed nothing that is worth a write yet. */
+  private passing: SensorChange[] = [];
+  private aheadMs = 0;
+  private queuedAt = -Infinity;
+  private pauseMs = PAUSE_MS.first;
+  private readonly inTurn = oneAtATime();
 
-  return async (bytes) => {
-    const frame = decodeFrame(bytes);
-    const arrivedAt = replica.now();
-    if (!frame) return null;
+  constructor(
+    private readonly replica: Replica,
+    readonly source: SensorSource,
+    /** By vehicle, so that a dip still closes its alert when Read now takes over from a quiet read. */
+    private readonly firstFaults = new Map<string, Judgement['firstFault']>(),
+  ) {}
 
-    return inTurn(async () => {
-      // A reading's time is its id, and Bluetooth can deliver two frames in one millisecond.
-      const lastAt = previous?.reading.takenAt ?? 0;
-      const at = arrivedAt <= lastAt && lastAt - arrivedAt < 1000 ? lastAt + 1 : arrivedAt;
-      const earlierFault = firstFaults.get(vehicleId) ?? null;
-      const judgement = (previous = judgeFrame(
-        previous,
-        frame,
-        replica.vehicle(vehicleId),
-        at,
-        earlierFault,
-      ));
-      firstFaults.set(vehicleId, judgement.firstFault);
+  /** Whether `save` has something to do. */
+  get hasNews(): boolean {
+    return this.unsaved.length > 0;
+  }
 
-      await replica.record(vehicleId, judgement.reading);
-      if (judgement.endedDip) {
-        const data = { type: ALERT_OF_FAULT[judgement.endedDip] };
-        await replica.submit([{ type: 'alert.closeDip', vehicleId, data }]);
-      }
-      if (judgement.missedCharging) {
-        await replica.submit([{ type: 'battery.noCharging', vehicleId, data: {} }]);
-      }
-      return judgement;
+  /** The vehicle with every frame so far, stored or not. */
+  vehicle(): Vehicle {
+    return this.replica.preview(this.source.vehicleId, [...this.unsaved, ...this.passing]);
+  }
+
+  take(frame: Frame): Judgement {
+    const { source, unsaved } = this;
+    const vehicle = this.vehicle();
+    // A reading's time is its id, and this one is the newest whatever another phone's clock said.
+    const now = this.replica.now();
+    const at = Math.max(now + this.aheadMs, (vehicle.battery.latest?.takenAt ?? 0) + 1);
+    if (!this.previous) this.aheadMs = at - now;
+    const earlierFault = this.firstFaults.get(source.vehicleId) ?? null;
+    const judgement = (this.previous = judgeFrame(this.previous, frame, vehicle, at, earlierFault));
+    this.firstFaults.set(source.vehicleId, judgement.firstFault);
+
+    const { reading, endedDip, missedCharging } = judgement;
+    const change = readingChange(source, reading, weighReading(vehicle, reading));
+    const canWait = change.passing && at - this.queuedAt < this.pauseMs;
+    this.passing = canWait ? [change] : [];
+    if (!canWait) {
+      this.queuedAt = at;
+      this.pauseMs = Math.min(PAUSE_MS.longest, this.pauseMs * PAUSE_MS.growth);
+      unsaved.push(change);
+    }
+    if (endedDip) {
+      unsaved.push({ type: 'alert.closeDip', ...source, data: { type: ALERT_OF_FAULT[endedDip] } });
+    }
+    if (missedCharging) unsaved.push({ type: 'battery.noCharging', ...source, data: {} });
+    return judgement;
+  }
+
+  /** Rejects with what kept a change from the queue. The next call tries that change again. */
+  save(): Promise<void> {
+    return this.inTurn(async () => {
+      for (; this.unsaved[0]; this.unsaved.shift()) await this.replica.record(this.unsaved[0]);
     });
-  };
+  }
+
+  /** Saves the newest frame too. */
+  finish(): Promise<void> {
+    this.unsaved.push(...this.passing.splice(0));
+    return this.save();
+  }
 }

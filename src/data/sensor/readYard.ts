@@ -1,9 +1,7 @@
 import type { NearbySensor } from '../../domain/records/sensor';
 import { knownSerialOf, type Vehicle } from '../../domain/records/vehicle';
 import { SensorError, type SensorLink } from '../../services/sensor/sensorLink';
-import type { Replica } from '../sync/replica';
-import { createFrameRecorder } from './frameRecorder';
-import { readBriefly, type BriefRead } from './streamSensor';
+import type { BriefRead, SensorConnection } from './sensorConnection';
 
 /** Why an expected sensor that was heard could not be paired. */
 export type PairingObstacle = 'sensorTaken' | 'pairingNeedsLink';
@@ -12,7 +10,7 @@ export type YardOutcome = BriefRead | PairingObstacle | 'busy' | 'outOfRange';
 
 export interface YardRound {
   link: SensorLink;
-  replica: Replica;
+  connectionTo(vehicleId: string, serial: string): SensorConnection;
   vehicles: readonly Vehicle[];
   scanMs: number;
   /** Reads only this many of those heard, the nearest first. */
@@ -56,7 +54,7 @@ export async function listenFor({
   scanMs,
   signal,
   onHeard,
-}: Omit<YardRound, 'replica' | 'pairExpected'>): Promise<Map<string, NearbySensor>> {
+}: Omit<YardRound, 'connectionTo' | 'pairExpected'>): Promise<Map<string, NearbySensor>> {
   const wanted = new Set(vehicles.map(knownSerialOf));
   const heard = new Map<string, NearbySensor>();
   if (signal.aborted) return heard;
@@ -79,12 +77,10 @@ async function visit(
   vehicle: Vehicle,
   sensor: NearbySensor,
 ): Promise<YardOutcome> {
-  const { link, replica, signal } = round;
   const obstacle = vehicle.sensor ? null : await round.pairExpected(vehicle, sensor);
   if (obstacle) return obstacle;
   try {
-    const record = createFrameRecorder(replica, vehicle.id);
-    return await readBriefly({ link, serial: sensor.serial, record, signal });
+    return await round.connectionTo(vehicle.id, sensor.serial).readBriefly(round.signal);
   } catch (error) {
     const problem = error instanceof SensorError ? error.problem : null;
     if (problem === 'busy' || problem === 'outOfRange') return problem;

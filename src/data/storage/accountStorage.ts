@@ -1,9 +1,10 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { KeyValueStore } from '../../services/storage/keyValueStore';
 
-/** The storage format's version leads every key. A new format needs a migration from this one. */
-export const FORMAT_PREFIX = 'v1/';
+/** Names the layout of the keys. What they hold is versioned in `migrations.ts`. */
+export const KEY_PREFIX = 'v1/';
 
+export const FORMAT_KEY = 'format';
 export const QUEUE_FOLDER = 'queue/';
 
 export class StorageFull extends Error {
@@ -12,11 +13,10 @@ export class StorageFull extends Error {
   }
 }
 
-/** The value as it was stored, or null if it is missing or damaged. */
+/** The stored value with its schema's defaults, or null if it is missing or damaged. */
 export function parseStored<Value>(schema: z.ZodType<Value>, text: string | null): Value | null {
   try {
-    const value: unknown = JSON.parse(text ?? 'null');
-    return z.validate(schema, value) ? (value as Value) : null;
+    return schema.safeParse(JSON.parse(text ?? 'null')).data ?? null;
   } catch {
     return null;
   }
@@ -30,7 +30,7 @@ export class AccountStorage {
     private readonly store: KeyValueStore,
     accountId: string,
   ) {
-    this.prefix = `${FORMAT_PREFIX}${accountId}/`;
+    this.prefix = `${KEY_PREFIX}${accountId}/`;
   }
 
   async keys(): Promise<string[]> {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { profileSchema, type Profile } from '../../domain/records/profile';
 import { vehicleSchema, type Vehicle } from '../../domain/records/vehicle';
 import type { SyncReply } from '../../protocol/syncMessages';
+import { PROTOCOL } from '../../protocol/versions';
 import type { Write } from '../../protocol/write';
 import type { AccountStorage } from './accountStorage';
 
@@ -24,6 +25,8 @@ const positionSchema = z.object({
   /** By the server's clock. */
   syncedAt: z.number().nullable(),
   hasSynced: z.boolean(),
+  /** The protocol of the app that had to leave records out. A later one fetches them again. */
+  skippedBy: z.number().optional(),
   profile: profileSchema,
 });
 type SyncPosition = z.infer<typeof positionSchema>;
@@ -59,11 +62,12 @@ export class VehicleCache {
       hasSynced: false,
       profile,
     };
-    if (damaged.length > 0) {
-      // The cursor goes first: without one, the next sync brings the damaged vehicles again.
+    if (damaged.length > 0 || (position.skippedBy ?? PROTOCOL) !== PROTOCOL) {
+      // The cursor goes first: without one, the next sync brings every vehicle again.
       await storage.remove([POSITION_KEY]);
       await storage.remove(damaged);
       position.cursor = null;
+      position.skippedBy = undefined;
     }
 
     // The app died between a new owner's vehicles and their cursor. They will be sent again.
@@ -81,14 +85,18 @@ export class VehicleCache {
   }
 
   /** The vehicles that a reply to these writes shows the account no longer sees. */
-  lostIn({ remaining, vehicles }: SyncReply, sent: readonly Write[]): string[] {
+  lostIn({ remaining, vehicles, unreadableIds = [] }: SyncReply, sent: readonly Write[]): string[] {
     const suspects = new Set(sent.flatMap((write) => write.vehicleId ?? []));
     if (remaining) {
       for (const id of this.vehicles.keys()) {
         if (id > remaining.after && id <= remaining.upTo) suspects.add(id);
       }
     }
-    const seen = new Set([...(remaining?.ids ?? []), ...vehicles.map(({ id }) => id)]);
+    const seen = new Set([
+      ...(remaining?.ids ?? []),
+      ...unreadableIds,
+      ...vehicles.map(({ id }) => id),
+    ]);
     return [...suspects].filter((id) => !seen.has(id));
   }
 
@@ -98,15 +106,7 @@ export class VehicleCache {
     { sent, lostIds }: { sent: readonly Write[]; lostIds: readonly string[] },
     makeRoom: () => Promise<void>,
   ): Promise<void> {
-    await this.storage.remove(lostIds.map((id) => VEHICLE_FOLDER + id));
-    for (const id of lostIds) {
-      this.vehicles.delete(id);
-      this.unsaved.delete(VEHICLE_FOLDER + id);
-    }
-    for (const vehicle of reply.vehicles) {
-      this.vehicles.set(vehicle.id, vehicle);
-      this.unsaved.set(VEHICLE_FOLDER + vehicle.id, { vehicle, includes: [] });
-    }
+    await this.replace(reply.vehicles, lostIds);
     const appliedIds = new Set(
       reply.results.flatMap(({ id, status }) => (status === 200 ? id : [])),
     );
@@ -117,10 +117,29 @@ export class VehicleCache {
     const { cursor, epoch, clockSkewMs: skewMs, syncedAt, profile = this.position.profile } = reply;
     const hasSynced = this.position.hasSynced || !reply.more;
     const ownerIds = [...new Set(Array.from(this.vehicles.values(), ({ ownerId }) => ownerId))];
-    this.position = { cursor, ownerIds, epoch, skewMs, syncedAt, hasSynced, profile };
+    const skippedBy = reply.unreadableIds?.length ? PROTOCOL : this.position.skippedBy;
+    this.position = { cursor, ownerIds, epoch, skewMs, syncedAt, hasSynced, skippedBy, profile };
     if (await this.flush()) return;
     await makeRoom();
     await this.flush();
+  }
+
+  /** Stores what the server is known to have done. The cursor stays, so its own word follows. */
+  async amend(changed: readonly Vehicle[], lostIds: readonly string[]): Promise<void> {
+    await this.replace(changed, lostIds);
+    await this.flush();
+  }
+
+  private async replace(changed: readonly Vehicle[], lostIds: readonly string[]): Promise<void> {
+    await this.storage.remove(lostIds.map((id) => VEHICLE_FOLDER + id));
+    for (const vehicle of changed) {
+      this.vehicles.set(vehicle.id, vehicle);
+      this.unsaved.set(VEHICLE_FOLDER + vehicle.id, { vehicle, includes: [] });
+    }
+    for (const id of lostIds) {
+      this.vehicles.delete(id);
+      this.unsaved.delete(VEHICLE_FOLDER + id);
+    }
   }
 
   private async flush(): Promise<boolean> {

@@ -5,7 +5,7 @@ import { refusalReasonSchema } from '../../domain/common/refusal';
 import { HOUR_MS } from '../../domain/common/time';
 import { lastTakenAt, packReadings, unpackReadings } from '../../domain/records/readingColumns';
 import type { WriteResult } from '../../protocol/syncMessages';
-import { writeSchema, type Write } from '../../protocol/write';
+import { protocolNeededBy, writeSchema, type Write } from '../../protocol/write';
 import { QUEUE_FOLDER, type AccountStorage } from './accountStorage';
 
 const queuedWriteSchema = z.object({
@@ -36,13 +36,20 @@ export class WriteQueue {
     private readonly storage: AccountStorage,
     private readonly entries: Map<string, QueuedWrite>,
     private sequence: number,
+    /** The keys of entries that can no longer be read. They stay until the user has seen that. */
+    public damaged: readonly string[],
   ) {}
 
   static async load(storage: AccountStorage, allKeys: readonly string[]): Promise<WriteQueue> {
     const keys = allKeys.filter((key) => key.startsWith(QUEUE_FOLDER)).sort();
-    const { sound } = await storage.readMany(keys, queuedWriteSchema);
+    const { sound, damaged } = await storage.readMany(keys, queuedWriteSchema);
     const ordered = new Map([...sound].sort(([a], [b]) => (a < b ? -1 : 1)));
-    return new WriteQueue(storage, ordered, Number(keys.at(-1)?.slice(QUEUE_FOLDER.length) ?? 0));
+    return new WriteQueue(
+      storage,
+      ordered,
+      Number(keys.at(-1)?.slice(QUEUE_FOLDER.length) ?? 0),
+      damaged,
+    );
   }
 
   unsent(): QueuedWrite[] {
@@ -62,10 +69,7 @@ export class WriteQueue {
       await this.storage.remove(keyed.map(([key]) => key));
       throw error;
     }
-    for (const [key, entry] of keyed) {
-      this.entries.set(key, entry);
-      if (entry.write.type === 'readings.add') this.neverSent.add(entry.write.id);
-    }
+    for (const [key, entry] of keyed) this.hold(key, entry);
   }
 
   /** Adds a live reading: it joins the vehicle's open batch, and replaces its passing values. */
@@ -84,11 +88,17 @@ export class WriteQueue {
     await this.drop(ofVehicle.flatMap(([key, { passing }]) => (passing ? key : [])));
   }
 
-  /** The oldest writes, as many as fit a request, and always at least one. */
-  nextUpload(maxChars: number): Upload {
+  /**
+   * The oldest writes, as many as fit a request, and always at least one. One that the server is too
+   * old for waits, and so do its vehicle's later ones.
+   */
+  nextUpload(maxChars: number, serverProtocol: number): Upload {
+    const heldUp = new Set<string | undefined>();
     const upload: Upload = { writes: [], chars: 0, more: false };
     for (const { write, refused } of this.entries.values()) {
       if (refused) continue;
+      if (protocolNeededBy(write) > serverProtocol) heldUp.add(write.vehicleId);
+      if (heldUp.has(write.vehicleId)) continue;
       upload.more = upload.chars >= maxChars || upload.writes.length === LIMITS.writesPerRequest;
       if (upload.more) break;
       upload.writes.push(write);
@@ -113,9 +123,18 @@ export class WriteQueue {
     for (const [key, entry] of refused) this.entries.set(key, entry);
   }
 
-  dismiss(shown: readonly QueuedWrite[]): Promise<void> {
+  async dismiss(shown: readonly QueuedWrite[]): Promise<void> {
     const seen = new Set(shown);
-    return this.drop([...this.entries].flatMap(([key, entry]) => (seen.has(entry) ? key : [])));
+    await this.drop([
+      ...this.damaged,
+      ...[...this.entries].flatMap(([key, entry]) => (seen.has(entry) ? key : [])),
+    ]);
+    this.damaged = [];
+  }
+
+  private hold(key: string, entry: QueuedWrite): void {
+    this.entries.set(key, entry);
+    if (entry.write.type === 'readings.add') this.neverSent.add(entry.write.id);
   }
 
   private async drop(keys: readonly string[]): Promise<void> {

@@ -1,5 +1,5 @@
 import { editProfile } from '../../domain/account/changeProfile';
-import { Refusal } from '../../domain/common/refusal';
+import { unlessRefused } from '../../domain/common/refusal';
 import type { Profile } from '../../domain/records/profile';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { applyWrite } from '../../protocol/applyWrite';
@@ -37,11 +37,5 @@ export function applyToView(view: QueuedView, write: Write, clock: ClockView): v
 
 /** Passes over writes that no longer apply. They are still sent: the server has the last word. */
 export function replayOnView(view: QueuedView, writes: readonly Write[], clock: ClockView): void {
-  for (const write of writes) {
-    try {
-      applyToView(view, write, clock);
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-    }
-  }
+  for (const write of writes) unlessRefused(() => applyToView(view, write, clock));
 }

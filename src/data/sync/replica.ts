@@ -1,22 +1,31 @@
-import { requireRight } from '../../domain/access/rights';
-import { Refusal } from '../../domain/common/refusal';
-import { weighReading } from '../../domain/readings/keepReadings';
+import { may, requireRight } from '../../domain/access/rights';
+import { Refusal, unlessRefused } from '../../domain/common/refusal';
 import type { Profile } from '../../domain/records/profile';
-import type { Reading } from '../../domain/records/reading';
-import { packReadings } from '../../domain/records/readingColumns';
 import type { Vehicle } from '../../domain/records/vehicle';
+import { createListeners } from '../../lib/listeners';
+import type { OnlineScene } from '../../protocol/onlineChanges';
 import { parseWrite } from '../../protocol/settleWrites';
 import type { HistoryRequest, SyncReply } from '../../protocol/syncMessages';
-import { vehicleIdsIn, type Change, type Write } from '../../protocol/write';
-import type { Services } from '../../services/services';
+import { PROTOCOL } from '../../protocol/versions';
+import {
+  isReadingsWrite,
+  protocolNeededBy,
+  vehicleIdsIn,
+  type Change,
+  type Write,
+} from '../../protocol/write';
+import type { ClientServices } from '../../services/services';
 import { oneAtATime } from '../oneAtATime';
 import { AccountStorage, StorageFull } from '../storage/accountStorage';
 import { HistoryCache } from '../storage/historyCache';
 import { HistoryFiles, type HistoryFile } from '../storage/historyFiles';
+import { migrateStorage } from '../storage/migrations';
 import { VehicleCache } from '../storage/vehicleCache';
 import { WriteQueue, type QueuedWrite, type Upload } from '../storage/writeQueue';
+import { PhoneClock } from './phoneClock';
 import { applyToView, copyOfView, putInView, replayOnView, type QueuedView } from './queuedView';
-import { lastQueuedTimes, phoneClock, timesOfChange, type PhoneClock } from './writeTime';
+import { byPhoneClock, type SensorChange } from './sensorChange';
+import { lastQueuedTimes, timesOfChange } from './writeTime';
 
 export interface ReplicaState {
   profile: Profile;
@@ -28,15 +37,21 @@ export interface ReplicaState {
   skewMs: number;
   unsent: readonly QueuedWrite[];
   refused: readonly QueuedWrite[];
+  /** The keys of queued writes that the phone's storage has damaged. */
+  damaged: readonly string[];
+  /** Which side needs an update before everything can sync. */
+  outdated: 'app' | 'server' | null;
   /** False until the whole fleet has arrived once. Till then, empty may only mean unknown. */
   hasSynced: boolean;
 }
 
-type Device = Pick<Services, 'storage' | 'now' | 'newId'>;
+type Device = Pick<ClientServices, 'storage' | 'now' | 'steadyNow' | 'newId'>;
 
 /** One account's data on this phone: the cache, the queue, and the view that they add up to. */
 export class Replica {
-  onChange: () => void = () => undefined;
+  readonly changes = createListeners<void>();
+  private readonly clock: PhoneClock;
+  private serverProtocol = PROTOCOL;
   private view: QueuedView;
   private closed = false;
   private readonly turns = oneAtATime();
@@ -48,6 +63,11 @@ export class Replica {
     private readonly queue: WriteQueue,
     private readonly history: HistoryCache,
   ) {
+    const notBefore = [...lastQueuedTimes(this.unsentWrites()).values()].reduce(
+      (a, b) => Math.max(a, b),
+      cache.position.syncedAt ?? 0,
+    );
+    this.clock = new PhoneClock(device, cache.position, notBefore);
     this.view = { profile: cache.position.profile, vehicles: cache.vehicles };
     this.rebuildView(vehicleIdsIn(this.unsentWrites()));
   }
@@ -55,6 +75,7 @@ export class Replica {
   static async open(device: Device, profile: Profile): Promise<Replica> {
     const storage = new AccountStorage(device.storage, profile.id);
     const keys = await storage.keys();
+    await migrateStorage(storage, keys);
     const [{ cache, includedWriteIds }, queue, files] = await Promise.all([
       VehicleCache.load(storage, keys, profile),
       WriteQueue.load(storage, keys),
@@ -69,16 +90,18 @@ export class Replica {
       ...this.view,
       histories: new Map(this.history.watchedFiles()),
       historyBehind: this.missingHistory('watched').map(({ vehicleId }) => vehicleId),
-      skewMs: this.clock().skewMs,
+      skewMs: this.clock.read().skewMs,
       unsent: this.queue.unsent(),
       refused: this.queue.refused(),
+      damaged: this.queue.damaged,
+      outdated: this.outdatedSide(),
       hasSynced: this.cache.position.hasSynced,
     };
   }
 
   /** The time by the server's clock, as far as the last sync could tell. */
   now(): number {
-    return this.clock().now;
+    return this.clock.read().now;
   }
 
   /** Throws a Refusal if the account does not see it. */
@@ -91,19 +114,47 @@ export class Replica {
     return this.inTurn(() => this.enqueue(changes, (entries) => this.queue.add(entries)));
   }
 
-  /** Queues a live reading under the 5-minute rule. Its time is by the server's clock. */
-  record(vehicleId: string, reading: Reading): Promise<void> {
-    return this.inTurn(() => {
-      const vehicle = this.vehicle(vehicleId);
-      const weight = weighReading(vehicle, reading);
-      const source = { vehicleId, sensorId: vehicle.sensor?.id };
-      const data = { ...reading, takenAt: reading.takenAt - this.clock().skewMs };
-      const change: Change =
-        weight === 'history'
-          ? { type: 'readings.add', ...source, data: packReadings([data]) }
-          : { type: 'readings.latest', ...source, data };
-      const passing = weight === 'passing';
-      return this.enqueue([change], ([entry]) => this.queue.addReading({ ...entry!, passing }));
+  /** The vehicle as these changes would leave it, at once and without storing anything. */
+  preview(vehicleId: string, changes: readonly SensorChange[]): Vehicle {
+    const clock = this.clock.read();
+    const view = {
+      profile: this.view.profile,
+      vehicles: new Map([[vehicleId, this.vehicle(vehicleId)]]),
+    };
+    const stamp = { id: '', updatedAt: new Date(clock.now - clock.skewMs).toISOString() };
+    replayOnView(
+      view,
+      changes.map((change) => ({ ...byPhoneClock(change, clock), ...stamp })),
+      clock,
+    );
+    return view.vehicles.get(vehicleId)!;
+  }
+
+  /** Queues what a sensor's frame said. Live readings share batches, and `passing` ones give way. */
+  record({ passing, ...change }: SensorChange): Promise<void> {
+    return this.inTurn(() =>
+      this.enqueue([byPhoneClock(change, this.clock.read())], (entries) =>
+        isReadingsWrite(change)
+          ? this.queue.addReading({ ...entries[0]!, passing })
+          : this.queue.add(entries),
+      ),
+    );
+  }
+
+  /** Shows what the server has just done. If the cache is too far behind for that, the next sync does. */
+  amend(change: (scene: OnlineScene) => Vehicle[]): Promise<void> {
+    return this.inTurn(async () => {
+      const { profile } = this.view;
+      const changed =
+        unlessRefused(() =>
+          change({ vehicles: this.cache.vehicles, actor: profile, at: this.now() }),
+        ) ?? [];
+      const lostIds = changed.flatMap((vehicle) =>
+        may(profile, 'see', vehicle) ? [] : vehicle.id,
+      );
+      await this.history.forget(lostIds);
+      await this.cache.amend(changed, lostIds);
+      this.rebuildView(changed.map(({ id }) => id));
     });
   }
 
@@ -120,9 +171,9 @@ export class Replica {
   }
 
   nextUpload(maxChars: number): Promise<Upload & { cursor: string | null }> {
-    return this.turns(() => ({
+    return this.whileOpen(() => ({
       cursor: this.cache.position.cursor,
-      ...this.queue.nextUpload(maxChars),
+      ...this.queue.nextUpload(maxChars, this.serverProtocol),
     }));
   }
 
@@ -136,10 +187,13 @@ export class Replica {
   /** Stores a reply, in the order that leaves a sound state wherever the app dies. */
   absorb(reply: SyncReply, sent: readonly Write[]): Promise<void> {
     return this.inTurn(async () => {
-      const { epoch, skewMs } = this.cache.position;
+      const { epoch } = this.cache.position;
+      const { skewMs } = this.clock.read();
       const lostIds = this.cache.lostIn(reply, sent);
       await this.history.forget(reply.epoch === epoch ? lostIds : undefined);
       await this.cache.absorb(reply, { sent, lostIds }, () => this.history.giveUpRoom());
+      this.clock.noteSync(this.cache.position);
+      this.serverProtocol = reply.protocol;
       await this.queue.settle(reply.results);
 
       const retimedIds = reply.clockSkewMs === skewMs ? [] : vehicleIdsIn(this.unsentWrites());
@@ -154,11 +208,23 @@ export class Replica {
     return this.turns(() => void (this.closed = true));
   }
 
-  private inTurn(task: () => Promise<void>): Promise<void> {
-    return this.turns(async () => {
+  private outdatedSide(): ReplicaState['outdated'] {
+    if (this.cache.position.skippedBy !== undefined) return 'app';
+    const isTooNew = (write: Write): boolean => protocolNeededBy(write) > this.serverProtocol;
+    return this.serverProtocol < PROTOCOL && this.unsentWrites().some(isTooNew) ? 'server' : null;
+  }
+
+  private whileOpen<Result>(task: () => Promise<Result> | Result): Promise<Result> {
+    return this.turns(() => {
       if (this.closed) throw new Refusal('signedOut', 'Sign in first');
+      return task();
+    });
+  }
+
+  private inTurn(task: () => Promise<void>): Promise<void> {
+    return this.whileOpen(async () => {
       await task();
-      this.onChange();
+      this.changes.emit();
     });
   }
 
@@ -166,7 +232,7 @@ export class Replica {
     changes: readonly Change[],
     store: (entries: QueuedWrite[]) => Promise<void>,
   ): Promise<void> {
-    const clock = this.clock();
+    const clock = this.clock.read();
     const view = copyOfView(this.view);
     const queuedTimes = lastQueuedTimes(this.unsentWrites());
     const entries = changes.map((change) => {
@@ -192,15 +258,11 @@ export class Replica {
     const writes = this.unsentWrites().filter(
       ({ vehicleId }) => !vehicleId || stale.has(vehicleId),
     );
-    replayOnView(view, writes, this.clock());
+    replayOnView(view, writes, this.clock.read());
     this.view = view;
   }
 
   private unsentWrites(): Write[] {
     return this.queue.unsent().map(({ write }) => write);
-  }
-
-  private clock(): PhoneClock {
-    return phoneClock(this.device.now(), this.cache.position);
   }
 }

@@ -1,20 +1,7 @@
 import { CLOCK_TOLERANCE_MS } from '../../domain/common/time';
-import type { ClockView } from '../../protocol/clock';
 import type { Change, Write } from '../../protocol/write';
+import type { PhoneTime } from './phoneClock';
 import type { QueuedView } from './queuedView';
-
-export type PhoneClock = ClockView & { syncedAt: number | null };
-
-/** A skew that would put the present before the last sync is out of date: the clock was set since. */
-export function phoneClock(
-  deviceNow: number,
-  { skewMs, syncedAt }: Omit<PhoneClock, 'now'>,
-): PhoneClock {
-  const holds = deviceNow + skewMs >= (syncedAt ?? 0) - CLOCK_TOLERANCE_MS;
-  return holds
-    ? { now: deviceNow + skewMs, skewMs, syncedAt }
-    : { now: deviceNow, skewMs: 0, syncedAt };
-}
 
 const recordOf = ({ type, vehicleId, data }: Change): string =>
   `${type.split('.')[0]}/${vehicleId}/${'id' in data ? data.id : ''}`;
@@ -37,12 +24,12 @@ export function timesOfChange(
   change: Change,
   view: QueuedView,
   queuedTimes: ReadonlyMap<string, number>,
-  { now, skewMs, syncedAt }: PhoneClock,
+  { now, skewMs, syncedAt, jumpedMs }: PhoneTime,
 ): Pick<Write, 'updatedAt' | 'clock'> {
   const afterSeen = Math.min(lastEditSeen(change, view) + 1, now + CLOCK_TOLERANCE_MS);
   const at = Math.max(now, afterSeen, queuedTimes.get(recordOf(change)) ?? 0);
   const updatedAt = new Date(at - skewMs).toISOString();
-  return syncedAt === null ? { updatedAt } : { updatedAt, clock: { skewMs, syncedAt } };
+  return syncedAt === null ? { updatedAt } : { updatedAt, clock: { skewMs, syncedAt, jumpedMs } };
 }
 
 function lastEditSeen(change: Change, { profile, vehicles }: QueuedView): number {

@@ -4,4 +4,11 @@ export type SensorProblem =
   'denied' | 'off' | 'locationOff' | 'unsupported' | 'busy' | 'outOfRange';
 
 /** Every way in which something that a user asked for can fail. Each has its own words. */
-export type Failure = RefusalReason | SensorProblem | 'offline' | 'storageFull' | 'unexpected';
+export type Failure =
+  | RefusalReason
+  | SensorProblem
+  | 'silent'
+  | 'updateServer'
+  | 'offline'
+  | 'storageFull'
+  | 'unexpected';

@@ -15,6 +15,7 @@ const STATUS_OF = {
   sensorOnOwnVehicle: 409,
   tooLarge: 413,
   limitReached: 422,
+  updateApp: 426,
   tooManyRequests: 429,
   serverError: 500,
   mailUnavailable: 503,
@@ -48,4 +49,13 @@ export function parseOrRefuse<Value>(schema: z.ZodType<Value>, input: unknown): 
   if (parsed.success) return parsed.data;
   const { path, message } = parsed.error.issues[0]!;
   throw new Refusal('invalid', path.length > 0 ? `${path.join('.')}: ${message}` : message);
+}
+
+/** The result, or undefined where a rule says no. */
+export function unlessRefused<Result>(attempt: () => Result): Result | undefined {
+  try {
+    return attempt();
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
 }

@@ -11,6 +11,7 @@ import { storedFieldsSchema } from './vehicleFields';
 export const vehicleSchema = storedFieldsSchema.extend({
   id: z.string(),
   ownerId: z.string(),
+  group: z.string().default(''),
   createdAt: z.number(),
   updatedAt: z.number(),
   editedAt: editTimesSchema,

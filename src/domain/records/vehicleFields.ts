@@ -24,6 +24,8 @@ export const storedFieldsSchema = z.object({
   startStop: z.boolean().refine((fitted): boolean => !fitted, START_STOP_REFUSAL),
   capacityAh: z.int().min(10).max(250).nullable(),
   plate: textSchema(0, 20),
+  /** Such as a depot. Empty for none. */
+  group: textSchema(0, 40),
   /** Null until a reading or the owner settles it. */
   systemVolts: z.literal([12, 24]).nullable(),
   /** An imported serial, which pairs only once it is heard over Bluetooth. */
@@ -47,6 +49,7 @@ export const BLANK_VEHICLE_FIELDS: Omit<VehicleFields, 'name' | 'type'> = {
   startStop: false,
   capacityAh: null,
   plate: '',
+  group: '',
   systemVolts: null,
   expectedSerial: null,
 };

@@ -5,6 +5,8 @@ export const generalTexts = defineTexts({
   en: {
     languageName: 'English',
     failure: {
+      updateApp: 'This version of Cranklight is too old for that. Update it.',
+      updateServer: 'The server needs an update before it can do that.',
       invalid: 'That is not valid. Check it and try again.',
       noAccess: 'The vehicle was deleted, or is no longer shared with you.',
       ownerOnly: 'Only the owner can do that.',
@@ -50,7 +52,22 @@ export const generalTexts = defineTexts({
       crashed: 'Everything that you saved is safe.',
       unreadable: 'Your saved data could not be opened. Unlock the phone and try again.',
     },
+    update: {
+      title: 'Update Cranklight',
+      partly:
+        'Some of your data needs a newer version, and is shown as it last was. The rest still syncs.',
+      required: 'This version no longer works with the server.',
+      kept: (count: number) =>
+        `${english.counted(count, 'unsent change is', 'unsent changes are')} kept, and will be sent after the update.`,
+      serverTitle: 'Some changes are waiting',
+      server:
+        'The server is older than this app. They stay on this phone, and are sent once it is updated.',
+    },
     sync: {
+      damaged: (count: number) =>
+        `${english.counted(count, 'change', 'changes')} could not be sent`,
+      damagedHint:
+        'This phone’s storage has damaged what it saved. Check your latest changes, and make any that are missing again.',
       now: 'Sync now',
       upToDate: 'Everything is up to date',
       savedData: 'Showing saved data',
@@ -70,6 +87,8 @@ export const generalTexts = defineTexts({
   de: {
     languageName: 'Deutsch',
     failure: {
+      updateApp: 'Diese Version von Cranklight ist dafür zu alt. Aktualisiere sie.',
+      updateServer: 'Der Server braucht dafür erst ein Update.',
       invalid: 'Das ist ungültig. Prüfe die Eingabe und versuche es erneut.',
       noAccess: 'Das Fahrzeug wurde gelöscht oder wird nicht mehr mit dir geteilt.',
       ownerOnly: 'Das kann nur der Besitzer.',
@@ -117,7 +136,22 @@ export const generalTexts = defineTexts({
       unreadable:
         'Deine Daten ließen sich nicht öffnen. Entsperre das Handy und versuche es erneut.',
     },
+    update: {
+      title: 'Cranklight aktualisieren',
+      partly:
+        'Ein Teil deiner Daten braucht eine neuere Version und bleibt auf dem letzten Stand. Der Rest wird weiter abgeglichen.',
+      required: 'Diese Version arbeitet nicht mehr mit dem Server.',
+      kept: (count) =>
+        `${german.counted(count, 'ungesendete Änderung bleibt', 'ungesendete Änderungen bleiben')} erhalten. Gesendet wird nach dem Update.`,
+      serverTitle: 'Einige Änderungen warten',
+      server:
+        'Der Server ist älter als diese App. Sie bleiben auf dem Handy und werden nach seinem Update gesendet.',
+    },
     sync: {
+      damaged: (count) =>
+        `${german.counted(count, 'Änderung ließ', 'Änderungen ließen')} sich nicht senden`,
+      damagedHint:
+        'Der Speicher dieses Handys hat Gesichertes beschädigt. Prüfe deine letzten Änderungen und wiederhole, was fehlt.',
       now: 'Jetzt synchronisieren',
       upToDate: 'Alles ist aktuell',
       savedData: 'Gespeicherte Daten werden angezeigt',
@@ -137,6 +171,8 @@ export const generalTexts = defineTexts({
   it: {
     languageName: 'Italiano',
     failure: {
+      updateApp: 'Questa versione di Cranklight è troppo vecchia. Aggiornala.',
+      updateServer: 'Per farlo, il server deve prima essere aggiornato.',
       invalid: 'Il dato non è valido. Controllalo e riprova.',
       noAccess: 'Il veicolo è stato eliminato o non è più condiviso con te.',
       ownerOnly: 'Può farlo solo il proprietario.',
@@ -182,7 +218,21 @@ export const generalTexts = defineTexts({
       crashed: 'Tutto ciò che hai salvato è al sicuro.',
       unreadable: 'Non è stato possibile aprire i dati salvati. Sblocca il telefono e riprova.',
     },
+    update: {
+      title: 'Aggiorna Cranklight',
+      partly:
+        'Una parte dei dati richiede una versione più recente e resta com’era. Il resto continua a sincronizzarsi.',
+      required: 'Questa versione non funziona più con il server.',
+      kept: (count) =>
+        `${italian.counted(count, 'modifica non inviata resta', 'modifiche non inviate restano')} sul telefono. L’invio riprende dopo l’aggiornamento.`,
+      serverTitle: 'Alcune modifiche sono in attesa',
+      server:
+        'Il server è più vecchio di questa app. Restano sul telefono e partiranno dopo il suo aggiornamento.',
+    },
     sync: {
+      damaged: (count) => `Impossibile inviare ${italian.counted(count, 'modifica', 'modifiche')}`,
+      damagedHint:
+        'La memoria del telefono ha danneggiato ciò che aveva salvato. Controlla le ultime modifiche e ripeti quelle che mancano.',
       now: 'Sincronizza ora',
       upToDate: 'È tutto aggiornato',
       savedData: 'Stai vedendo i dati salvati',

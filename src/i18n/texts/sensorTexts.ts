@@ -28,8 +28,9 @@ export const sensorTexts = defineTexts({
       unpairEffect: 'The history stays. The sensor can then be paired with any vehicle, by anyone.',
     },
     failure: {
+      silent: 'The sensor stopped sending. Check that Bluetooth is on, and move closer.',
       sensorTaken: SENSOR_TAKEN_REFUSAL as string,
-      sensorMoved: 'The sensor had left this vehicle by then.',
+      sensorMoved: 'The sensor no longer belongs to this vehicle: it was moved or unpaired.',
       sensorOnOwnVehicle: 'This sensor is paired with another of your vehicles.',
     },
   },
@@ -59,8 +60,10 @@ export const sensorTexts = defineTexts({
       unpairEffect: 'Der Verlauf bleibt. Danach kann jeder den Sensor mit einem Fahrzeug koppeln.',
     },
     failure: {
+      silent: 'Der Sensor sendet nicht mehr. Prüfe, ob Bluetooth an ist, und geh näher heran.',
       sensorTaken: 'Sensor ist bei einem anderen Konto registriert',
-      sensorMoved: 'Der Sensor gehörte da nicht mehr zu diesem Fahrzeug.',
+      sensorMoved:
+        'Der Sensor gehört nicht mehr zu diesem Fahrzeug: Er wurde umgezogen oder entkoppelt.',
       sensorOnOwnVehicle: 'Dieser Sensor ist mit einem anderen deiner Fahrzeuge gekoppelt.',
     },
   },
@@ -90,8 +93,9 @@ export const sensorTexts = defineTexts({
       unpairEffect: 'Lo storico resta. Poi chiunque potrà associare il sensore a un veicolo.',
     },
     failure: {
+      silent: 'Il sensore non trasmette più. Controlla che il Bluetooth sia attivo e avvicinati.',
       sensorTaken: 'Sensore registrato su un altro account',
-      sensorMoved: 'Il sensore non era più associato a questo veicolo.',
+      sensorMoved: 'Il sensore non appartiene più a questo veicolo: è stato spostato o dissociato.',
       sensorOnOwnVehicle: 'Questo sensore è associato a un altro tuo veicolo.',
     },
   },

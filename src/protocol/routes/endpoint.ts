@@ -11,6 +11,8 @@ export interface Endpoint {
   querystring?: z.ZodObject;
   body?: z.ZodType;
   reply: z.ZodType;
+  /** How the app reads the reply, where it is more forgiving than the schema. */
+  read?: (body: unknown) => unknown;
 }
 
 export type EndpointTable = Record<string, Endpoint>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LAST_INSTANT } from '../../domain/common/fields';
 import { alertSchema } from '../../domain/records/alert';
-import { syncReplySchema, syncRequestSchema } from '../syncMessages';
+import { readSyncReply, syncReplySchema, syncRequestSchema } from '../syncMessages';
 import { done, vehicleParams, type EndpointTable } from './endpoint';
 
 export const SYNC_ENDPOINTS = {
@@ -18,6 +18,7 @@ export const SYNC_ENDPOINTS = {
     summary: 'Upload queued writes, then download changes',
     body: syncRequestSchema,
     reply: syncReplySchema,
+    read: readSyncReply,
   },
   olderAlerts: {
     method: 'GET',

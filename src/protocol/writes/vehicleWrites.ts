@@ -8,6 +8,7 @@ export const VEHICLE_WRITES = {
   'vehicle.create': writeRule<NewVehicleFields>({
     right: 'editVehicle',
     data: (year) => vehicleFieldsSchema(year).partial().required({ name: true, type: true }),
+    needs: ({ group }) => (group ? 2 : 1),
     // `applyWrite` makes the vehicle, so one that gets this far was there before.
     apply() {
       throw new Refusal('alreadyExists', 'A vehicle with this id exists');
@@ -16,6 +17,7 @@ export const VEHICLE_WRITES = {
   'vehicle.edit': writeRule({
     right: 'editVehicle',
     data: (year) => vehicleFieldsSchema(year).partial(),
+    needs: ({ group }) => (group === undefined ? 1 : 2),
     apply: (vehicle, edit, { at }) => editVehicle(vehicle, edit, at),
   }),
   'vehicle.delete': writeRule({

@@ -14,7 +14,7 @@ import { useWording } from '../../hooks/useWording';
 import { TYPE_SCALE } from '../../lib/theme';
 import type { RouteProps } from '../../navigation/routes';
 import { ENDPOINTS } from '../../protocol/endpoints';
-import { requestSignInCode, signInWithCode } from '../../store/sessionActions';
+import { client } from '../../store/clientStore';
 import { showToast } from '../../store/toastStore';
 
 const typedCodeSchema = z.object({
@@ -27,13 +27,17 @@ const typedCodeSchema = z.object({
 export function EnterCodeScreen({ route, navigation }: RouteProps<'EnterCode'>): ReactElement {
   const { email } = route.params;
   const t = useWording();
-  const resend = useAction(() => requestSignInCode(email).then(() => showToast(t.welcome.resent)));
+  const resend = useAction(() =>
+    client()
+      .session.requestCode(email)
+      .then(() => showToast(t.welcome.resent)),
+  );
   const form = useDraftForm({
     // Never restored: an old code would be sent at once, and cost a try.
     draft: route.key,
     schema: typedCodeSchema,
     initial: { code: '' },
-    save: ({ code }) => signInWithCode(email, code),
+    save: ({ code }) => client().session.signIn(email, code),
   });
 
   const typed = useWatch({ control: form.control, name: 'code' });

@@ -13,8 +13,7 @@ import { useWording } from '../../hooks/useWording';
 import { SPACE } from '../../lib/theme';
 import type { RouteProps } from '../../navigation/routes';
 import { ENDPOINTS } from '../../protocol/endpoints';
-import { useAccountStore } from '../../store/accountStore';
-import { probeLink, requestSignInCode } from '../../store/sessionActions';
+import { client, useAccountStore } from '../../store/clientStore';
 
 const addressSchema = ENDPOINTS.requestCode.body.pick({ email: true });
 
@@ -37,11 +36,11 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactEleme
     initial: { email: '' },
     async save({ email }) {
       setAskedFor(email);
-      await requestSignInCode(email);
+      await client().session.requestCode(email);
       enterCode(email);
     },
   });
-  useEffect(() => void probeLink(), []);
+  useEffect(() => void client().session.probeLink(), []);
 
   const { failure, busy, run } = form.submit;
   const footer = (

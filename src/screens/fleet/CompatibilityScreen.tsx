@@ -19,9 +19,9 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import type { RouteProps } from '../../navigation/routes';
 import { ENDPOINTS } from '../../protocol/endpoints';
-import { useAccountStore } from '../../store/accountStore';
+import { lookUpBatteries } from '../../store/catalogActions';
+import { useAccountStore } from '../../store/clientStore';
 import { currentYear } from '../../store/clockStore';
-import { lookUpBatteries } from '../../store/vehicleActions';
 
 export function CompatibilityScreen({
   route,

@@ -8,7 +8,7 @@ import { Columns } from '../../components/ui/Layout';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { useWording } from '../../hooks/useWording';
 import type { RouteProps } from '../../navigation/routes';
-import { cancelYardRound, startYardRound, useYardStore } from '../../store/yardStore';
+import { account, client, useYardStore } from '../../store/clientStore';
 
 export function YardScreen({ navigation }: RouteProps<'Yard'>): ReactElement {
   const t = useWording();
@@ -16,8 +16,8 @@ export function YardScreen({ navigation }: RouteProps<'Yard'>): ReactElement {
   const outcomes = useYardStore((yard) => yard.outcomes);
   const failure = useYardStore((yard) => yard.failure);
   useEffect(() => {
-    void startYardRound();
-    return cancelYardRound;
+    void account().yard.start();
+    return () => client().session.account?.yard.cancel();
   }, []);
 
   const anyLeft = [...outcomes.values()].some((outcome) => outcome !== 'read');
@@ -27,13 +27,17 @@ export function YardScreen({ navigation }: RouteProps<'Yard'>): ReactElement {
         <Button
           kind="secondary"
           label={t.yard.retryRest}
-          onPress={() => startYardRound({ onlyRest: true })}
+          onPress={() => account().yard.start({ onlyRest: true })}
         />
       )}
       <Button label={t.common.done} onPress={navigation.goBack} />
     </Columns>
   ) : (
-    <Button kind="secondary" label={t.common.cancel} onPress={cancelYardRound} />
+    <Button
+      kind="secondary"
+      label={t.common.cancel}
+      onPress={() => client().session.account?.yard.cancel()}
+    />
   );
   return (
     <Screen title={t.yard.title} haze="good" onBack={navigation.goBack} footer={footer}>

@@ -11,14 +11,14 @@ import { RECENT_ALERTS } from '../../domain/alerts/archiveAlerts';
 import { LAST_INSTANT } from '../../domain/common/fields';
 import { isOpenAlert, newestEpisodeFirst, type Alert } from '../../domain/records/alert';
 import { useAction } from '../../hooks/useAction';
-import { useVehicleData } from '../../hooks/useVehicle';
+import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { fetchOlderAlerts } from '../../store/vehicleActions';
+import { fetchOlderAlerts } from '../../store/batteryActions';
 
 export function AlertsScreen({ vehicleId }: { vehicleId: string }): ReactElement {
   const t = useWording();
   const [filter, setFilter] = useState<'open' | 'all'>('open');
-  const recent = useVehicleData(vehicleId, ({ alerts }) => alerts);
+  const recent = useVehicle(vehicleId, ({ alerts }) => alerts);
   const [older, setOlder] = useState({ alerts: [] as Alert[], more: true });
   const loadOlder = useAction(async () => {
     const page = await fetchOlderAlerts(vehicleId, older.alerts.at(-1)?.episodeAt ?? LAST_INSTANT);

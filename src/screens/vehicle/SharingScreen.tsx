@@ -11,7 +11,7 @@ import { useSheet } from '../../hooks/useSheet';
 import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import type { RouteProps } from '../../navigation/routes';
-import { useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
 import { dismissMember } from '../../store/sharingActions';
 
 export function SharingScreen({ route, navigation }: RouteProps<'Sharing'>): ReactElement {

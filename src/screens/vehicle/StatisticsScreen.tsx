@@ -14,9 +14,9 @@ import { useAction } from '../../hooks/useAction';
 import { useHistory } from '../../hooks/useHistory';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { useAccountStore } from '../../store/accountStore';
+import { useAccountStore } from '../../store/clientStore';
 import { useClockStore } from '../../store/clockStore';
-import { exportReadings } from '../../store/fileActions';
+import { exportReadings } from '../../store/historyActions';
 
 export function StatisticsScreen({ vehicleId }: { vehicleId: string }): ReactElement {
   const { statistics, battery } = useWording();

@@ -1,6 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 import type { DemoVehicle } from '../../../dev/demo/demoVehicle';
 import { loadSampleCatalog } from '../../../dev/demo/seed';
+import { DAY_MS } from '../../../src/domain/common/time';
 import type { Reading } from '../../../src/domain/records/reading';
 import type { VehicleFields } from '../../../src/domain/records/vehicleFields';
 import { freshSerial } from '../../support/samples';
@@ -77,8 +78,10 @@ export async function openPairedVehicle(
   return paired;
 }
 
+export const daysAgo = (days: number) => Date.now() - days * DAY_MS;
+
 export const inDays = (days: number) =>
-  new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
+  new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
 
 export const withFreshSerials = (fleet: DemoVehicle[]) =>
   fleet.map((vehicle) => ({ ...vehicle, serial: freshSerial() }));

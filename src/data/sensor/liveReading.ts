@@ -1,0 +1,95 @@
+import type { Failure } from '../../domain/common/failure';
+import { unlessRefused } from '../../domain/common/refusal';
+import type { Vehicle } from '../../domain/records/vehicle';
+import { SCAN_DURATION_MS, SensorError } from '../../services/sensor/sensorLink';
+import { failureOf } from '../failureOf';
+import type { AccountContext } from '../openAccount';
+import { listenFor } from './readYard';
+import type { Sensors } from './sensors';
+
+export interface LiveState {
+  phase: 'idle' | 'connecting' | 'live' | 'unreadable';
+  /** The vehicle with its newest frame. Its screens show this in place of the stored one. */
+  vehicle: Vehicle | null;
+  failure: Failure | null;
+  /** A charging fault has shown, but has not held long enough to count. */
+  checking: boolean;
+  surfaceCharge: boolean;
+}
+
+export const NOT_CONNECTED: LiveState = {
+  phase: 'idle',
+  vehicle: null,
+  failure: null,
+  checking: false,
+  surfaceCharge: false,
+};
+
+/** The connection behind Read now. */
+export class LiveReading {
+  private turn: AbortController | undefined;
+
+  constructor(
+    private readonly context: AccountContext,
+    private readonly sensors: Sensors,
+  ) {}
+
+  /** Resolves when the connection has ended. What went wrong is in the state. */
+  async start(vehicleId: string): Promise<void> {
+    const { stores, sync } = this.context;
+    const turn = (this.turn = new AbortController());
+    const show = (state: Partial<LiveState>): void => {
+      if (turn === this.turn) stores.live.setState(state);
+    };
+    show({ ...NOT_CONNECTED, phase: 'connecting' });
+    const failure = await this.sensors.turns
+      .take((signal) => this.stream(vehicleId, signal, show), turn)
+      .then(() => null, failureOf);
+    // Values that found no room on the disk are still the newest that the user has.
+    const vehicle = failure === 'storageFull' ? stores.live.getState().vehicle : null;
+    show({ ...NOT_CONNECTED, failure, vehicle });
+    await sync.now();
+  }
+
+  stop(): void {
+    this.turn?.abort();
+    this.turn = undefined;
+    this.context.stores.live.setState(NOT_CONNECTED);
+  }
+
+  private async stream(
+    vehicleId: string,
+    signal: AbortSignal,
+    show: (state: Partial<LiveState>) => void,
+  ): Promise<void> {
+    const { replica } = this.context;
+    const vehicle = replica.vehicle(vehicleId);
+    const serial = vehicle.sensor?.id ?? (await this.pairOnceHeard(vehicle, signal));
+    const connection = this.sensors.connectionTo(vehicleId, serial);
+    const unsubscribe = replica.changes.add(() =>
+      unlessRefused(() => show({ vehicle: connection.vehicle() })),
+    );
+    await connection
+      .stream(signal, {
+        onReading: ({ suspect, surfaceCharge }) =>
+          show({
+            phase: 'live',
+            vehicle: connection.vehicle(),
+            checking: suspect !== null,
+            surfaceCharge,
+          }),
+        onUnreadable: () => show({ phase: 'unreadable' }),
+        onStored: (error) => show({ failure: error ? failureOf(error) : null }),
+      })
+      .finally(unsubscribe);
+  }
+
+  private async pairOnceHeard(vehicle: Vehicle, signal: AbortSignal): Promise<string> {
+    const link = this.context.services.sensorLink;
+    const heard = await listenFor({ link, vehicles: [vehicle], scanMs: SCAN_DURATION_MS, signal });
+    const [sensor] = heard.values();
+    if (!sensor) throw new SensorError('outOfRange');
+    await this.sensors.pair(vehicle.id, sensor, 'kit');
+    return sensor.serial;
+  }
+}

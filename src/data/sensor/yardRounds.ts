@@ -1,0 +1,122 @@
+import { may } from '../../domain/access/rights';
+import type { Failure } from '../../domain/common/failure';
+import { SECOND_MS } from '../../domain/common/time';
+import { HISTORY_SLOT_MS } from '../../domain/readings/keepReadings';
+import type { Vehicle } from '../../domain/records/vehicle';
+import { failureOf } from '../failureOf';
+import type { AccountContext } from '../openAccount';
+import { readYard, type YardOutcome, type YardRound } from './readYard';
+import type { Sensors } from './sensors';
+
+/** A sensor advertises at least once a second, so this hears each several times over. */
+const YARD_SCAN_MS = 5 * SECOND_MS;
+const QUIET_SCAN_MS = 3 * SECOND_MS;
+const QUIET_READS = 3;
+
+export interface YardState {
+  phase: 'scanning' | 'reading' | 'finished';
+  heard: number;
+  visited: number;
+  readingId: string | null;
+  outcomes: ReadonlyMap<string, YardOutcome>;
+  failure: Failure | null;
+}
+
+export const ROUND_BEGUN: YardState = {
+  phase: 'scanning',
+  heard: 0,
+  visited: 0,
+  readingId: null,
+  outcomes: new Map(),
+  failure: null,
+};
+
+/** Reading many sensors in turn: Read all nearby, and the quiet read when the app opens. */
+export class YardRounds {
+  private turn: AbortController | undefined;
+
+  constructor(
+    private readonly context: AccountContext,
+    private readonly sensors: Sensors,
+  ) {}
+
+  /** Reads every sensor nearby or, with `onlyRest`, those that the last round did not read. */
+  async start({ onlyRest = false } = {}): Promise<void> {
+    const { stores, sync } = this.context;
+    const outcomes = new Map(onlyRest ? stores.yard.getState().outcomes : []);
+    const vehicles = this.vehiclesToListenFor().filter(({ id }) => outcomes.get(id) !== 'read');
+    for (const { id } of vehicles) outcomes.set(id, 'cancelled');
+
+    const turn = (this.turn = new AbortController());
+    const show = (state: Partial<YardState>): void => {
+      if (turn === this.turn) stores.yard.setState(state);
+    };
+    let visited = 0;
+    show(ROUND_BEGUN);
+    const failure = await this.read(turn, {
+      vehicles,
+      scanMs: YARD_SCAN_MS,
+      onHeard: (heard) => show({ heard }),
+      onReading: (readingId) => show({ phase: 'reading', readingId, visited: ++visited }),
+      onOutcome: (ids, outcome) => ids.forEach((id) => outcomes.set(id, outcome)),
+    });
+    show({ phase: 'finished', outcomes, failure });
+    await sync.now();
+  }
+
+  cancel(): void {
+    this.turn?.abort();
+  }
+
+  close(): void {
+    this.cancel();
+    this.turn = undefined;
+    this.context.stores.yard.setState(ROUND_BEGUN);
+  }
+
+  /** Reads the nearest few sensors without a tap. It never prompts, and gives way to the user. */
+  async readNearbyQuietly(): Promise<void> {
+    const { replica, services, sync } = this.context;
+    if (!(await services.sensorLink.isPermitted()) || !this.sensors.turns.idle) return;
+    const vehicles = this.vehiclesToListenFor().filter(
+      ({ battery }) => replica.now() - (battery.latest?.takenAt ?? 0) >= HISTORY_SLOT_MS,
+    );
+    if (vehicles.length === 0) return;
+    // Nobody asked for this reading, so nobody is told that Bluetooth is off.
+    await this.read(new AbortController(), { vehicles, scanMs: QUIET_SCAN_MS, most: QUIET_READS });
+    await sync.now();
+  }
+
+  /** Those with a sensor, or expecting one. */
+  private vehiclesToListenFor(): Vehicle[] {
+    const { vehicles, profile } = this.context.replica.state();
+    return [...vehicles.values()].filter((vehicle) =>
+      vehicle.sensor
+        ? may(profile, 'readUnasked', vehicle)
+        : vehicle.expectedSerial !== null && may(profile, 'pairSensor', vehicle),
+    );
+  }
+
+  private read(
+    turn: AbortController,
+    round: Omit<YardRound, 'link' | 'signal' | 'connectionTo' | 'pairExpected'>,
+  ): Promise<Failure | null> {
+    const { sensors } = this;
+    const job = (signal: AbortSignal): Promise<void> =>
+      readYard({
+        ...round,
+        signal,
+        link: this.context.services.sensorLink,
+        connectionTo: (vehicleId, serial) => sensors.connectionTo(vehicleId, serial),
+        pairExpected: ({ id }, sensor) =>
+          sensors.pair(id, sensor, 'kit').then(
+            () => null,
+            (error: unknown) =>
+              ['sensorTaken', 'sensorOnOwnVehicle'].includes(failureOf(error))
+                ? 'sensorTaken'
+                : 'pairingNeedsLink',
+          ),
+      });
+    return sensors.turns.take(job, turn).then(() => null, failureOf);
+  }
+}

@@ -1,0 +1,111 @@
+import type { EndpointInput, EndpointReply } from '../../protocol/endpoints';
+import { applyOnlineChange, type OnlineChangeName } from '../../protocol/onlineChanges';
+import { pageSizes, splitByProtocol } from '../../protocol/syncMessages';
+import { protocolNeededBy, type Change } from '../../protocol/write';
+import { Unreachable } from '../api/apiClient';
+import type { AccountState } from '../clientContext';
+import { failureOf } from '../failureOf';
+import { oneAtATime } from '../oneAtATime';
+import type { AccountContext } from '../openAccount';
+import { scaleAfterRound, scaleAfterTimeout } from './pace';
+
+/** Brings a replica and the server level. Each page is kept, so a poor link still makes progress. */
+export class SyncLoop {
+  private pageScale = 1;
+  private waiting: Promise<void> | null = null;
+  private closed = false;
+  private readonly turns = oneAtATime();
+
+  constructor(private readonly context: Omit<AccountContext, 'sync'>) {}
+
+  /** Uploads the queue and downloads changes, with the history that is on screen. Rejects if it fails. */
+  run(): Promise<void> {
+    // A run that is under way may have missed the caller's write. All who ask meanwhile share the next.
+    return (this.waiting ??= this.turns(async () => {
+      this.waiting = null;
+      while (await this.round('watched'));
+    }));
+  }
+
+  /** Never rejects: what went wrong shows in `link`, and the queue waits for the next try. */
+  async now(): Promise<void> {
+    const { stores } = this.context;
+    await this.run().then(() => {
+      if (stores.account.getState().inForeground) this.fillHistory().catch(failureOf);
+    }, failureOf);
+  }
+
+  /** Resolves once the changes are safe on the phone, link or no link. */
+  async save(changes: readonly Change[]): Promise<void> {
+    await this.context.replica.submit(changes);
+    void this.now();
+  }
+
+  /**
+   * For a change that only the server can decide. The queue goes first: it may hold the vehicle.
+   * Once the server agrees, the change shows even if the sync after it fails.
+   */
+  async changeOnServer<Name extends OnlineChangeName>(
+    name: Name,
+    input: EndpointInput<Name>,
+  ): Promise<EndpointReply<Name>> {
+    const { api, replica } = this.context;
+    if (replica.state().unsent.length > 0) await this.run();
+    const reply = await this.turns(async () => {
+      const answer = await api(name, input);
+      await replica.amend((scene) => applyOnlineChange(name, input, scene));
+      return answer;
+    });
+    void this.now();
+    return reply;
+  }
+
+  /** Downloads the other histories that fit. It lets any sync go first between its pages. */
+  async fillHistory(): Promise<void> {
+    let more = this.context.replica.missingHistory('all').length > 0;
+    while (more) more = await this.turns(() => this.round('all'));
+  }
+
+  close(): void {
+    this.closed = true;
+  }
+
+  /** One request and its reply. True if there is more to send or fetch. */
+  private async round(reach: 'watched' | 'all'): Promise<boolean> {
+    const { api, replica, services } = this.context;
+    const { pageScale } = this;
+    const { cursor, writes, chars, more } = await replica.nextUpload(
+      pageSizes(pageScale).uploadChars,
+    );
+    const history = replica.missingHistory(reach);
+    const sentAt = new Date(services.now()).toISOString();
+    const body = { cursor, sentAt, pageScale, history, ...splitByProtocol(writes) };
+
+    const reply = await api('sync', { body }).catch((error: unknown) => {
+      if (error instanceof Unreachable && error.timedOut) {
+        this.pageScale = scaleAfterTimeout(pageScale);
+      }
+      const failure = failureOf(error);
+      this.noteLink(failure === 'offline' || failure === 'updateApp' ? failure : 'serverError');
+      throw error;
+    });
+    this.pageScale = scaleAfterRound(pageScale, chars, reply, services.now() - Date.parse(sentAt));
+    // An older server answers only as far as it understands.
+    const answered = writes.slice(0, reply.results.length);
+    await replica.absorb(reply, answered);
+    this.noteLink('online');
+
+    // A server that has less history than the phone believes would be asked for ever.
+    const stalled =
+      history.length > 0 && reply.history.every((page) => page.toVersion <= page.fromVersion);
+    const passedOver = writes.some((write) => protocolNeededBy(write) > reply.protocol);
+    return (
+      more || passedOver || reply.more || (!stalled && replica.missingHistory(reach).length > 0)
+    );
+  }
+
+  private noteLink(link: AccountState['link']): void {
+    const { account } = this.context.stores;
+    if (!this.closed && link !== account.getState().link) account.setState({ link });
+  }
+}

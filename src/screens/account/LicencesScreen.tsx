@@ -1,0 +1,3 @@
+export function LicencesScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DepotWatchScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PeopleScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReplacementsScreen(): null {
+  return null;
+}

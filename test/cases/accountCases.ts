@@ -1,0 +1,18 @@
+import { freshAddress } from '../support/headlessPhone';
+import type { ApiCases } from './apiCase';
+
+export const accountCases: ApiCases = {
+  routes: [
+    ['requestCode', 'anyone', () => ({ body: { email: freshAddress(), language: 'de' } })],
+    [
+      'verifyCode',
+      'anyone',
+      ({ phones }) => ({ body: { email: phones.owner.email, code: '000000' } }),
+      400,
+    ],
+    ['signOut', 'signedIn'],
+    ['signOutOthers', 'signedIn'],
+    ['deleteAccount', 'signedIn'],
+    ['catalog', 'signedIn', () => ({ querystring: { make: 'Fiat', model: 'Panda', year: 2010 } })],
+  ],
+};

@@ -1,0 +1,24 @@
+import { sampleDeadline } from '../support/samples';
+import type { ApiCases } from './apiCase';
+
+export const deadlineCases: ApiCases = {
+  writes: [
+    ['reminder.create', 'members', () => sampleDeadline()],
+    ['reminder.create', 'members', ({ ownersDeadline }) => ownersDeadline, 409],
+    ['reminder.edit', 'managers', ({ ownersDeadline }) => ownersDeadline],
+    ['reminder.edit', 'members', ({ viewersDeadline }) => viewersDeadline],
+    ['reminder.complete', 'managers', ({ ownersDeadline }) => ({ id: ownersDeadline.id })],
+    ['reminder.complete', 'members', ({ viewersDeadline }) => ({ id: viewersDeadline.id })],
+    ['reminder.delete', 'managers', ({ viewersDeadline }) => ({ id: viewersDeadline.id })],
+    [
+      'profile.edit',
+      'signedIn',
+      ({ phones }) => ({
+        ...phones.owner.session.profile,
+        displayName: 'Impostor',
+        notifyPrefs: { lowCharge: false },
+        pushToken: 't',
+      }),
+    ],
+  ],
+};

@@ -1,0 +1,3 @@
+import type { ApiCases } from './apiCase';
+
+export const reportCases: ApiCases = {};
