@@ -72,6 +72,11 @@ export const TYPE_SCALE = {
   caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** Body text doubles. Larger text grows only to that same size, or by 30 % if that is more. */
+export function maxTextScaleOf(fontSize: number): number {
+  return Math.min(2, Math.max(1.3, (2 * TYPE_SCALE.body.fontSize) / fontSize));
+}
+
 export const SPACE = { margin: 20, card: 14, gap: 12, tight: 8, hair: 2 } as const;
 export const RADII = { input: 10, button: 12, card: 16, sheet: 28 } as const;
 export const TOUCH_SIZE = 44;

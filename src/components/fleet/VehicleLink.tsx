@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../lib/theme';
+import { useAccountStore } from '../../store/clientStore';
 import { Icon } from '../ui/Icon';
 import { Inline } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -9,22 +10,29 @@ import { Touchable } from '../ui/Touchable';
 
 interface VehicleLinkProps {
   vehicleId: string;
-  name: string;
+  name?: string;
   tab: 'alerts' | 'deadlines';
 }
 
 /** Heads a card in a list across the fleet, and leads to its vehicle. */
-export function VehicleLink({ vehicleId, name, tab }: VehicleLinkProps): ReactElement {
+export function VehicleLink({ vehicleId, tab }: VehicleLinkProps): ReactElement {
   const navigation = useNavigation();
+  const name = useAccountStore(({ vehicles }) => vehicles.get(vehicleId)?.name);
+  const plate = useAccountStore(({ vehicles }) => vehicles.get(vehicleId)?.plate);
   return (
     <Touchable
       style={styles.link}
       onPress={() => navigation.navigate('Vehicle', { vehicleId, screen: tab })}
     >
       <Inline gap="hair">
-        <Text variant="button" tone="middling">
-          {name}
-        </Text>
+        <Inline wrap style={styles.words}>
+          <Text variant="button">{name}</Text>
+          {plate ? (
+            <Text variant="label" tone="second">
+              {plate}
+            </Text>
+          ) : null}
+        </Inline>
         <Icon name="right" tone="middling" size={16} />
       </Inline>
     </Touchable>
@@ -33,4 +41,5 @@ export function VehicleLink({ vehicleId, name, tab }: VehicleLinkProps): ReactEl
 
 const styles = StyleSheet.create({
   link: { marginVertical: -SPACE.gap },
+  words: { flexShrink: 1, alignItems: 'baseline', rowGap: 0 },
 });

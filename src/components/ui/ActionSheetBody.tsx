@@ -3,7 +3,7 @@ import type { Action } from '../../hooks/useAction';
 import { useWording } from '../../hooks/useWording';
 import { FailureBanner } from './Banner';
 import { Button } from './Button';
-import { SheetBody } from './Sheet';
+import { SheetBody, useSheetLock } from './Sheet';
 
 interface ActionSheetBodyProps {
   action: Action<[]>;
@@ -13,7 +13,10 @@ interface ActionSheetBodyProps {
   children: ReactNode;
 }
 
-/** The content of a sheet that ends in Cancel and one action, with that action's failure. */
+/**
+ * The content of a sheet that ends in Cancel and one action, with that action's failure. An action
+ * that has begun cannot be called back, so the sheet stays until it ends.
+ */
 export function ActionSheetBody({
   action,
   label,
@@ -22,10 +25,17 @@ export function ActionSheetBody({
   children,
 }: ActionSheetBodyProps): ReactElement {
   const t = useWording();
+  useSheetLock(action.busy);
   return (
     <SheetBody
       buttons={[
-        <Button key="cancel" kind="secondary" label={t.common.cancel} onPress={onCancel} />,
+        <Button
+          key="cancel"
+          kind="secondary"
+          label={t.common.cancel}
+          disabled={action.busy}
+          onPress={onCancel}
+        />,
         <Button
           key="act"
           kind={danger ? 'danger' : 'primary'}

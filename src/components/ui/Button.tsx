@@ -27,11 +27,17 @@ export function Button({
   kind = 'primary',
   icon,
   busy,
-}: ButtonProps): ReactElement {
+  disabled,
+}: ButtonProps & { disabled?: boolean }): ReactElement {
   const styles = useStyles();
   const tone = TONE_OF_KIND[kind];
   return (
-    <Touchable onPress={onPress} aria-busy={busy} style={[styles.button, styles[kind]]}>
+    <Touchable
+      onPress={onPress}
+      aria-busy={busy}
+      disabled={disabled}
+      style={[styles.button, styles[kind]]}
+    >
       <ButtonMark icon={icon} busy={busy} tone={tone} />
       <Text variant="button" tone={tone} centered>
         {label}

@@ -13,6 +13,7 @@ interface Question {
   confirmLabel: string;
   danger?: boolean;
   onConfirm: () => Promise<unknown>;
+  /** Warnings. They come first, so that a small screen cannot hide them. */
   children?: ReactNode;
 }
 
@@ -49,8 +50,8 @@ export function Confirmation({
       danger={danger}
       onCancel={onCancel}
     >
-      <Text tone="second">{effect}</Text>
       {children}
+      <Text tone="second">{effect}</Text>
     </ActionSheetBody>
   );
 }

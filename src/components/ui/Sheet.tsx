@@ -1,15 +1,36 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { stylesFromPalette } from '../../hooks/usePalette';
 import { COLUMN, MOTION_MS, RADII, SPACE } from '../../lib/theme';
 import { Columns, Stack } from './Layout';
+import { shieldTap, TapShield } from './TapShield';
 import { Text } from './Text';
 
 export interface SheetControl {
   open: boolean;
   onClose: () => void;
+}
+
+const LockContext = createContext<(locked: boolean) => void>(() => undefined);
+
+/** While `locked`, neither the scrim nor the back gesture closes the sheet that this is in. */
+export function useSheetLock(locked: boolean): void {
+  const setLocked = use(LockContext);
+  useLayoutEffect(() => {
+    if (!locked) return;
+    setLocked(true);
+    return () => setLocked(false);
+  }, [locked, setLocked]);
 }
 
 /** Slides up over the screen. Its children are mounted afresh each time that it opens. */
@@ -21,6 +42,10 @@ export function Sheet({
 }: SheetControl & { title: string; children: ReactNode }): ReactElement | null {
   const [shown, setShown] = useState(open);
   if (open && !shown) setShown(true);
+  const [locked, setLocked] = useState(false);
+  function dismiss(): void {
+    if (!locked) onClose();
+  }
 
   useEffect(() => {
     if (open || !shown) return;
@@ -34,15 +59,16 @@ export function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
       aria-label={title}
     >
-      <SlidingPanel open={open} onClose={onClose}>
+      <SlidingPanel open={open} onClose={dismiss}>
         <Text variant="figure" role="heading" style={layout.title}>
           {title}
         </Text>
-        {children}
+        <LockContext value={setLocked}>{children}</LockContext>
       </SlidingPanel>
+      <TapShield />
     </Modal>
   );
 }
@@ -74,7 +100,10 @@ function SlidingPanel({
         aria-hidden
         style={[styles.scrim, fade]}
         onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
+        onResponderRelease={(tap) => {
+          shieldTap(tap);
+          onClose();
+        }}
       />
       <Animated.View
         style={[styles.panel, { paddingBottom: bottom }, !open && layout.leaving, slide]}

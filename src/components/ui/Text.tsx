@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
-import { TYPE_SCALE, type Tone } from '../../lib/theme';
+import { maxTextScaleOf, TYPE_SCALE, type Tone } from '../../lib/theme';
 
 interface StyledTextProps extends TextProps {
   variant?: keyof typeof TYPE_SCALE;
@@ -22,8 +22,7 @@ export function Text({
   const color = usePalette()[tone];
   return (
     <NativeText
-      // Large figures are easy to read already, and would crowd out the words beside them.
-      maxFontSizeMultiplier={TYPE_SCALE[variant].fontSize >= 20 ? 1.3 : 2}
+      maxFontSizeMultiplier={maxTextScaleOf(TYPE_SCALE[variant].fontSize)}
       style={[
         styles.shrinks,
         styles[variant],

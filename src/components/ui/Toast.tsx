@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { stylesFromPalette } from '../../hooks/usePalette';
 import { RADII, SPACE } from '../../lib/theme';
-import { useToastStore } from '../../store/toastStore';
+import { runToastAction, useToastStore } from '../../store/toastStore';
+import { Button } from './Button';
 import { Text } from './Text';
 
 /** Just below the header, where neither the keyboard nor a pinned button is. */
@@ -14,14 +15,18 @@ export function Toast(): ReactElement {
   const styles = useStyles();
   const { toast, spoken } = useToastStore();
   const top = useSafeAreaInsets().top + CLEARANCE;
-  useAnnouncement(toast);
+  useAnnouncement(toast?.text);
   useAnnouncement(spoken);
+  const action = toast?.action;
   return (
     <View role="status" style={[styles.place, { top }]}>
-      {toast !== null && (
-        <Text variant="row" centered style={styles.toast}>
-          {toast}
-        </Text>
+      {toast && (
+        <View style={[styles.toast, !action && styles.passive]}>
+          <Text variant="row" centered={!action} style={styles.text}>
+            {toast.text}
+          </Text>
+          {action && <Button label={action.label} onPress={() => runToastAction(action)} />}
+        </View>
       )}
     </View>
   );
@@ -33,14 +38,16 @@ const useStyles = stylesFromPalette((palette) => ({
     left: SPACE.margin,
     right: SPACE.margin,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
-    paddingHorizontal: SPACE.margin,
-    paddingVertical: SPACE.gap,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: 4,
     borderRadius: RADII.card,
-    overflow: 'hidden',
-    color: palette.page,
     backgroundColor: palette.main,
   },
+  passive: { pointerEvents: 'none' },
+  text: { paddingHorizontal: SPACE.card, paddingVertical: SPACE.tight, color: palette.page },
 }));

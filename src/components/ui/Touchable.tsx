@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_SIZE } from '../../lib/theme';
+import { shieldTap } from './TapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => unknown;
@@ -18,8 +19,16 @@ export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactEle
   return (
     <Pressable
       role="button"
-      onPress={() => onPress()}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPress={(event) => {
+        shieldTap(event);
+        onPress();
+      }}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
       {...rest}
     />
   );
@@ -28,4 +37,5 @@ export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactEle
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
   pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.4 },
 });

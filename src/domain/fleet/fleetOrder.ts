@@ -1,8 +1,8 @@
-import { looseText } from '../common/fields';
 import { isOpenAlert } from '../records/alert';
-import { knownSerialOf, type Vehicle } from '../records/vehicle';
+import type { Vehicle } from '../records/vehicle';
 import type { VehicleType } from '../records/vehicleFields';
 import { verdictOf, VERDICTS, type Verdict } from '../verdict/verdict';
+import { vehicleMatcher } from './vehicleSearch';
 
 /** From this many vehicles on, the list gets totals, search and fleet actions. */
 export const FLEET_CONTROLS_FROM = 5;
@@ -54,15 +54,11 @@ export function filterFleet(
   ranked: readonly RankedVehicle[],
   filter: FleetFilter,
 ): RankedVehicle[] {
-  const search = looseText(filter.search);
-  const isFound = (vehicle: Vehicle): boolean =>
-    [vehicle.name, vehicle.plate, knownSerialOf(vehicle) ?? ''].some((text) =>
-      looseText(text).includes(search),
-    );
+  const isFound = vehicleMatcher(filter.search);
   return ranked.filter(
     ({ vehicle, standing }) =>
       (filter.standing ?? standing) === standing &&
       (filter.type ?? vehicle.type) === vehicle.type &&
-      (search === '' || isFound(vehicle)),
+      isFound(vehicle),
   );
 }

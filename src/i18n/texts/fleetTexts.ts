@@ -3,6 +3,7 @@ import { defineTexts } from '../defineTexts';
 
 export const fleetTexts = defineTexts({
   en: {
+    common: { undo: 'Undo' },
     fleet: {
       title: 'Vehicles',
       empty: 'No vehicles yet',
@@ -33,6 +34,7 @@ export const fleetTexts = defineTexts({
     },
   },
   de: {
+    common: { undo: 'Rückgängig' },
     fleet: {
       title: 'Fahrzeuge',
       empty: 'Noch keine Fahrzeuge',
@@ -63,6 +65,7 @@ export const fleetTexts = defineTexts({
     },
   },
   it: {
+    common: { undo: 'Ripristina' },
     fleet: {
       title: 'Veicoli',
       empty: 'Ancora nessun veicolo',
