@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import cors from '@fastify/cors';
 import fastify from 'fastify';
 import PostalMime from 'postal-mime';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import type { ReceivedMail } from './receivedMail';
 
 export interface Mailbox {
@@ -15,23 +15,31 @@ export interface Mailbox {
   mails: ReceivedMail[];
   /** While this is set, every recipient is refused with it. */
   refusal: { responseCode: number; message: string } | null;
+  /** While this is set, a mail is kept at once, and acknowledged only when it settles. */
+  acknowledgeAfter: Promise<unknown> | null;
   stop(): Promise<void>;
 }
 
 /** A real SMTP server on loopback that keeps what it receives. */
-export async function startMailbox(readerOrigins: string[] = []): Promise<Mailbox> {
+export async function startMailbox(
+  readerOrigins: string[] = [],
+  smtpOptions: SMTPServerOptions = {},
+): Promise<Mailbox> {
   let received = 0;
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    ...smtpOptions,
     onRcptTo: (_address, _session, done) =>
       done(mailbox.refusal && Object.assign(new Error(), mailbox.refusal)),
     async onData(stream, { envelope }, done) {
-      const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
+      const { subject = '', text = '', ...mail } = await PostalMime.parse(await buffer(stream));
+      const headers = Object.fromEntries(mail.headers.map(({ key, value }) => [key, value]));
       for (const { address: to } of envelope.rcptTo) {
-        mailbox.mails.unshift({ id: ++received, at: Date.now(), to, subject, text });
+        mailbox.mails.unshift({ id: ++received, at: Date.now(), to, subject, text, headers });
       }
+      await mailbox.acknowledgeAfter;
       done();
     },
   });
@@ -48,6 +56,7 @@ export async function startMailbox(readerOrigins: string[] = []): Promise<Mailbo
     url: await web.listen({ host: '127.0.0.1', port: 0 }),
     mails: [],
     refusal: null,
+    acknowledgeAfter: null,
     async stop() {
       await Promise.all([web.close(), new Promise<void>((resolve) => smtp.close(() => resolve()))]);
     },

@@ -4,6 +4,8 @@ export interface ReceivedMail {
   to: string;
   subject: string;
   text: string;
+  /** By their names in lower case. */
+  headers: Record<string, string>;
 }
 
 /** Takes mails newest first. */

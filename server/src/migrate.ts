@@ -1,15 +1,14 @@
 import { fileURLToPath } from 'node:url';
 import type { Pool } from 'pg';
 import Postgrator from 'postgrator';
-import { inTransaction } from './database/pool';
+import { inLongTransaction } from './database/pool';
 
 // This file lies as deep in src as the bundle does in dist, so the path holds for both.
 const MIGRATIONS = fileURLToPath(new URL('../migrations', import.meta.url)).replaceAll('\\', '/');
 
 /** All or nothing, and under a lock, so that servers can start together. */
 export function migrate(pool: Pool, upTo = 'max'): Promise<void> {
-  return inTransaction(pool, async (db) => {
-    await db.query('set local statement_timeout = 0');
+  return inLongTransaction(pool, async (db) => {
     await db.query(`select pg_advisory_xact_lock(hashtext('migrations'))`);
     const runner = new Postgrator({
       driver: 'pg',

@@ -20,10 +20,17 @@ async function startProcess() {
 const phoneAt = async (server: ServerProcess, email?: string) =>
   HeadlessPhone.launch(server, await backend.session(email));
 
-/** Starts a sync and holds it inside its transaction: vehicles written, readings not yet. */
+await backend.rows(`
+  create function stall() returns trigger language plpgsql set lock_timeout = 0
+    as 'begin perform pg_advisory_xact_lock_shared(hashtext(new.owner_id::text)); return null; end';
+  create trigger stall after insert or update on vehicles for each row execute function stall()`);
+
+/** Starts a sync and holds it inside its transaction, just after it has written a vehicle. */
 async function stalledSync(phone: HeadlessPhone) {
   const blocker = await backend.context.pool.connect();
-  await blocker.query('begin; lock readings in share mode');
+  await blocker.query(
+    `begin; select pg_advisory_xact_lock(hashtext('${phone.session.profile.id}'))`,
+  );
   const outcome = phone.sync().then(
     () => 'synced',
     () => 'failed',

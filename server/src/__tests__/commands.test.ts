@@ -1,18 +1,17 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import getPort from 'get-port';
-import { afterAll, describe, expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { HeadlessPhone } from '../../../test/support/headlessPhone';
 import { freshSerial } from '../../../test/support/samples';
+import { folderForSuite } from '../../../test/support/scratchFolder';
 import { runServerCommand, spawnServer } from '../../../test/support/serverProcess';
 import { backendForSuite, rawCall } from '../../../test/support/serverSuite';
 import { readCatalogFile } from '../catalog/catalogFile';
 
 const backend = await backendForSuite();
 const admin = (...args: string[]) => runServerCommand('admin', args, backend.environment);
-const folder = mkdtempSync(join(tmpdir(), 'cranklight-'));
-afterAll(() => rmSync(folder, { recursive: true }));
+const folder = folderForSuite();
 
 describe('the server', () => {
   test.each([

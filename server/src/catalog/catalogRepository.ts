@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import { makeKeyOf } from '../../../src/domain/catalog/matchCatalog';
 import type { CatalogEntry } from '../../../src/domain/records/catalogEntry';
-import { inTransaction, rowsOf, type Queryable } from '../database/pool';
+import { inLongTransaction, rowsOf, type Queryable } from '../database/pool';
 
 export function catalogOfMake(db: Queryable, make: string): Promise<CatalogEntry[]> {
   return rowsOf(
@@ -16,7 +16,7 @@ export function catalogOfMake(db: Queryable, make: string): Promise<CatalogEntry
 /** Readers see the old catalog until the whole new one is in. */
 export function replaceCatalog(pool: Pool, entries: readonly CatalogEntry[]): Promise<void> {
   const rows = entries.map((entry) => ({ ...entry, makeKey: makeKeyOf(entry.make) }));
-  return inTransaction(pool, async (db) => {
+  return inLongTransaction(pool, async (db) => {
     await db.query('lock catalog_entries in exclusive mode');
     await db.query('delete from catalog_entries');
     await db.query(

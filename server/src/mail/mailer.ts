@@ -1,10 +1,12 @@
 import { createTransport } from 'nodemailer';
+import { MINUTE_MS, SECOND_MS } from '../../../src/domain/common/time';
 import type { ServerSettings } from '../settings';
 
 /** Plain text, so that nothing a user typed can become markup. */
 export interface Letter {
   subject: string;
   text: string;
+  headers?: Record<string, string>;
 }
 
 export interface Mailer {
@@ -13,18 +15,32 @@ export interface Mailer {
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
-/** Short enough for a failed sign-in mail to be reported before the phone gives up. */
-const SMTP_TIMEOUT_MS = 8000;
+/** A server that acknowledges late has still delivered, so giving up early would send a mail twice. */
+export const SMTP_ANSWER_MS = 2 * MINUTE_MS;
+
+/** A server that cannot be reached is reported before the phone stops waiting for its code. */
+const SMTP_TIMEOUTS_MS = {
+  dnsTimeout: 8 * SECOND_MS,
+  connectionTimeout: 8 * SECOND_MS,
+  greetingTimeout: 30 * SECOND_MS,
+  socketTimeout: SMTP_ANSWER_MS,
+};
+
+/** Keeps out-of-office replies away. */
+const SENT_BY_A_PROGRAM = { 'Auto-Submitted': 'auto-generated' };
 
 export function createMailer({
   SMTP_URL,
   MAIL_FROM,
 }: Pick<ServerSettings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
-  const transport = createTransport(withSafeDefaults(SMTP_URL));
+  const transport = createTransport(withSafeDefaults(SMTP_URL), {
+    from: MAIL_FROM,
+    headers: SENT_BY_A_PROGRAM,
+  });
   return {
     async send(address, letter) {
       // As an object, since a comma in a string would make two recipients.
-      await transport.sendMail({ from: MAIL_FROM, to: { name: '', address }, ...letter });
+      await transport.sendMail({ to: { name: '', address }, ...letter });
     },
   };
 }
@@ -33,8 +49,8 @@ export function createMailer({
 export function withSafeDefaults(smtpUrl: string): string {
   const url = new URL(smtpUrl);
   url.searchParams.set(LOOPBACK.test(url.hostname) ? 'ignoreTLS' : 'requireTLS', 'true');
-  for (const timeout of ['connectionTimeout', 'greetingTimeout', 'socketTimeout', 'dnsTimeout']) {
-    url.searchParams.set(timeout, String(SMTP_TIMEOUT_MS));
+  for (const [timeout, ms] of Object.entries(SMTP_TIMEOUTS_MS)) {
+    if (!url.searchParams.has(timeout)) url.searchParams.set(timeout, String(ms));
   }
   return url.href;
 }
