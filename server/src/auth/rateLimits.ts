@@ -20,6 +20,7 @@ const RATE_LIMITS = {
   invitesSent: { most: 100, withinMs: HOUR_MS },
   invitesToOneAddress: { most: 30, withinMs: HOUR_MS },
   invitesReceived: { most: 60, withinMs: HOUR_MS },
+  reports: { most: 30, withinMs: HOUR_MS },
 } as const;
 
 type RateRule = keyof typeof RATE_LIMITS;

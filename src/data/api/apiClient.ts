@@ -36,6 +36,45 @@ interface AnyInput {
   body?: unknown;
 }
 
+/** What the proxy before our server answers while the server is down. */
+const GATEWAY_STATUSES = [502, 503, 504];
+
+function headersFor(token: string | undefined): Record<string, string> {
+  return { [APP_VERSION_HEADER]: APP_VERSION, ...(token && { authorization: `Bearer ${token}` }) };
+}
+
+/** A captive portal answers too, with any status. Only a body of our own shape is believed. */
+async function errorIn(response: Response): Promise<Error> {
+  const ours = errorReplySchema.safeParse(await response.json().catch(() => null)).data;
+  if (ours) {
+    const { reason, message, ...particulars } = ours;
+    return message === NO_SUCH_ROUTE
+      ? new OlderServer()
+      : new Refusal(reason, message, particulars);
+  }
+  return GATEWAY_STATUSES.includes(response.status)
+    ? new Refusal('serverError', 'The server is down')
+    : new Error(`Something else answered, with status ${response.status}`);
+}
+
+async function withinTimeout<Result>(
+  exchange: (signal: AbortSignal) => Promise<Result>,
+  cancel?: AbortSignal,
+): Promise<Result> {
+  const request = new AbortController();
+  const abort = (): void => request.abort();
+  const timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+  cancel?.addEventListener('abort', abort);
+  try {
+    return await exchange(request.signal);
+  } catch (cause) {
+    if (cause instanceof Refusal || cause instanceof OlderServer) throw cause;
+    throw new Unreachable(request.signal.aborted, { cause });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
 export function createApiClient(
   apiUrl: string,
   network: Pick<Network, 'fetch'>,
@@ -49,34 +88,45 @@ export function createApiClient(
     const response = await network.fetch(apiUrl + pathOf(endpoint, input), {
       method: endpoint.method,
       headers: {
-        [APP_VERSION_HEADER]: APP_VERSION,
-        ...(token && { authorization: `Bearer ${token}` }),
+        ...headersFor(token),
         ...(endpoint.body && { 'content-type': 'application/json' }),
       },
       body: endpoint.body && JSON.stringify(input.body),
       signal,
     });
-    // A captive portal answers too, with any status. Only a body of our own shape is believed.
+    if (!response.ok) throw await errorIn(response);
     const body: unknown = await response.json();
-    if (response.ok) return endpoint.read?.(body) ?? endpoint.reply.parse(body);
-    const { reason, message } = errorReplySchema.parse(body);
-    throw message === NO_SUCH_ROUTE ? new OlderServer() : new Refusal(reason, message);
+    return endpoint.read?.(body) ?? endpoint.reply.parse(body);
   }
 
-  return async (name, input) => {
-    const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), REQUEST_TIMEOUT_MS);
-    try {
-      return (await exchange(ENDPOINTS[name], input as AnyInput, timeout.signal)) as EndpointReply<
-        typeof name
-      >;
-    } catch (cause) {
-      if (cause instanceof Refusal || cause instanceof OlderServer) throw cause;
-      throw new Unreachable(timeout.signal.aborted, { cause });
-    } finally {
-      clearTimeout(timer);
-    }
-  };
+  return (name, input) =>
+    withinTimeout((signal) => exchange(ENDPOINTS[name], input as AnyInput, signal)) as Promise<
+      EndpointReply<typeof name>
+    >;
+}
+
+export interface FileRequest {
+  path: string;
+  mediaType: string;
+  signal: AbortSignal;
+}
+
+/** A file as it arrives. It rejects as an endpoint does, and is timed only until it begins. */
+export function downloadFile(
+  apiUrl: string,
+  network: Pick<Network, 'fetch'>,
+  token: string,
+  { path, mediaType, signal: cancel }: FileRequest,
+): Promise<ReadableStream<Uint8Array>> {
+  return withinTimeout(async (signal) => {
+    const response = await network.fetch(apiUrl + path, {
+      method: 'GET',
+      headers: headersFor(token),
+      signal,
+    });
+    if (response.ok && response.headers.get('content-type') === mediaType) return response.body!;
+    throw await errorIn(response);
+  }, cancel);
 }
 
 export function pathOf({ url }: Endpoint, { params = {}, querystring = {} }: AnyInput): string {

@@ -1,5 +1,5 @@
 import { Refusal } from '../../domain/common/refusal';
-import { createApiClient, type ApiClient } from '../api/apiClient';
+import { createApiClient, downloadFile, type ApiClient } from '../api/apiClient';
 import { NO_ACCOUNT, type ClientContext } from '../clientContext';
 import { failureOf } from '../failureOf';
 import { openAccount, type OpenAccount } from '../openAccount';
@@ -8,6 +8,7 @@ import { endStoredSession, resumeSession, storeSession, type StoredSession } fro
 /** Who is signed in on this phone, and every way in which that changes. */
 export class Session {
   private open: OpenAccount | null = null;
+  private token = '';
   private closing: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly context: ClientContext) {}
@@ -65,6 +66,28 @@ export class Session {
     await this.end('signedOut');
   }
 
+  /** A file from the server, as it arrives. Rejects as an endpoint's call does. */
+  download(
+    path: string,
+    mediaType: string,
+    signal: AbortSignal,
+  ): Promise<ReadableStream<Uint8Array>> {
+    const { apiUrl, network } = this.context.services;
+    const { token } = this;
+    return this.endIfRefused(
+      token,
+      downloadFile(apiUrl, network, token, { path, mediaType, signal }),
+    );
+  }
+
+  private endIfRefused<Result>(token: string, request: Promise<Result>): Promise<Result> {
+    return request.catch((error: unknown) => {
+      const expired = failureOf(error) === 'signedOut' && this.token === token;
+      if (expired) this.context.detach(this.end('expired'));
+      throw error;
+    });
+  }
+
   private apiWith(token?: string): ApiClient {
     const { apiUrl, network } = this.context.services;
     return createApiClient(apiUrl, network, token);
@@ -79,13 +102,9 @@ export class Session {
 
   private async begin({ token, profile }: StoredSession): Promise<OpenAccount> {
     const send = this.apiWith(token);
-    const api: ApiClient = (name, input) =>
-      send(name, input).catch((error: unknown) => {
-        const expired = failureOf(error) === 'signedOut' && this.open?.api === api;
-        if (expired) this.context.detach(this.end('expired'));
-        throw error;
-      });
+    const api: ApiClient = (name, input) => this.endIfRefused(token, send(name, input));
     const account = (this.open = await openAccount(this.context, api, profile));
+    this.token = token;
     this.context.stores.account.setState({ phase: 'signedIn', link: 'online' });
     return account;
   }
@@ -95,6 +114,7 @@ export class Session {
     const account = this.requireAccount();
     const { id } = account.replica.state().profile;
     this.open = null;
+    this.token = '';
     const ended = account
       .close()
       .then(() => endStoredSession(services, id, { keepQueue: phase === 'expired' }))

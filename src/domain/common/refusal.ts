@@ -25,8 +25,23 @@ export type RefusalReason = keyof typeof STATUS_OF;
 
 export const refusalReasonSchema = z.enum(Object.keys(STATUS_OF) as RefusalReason[]);
 
+/** What a refusal may add to its reason. An older app skips these, as it could not a new reason. */
+const particularsSchema = z.object({
+  /** With `tooManyRequests`: the seconds until the limit lifts. */
+  retryAfterS: z.number().optional(),
+  /** With `wrongCode`: wrong tries have spent the code, so even the right one is refused. */
+  codeUsedUp: z.boolean().optional(),
+  /** With `signedOut`: there is no account left to sign in to. */
+  accountDeleted: z.boolean().optional(),
+});
+type Particulars = z.infer<typeof particularsSchema>;
+
 /** The body of every reply that is not a success. The app words `reason`; people read `message`. */
-export const errorReplySchema = z.object({ reason: refusalReasonSchema, message: z.string() });
+export const errorReplySchema = z.object({
+  reason: refusalReasonSchema,
+  message: z.string(),
+  ...particularsSchema.shape,
+});
 
 export function statusOfRefusal(reason: RefusalReason): number {
   return STATUS_OF[reason];
@@ -34,12 +49,15 @@ export function statusOfRefusal(reason: RefusalReason): number {
 
 /** A rule said no. Rules throw it; the server answers with it, and the app words it. */
 export class Refusal extends Error {
+  readonly particulars: Particulars;
+
   constructor(
     readonly reason: RefusalReason,
     message: string,
-    options?: ErrorOptions,
+    { cause, ...particulars }: ErrorOptions & Particulars = {},
   ) {
-    super(message, options);
+    super(message, { cause });
+    this.particulars = particulars;
   }
 }
 
