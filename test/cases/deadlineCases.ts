@@ -4,11 +4,18 @@ import type { ApiCases } from './apiCase';
 export const deadlineCases: ApiCases = {
   writes: [
     ['reminder.create', 'members', () => sampleDeadline()],
+    [
+      'reminder.create',
+      'members',
+      () => sampleDeadline({ customRepeat: { every: 6, unit: 'weeks', from: 'done' } }),
+    ],
     ['reminder.create', 'members', ({ ownersDeadline }) => ownersDeadline, 409],
     ['reminder.edit', 'managers', ({ ownersDeadline }) => ownersDeadline],
     ['reminder.edit', 'members', ({ viewersDeadline }) => viewersDeadline],
     ['reminder.complete', 'managers', ({ ownersDeadline }) => ({ id: ownersDeadline.id })],
     ['reminder.complete', 'members', ({ viewersDeadline }) => ({ id: viewersDeadline.id })],
+    ['reminder.reopen', 'managers', ({ ownersDeadline }) => ({ id: ownersDeadline.id })],
+    ['reminder.reopen', 'members', ({ viewersDeadline }) => ({ id: viewersDeadline.id })],
     ['reminder.delete', 'managers', ({ viewersDeadline }) => ({ id: viewersDeadline.id })],
     [
       'profile.edit',

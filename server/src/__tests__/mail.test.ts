@@ -82,6 +82,17 @@ describe('a critical alert', () => {
     expect(mailsTo(manager)).toMatchObject([{ subject: '4 critical battery alerts' }]);
   });
 
+  test('that comes and goes is mailed once in 6 hours', async () => {
+    const { manager, finds } = await depot('Van');
+    const counts = [];
+    for (const socPct of [10, 30, 10, 30, 10, 10, 10, 10]) {
+      await finds({ socPct });
+      await after(HOUR_MS);
+      counts.push(...countsFor(manager));
+    }
+    expect(counts).toEqual([1, 1, 1, 1, 1, 1, 2, 2]);
+  });
+
   test('sends nothing for a warning, or for a brief dip', async () => {
     const { manager, driver, ids, finds } = await depot('Van');
     await finds({ socPct: 40, alternator: 'low' });

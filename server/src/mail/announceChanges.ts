@@ -5,6 +5,7 @@ import type { Actor } from '../../../src/domain/records/profile';
 import { pendingInvitesOf } from '../../../src/domain/records/vehicle';
 import type { Queryable } from '../database/pool';
 import type { Revision } from '../vehicles/children/childTable';
+import { claimAlertNews } from './announcedAlerts';
 import { MAIL_DELAY_MS, queueNews, type PlannedNews } from './outbox';
 
 type Tidings = Omit<PlannedNews, 'vehicleId' | 'notBefore'>;
@@ -12,20 +13,23 @@ type Tidings = Omit<PlannedNews, 'vehicleId' | 'notBefore'>;
 export const topicOfAlert = (alert: Alert): string => `${alert.id}/${alert.episodeAt}`;
 
 /** Puts what is new in these vehicles in the outbox, in the transaction that changed them. */
-export function announceChanges(
+export async function announceChanges(
   db: Queryable,
   revisions: readonly Revision[],
   actor: Actor,
   now: number,
 ): Promise<void> {
+  const alertIds = await claimAlertNews(db, revisions, now);
   const news = revisions.flatMap((revision) =>
-    [...newInvites(revision), ...newEpisodes(revision, actor), ...newDeadlines(revision)].map(
-      (tidings) => ({
-        ...tidings,
-        vehicleId: revision.after.id,
-        notBefore: tidings.kind === 'invite' ? now : now + MAIL_DELAY_MS,
-      }),
-    ),
+    [
+      ...newInvites(revision),
+      ...newEpisodes(revision, alertIds, actor),
+      ...newDeadlines(revision),
+    ].map((tidings) => ({
+      ...tidings,
+      vehicleId: revision.after.id,
+      notBefore: tidings.kind === 'invite' ? now : now + MAIL_DELAY_MS,
+    })),
   );
   return queueNews(db, news);
 }
@@ -43,11 +47,9 @@ function newInvites({ before, after }: Revision): Tidings[] {
     .map(({ id, email }) => ({ kind: 'invite', topic: id, recipient: email, ownDoing: false }));
 }
 
-function newEpisodes({ before, after }: Revision, reader: Actor): Tidings[] {
-  const isKnown = ({ id, episodeAt }: Alert): boolean | undefined =>
-    before?.alerts.some((known) => known.id === id && known.episodeAt >= episodeAt);
+function newEpisodes({ after }: Revision, alertIds: ReadonlySet<string>, reader: Actor): Tidings[] {
   return after.alerts
-    .filter((alert) => alert.severity === 'critical' && !isKnown(alert))
+    .filter(({ id }) => alertIds.has(id))
     .flatMap((alert) =>
       after.members.map((member) => ({
         kind: 'alert',

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { may, rightToChange } from '../../domain/access/rights';
 import { daysFromTo } from '../../domain/common/calendarDate';
-import { deadlineStateOn, nextDueDate } from '../../domain/deadlines/deadlineDates';
+import { deadlineStateOn } from '../../domain/deadlines/deadlineDates';
+import { nextOccurrence } from '../../domain/deadlines/repeats';
 import type { Deadline } from '../../domain/records/deadline';
 import { useAction } from '../../hooks/useAction';
 import { useSheet } from '../../hooks/useSheet';
 import { useWording } from '../../hooks/useWording';
-import { createTapGuard } from '../../lib/tapGuard';
 import { useAccountStore } from '../../store/clientStore';
 import { useClockStore } from '../../store/clockStore';
 import { completeDeadline } from '../../store/deadlineActions';
@@ -28,8 +28,6 @@ const STATE_TONES = {
   done: 'good',
 } as const;
 
-const oneTapOnly = createTapGuard();
-
 interface DeadlineCardProps {
   vehicleId: string;
   deadline: Deadline;
@@ -50,7 +48,7 @@ export function DeadlineCard({
   const [sheet, edit] = useSheet();
   const complete = useAction(async () => {
     await completeDeadline(vehicleId, deadline.id);
-    const next = nextDueDate(deadline);
+    const next = nextOccurrence(deadline, today)?.dueDate;
     if (next) showToast(t.deadlines.nextOn(t.format.date(next)));
   });
 
@@ -62,9 +60,7 @@ export function DeadlineCard({
 
   return (
     <Card role="group" aria-label={title}>
-      {vehicleName !== undefined && (
-        <VehicleLink vehicleId={vehicleId} name={vehicleName} tab="deadlines" />
-      )}
+      {vehicleName !== undefined && <VehicleLink vehicleId={vehicleId} tab="deadlines" />}
       <CardHead
         icon={state === 'done' ? 'check' : 'calendar'}
         iconTone={STATE_TONES[state]}
@@ -81,11 +77,7 @@ export function DeadlineCard({
         </Inline>
         {editable && <IconButton icon="edit" label={t.deadlines.editOne(title)} onPress={edit} />}
         {editable && state !== 'done' && (
-          <IconButton
-            icon="check"
-            label={t.deadlines.markDone(title)}
-            onPress={oneTapOnly(complete.run)}
-          />
+          <IconButton icon="check" label={t.deadlines.markDone(title)} onPress={complete.run} />
         )}
       </Inline>
       <EditDeadlineSheet vehicleId={vehicleId} deadline={deadline} {...sheet} />

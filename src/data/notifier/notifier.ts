@@ -70,7 +70,12 @@ export class Notifier {
     if (!hasSynced) return;
 
     const wording = this.context.wording();
-    const { news, known } = alertNews(vehicles.values(), profile, remembered?.episodes ?? {});
+    const { news, known } = alertNews(
+      vehicles.values(),
+      profile,
+      remembered?.episodes ?? {},
+      replica.now(),
+    );
     const memory: Memory = (this.memory = {
       episodes: known,
       deadlines: remembered?.deadlines ?? {},

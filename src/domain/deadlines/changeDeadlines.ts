@@ -1,79 +1,70 @@
-import { may, rightToChange } from '../access/rights';
 import { mergeEdit } from '../common/fieldEdits';
-import { calendarDateSchema, derivedId } from '../common/fields';
-import { LIMITS } from '../common/limits';
-import { parseOrRefuse, Refusal } from '../common/refusal';
-import type { Deadline, DeadlineEdit, NewDeadline } from '../records/deadline';
-import type { Actor, Authorship } from '../records/profile';
+import { Refusal } from '../common/refusal';
+import {
+  isOpenDeadline,
+  type DeadlineEdit,
+  type DeadlineSeen,
+  type NewDeadline,
+} from '../records/deadline';
+import type { Authorship } from '../records/profile';
 import type { Vehicle } from '../records/vehicle';
-import { dayOfMonthOf, nextDueDate } from './deadlineDates';
+import { reopenDeadline } from './completeDeadlines';
+import { requireEditable, requireRoom, withDeadline, withoutDeadlines } from './deadlineList';
+import { dayOfMonthOf, repeatFieldsOf, repeatOf, type RepeatFields } from './repeats';
+import { findDeadline, missedCompletion, openSuccessorOf } from './successors';
 
 export function createDeadline(
   vehicle: Vehicle,
   data: NewDeadline,
   { actor, at }: Authorship,
 ): Vehicle {
-  return appended(vehicle, {
-    ...data,
+  if (findDeadline(vehicle, data.id)) {
+    throw new Refusal('alreadyExists', 'A deadline with this id exists');
+  }
+  return withDeadline(requireRoom(vehicle), {
+    ...withWholeRepeat(data),
     anchorDay: dayOfMonthOf(data.dueDate),
     createdAt: at,
     createdBy: actor.id,
     doneAt: null,
     editedAt: {},
+    forks: 0,
   });
 }
 
+/** A new date for a deadline that the phone knew to be done reopens it. */
 export function editDeadline(
-  vehicle: Vehicle,
-  { id, ...edit }: DeadlineEdit,
-  { actor, at }: Authorship,
+  before: Vehicle,
+  { id, seenOpen, ...edit }: DeadlineEdit,
+  author: Authorship,
 ): Vehicle {
-  const deadline = editable(vehicle, id, actor);
-  const { fields, editedAt } = mergeEdit({ ...deadline, fields: deadline }, edit, at);
+  const named = findDeadline(before, id);
+  const missed = missedCompletion(named, { seenOpen }, author.at);
+  const redated = named && edit.dueDate !== undefined && edit.dueDate !== named.dueDate;
+  const reopens = redated && !missed && !isOpenDeadline(named);
+  const vehicle = reopens ? reopenDeadline(before, { id }, author) : before;
+
+  const meant = (missed && openSuccessorOf(vehicle, id)) || findDeadline(vehicle, id);
+  const deadline = requireEditable(vehicle, meant, author.actor);
+  const { fields, editedAt } = mergeEdit(
+    { ...deadline, fields: deadline, editedAt: { ...named?.editedAt, ...deadline.editedAt } },
+    withWholeRepeat(edit),
+    author.at,
+  );
   const moved = fields.dueDate !== deadline.dueDate;
   const anchorDay = moved ? dayOfMonthOf(fields.dueDate) : deadline.anchorDay;
-  return replaced(vehicle, { ...fields, editedAt, anchorDay });
+  return withDeadline(vehicle, { ...fields, editedAt, anchorDay });
 }
 
-export function completeDeadline(
-  vehicle: Vehicle,
-  { id }: { id: string },
-  { actor, at }: Authorship,
-): Vehicle {
-  const deadline = editable(vehicle, id, actor);
-  if (deadline.doneAt !== null) return vehicle;
-  const completed = replaced(vehicle, { ...deadline, doneAt: at });
-  const next = nextDueDate(deadline);
-  if (next === null) return completed;
-  const dueDate = parseOrRefuse(calendarDateSchema, next);
-  return appended(completed, { ...deadline, id: derivedId(id, 'next'), dueDate, editedAt: {} });
+export function deleteDeadline(vehicle: Vehicle, seen: DeadlineSeen, { at }: Authorship): Vehicle {
+  const missed = missedCompletion(findDeadline(vehicle, seen.id), seen, at);
+  const successor = missed ? openSuccessorOf(vehicle, seen.id) : undefined;
+  return withoutDeadlines(vehicle, successor ? [seen.id, successor.id] : [seen.id]);
 }
 
-export function deleteDeadline(vehicle: Vehicle, { id }: { id: string }): Vehicle {
-  return { ...vehicle, reminders: vehicle.reminders.filter((deadline) => deadline.id !== id) };
-}
-
-function editable(vehicle: Vehicle, id: string, actor: Actor): Deadline {
-  const deadline = vehicle.reminders.find((candidate) => candidate.id === id);
-  if (!deadline) throw new Refusal('notFound', 'This deadline was deleted');
-  if (may(actor, rightToChange(deadline, actor), vehicle)) return deadline;
-  throw new Refusal('ownerOnly', 'Viewers change only the deadlines that they added');
-}
-
-function appended(vehicle: Vehicle, deadline: Deadline): Vehicle {
-  if (vehicle.reminders.some(({ id }) => id === deadline.id)) {
-    throw new Refusal('alreadyExists', 'A deadline with this id exists');
-  }
-  if (vehicle.reminders.length >= LIMITS.deadlinesPerVehicle) {
-    throw new Refusal(
-      'limitReached',
-      `A vehicle has at most ${LIMITS.deadlinesPerVehicle} deadlines`,
-    );
-  }
-  return { ...vehicle, reminders: [...vehicle.reminders, deadline] };
-}
-
-function replaced(vehicle: Vehicle, changed: Deadline): Vehicle {
-  const reminders = vehicle.reminders.map((old) => (old.id === changed.id ? changed : old));
-  return { ...vehicle, reminders };
+/** The two repeat fields are one choice, so a write that sets either sets both. */
+function withWholeRepeat<Fields extends Partial<RepeatFields>>(fields: Fields): Fields {
+  const { repeat, customRepeat } = fields;
+  if (repeat === undefined && customRepeat === undefined) return fields;
+  return { ...fields, ...repeatFieldsOf(repeatOf({ repeat: repeat ?? 'none', customRepeat })) };
 }

@@ -1,7 +1,4 @@
-import { addMonths } from 'date-fns/addMonths';
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { setDate } from 'date-fns/setDate';
-import { calendarDateOf, localMomentOf, plusDays } from '../common/calendarDate';
+import { plusDays } from '../common/calendarDate';
 import type { Deadline } from '../records/deadline';
 
 export type DeadlineState = 'pending' | 'due' | 'overdue' | 'done';
@@ -15,16 +12,6 @@ export function deadlineStateOn(today: string, deadline: Deadline): DeadlineStat
   if (deadline.doneAt !== null) return 'done';
   if (today > deadline.dueDate) return 'overdue';
   return today >= dueFrom(deadline) ? 'due' : 'pending';
-}
-
-export function dayOfMonthOf(date: string): number {
-  return localMomentOf(date).getDate();
-}
-
-export function nextDueDate({ dueDate, repeat, anchorDay }: Deadline): string | null {
-  if (repeat === 'none') return null;
-  const month = addMonths(localMomentOf(dueDate), repeat === 'monthly' ? 1 : 12);
-  return calendarDateOf(setDate(month, Math.min(anchorDay, getDaysInMonth(month))));
 }
 
 /** Open ones by date, then done ones, the latest first. */

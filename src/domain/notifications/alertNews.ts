@@ -1,28 +1,42 @@
 import { may } from '../access/rights';
+import { HOUR_MS } from '../common/time';
 import type { VehicleAlert } from '../fleet/acrossFleet';
 import { isOpenAlert, isSameEpisode, type Alert } from '../records/alert';
 import { wantsTopic, type Profile } from '../records/profile';
 import type { Vehicle } from '../records/vehicle';
 
-/** For each vehicle and alert type, the episode that this phone last dealt with. */
+/** One open alert notifies, and is mailed, at most once in this time. */
+export const ALERT_REST_MS = 6 * HOUR_MS;
+
+/** For each vehicle and alert type, the episode that this phone last dealt with, and when it told. */
 export type KnownEpisodes = Readonly<Record<string, number>>;
 
-/** The alerts that this phone should notify of now: each episode once, wherever it was read. */
+/**
+ * The alerts that this phone should notify of now: each episode once, wherever it was read. A relapse
+ * during the alert's rest is news only if a reading after the rest still shows it.
+ */
 export function alertNews(
   vehicles: Iterable<Vehicle>,
   profile: Profile,
   knownBefore: KnownEpisodes,
+  now: number,
 ): { news: VehicleAlert[]; known: KnownEpisodes } {
   const news: VehicleAlert[] = [];
   const known: Record<string, number> = {};
   for (const vehicle of vehicles) {
     for (const alert of vehicle.alerts) {
       const key = `${vehicle.id}/${alert.type}`;
-      const knownAt = knownBefore[key] ?? 0;
-      known[key] = Math.max(known[key] ?? 0, alert.episodeAt);
-      if (!isSameEpisode(alert, knownAt) && deservesNotification(vehicle, alert, profile)) {
-        news.push({ vehicle, alert });
-      }
+      const toldKey = `${key}/told`;
+      const { [key]: knownAt = 0, [toldKey]: toldAt = 0 } = knownBefore;
+      const isNews =
+        !isSameEpisode(alert, knownAt) && deservesNotification(vehicle, alert, profile);
+      const wasTold = isOpenAlert(alert) && alert.createdAt <= Math.min(knownAt, toldAt);
+      const waits = isNews && wasTold && alert.lastSeenAt < toldAt + ALERT_REST_MS;
+      known[key] = Math.max(known[key] ?? 0, waits ? knownAt : alert.episodeAt);
+      if (wasTold) known[toldKey] = toldAt;
+      if (!isNews || waits) continue;
+      known[toldKey] = Math.max(now, alert.episodeAt);
+      news.push({ vehicle, alert });
     }
   }
   return { news, known };

@@ -1,7 +1,8 @@
 import { english, german, italian } from '../counts';
-import { defineTexts } from '../defineTexts';
+import { defineTexts, joinTexts } from '../defineTexts';
+import { backgroundTexts } from './backgroundTexts';
 
-export const notificationTexts = defineTexts({
+const ownTexts = defineTexts({
   en: {
     notifications: {
       reaches: (level: string, dates: string) => `Left parked, it falls to ${level}: ${dates}.`,
@@ -72,3 +73,5 @@ export const notificationTexts = defineTexts({
     },
   },
 });
+
+export const notificationTexts = joinTexts(ownTexts, backgroundTexts);

@@ -49,6 +49,22 @@ inEachTimeZone((clockChanges) => {
     ]);
   });
 
+  test.each([
+    [6, 'weeks', 'due', ['2027-03-14', '2027-04-25']],
+    [3, 'months', 'due', ['2027-04-30', '2027-07-31']],
+    [2, 'years', 'due', ['2029-01-31', '2031-01-31']],
+    [6, 'weeks', 'done', ['2027-03-24', '2027-10-12']],
+    [6, 'months', 'done', ['2027-08-10', '2028-02-29']],
+  ] as const)('every %i %s from the day it is %s gives %j', (every, unit, from, expected) => {
+    const story = withDeadline({ dueDate: '2027-01-31', customRepeat: { every, unit, from } });
+    const last = () => story.vehicle.reminders.at(-1)!;
+    const dates = ['2027-02-10', '2027-08-31'].map((doneOn) => {
+      story.write(1, 'reminder.complete', { id: last().id, doneOn });
+      return last().dueDate;
+    });
+    expect(dates).toEqual(expected);
+  });
+
   test('yearly from 29 Feb 2028 is back on 29 Feb in 2032', () => {
     expect(nextDates(withDeadline({ dueDate: '2028-02-29', repeat: 'yearly' }), 4)).toEqual([
       '2029-02-28',
@@ -57,6 +73,18 @@ inEachTimeZone((clockChanges) => {
       '2032-02-29',
     ]);
   });
+});
+
+test('the later of a plain and a custom repeat wins whole, in either order of arrival', () => {
+  const customRepeat = { every: 6, unit: 'weeks', from: 'due' } as const;
+  const story = withDeadline({ repeat: 'yearly' });
+  const { id } = story.vehicle.reminders[0];
+  story
+    .write(2, 'reminder.edit', { id, customRepeat })
+    .write(1, 'reminder.edit', { id, repeat: 'monthly' });
+  expect(story.vehicle.reminders).toMatchObject([{ repeat: 'none', customRepeat }]);
+  story.write(3, 'reminder.edit', { id, repeat: 'monthly' });
+  expect(story.vehicle.reminders).toMatchObject([{ repeat: 'monthly', customRepeat: null }]);
 });
 
 test('moving a deadline moves the day that it repeats on, and editing its title does not', () => {

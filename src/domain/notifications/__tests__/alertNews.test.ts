@@ -9,7 +9,12 @@ import { alertNews } from '../alertNews';
 function phoneOf(profile: Profile = STORY_OWNER) {
   let knownBefore = {};
   return ({ vehicle }: Pick<VehicleStory, 'vehicle'>) => {
-    const { news, known } = alertNews([vehicle], profile, knownBefore);
+    const { news, known } = alertNews(
+      [vehicle],
+      profile,
+      knownBefore,
+      vehicle.battery.latest!.takenAt,
+    );
     knownBefore = known;
     return news.map(({ alert }) => alert.type);
   };
@@ -18,12 +23,31 @@ function phoneOf(profile: Profile = STORY_OWNER) {
 test('an episode notifies once: not for a new value or a recovery, but for a relapse', () => {
   const [story, notified] = [new VehicleStory(), phoneOf()];
   const steps = [45, 40, 70, 45, 44].map(
-    (socPct, hour) => notified(story.read(hour * HOUR_MS, { socPct })).length,
+    (socPct, step) => notified(story.read(2 * step * HOUR_MS, { socPct })).length,
   );
   expect(steps).toEqual([1, 0, 0, 1, 0]);
   expect(
-    notified(story.acknowledge(5 * HOUR_MS, 'lowCharge').read(2 * DAY_MS, { socPct: 44 })),
+    notified(story.acknowledge(9 * HOUR_MS, 'lowCharge').read(2 * DAY_MS, { socPct: 44 })),
   ).toEqual(['lowCharge']);
+});
+
+test.each([
+  ['relapses every other hour', [45, 70, 45, 70, 45, 70, 45, 70, 45], [0, 6]],
+  ['relapses at once, and stays', [45, 70, 45, 44, 44, 44, 44, 44, 44], [0, 6]],
+  ['relapses at once, and recovers', [45, 70, 45, 70, 70, 70, 70, 70, 70], [0]],
+])('an open alert that %s notifies at most once in 6 hours', (_, charges, hours) => {
+  const [story, notified] = [new VehicleStory(), phoneOf()];
+  const toldAt = charges.flatMap((socPct, hour) =>
+    notified(story.read(hour * HOUR_MS, { socPct })).map(() => hour),
+  );
+  expect(toldAt).toEqual(hours);
+});
+
+test('a new alert after an acknowledged one does not wait for those hours', () => {
+  const [story, notified] = [new VehicleStory(), phoneOf()];
+  notified(story.read(0, { socPct: 49 }));
+  story.acknowledge(1000, 'lowCharge').read(HOUR_MS, { socPct: 60 });
+  expect(notified(story.read(2 * HOUR_MS, { socPct: 49 }))).toEqual(['lowCharge']);
 });
 
 test('below 20 % only the critical alert notifies', () => {
