@@ -47,6 +47,9 @@ export interface PhoneSystem {
   /** A tap that the app has not taken yet. */
   tapped: NotificationTarget | null;
   settingsOpened: number;
+  /** The page loads the client, and draws no screen. */
+  appClosed: boolean;
+  taskScheduled: boolean;
   /** Takes effect at the next launch. */
   textScale: number;
 }
@@ -62,6 +65,8 @@ export const usePhoneSystem = create(
       tray: [],
       tapped: null,
       settingsOpened: 0,
+      appClosed: false,
+      taskScheduled: false,
       textScale: 1,
     }),
     { name: `workbench/phone-${PHONE_NUMBER}` },

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+export const backgroundRunSchema = z.object({
+  /** By the server's clock. */
+  at: z.number(),
+  synced: z.boolean(),
+  sensorsRead: z.number(),
+});
+export type BackgroundRun = z.infer<typeof backgroundRunSchema>;
+
+export interface DepotState {
+  everyMinutes: number;
+  /** Both by the phone's clock. */
+  lastRoundAt: number | null;
+  nextRoundAt: number;
+}
+
+/** How this phone keeps watch while nobody looks at it. */
+export interface WatchState {
+  backgroundAllowed: boolean;
+  lastBackgroundRun: BackgroundRun | null;
+  /** Null unless the phone is on depot watch. */
+  depot: DepotState | null;
+}
+
+export const NO_WATCH: WatchState = {
+  backgroundAllowed: true,
+  lastBackgroundRun: null,
+  depot: null,
+};
