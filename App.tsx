@@ -9,6 +9,7 @@ import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary, Trouble } from './src/components/ErrorBoundary';
+import { TapShield } from './src/components/ui/TapShield';
 import { Toast } from './src/components/ui/Toast';
 import type { Client } from './src/data/client';
 import { usePalette } from './src/hooks/usePalette';
@@ -60,6 +61,7 @@ function App(): ReactElement | null {
           )}
         </ErrorBoundary>
         <Toast />
+        <TapShield />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { deviceLocales } from '../../src/services/locale/deviceLocales';
 import { deviceNetwork } from '../../src/services/network/deviceNetwork';
 import type { Network } from '../../src/services/network/network';
@@ -46,6 +46,10 @@ export const browserServices: Services = {
   openSettings: async () =>
     void usePhoneSystem.setState(({ settingsOpened }) => ({ settingsOpened: settingsOpened + 1 })),
   locales: deviceLocales,
+  openLink: async (url) => window.open(url, '_blank', 'noopener'),
+  setSystemTheme: (scheme) =>
+    void (document.documentElement.style.colorScheme = scheme === 'unspecified' ? '' : scheme),
+  sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   newId: randomUUID,
   steadyNow: () => performance.now(),
   now: () => Date.now(),

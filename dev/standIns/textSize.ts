@@ -1,4 +1,5 @@
 import { Dimensions } from 'react-native';
+import { maxTextScaleOf } from '../../src/lib/theme';
 
 /** A browser has no text size setting that reaches the app, so this acts as a phone's would. */
 export function applyTextScale(fontScale: number): void {
@@ -6,7 +7,9 @@ export function applyTextScale(fontScale: number): void {
     if (!(rule instanceof CSSStyleRule) || rule.selectorText.startsWith('#workbench')) continue;
     for (const size of ['fontSize', 'lineHeight'] as const) {
       if (rule.style[size].endsWith('px')) {
-        rule.style[size] = `${parseFloat(rule.style[size]) * fontScale}px`;
+        const px = parseFloat(rule.style[size]);
+        const most = size === 'fontSize' ? maxTextScaleOf(px) : fontScale;
+        rule.style[size] = `${px * Math.min(fontScale, most)}px`;
       }
     }
   }

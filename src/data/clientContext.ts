@@ -25,6 +25,7 @@ export const NO_ACCOUNT: ReplicaState = {
   vehicles: new Map(),
   histories: new Map(),
   historyBehind: [],
+  invitations: [],
   skewMs: 0,
   unsent: [],
   refused: [],

@@ -13,6 +13,7 @@ import { notificationTexts } from './texts/notificationTexts';
 import { sensorTexts } from './texts/sensorTexts';
 import { sharingTexts } from './texts/sharingTexts';
 import { statisticsTexts } from './texts/statisticsTexts';
+import { teamTexts } from './texts/teamTexts';
 import { vehicleFormTexts } from './texts/vehicleFormTexts';
 import { verdictTexts } from './texts/verdictTexts';
 import { yardTexts } from './texts/yardTexts';
@@ -32,6 +33,7 @@ export const DICTIONARIES = joinTexts(
   sensorTexts,
   sharingTexts,
   statisticsTexts,
+  teamTexts,
   vehicleFormTexts,
   verdictTexts,
   yardTexts,

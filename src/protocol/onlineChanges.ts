@@ -1,13 +1,31 @@
 import type { Authorship } from '../domain/records/profile';
 import type { Vehicle } from '../domain/records/vehicle';
 import { pairSensor, unpairSensor } from '../domain/sensor/pairing';
-import { inviteViewer, removeMember, revokeInvite } from '../domain/sharing/invites';
+import {
+  acceptInvite,
+  inviteOf,
+  inviteViewer,
+  refuseOwnAddress,
+  removeMember,
+  revokeInvite,
+  withoutPerson,
+} from '../domain/sharing/invites';
+import { withManager } from '../domain/sharing/managers';
 import type { EndpointInput } from './endpoints';
 
 export type OnlineChangeName =
-  'pairSensor' | 'unpairSensor' | 'invite' | 'inviteToMany' | 'revokeInvites' | 'removeMember';
+  | 'pairSensor'
+  | 'unpairSensor'
+  | 'invite'
+  | 'inviteToMany'
+  | 'revokeInvites'
+  | 'removeMember'
+  | 'nameManager'
+  | 'removeManager'
+  | 'acceptFleet'
+  | 'leaveFleet';
 
-export interface OnlineScene extends Authorship {
+interface OnlineScene extends Authorship {
   /** At least those that the change can touch. */
   vehicles: ReadonlyMap<string, Vehicle>;
 }
@@ -32,7 +50,31 @@ const ONLINE_CHANGES: {
   removeMember: ({ params }, { vehicles, actor }) => [
     removeMember(vehicles.get(params.id), actor, params.userId),
   ],
+  nameManager({ body: { email } }, { vehicles, actor }) {
+    refuseOwnAddress(actor, email);
+    return fleetOf(actor.id, vehicles).map((vehicle) =>
+      withManager(vehicle, { email, account: null }),
+    );
+  },
+  removeManager: ({ body: { email } }, { vehicles, actor }) =>
+    fleetOf(actor.id, vehicles)
+      .filter((vehicle) => inviteOf(vehicle, email)?.manages)
+      .map((vehicle) => withoutPerson(vehicle, email)),
+  acceptFleet: ({ params }, { vehicles, actor }) =>
+    fleetOf(params.ownerId, vehicles).map((vehicle) => acceptInvite(vehicle, actor)),
+  leaveFleet: ({ params, body }, { vehicles, actor: { email } }) =>
+    fleetOf(params.ownerId, vehicles)
+      .filter((vehicle) => {
+        const { state, manages } = inviteOf(vehicle, email) ?? {};
+        // A manager has all of a fleet, or none of it.
+        return !body.only || state === body.only || manages;
+      })
+      .map((vehicle) => withoutPerson(vehicle, email)),
 };
+
+function fleetOf(ownerId: string, vehicles: OnlineScene['vehicles']): Vehicle[] {
+  return [...vehicles.values()].filter((vehicle) => vehicle.ownerId === ownerId);
+}
 
 /**
  * The vehicles as a route that needs a connection leaves them, or a thrown Refusal. The server runs
@@ -44,4 +86,9 @@ export function applyOnlineChange<Name extends OnlineChangeName>(
   scene: OnlineScene,
 ): Vehicle[] {
   return ONLINE_CHANGES[name](input, scene);
+}
+
+/** The owner whose invitation a call settles, if any. */
+export function ownerAnsweredBy({ params }: { params?: unknown }): string | undefined {
+  return (params as { ownerId?: string } | undefined)?.ownerId;
 }

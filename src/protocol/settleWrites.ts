@@ -5,6 +5,7 @@ import { HOUR_MS } from '../domain/common/time';
 import type { Profile } from '../domain/records/profile';
 import type { Reading } from '../domain/records/reading';
 import type { Vehicle } from '../domain/records/vehicle';
+import { withManager, type Manager } from '../domain/sharing/managers';
 import { applyWrite, historyOverlapOf } from './applyWrite';
 import { correctedTimeOf, type ClockView } from './clock';
 import type { WriteResult } from './syncMessages';
@@ -16,6 +17,8 @@ export interface Ledger {
   /** Null for one that was deleted, whose id is never used again. */
   vehicles: Map<string, Vehicle | null>;
   ownedCount: number;
+  /** Those whom each new vehicle is shared with. */
+  managers: readonly Manager[];
   receipts: Map<string, WriteResult>;
   /** For each vehicle, the times that history holds around the incoming readings. */
   storedAt: Map<string, number[]>;
@@ -88,7 +91,10 @@ function enter(write: Write, ledger: Ledger, clock: ClockView): void {
     storedAt,
   });
 
-  ledger.vehicles.set(vehicleId, vehicle);
+  ledger.vehicles.set(
+    vehicleId,
+    vehicle && !found ? ledger.managers.reduce(withManager, vehicle) : vehicle,
+  );
   ledger.ownedCount += Number(vehicle !== null) - Number(Boolean(found));
   if (!vehicle || kept.length === 0) return;
   stored.push(...kept.map((reading) => reading.takenAt));

@@ -3,6 +3,7 @@ import { idSchema, isoInstantSchema } from '../domain/common/fields';
 import { LIMITS } from '../domain/common/limits';
 import { refusalReasonSchema } from '../domain/common/refusal';
 import { DAY_MS } from '../domain/common/time';
+import { invitationSchema } from '../domain/records/member';
 import { profileSchema } from '../domain/records/profile';
 import { readingColumnsSchema } from '../domain/records/readingColumns';
 import { vehicleSchema } from '../domain/records/vehicle';
@@ -114,6 +115,8 @@ export const syncReplySchema = z.object({
   vehicles: z.array(vehicleSchema),
   /** Sent, in pages, after the account may have lost a vehicle, or with no valid cursor. */
   remaining: remainingSchema.optional(),
+  /** Sent whenever they may have changed. They also count the pending vehicles that are not listed. */
+  invitations: z.array(invitationSchema).optional(),
   /** Sent when it changed, and with the result of any `profile.edit`. */
   profile: profileSchema.optional(),
   /** In the order asked for, until the page is full. The phone asks again for the rest. */

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
-import { openSettings } from 'expo-linking';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import { openSettings, openURL } from 'expo-linking';
+import { Appearance } from 'react-native';
 import { DeviceDatePicker } from './datePicker/DeviceDatePicker';
 import { deviceFiles } from './files/deviceFiles';
 import { deviceLocales } from './locale/deviceLocales';
@@ -24,6 +25,9 @@ export function createDeviceServices(apiUrl: string): Services {
     DatePicker: DeviceDatePicker,
     openSettings,
     locales: deviceLocales,
+    openLink: openURL,
+    setSystemTheme: (scheme) => Appearance.setColorScheme(scheme),
+    sha256: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     newId: randomUUID,
     steadyNow: () => performance.now(),
     now: Date.now,

@@ -20,6 +20,8 @@ export interface ClientServices {
   files: Pick<FileExchange, 'forgetCopies'>;
   /** The phone's language tags, the preferred one first. */
   locales: () => string[];
+  /** In hex. */
+  sha256: (text: string) => Promise<string>;
   newId: () => string;
   now: () => number;
   /** Milliseconds on a clock that nobody can set. It may stand still while the phone sleeps. */
@@ -30,5 +32,9 @@ export interface ClientServices {
 export interface Services extends ClientServices {
   files: FileExchange;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Hands an address to the browser, the mail app or the store. */
+  openLink: (url: string) => Promise<unknown>;
+  /** Gives the system's own dialogs and pickers this theme. */
+  setSystemTheme: (scheme: 'dark' | 'light' | 'unspecified') => void;
   openSettings: () => Promise<void>;
 }

@@ -1,4 +1,4 @@
-import { roleOf } from '../domain/access/rights';
+import { may } from '../domain/access/rights';
 import type { NewVehicleFields, VehicleFields } from '../domain/records/vehicleFields';
 import { account, device, useAccountStore } from './clientStore';
 import { saveChanges, syncNow } from './syncActions';
@@ -21,15 +21,14 @@ export function deleteVehicle(vehicleId: string): Promise<void> {
   return saveChanges([{ type: 'vehicle.delete', vehicleId, data: {} }]);
 }
 
-/** Opening a vehicle accepts its invite and fetches its history. Returns the function that leaves it. */
+/** Opening a vehicle fetches its history. Returns the function that leaves it. */
 export function visitVehicle(vehicleId: string): () => void {
   const { replica } = account();
   const { vehicles, profile } = useAccountStore.getState();
   const vehicle = vehicles.get(vehicleId);
-  if (vehicle && roleOf(vehicle, profile) === 'invited') {
-    toastIfFails(saveChanges([{ type: 'invite.accept', vehicleId, data: {} }]));
-  }
-  if (vehicle?.sensor || vehicle?.reminders.length) {
+  const mayRing =
+    vehicle && (vehicle.sensor || vehicle.reminders.length > 0 || vehicle.members.length > 1);
+  if (mayRing && may(profile, 'beNotified', vehicle)) {
     toastIfFails(account().phoneProfile.askForNotifications());
   }
   toastIfFails(replica.watchHistory(vehicleId).then(syncNow));

@@ -1,8 +1,21 @@
 import { freshAddress } from '../support/headlessPhone';
 import type { ApiCases } from './apiCase';
+import type { Stage } from './stage';
+
+const ofOwner = ({ phones }: Stage) => ({ params: { ownerId: phones.owner.session.profile.id } });
 
 export const sharingCases: ApiCases = {
   routes: [
+    ['nameManager', 'signedIn', () => ({ body: { email: freshAddress() } })],
+    ['removeManager', 'signedIn', ({ phones }) => ({ body: { email: phones.manager.email } })],
+    ['acceptFleet', 'signedIn', ofOwner],
+    [
+      'leaveFleet',
+      'signedIn',
+      (stage) => ({ ...ofOwner(stage), body: { only: 'pending', block: true } }),
+    ],
+    ['blockedOwners', 'signedIn'],
+    ['unblockOwner', 'signedIn', ofOwner],
     ['invite', 'managers', ({ id }) => ({ params: { id }, body: { email: freshAddress() } })],
     [
       'inviteToMany',

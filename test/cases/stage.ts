@@ -3,8 +3,8 @@ import type { TestBackend } from '../support/testBackend';
 
 /** One vehicle with all that a vehicle can have. Every caller uses its ids. */
 export async function stage(backend: TestBackend) {
-  const [owner, viewer, removed, stranger, colleague] = await Promise.all(
-    Array.from({ length: 5 }, () => backend.phone()),
+  const [owner, manager, viewer, removed, stranger, colleague] = await Promise.all(
+    Array.from({ length: 6 }, () => backend.phone()),
   );
   const id = await owner.addVehicle({ name: 'Secret van' });
   const [ownersDeadline, viewersDeadline, serial] = [
@@ -25,6 +25,8 @@ export async function stage(backend: TestBackend) {
     }
     await guest.sync();
   }
+  await owner.api('nameManager', { body: { email: manager.email } });
+  await manager.api('acceptFleet', { params: { ownerId: owner.session.profile.id } });
   await owner.api('removeMember', { params: { id, userId: removed.session.profile.id } });
   const { cursor } = await owner.replica.nextUpload(0);
   return {
@@ -34,7 +36,7 @@ export async function stage(backend: TestBackend) {
     viewersDeadline,
     colleague,
     cursor,
-    phones: { owner, viewer, removed, stranger, nobody: undefined },
+    phones: { owner, manager, viewer, removed, stranger, nobody: undefined },
   };
 }
 export type Stage = Awaited<ReturnType<typeof stage>>;

@@ -196,11 +196,12 @@ test('Acceptance 11: a viewer sees the shared vehicle, with no delete option', a
   await phone.tap('Sharing');
   await phone.tap('Invite a viewer');
   await phone.fill('E-mail address', ` ${viewer.toUpperCase()} `);
+  await phone.fill('Your name', 'Depot office');
   await phone.tap('Send invite');
   await phone.sees('Pending invites', viewer);
   await expect
     .poll(() => site.mailbox.mails.find(({ to }) => to === viewer)?.text)
-    .toMatch(/^- Van\n[^@]*$/);
+    .toMatch(/^- Van, shared by Depot office\n[^@]*$/);
 
   await otherPhone.signIn(viewer);
   await otherPhone.openVehicle('Van');

@@ -3,24 +3,18 @@ import { requireRight } from '../../src/domain/access/rights';
 import { ALERT_PAGE_SIZE } from '../../src/domain/alerts/archiveAlerts';
 import { parseOrRefuse, Refusal, statusOfRefusal } from '../../src/domain/common/refusal';
 import type { CatalogEntry } from '../../src/domain/records/catalogEntry';
-import { ENDPOINTS, type EndpointInput, type EndpointName } from '../../src/protocol/endpoints';
-import { applyOnlineChange, type OnlineChangeName } from '../../src/protocol/onlineChanges';
+import { ENDPOINTS, type EndpointName } from '../../src/protocol/endpoints';
 import type { Endpoint } from '../../src/protocol/routes/endpoint';
 import { joinWrites } from '../../src/protocol/syncMessages';
 import { NO_SUCH_ROUTE } from '../../src/protocol/versions';
-import { MemoryBackend, type MemoryAccount } from './memoryBackend';
+import { MemoryBackend } from './memoryBackend';
 import { accountRoutes } from './routes/accountRoutes';
 import type { FakeRoutes } from './routes/fakeRoutes';
 import { historyRoutes } from './routes/historyRoutes';
+import { onlineRoutes } from './routes/onlineRoutes';
 import { watchRoutes } from './routes/watchRoutes';
 
 function routesOf(data: MemoryBackend, catalog: readonly CatalogEntry[]): FakeRoutes {
-  const online =
-    <Name extends OnlineChangeName>(name: Name) =>
-    (input: EndpointInput<Name>, { profile }: MemoryAccount): void => {
-      const vehicles = new Map(data.allVehicles().map((vehicle) => [vehicle.id, vehicle]));
-      data.save(applyOnlineChange(name, input, { vehicles, actor: profile, at: data.now() }));
-    };
   return {
     health: () => undefined,
     ...accountRoutes(data, catalog),
@@ -34,12 +28,7 @@ function routesOf(data: MemoryBackend, catalog: readonly CatalogEntry[]): FakeRo
         .filter(({ episodeAt }) => episodeAt <= querystring.until);
       return { alerts: older.slice(0, ALERT_PAGE_SIZE), more: older.length > ALERT_PAGE_SIZE };
     },
-    pairSensor: online('pairSensor'),
-    unpairSensor: online('unpairSensor'),
-    invite: online('invite'),
-    inviteToMany: online('inviteToMany'),
-    revokeInvites: online('revokeInvites'),
-    removeMember: online('removeMember'),
+    ...onlineRoutes(data),
   };
 }
 

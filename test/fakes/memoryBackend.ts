@@ -22,6 +22,7 @@ import {
   type WriteResult,
 } from '../../src/protocol/syncMessages';
 import { PROTOCOL } from '../../src/protocol/versions';
+import { invitationsIn, MemoryTeams } from './memoryTeams';
 
 export interface MemoryAccount {
   profile: Profile;
@@ -33,6 +34,7 @@ export interface MemoryAccount {
 export class MemoryBackend {
   readonly sessions = new Map<string, MemoryAccount>();
   readonly codes = new Map<string, { code: string; tries: number; expiresAt: number }>();
+  readonly teams = new MemoryTeams();
   readonly archive = new Map<string, Alert[]>();
   private readonly accounts = new Map<string, MemoryAccount>();
   private readonly vehicles = new Map<string, Vehicle | null>();
@@ -83,6 +85,7 @@ export class MemoryBackend {
       if (vehicle.ownerId === profile.id) this.vehicles.delete(vehicle.id);
       else this.save([forgetPerson(vehicle, profile)]);
     }
+    this.teams.managers = this.teams.managers.filter(({ email }) => email !== profile.email);
     this.endSessions(account);
     this.accounts.delete(profile.email);
   }
@@ -103,6 +106,7 @@ export class MemoryBackend {
         vehicle.id,
         [...archived, ...(this.archive.get(vehicle.id) ?? [])].sort(newestEpisodeFirst),
       );
+      this.teams.noteAccepted(vehicle);
       this.changedAt.set(vehicle.id, ++this.changes);
     }
   }
@@ -117,7 +121,9 @@ export class MemoryBackend {
     const { profile } = account;
     const since = Number(request.cursor) || 0;
     const named = vehiclesNamedIn(request);
-    const visible = this.allVehicles().filter((vehicle) => roleOf(vehicle, profile));
+    const visible = this.allVehicles().filter(
+      (vehicle) => roleOf(vehicle, profile) && !this.teams.hides(vehicle, profile),
+    );
     const ids = visible.map(({ id }) => id);
     const sendsProfile =
       account.profileChangedAt > since ||
@@ -134,6 +140,7 @@ export class MemoryBackend {
         .filter(({ id }) => this.changedAt.get(id)! > since || named.includes(id))
         .map((vehicle) => vehicleAsSeenBy(vehicle, profile)),
       remaining: { after: '', upTo: LAST_ID, ids },
+      invitations: invitationsIn(visible, profile),
       profile: sendsProfile ? profile : undefined,
       history: request.history
         .filter(({ vehicleId }) => ids.includes(vehicleId))
@@ -145,6 +152,7 @@ export class MemoryBackend {
     return {
       profile,
       receipts,
+      managers: this.teams.managers.filter(({ ownerId }) => ownerId === profile.id),
       vehicles: new Map(this.vehicles),
       ownedCount: this.allVehicles().filter(({ ownerId }) => ownerId === profile.id).length,
       storedAt: new Map(

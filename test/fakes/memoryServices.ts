@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import type { Network } from '../../src/services/network/network';
 import type { ClientServices } from '../../src/services/services';
 import { FakeSensorLink } from './fakeSensorLink';
@@ -27,6 +27,7 @@ export function memoryServices(
     notifications,
     files: { forgetCopies: () => undefined },
     locales: () => ['en-GB'],
+    sha256: async (text) => createHash('sha256').update(text).digest('hex'),
     newId: randomUUID,
     now: () => Date.now(),
     steadyNow: () => performance.now(),

@@ -13,13 +13,13 @@ import { loadVehicles } from '../vehicles/loadVehicles';
 
 const backend = await backendForSuite();
 
-const CALLERS = ['owner', 'viewer', 'removed', 'stranger', 'nobody'] as const;
+const CALLERS = ['owner', 'manager', 'viewer', 'removed', 'stranger', 'nobody'] as const;
 const FIRST_OUTSIDE: Record<Circle, number> = {
   owner: 1,
-  managers: 1,
-  members: 2,
-  signedIn: 4,
-  anyone: 5,
+  managers: 2,
+  members: 3,
+  signedIn: 5,
+  anyone: 6,
 };
 
 const statusesFor = (circle: Circle, status = 200) =>
@@ -38,16 +38,18 @@ async function statusesOf(
       const before = await stored();
       const { status, body } = await call(staged, staged.phones[caller]?.session.token);
 
-      const outsider = caller !== 'owner' && caller !== 'viewer';
+      const outsider = CALLERS.indexOf(caller) >= FIRST_OUTSIDE.members;
       if (outsider) expect(JSON.stringify(body)).not.toMatch(new RegExp(`Secret van|${staged.id}`));
-      if (caller !== 'owner') expect(JSON.stringify(body)).not.toContain(staged.phones.owner.email);
+      if (outsider || caller === 'viewer') {
+        expect(JSON.stringify(body)).not.toContain(staged.phones.owner.email);
+      }
       if (outsider || status !== 200) expect(await stored()).toEqual(before);
       return status;
     }),
   );
 }
 
-describe('as owner, viewer, removed member, stranger and nobody', () => {
+describe('as owner, manager, viewer, removed member, stranger and nobody', () => {
   test.for(ROUTE_CASES)('%s is for %s', async ([name, circle, input, status]) => {
     const call = (staged: Stage, token?: string) => {
       const given = input?.(staged) ?? {};

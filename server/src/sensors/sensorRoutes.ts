@@ -1,8 +1,7 @@
-import { pairSensor, unpairSensor } from '../../../src/domain/sensor/pairing';
 import type { ServerContext } from '../context';
 import { inTransaction } from '../database/pool';
 import { DONE, type Handlers } from '../http/handlers';
-import { checkOutVehicles } from '../vehicles/checkOutVehicles';
+import { changeOnline } from '../vehicles/changeOnline';
 import { lockSerial } from './sensorRepository';
 
 export function sensorRoutes({
@@ -10,24 +9,16 @@ export function sensorRoutes({
   now,
 }: ServerContext): Handlers<'pairSensor' | 'unpairSensor'> {
   return {
-    pairSensor: ({ actor, body }) =>
+    pairSensor: (call) =>
       inTransaction(pool, async (db) => {
-        const holderIds = await lockSerial(db, body.serial);
-        const { vehicles, save } = await checkOutVehicles(
-          db,
-          [body.vehicleId, ...holderIds],
-          actor.id,
-        );
-        const target = vehicles.get(body.vehicleId);
-        const holder = [...vehicles.values()].find(({ sensor }) => sensor?.id === body.serial);
-        await save(pairSensor({ target, holder }, body, actor, now()));
+        const holderIds = await lockSerial(db, call.body.serial);
+        await changeOnline(db, 'pairSensor', call, [call.body.vehicleId, ...holderIds], now());
         return DONE;
       }),
 
-    unpairSensor: ({ actor, params }) =>
+    unpairSensor: (call) =>
       inTransaction(pool, async (db) => {
-        const { vehicles, save } = await checkOutVehicles(db, [params.id], actor.id);
-        await save([unpairSensor(vehicles.get(params.id), actor, now())]);
+        await changeOnline(db, 'unpairSensor', call, [call.params.id], now());
         return DONE;
       }),
   };

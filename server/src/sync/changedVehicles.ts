@@ -31,7 +31,7 @@ export async function findChangedVehicles(
     const rows = await rowsOf<{ stamp: number; id: string }>(
       db,
       `select stamp, id from vehicles where owner_id = $1 and (stamp, id) > ($2, $3)
-         and ($1 = $4 or id in (select vehicle_id from invites where email = $5 and owner_id = $1))
+         and ($1 = $4 or id in (select vehicle_id from invites where email = $5 and owner_id = $1 and listed))
        order by stamp, id limit $6`,
       [ownerId, start.stamp, start.afterId ?? LAST_ID, actor.id, actor.email, room + 1],
     );

@@ -11,6 +11,7 @@ import {
 } from '../../../src/protocol/syncMessages';
 import { findProfile } from '../accounts/accountRepository';
 import type { Queryable } from '../database/pool';
+import { loadInvitations } from '../sharing/teamRepository';
 import { visibleVehicleIds } from '../vehicles/findVehicles';
 import { loadVehicles } from '../vehicles/loadVehicles';
 import { findChangedVehicles } from './changedVehicles';
@@ -58,6 +59,7 @@ export async function downloadChanges(
       roleOf(vehicle, actor) ? vehicleAsSeenBy(vehicle, actor) : [],
     ),
     remaining,
+    invitations: owners.length > 1 ? await loadInvitations(db, actor.email) : [],
     profile: sendsProfile ? await findProfile(db, actor.email) : undefined,
     history: await loadHistoryPages(db, actor, request.history, window),
   };

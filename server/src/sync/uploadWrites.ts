@@ -13,6 +13,7 @@ import { vehicleIdsIn, type Write } from '../../../src/protocol/write';
 import { findProfile, saveProfile } from '../accounts/accountRepository';
 import type { Queryable } from '../database/pool';
 import { announceChanges } from '../mail/announceChanges';
+import { loadManagers } from '../sharing/teamRepository';
 import { checkOutVehicles } from '../vehicles/checkOutVehicles';
 import { countOwnedVehicles, deletedAmong, vehiclesThatMention } from '../vehicles/findVehicles';
 import { insertReadings, loadStoredTimes } from '../vehicles/readingRepository';
@@ -81,6 +82,7 @@ async function openLedger(
       ...vehicles,
     ]),
     ownedCount: creates ? await countOwnedVehicles(db, actor.id) : 0,
+    managers: creates ? await loadManagers(db, actor.id) : [],
     receipts: await loadReceipts(db, actor.id, writes),
     storedAt: await loadStoredTimes(db, overlaps),
     kept: [],

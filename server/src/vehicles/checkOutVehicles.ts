@@ -1,7 +1,9 @@
+import type { Actor } from '../../../src/domain/records/profile';
 import type { Vehicle } from '../../../src/domain/records/vehicle';
 import { signedOut } from '../auth/sessions';
 import { rowsOf, type Queryable } from '../database/pool';
 import type { Revision } from './children/childTable';
+import { vehiclesOfOwner } from './findVehicles';
 import { loadVehicles } from './loadVehicles';
 import { deleteVehicles, saveVehicles } from './saveVehicles';
 
@@ -48,4 +50,13 @@ export async function checkOutVehicles(
       return revisions;
     },
   };
+}
+
+/** The ids of an owner's vehicles that the actor sees. The owner can add none until the transaction ends. */
+export async function lockFleet(db: Queryable, ownerId: string, actor: Actor): Promise<string[]> {
+  await rowsOf(db, 'select from accounts where id in ($1, $2) order by id for no key update', [
+    ownerId,
+    actor.id,
+  ]);
+  return vehiclesOfOwner(db, ownerId, actor);
 }

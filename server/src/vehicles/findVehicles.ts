@@ -16,9 +16,18 @@ export function visibleVehicleIds(
     db,
     `select id from (
        select id from vehicles where owner_id = $1
-       union all select vehicle_id from invites where email = $2
+       union all select vehicle_id from invites where email = $2 and listed
      ) visible where $3::uuid is null or id > $3 order by id limit $4`,
     [actor.id, actor.email, after || null, limit],
+  );
+}
+
+export function vehiclesOfOwner(db: Queryable, ownerId: string, actor: Actor): Promise<string[]> {
+  return idsOf(
+    db,
+    `select id from vehicles where owner_id = $1 and $1 = $2
+     union all select vehicle_id from invites where email = $3 and owner_id = $1`,
+    [ownerId, actor.id, actor.email],
   );
 }
 

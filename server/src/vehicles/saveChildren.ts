@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Queryable } from '../database/pool';
+import { rowsOf, type Queryable } from '../database/pool';
 import { ALERT_TABLE } from './children/alertTable';
 import type { Revision } from './children/childTable';
 import { DEADLINE_TABLE } from './children/deadlineTable';
@@ -8,19 +8,36 @@ import { SENSOR_TABLE } from './children/sensorTable';
 
 export const CHILD_TABLES = [SENSOR_TABLE, INVITE_TABLE, DEADLINE_TABLE, ALERT_TABLE];
 
-/** Rewrites each list that changed, in two statements however many vehicles there are. */
+/** Writes the rows that changed, in two statements a table however many vehicles there are. */
 export async function saveChildren(db: Queryable, revisions: readonly Revision[]): Promise<void> {
-  for (const { rowsIn, clear, insert } of CHILD_TABLES) {
-    const changed = revisions
-      .filter(
-        ({ before, after }) => !isDeepStrictEqual(before ? rowsIn(before) : [], rowsIn(after)),
-      )
-      .map(({ after }) => after);
-    if (changed.length === 0) continue;
-    const rows = changed.flatMap((vehicle) =>
-      rowsIn(vehicle).map((row) => ({ ...row, vehicleId: vehicle.id })),
-    );
-    await db.query(clear, [changed.map(({ id }) => id)]);
-    await db.query(insert, [JSON.stringify(rows)]);
+  for (const { rowsIn, clear, remove, insert } of CHILD_TABLES) {
+    const outdated: { id?: string; vehicleId: string }[] = [];
+    const fresh: typeof outdated = [];
+    for (const { before, after } of revisions) {
+      const [was, is] = [before ? rowsIn(before) : [], rowsIn(after)];
+      if (isDeepStrictEqual(was, is)) continue;
+      const onlyIn = (rows: typeof is, others: typeof is): typeof outdated =>
+        rows
+          .filter(
+            (row) =>
+              !remove ||
+              !isDeepStrictEqual(
+                row,
+                others.find(({ id }) => id === row.id),
+              ),
+          )
+          .map((row) => ({ ...row, vehicleId: after.id }));
+      outdated.push(...onlyIn(was, is));
+      fresh.push(...onlyIn(is, was));
+    }
+    const vehicleIds = outdated.map(({ vehicleId }) => vehicleId);
+    if (outdated.length > 0) {
+      await rowsOf(
+        db,
+        remove ?? clear,
+        remove ? [vehicleIds, outdated.map(({ id }) => id)] : [vehicleIds],
+      );
+    }
+    if (fresh.length > 0) await rowsOf(db, insert, [JSON.stringify(fresh)]);
   }
 }

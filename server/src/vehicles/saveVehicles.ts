@@ -1,4 +1,5 @@
 import type { Queryable } from '../database/pool';
+import { noteAcceptedManagers } from '../sharing/teamRepository';
 import type { Revision } from './children/childTable';
 import { saveChildren } from './saveChildren';
 
@@ -28,6 +29,10 @@ export async function saveVehicles(db: Queryable, revisions: readonly Revision[]
   const { rowCount } = await db.query(UPSERT_VEHICLES, [JSON.stringify(rows)]);
   if (rowCount !== rows.length) throw new Error('Two accounts created one vehicle id at once');
   await saveChildren(db, revisions);
+  const joined = revisions.filter(
+    ({ before, after }) => before && after.members.length > before.members.length,
+  );
+  if (joined.length > 0) await noteAcceptedManagers(db, ownersOf(joined));
 }
 
 export async function deleteVehicles(

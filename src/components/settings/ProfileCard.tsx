@@ -39,8 +39,9 @@ function NameForm({
     draft: 'profile',
     schema: nameSchema,
     initial: { displayName },
-    async save(_, edited) {
-      await changeProfile(edited);
+    // The whole name, edited or not: another phone may have changed it while this form was open.
+    async save(name) {
+      await changeProfile(name);
       showToast(t.settings.nameSaved);
       onSaved();
     },

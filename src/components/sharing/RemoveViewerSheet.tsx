@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { viewersAcross, type FleetViewer } from '../../domain/fleet/acrossFleet';
 import type { Vehicle } from '../../domain/records/vehicle';
+import { teammatesOn, type Teammate } from '../../domain/sharing/people';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
-import { stopSharing } from '../../store/sharingActions';
+import { useAccountStore } from '../../store/clientStore';
 import { showToast } from '../../store/toastStore';
 import { Button } from '../ui/Button';
 import { Confirmation } from '../ui/ConfirmSheet';
@@ -24,11 +24,12 @@ export function RemoveViewerSheet(props: RemoveViewerProps): ReactElement {
 
 function PickAndRemove({ vehicles, onClose }: RemoveViewerProps): ReactElement {
   const t = useWording();
-  const [picked, setPicked] = useState<FleetViewer | null>(null);
+  const [picked, setPicked] = useState<Teammate | null>(null);
+  const profile = useAccountStore((state) => state.profile);
 
   if (picked) {
     const remove = async (): Promise<void> => {
-      await stopSharing(picked.vehicleIds, picked.email);
+      await withdrawAccess(picked.email, picked);
       showToast(t.sharing.removed(picked.email));
       onClose();
     };
@@ -44,7 +45,7 @@ function PickAndRemove({ vehicles, onClose }: RemoveViewerProps): ReactElement {
     );
   }
 
-  const viewers = viewersAcross(vehicles);
+  const viewers = teammatesOn(vehicles, profile).filter(({ role }) => role === 'viewer');
   return (
     <SheetBody
       buttons={[<Button key="cancel" kind="secondary" label={t.common.cancel} onPress={onClose} />]}

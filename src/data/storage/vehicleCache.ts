@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { invitationSchema } from '../../domain/records/member';
 import { profileSchema, type Profile } from '../../domain/records/profile';
 import { vehicleSchema, type Vehicle } from '../../domain/records/vehicle';
 import type { SyncReply } from '../../protocol/syncMessages';
@@ -25,6 +26,7 @@ const positionSchema = z.object({
   /** By the server's clock. */
   syncedAt: z.number().nullable(),
   hasSynced: z.boolean(),
+  invitations: z.array(invitationSchema).default([]),
   /** The protocol of the app that had to leave records out. A later one fetches them again. */
   skippedBy: z.number().optional(),
   profile: profileSchema,
@@ -60,6 +62,7 @@ export class VehicleCache {
       skewMs: 0,
       syncedAt: null,
       hasSynced: false,
+      invitations: [],
       profile,
     };
     if (damaged.length > 0 || (position.skippedBy ?? PROTOCOL) !== PROTOCOL) {
@@ -115,17 +118,36 @@ export class VehicleCache {
     }
 
     const { cursor, epoch, clockSkewMs: skewMs, syncedAt, profile = this.position.profile } = reply;
+    const { invitations = this.position.invitations } = reply;
     const hasSynced = this.position.hasSynced || !reply.more;
     const ownerIds = [...new Set(Array.from(this.vehicles.values(), ({ ownerId }) => ownerId))];
     const skippedBy = reply.unreadableIds?.length ? PROTOCOL : this.position.skippedBy;
-    this.position = { cursor, ownerIds, epoch, skewMs, syncedAt, hasSynced, skippedBy, profile };
+    this.position = {
+      cursor,
+      ownerIds,
+      epoch,
+      skewMs,
+      syncedAt,
+      hasSynced,
+      skippedBy,
+      invitations,
+      profile,
+    };
     if (await this.flush()) return;
     await makeRoom();
     await this.flush();
   }
 
   /** Stores what the server is known to have done. The cursor stays, so its own word follows. */
-  async amend(changed: readonly Vehicle[], lostIds: readonly string[]): Promise<void> {
+  async amend(
+    changed: readonly Vehicle[],
+    lostIds: readonly string[],
+    answeredOwnerId?: string,
+  ): Promise<void> {
+    const invitations = this.position.invitations.filter(
+      ({ ownerId }) => ownerId !== answeredOwnerId,
+    );
+    this.position = { ...this.position, invitations };
     await this.replace(changed, lostIds);
     await this.flush();
   }

@@ -1,9 +1,15 @@
 import { may, requireRight } from '../../domain/access/rights';
 import { Refusal, unlessRefused } from '../../domain/common/refusal';
+import type { Invitation } from '../../domain/records/member';
 import type { Profile } from '../../domain/records/profile';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { createListeners } from '../../lib/listeners';
-import type { OnlineScene } from '../../protocol/onlineChanges';
+import type { EndpointInput } from '../../protocol/endpoints';
+import {
+  applyOnlineChange,
+  ownerAnsweredBy,
+  type OnlineChangeName,
+} from '../../protocol/onlineChanges';
 import { parseWrite } from '../../protocol/settleWrites';
 import type { HistoryRequest, SyncReply } from '../../protocol/syncMessages';
 import { PROTOCOL } from '../../protocol/versions';
@@ -34,6 +40,7 @@ export interface ReplicaState {
   histories: ReadonlyMap<string, HistoryFile>;
   /** The watched vehicles of which the server has more history. */
   historyBehind: readonly string[];
+  invitations: readonly Invitation[];
   skewMs: number;
   unsent: readonly QueuedWrite[];
   refused: readonly QueuedWrite[];
@@ -95,6 +102,7 @@ export class Replica {
       refused: this.queue.refused(),
       damaged: this.queue.damaged,
       outdated: this.outdatedSide(),
+      invitations: this.cache.position.invitations,
       hasSynced: this.cache.position.hasSynced,
     };
   }
@@ -142,18 +150,22 @@ export class Replica {
   }
 
   /** Shows what the server has just done. If the cache is too far behind for that, the next sync does. */
-  amend(change: (scene: OnlineScene) => Vehicle[]): Promise<void> {
+  amend<Name extends OnlineChangeName>(name: Name, input: EndpointInput<Name>): Promise<void> {
     return this.inTurn(async () => {
       const { profile } = this.view;
       const changed =
         unlessRefused(() =>
-          change({ vehicles: this.cache.vehicles, actor: profile, at: this.now() }),
+          applyOnlineChange(name, input, {
+            vehicles: this.cache.vehicles,
+            actor: profile,
+            at: this.now(),
+          }),
         ) ?? [];
       const lostIds = changed.flatMap((vehicle) =>
         may(profile, 'see', vehicle) ? [] : vehicle.id,
       );
       await this.history.forget(lostIds);
-      await this.cache.amend(changed, lostIds);
+      await this.cache.amend(changed, lostIds, ownerAnsweredBy(input));
       this.rebuildView(changed.map(({ id }) => id));
     });
   }

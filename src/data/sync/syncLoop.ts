@@ -1,5 +1,5 @@
 import type { EndpointInput, EndpointReply } from '../../protocol/endpoints';
-import { applyOnlineChange, type OnlineChangeName } from '../../protocol/onlineChanges';
+import type { OnlineChangeName } from '../../protocol/onlineChanges';
 import { pageSizes, splitByProtocol } from '../../protocol/syncMessages';
 import { protocolNeededBy, type Change } from '../../protocol/write';
 import { Unreachable } from '../api/apiClient';
@@ -53,7 +53,7 @@ export class SyncLoop {
     if (replica.state().unsent.length > 0) await this.run();
     const reply = await this.turns(async () => {
       const answer = await api(name, input);
-      await replica.amend((scene) => applyOnlineChange(name, input, scene));
+      await replica.amend(name, input);
       return answer;
     });
     void this.now();

@@ -1,15 +1,17 @@
 import { Refusal } from '../common/refusal';
 import type { Deadline } from '../records/deadline';
+import type { Member } from '../records/member';
 import type { Actor } from '../records/profile';
 import { pendingInvitesOf, type Vehicle } from '../records/vehicle';
 
 type Person = Pick<Actor, 'id' | 'email'>;
 
 /** `invited` sees the vehicle, but has not accepted it yet. */
-export type Role = 'owner' | 'viewer' | 'invited';
+export type Role = 'owner' | 'manager' | 'viewer' | 'invited';
 
 const OWNER: readonly Role[] = ['owner'];
-const MEMBERS: readonly Role[] = [...OWNER, 'viewer'];
+const MANAGERS: readonly Role[] = [...OWNER, 'manager'];
+const MEMBERS: readonly Role[] = [...MANAGERS, 'viewer'];
 const EVERYONE: readonly Role[] = [...MEMBERS, 'invited'];
 
 /** What each role may do. Rules, routes and screens all ask this table. */
@@ -20,23 +22,33 @@ export const RIGHTS = {
   addDeadlines: EVERYONE,
   /** Anyone can invite anyone, so an unanswered invite must neither fill a phone nor make it ring. */
   seeDeadlines: MEMBERS,
+  seeMembers: MEMBERS,
   beNotified: MEMBERS,
   /** A reading accepts an invite, which one that nobody asked for must not. */
   readUnasked: MEMBERS,
-  changeAnyDeadline: OWNER,
-  editVehicle: OWNER,
-  pairSensor: OWNER,
-  share: OWNER,
-  seeAddresses: OWNER,
+  changeAnyDeadline: MANAGERS,
+  editVehicle: MANAGERS,
+  pairSensor: MANAGERS,
+  share: MANAGERS,
+  seeAddresses: MANAGERS,
   deleteVehicle: OWNER,
-  leave: EVERYONE.filter((role) => role !== 'owner') as readonly Role[],
+  nameManagers: OWNER,
+  /** A manager leaves the whole fleet instead. */
+  leaveVehicle: ['viewer', 'invited'] as readonly Role[],
 };
 
 export type Right = keyof typeof RIGHTS;
 
+export function roleOfMember({
+  role,
+  manages,
+}: Pick<Member, 'role' | 'manages'>): Exclude<Role, 'invited'> {
+  return manages ? 'manager' : role;
+}
+
 export function roleOf(vehicle: Vehicle, person: Person): Role | null {
   const member = vehicle.members.find(({ userId }) => userId === person.id);
-  if (member) return member.role;
+  if (member) return roleOfMember(member);
   return pendingInvitesOf(vehicle).some(({ email }) => email === person.email) ? 'invited' : null;
 }
 
@@ -68,7 +80,9 @@ export function vehicleAsSeenBy(vehicle: Vehicle, person: Person): Vehicle {
   return {
     ...vehicle,
     reminders: may(person, 'seeDeadlines', vehicle) ? vehicle.reminders : [],
-    members: vehicle.members.map((member) => ({ ...member, email: null })),
+    members: vehicle.members
+      .slice(0, may(person, 'seeMembers', vehicle) ? undefined : 1)
+      .map((member) => ({ ...member, email: null })),
     invites: vehicle.invites.filter(({ email }) => email === person.email),
   };
 }

@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { EditTimes } from './fields';
 
 /** Applies the fields of an edit made at `at`, except those that a later edit already set. */
@@ -21,7 +22,7 @@ export function changedFields<Fields extends object>(
   after: Partial<Fields>,
 ): Partial<Fields> {
   const changed = Object.entries(after).filter(
-    ([name, value]) => value !== undefined && value !== before[name as keyof Fields],
+    ([name, value]) => value !== undefined && !isEqual(value, before[name as keyof Fields]),
   );
   return Object.fromEntries(changed) as Partial<Fields>;
 }

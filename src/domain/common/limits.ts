@@ -10,5 +10,9 @@ export const LIMITS = {
   deadlinesPerVehicle: 500,
   /** Members and pending invites together. */
   peoplePerVehicle: 100,
+  managersPerOwner: 20,
+  /** How many vehicles a phone lists before their invites are accepted. */
+  pendingListed: { perOwner: 500, inAll: 1000 },
+  invitationsShown: 20,
   pushTokensPerProfile: 20,
 } as const;

@@ -1,4 +1,4 @@
-import { may, requireRight, roleOf } from '../access/rights';
+import { requireRight, roleOf } from '../access/rights';
 import { derivedId } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { Refusal } from '../common/refusal';
@@ -9,8 +9,20 @@ import type { Vehicle } from '../records/vehicle';
 /** An address that is invited or a member already leaves the vehicle as it is. */
 export function inviteViewer(found: Vehicle | undefined, actor: Actor, email: string): Vehicle {
   const vehicle = requireRight(actor, 'share', found);
+  refuseOwnAddress(actor, email);
+  return withInvite(vehicle, email);
+}
+
+export function refuseOwnAddress(actor: Actor, email: string): void {
   if (email === actor.email) throw new Refusal('ownAddress', 'That is your own address');
-  if (vehicle.invites.some((invite) => invite.email === email)) return vehicle;
+}
+
+export function inviteOf(vehicle: Vehicle, email: string): Invite | undefined {
+  return vehicle.invites.find((invite) => invite.email === email);
+}
+
+export function withInvite(vehicle: Vehicle, email: string): Vehicle {
+  if (inviteOf(vehicle, email) || vehicle.members[0]?.email === email) return vehicle;
   if (vehicle.invites.length >= LIMITS.peoplePerVehicle) {
     throw new Refusal('limitReached', `A vehicle has at most ${LIMITS.peoplePerVehicle} viewers`);
   }
@@ -25,9 +37,10 @@ export function inviteViewer(found: Vehicle | undefined, actor: Actor, email: st
 
 export function acceptInvite(vehicle: Vehicle, actor: Actor): Vehicle {
   if (roleOf(vehicle, actor) !== 'invited') return vehicle;
+  const { manages } = inviteOf(vehicle, actor.email)!;
   return {
     ...vehicle,
-    members: [...vehicle.members, asMember(actor, 'viewer')],
+    members: [...vehicle.members, { ...asMember(actor, 'viewer'), ...(manages && { manages }) }],
     invites: vehicle.invites.map((invite) =>
       invite.email === actor.email ? { ...invite, state: 'accepted' } : invite,
     ),
@@ -35,24 +48,23 @@ export function acceptInvite(vehicle: Vehicle, actor: Actor): Vehicle {
 }
 
 export function revokeInvite(found: Vehicle | undefined, actor: Actor, email: string): Vehicle {
-  return withoutViewer(requireRight(actor, 'share', found), email);
+  return withoutViewer(requireRight(actor, 'share', found), actor, email);
 }
 
-/** The owner removes a member, or a viewer leaves. */
+/** Removes a viewer, who may be the one that asks. */
 export function removeMember(found: Vehicle | undefined, actor: Actor, userId: string): Vehicle {
   const leaving = userId === actor.id;
   const vehicle = requireRight(actor, leaving ? 'see' : 'share', found);
-  if (leaving && !may(actor, 'leave', vehicle)) {
-    throw new Refusal('invalid', 'The owner cannot leave a vehicle');
-  }
-  const email = leaving ? actor.email : vehicle.members.find((m) => m.userId === userId)?.email;
-  return email ? withoutViewer(vehicle, email) : vehicle;
+  const member = vehicle.members.find((candidate) => candidate.userId === userId);
+  if (member?.role === 'owner') throw new Refusal('invalid', 'The owner cannot leave a vehicle');
+  const email = leaving ? actor.email : member?.email;
+  return email ? withoutViewer(vehicle, actor, email) : vehicle;
 }
 
 /** What is left of someone else's vehicle once this account is deleted. */
 export function forgetPerson(vehicle: Vehicle, person: Actor): Vehicle {
   return {
-    ...withoutViewer(vehicle, person.email),
+    ...withoutPerson(vehicle, person.email),
     alerts: vehicle.alerts.map((alert) =>
       alert.ackBy === person.id ? { ...alert, ackBy: null } : alert,
     ),
@@ -67,11 +79,17 @@ export function asMember({ id, displayName, email }: Actor, role: Member['role']
 }
 
 /** A revoked invite leaves the vehicle, so that the address stops travelling to phones. */
-function withoutViewer(vehicle: Vehicle, email: string): Vehicle {
+export function withoutPerson(vehicle: Vehicle, email: string): Vehicle {
   if (!vehicle.invites.some((invite) => invite.email === email)) return vehicle;
   return {
     ...vehicle,
     members: vehicle.members.filter((member) => member.email !== email),
     invites: vehicle.invites.filter((invite) => invite.email !== email),
   };
+}
+
+function withoutViewer(vehicle: Vehicle, actor: Actor, email: string): Vehicle {
+  if (!inviteOf(vehicle, email)?.manages) return withoutPerson(vehicle, email);
+  requireRight(actor, 'nameManagers', vehicle);
+  throw new Refusal('invalid', 'A manager has all of a fleet, or none of it');
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { InviteSheet } from '../../components/sharing/InviteSheet';
+import { LeftOutBanner } from '../../components/sharing/LeftOutBanner';
 import { MemberRow, PendingInviteRow } from '../../components/sharing/PeopleRows';
 import { SyncBanners } from '../../components/sync/SyncBanners';
 import { Button } from '../../components/ui/Button';
@@ -12,13 +13,13 @@ import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import type { RouteProps } from '../../navigation/routes';
 import { useAccountStore } from '../../store/clientStore';
-import { dismissMember } from '../../store/sharingActions';
+import { dismissMember, leaveFleet } from '../../store/sharingActions';
 
 export function SharingScreen({ route, navigation }: RouteProps<'Sharing'>): ReactElement {
   const { vehicleId } = route.params;
   const t = useWording();
   const ownId = useAccountStore(({ profile }) => profile.id);
-  const mayLeave = useRight('leave', vehicleId);
+  const mayLeave = useRight('leaveVehicle', vehicleId);
   const mayShare = useRight('share', vehicleId);
   const { name, members } = useVehicle(vehicleId, (vehicle) => ({
     name: vehicle.name,
@@ -26,6 +27,7 @@ export function SharingScreen({ route, navigation }: RouteProps<'Sharing'>): Rea
   }));
   const pending = useVehicle(vehicleId, pendingInvitesOf);
   const [sheet, invite] = useSheet();
+  const manages = members.some((member) => member.userId === ownId && member.manages);
 
   return (
     <Screen
@@ -36,6 +38,7 @@ export function SharingScreen({ route, navigation }: RouteProps<'Sharing'>): Rea
     >
       <ScreenBody>
         <SyncBanners />
+        <LeftOutBanner what="members" vehicleId={vehicleId} />
         <Card>
           <CardHead icon="people" title={t.sharing.members} detail={t.sharing.viewerRights} />
           {members.map((member) => (
@@ -45,8 +48,8 @@ export function SharingScreen({ route, navigation }: RouteProps<'Sharing'>): Rea
         {mayShare && pending.length > 0 && (
           <Card>
             <CardHead icon="clock" title={t.sharing.pending} />
-            {pending.map(({ email }) => (
-              <PendingInviteRow key={email} vehicleId={vehicleId} email={email} />
+            {pending.map((one) => (
+              <PendingInviteRow key={one.email} vehicleId={vehicleId} invite={one} />
             ))}
           </Card>
         )}
@@ -56,7 +59,17 @@ export function SharingScreen({ route, navigation }: RouteProps<'Sharing'>): Rea
             icon="leave"
             label={t.sharing.leave}
             effect={t.sharing.leaveEffect}
-            onConfirm={() => dismissMember(vehicleId, ownId)}
+            onConfirm={() => dismissMember(vehicleId, ownId).then(() => navigation.popToTop())}
+          />
+        )}
+        {manages && (
+          <ConfirmRow
+            danger
+            icon="leave"
+            label={t.people.leaveFleet}
+            title={`${t.people.leaveFleetOf(members[0]!.displayName)}?`}
+            effect={t.people.leaveFleetEffect}
+            onConfirm={() => leaveFleet(members[0]!.userId).then(() => navigation.popToTop())}
           />
         )}
       </ScreenBody>

@@ -9,8 +9,10 @@ export interface Revision {
 export interface ChildTable {
   /** Its columns in a query on `vehicles v`. */
   select: string;
-  rowsIn: (vehicle: Vehicle) => object[];
+  rowsIn: (vehicle: Vehicle) => readonly { id?: string }[];
   clear: string;
+  /** Deletes single rows, given their vehicles' ids and their own. */
+  remove?: string;
   insert: string;
 }
 
