@@ -9,6 +9,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
 import { browserStorage, browserTokenStore } from './browserStorage';
 import { fakeNotificationCenter, fakePushGateway } from './fakeNotifications';
+import { fakeScheduler } from './fakeScheduler';
 import { useAir, usePhoneSystem } from './surroundings';
 
 /** The real network, behind the workbench's switch. */
@@ -41,6 +42,7 @@ export const browserServices: Services = {
   ),
   push: fakePushGateway,
   notifications: fakeNotificationCenter,
+  scheduler: fakeScheduler,
   files: browserFiles,
   DatePicker: BrowserDatePicker,
   openSettings: async () =>

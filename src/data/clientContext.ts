@@ -10,6 +10,7 @@ import { FACTORY_PREFERENCES, wordingOf, type PreferenceState } from './preferen
 import { NOT_CONNECTED, type LiveState } from './sensor/liveReading';
 import { ROUND_BEGUN, type YardState } from './sensor/yardRounds';
 import type { ReplicaState } from './sync/replica';
+import { NO_WATCH, type WatchState } from './watch/watchState';
 
 export interface AccountState extends ReplicaState {
   /** `unreadable` means that the phone's storage or keychain could not be opened just now. */
@@ -43,6 +44,7 @@ export interface ClientContext {
     notifications: StoreApi<NotificationState>;
     live: StoreApi<LiveState>;
     yard: StoreApi<YardState>;
+    watch: StoreApi<WatchState>;
   };
   wording(): Wording;
   /** Failures of work that nobody waits for. */
@@ -69,6 +71,7 @@ export function createContext(services: ClientServices): ClientContext {
       notifications: createStore(() => NOT_ASKED),
       live: createStore(() => NOT_CONNECTED),
       yard: createStore(() => ROUND_BEGUN),
+      watch: createStore(() => NO_WATCH),
     },
     wording: () => wordingOf(preferences.getState()),
     failures,

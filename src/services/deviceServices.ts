@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { openSettings, openURL } from 'expo-linking';
 import { Appearance } from 'react-native';
+import { deviceScheduler } from './background/deviceScheduler';
 import { DeviceDatePicker } from './datePicker/DeviceDatePicker';
 import { deviceFiles } from './files/deviceFiles';
 import { deviceLocales } from './locale/deviceLocales';
@@ -21,6 +22,7 @@ export function createDeviceServices(apiUrl: string): Services {
     sensorLink: createBleSensorLink(AsyncStorage),
     push: devicePushGateway,
     notifications: createDeviceNotifications(),
+    scheduler: deviceScheduler,
     files: deviceFiles,
     DatePicker: DeviceDatePicker,
     openSettings,

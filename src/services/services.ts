@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { BackgroundScheduler } from './background/backgroundScheduler';
 import type { DatePickerProps } from './datePicker/datePicker';
 import type { FileExchange } from './files/fileExchange';
 import type { Network } from './network/network';
@@ -17,6 +18,7 @@ export interface ClientServices {
   sensorLink: SensorLink;
   push: PushGateway;
   notifications: NotificationCenter;
+  scheduler: BackgroundScheduler;
   files: Pick<FileExchange, 'forgetCopies'>;
   /** The phone's language tags, the preferred one first. */
   locales: () => string[];

@@ -43,3 +43,4 @@ export const usePreferenceStore = mirrorOf((stores) => stores.preferences);
 export const useNotificationStore = mirrorOf((stores) => stores.notifications);
 export const useLiveStore = mirrorOf((stores) => stores.live);
 export const useYardStore = mirrorOf((stores) => stores.yard);
+export const useWatchStore = mirrorOf((stores) => stores.watch);

@@ -3,10 +3,12 @@ import type { Network } from '../../src/services/network/network';
 import type { ClientServices } from '../../src/services/services';
 import { FakeSensorLink } from './fakeSensorLink';
 import { MemoryNotifications } from './memoryNotifications';
+import { MemoryScheduler } from './memoryScheduler';
 import { MemoryStore, memoryTokenStore } from './memoryStore';
 
 export interface MemoryServices extends ClientServices {
   storage: MemoryStore;
+  scheduler: MemoryScheduler;
   notifications: MemoryNotifications;
 }
 
@@ -25,6 +27,7 @@ export function memoryServices(
     sensorLink: new FakeSensorLink(() => ({ radio: 'ready', sensors: [] })),
     push: notifications,
     notifications,
+    scheduler: new MemoryScheduler(),
     files: { forgetCopies: () => undefined },
     locales: () => ['en-GB'],
     sha256: async (text) => createHash('sha256').update(text).digest('hex'),

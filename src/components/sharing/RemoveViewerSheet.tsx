@@ -4,6 +4,7 @@ import { teammatesOn, type Teammate } from '../../domain/sharing/people';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
 import { useAccountStore } from '../../store/clientStore';
+import { withdrawAccess } from '../../store/sharingActions';
 import { showToast } from '../../store/toastStore';
 import { Button } from '../ui/Button';
 import { Confirmation } from '../ui/ConfirmSheet';
