@@ -34,7 +34,7 @@ export async function saveChildren(db: Queryable, revisions: readonly Revision[]
     if (outdated.length > 0) {
       await rowsOf(
         db,
-        remove ?? clear,
+        remove ?? clear!,
         remove ? [vehicleIds, outdated.map(({ id }) => id)] : [vehicleIds],
       );
     }

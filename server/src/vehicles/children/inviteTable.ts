@@ -14,7 +14,6 @@ export const INVITE_TABLE: ChildTable = {
       select id, email, 'viewer' as role, nullif(manages, false) as manages, state
       from invites where vehicle_id = v.id order by email`)}) as invites`,
   rowsIn: ({ invites }) => invites,
-  clear: '',
   remove:
     'delete from invites where (vehicle_id, id) in (select * from unnest($1::uuid[], $2::uuid[]))',
   insert: `
