@@ -7,8 +7,8 @@ import { formDrafts } from '../store/formDrafts';
 import { useAction, type Action } from './useAction';
 
 interface DraftFormOptions<Typed extends FieldValues, Parsed> {
-  /** Names the draft that is kept when the form is left unsaved. */
-  draft: string;
+  /** Names the draft that is kept when the form is left unsaved. Such a form shows a `DraftBanner`. */
+  draft?: string;
   schema: z.ZodType<Parsed, Typed>;
   initial: Typed;
   /** `edited` holds only what the user changed, so that saving overwrites nobody else's edit. */
@@ -30,19 +30,18 @@ export function useDraftForm<Typed extends FieldValues, Parsed extends FieldValu
   save,
 }: DraftFormOptions<Typed, Parsed>): DraftForm<Typed> {
   const [opening] = useState(initial);
-  const [restored, setRestored] = useState(
-    () => Object.keys(formDrafts.get(draft) ?? {}).length > 0,
-  );
+  const [kept] = useState(() => (draft && formDrafts.get(draft)) || {});
+  const [restored, setRestored] = useState(Object.keys(kept).length > 0);
   const { control, handleSubmit, getValues, subscribe, reset } = useForm<Typed, unknown, Parsed>({
     resolver: zodResolver(schema),
-    defaultValues: { ...opening, ...formDrafts.get(draft) } as DefaultValues<Typed>,
+    defaultValues: { ...opening, ...kept } as DefaultValues<Typed>,
   });
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => formDrafts.set(draft, changedFields(opening, values)),
+        callback: ({ values }) => draft && formDrafts.set(draft, changedFields(opening, values)),
       }),
     [subscribe, draft, opening],
   );
@@ -52,13 +51,13 @@ export function useDraftForm<Typed extends FieldValues, Parsed extends FieldValu
       const typed = changedFields(opening, getValues());
       const edited = Object.entries(values).filter(([name]) => name in typed);
       await save(values, Object.fromEntries(edited) as Partial<Parsed>);
-      formDrafts.delete(draft);
+      if (draft) formDrafts.delete(draft);
     })(),
   );
 
   function discard(): void {
     reset(opening);
-    formDrafts.delete(draft);
+    if (draft) formDrafts.delete(draft);
     setRestored(false);
   }
   return { control: control as DraftForm<Typed>['control'], submit, restored, discard };

@@ -1,8 +1,12 @@
+type Washes = Partial<Record<Tone, string>>;
+
 const dark = {
   scheme: 'dark' as 'dark' | 'light',
   page: '#0D0D1A',
   card: '#1A1A2E',
   raised: '#2D2D44',
+  /** Rows, tiles, inputs and second buttons. Grey ones would look disabled on a light page. */
+  control: '#2D2D44',
   outline: '#34344E',
   main: '#F0F0F7',
   second: '#B8B8CC',
@@ -17,6 +21,8 @@ const dark = {
   violet: '#6C5CE7',
   scrim: 'rgba(4, 4, 12, 0.66)',
   hazeOpacity: 0.2,
+  /** The ground of a chip in that tone. */
+  wash: { good: '#1F3643', middling: '#3A2F2C', low: '#3A2A39', critical: '#3A2335' } as Washes,
 };
 
 export type Palette = typeof dark;
@@ -26,18 +32,20 @@ const light: Palette = {
   scheme: 'light',
   page: '#F5F5FA',
   card: '#FFFFFF',
-  raised: '#E8E8F0',
-  outline: '#DADAE6',
+  raised: '#EFF0FB',
+  control: '#FFFFFF',
+  outline: '#D8D9EA',
   main: '#14142B',
   second: '#4A4A63',
   third: '#62627A',
   good: '#096B65',
-  middling: '#875600',
+  middling: '#B54C00',
   low: '#A63D31',
   critical: '#B8232F',
   voltage: '#1B62BD',
   scrim: 'rgba(20, 20, 43, 0.45)',
   hazeOpacity: 0.18,
+  wash: { good: '#DFF6F4', middling: '#FFF1D6', low: '#FFE9E5', critical: '#FFE5E5' },
 };
 
 export const PALETTES = { dark, light };
@@ -48,7 +56,7 @@ export type StatusTone = 'good' | 'middling' | 'low' | 'critical' | 'third';
 export type Tone = StatusTone | 'main' | 'second' | 'voltage' | 'ink';
 
 /** Large fills keep the bright colours in both themes: the light theme's are dark for text's sake. */
-export function fillOf(tone: StatusTone): string {
+export function fillOf(tone: Tone): string {
   return dark[tone];
 }
 
@@ -77,7 +85,7 @@ export function maxTextScaleOf(fontSize: number): number {
   return Math.min(2, Math.max(1.3, (2 * TYPE_SCALE.body.fontSize) / fontSize));
 }
 
-export const SPACE = { margin: 20, card: 14, gap: 12, tight: 8, hair: 2 } as const;
+export const SPACE = { margin: 20, card: 14, gap: 12, tight: 8, snug: 4, hair: 2 } as const;
 export const RADII = { input: 10, button: 12, card: 16, sheet: 28 } as const;
 export const TOUCH_SIZE = 44;
 

@@ -17,6 +17,7 @@ interface FieldProps<Typed extends FieldValues> {
   label: string;
   /** Shown beside the field when its value breaks the form's schema. */
   rule?: string;
+  hint?: string;
 }
 
 export function TextField<Typed extends FieldValues>({
@@ -24,6 +25,7 @@ export function TextField<Typed extends FieldValues>({
   name,
   label,
   rule,
+  hint,
   optional,
   ...input
 }: FieldProps<Typed> & TextInputProps & { optional?: boolean }): ReactElement {
@@ -32,7 +34,7 @@ export function TextField<Typed extends FieldValues>({
     fieldState: { invalid },
   } = useController({ control: form.control, name });
   return (
-    <Labelled label={label} optional={optional} problem={invalid ? rule : undefined}>
+    <Labelled label={label} optional={optional} hint={hint} problem={invalid ? rule : undefined}>
       <Input
         ref={ref}
         aria-label={label}
@@ -53,6 +55,7 @@ export function EmailField({ form }: { form: DraftForm<{ email: string }> }): Re
       name="email"
       label={t.field.email}
       rule={t.rule.email}
+      placeholder={t.example.email}
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"
@@ -88,6 +91,7 @@ export function DateField<Typed extends FieldValues>({
   name,
   label,
   rule,
+  hint,
 }: FieldProps<Typed>): ReactElement {
   const { format, locale } = useWording();
   const { scheme, middling } = usePalette();
@@ -103,7 +107,7 @@ export function DateField<Typed extends FieldValues>({
     setPicking(!picking);
   }
   return (
-    <Labelled label={label} problem={invalid ? rule : undefined}>
+    <Labelled label={label} hint={hint} problem={invalid ? rule : undefined}>
       <Touchable
         aria-label={`${label}: ${format.date(value)}`}
         aria-expanded={picking}

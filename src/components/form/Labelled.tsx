@@ -8,12 +8,20 @@ import { Text } from '../ui/Text';
 interface LabelledProps {
   label: string;
   optional?: boolean;
+  /** Says what is being asked, where the label alone may not. */
+  hint?: string;
   problem?: string;
   children: ReactNode;
 }
 
 /** A control with its label above it, and what is wrong with it below. */
-export function Labelled({ label, optional, problem, children }: LabelledProps): ReactElement {
+export function Labelled({
+  label,
+  optional,
+  hint,
+  problem,
+  children,
+}: LabelledProps): ReactElement {
   const t = useWording();
   useAnnouncement(problem);
   return (
@@ -28,16 +36,22 @@ export function Labelled({ label, optional, problem, children }: LabelledProps):
           {problem}
         </Text>
       )}
+      {hint !== undefined && (
+        <Text variant="caption" tone="second">
+          {hint}
+        </Text>
+      )}
     </Stack>
   );
 }
 
 export function LabelledSegments<Value>({
+  hint,
   problem,
   ...segments
-}: SegmentsProps<Value> & Pick<LabelledProps, 'problem'>): ReactElement {
+}: SegmentsProps<Value> & Pick<LabelledProps, 'hint' | 'problem'>): ReactElement {
   return (
-    <Labelled label={segments.label} problem={problem}>
+    <Labelled label={segments.label} hint={hint} problem={problem}>
       <Segments {...segments} />
     </Labelled>
   );

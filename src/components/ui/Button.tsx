@@ -88,7 +88,7 @@ const useStyles = stylesFromPalette((palette) => ({
   },
   round: { width: TOUCH_SIZE, borderRadius: TOUCH_SIZE / 2, alignItems: 'center' },
   primary: { backgroundColor: palette.accent },
-  secondary: { backgroundColor: palette.raised, borderWidth: 1, borderColor: palette.outline },
+  secondary: { backgroundColor: palette.control, borderWidth: 1, borderColor: palette.outline },
   quiet: {},
   danger: { borderWidth: 1, borderColor: palette.critical },
 }));

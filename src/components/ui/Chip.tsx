@@ -1,21 +1,26 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { stylesFromPalette } from '../../hooks/usePalette';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
 import { RADII, SPACE, type Tone } from '../../lib/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export function Chip({
-  label,
-  tone = 'second',
-  icon,
-}: {
+interface ChipProps {
   label: string;
+  /** What a screen reader says, where the icon stands for a word. */
+  spoken?: string;
   tone?: Tone;
   icon?: IconName;
-}): ReactElement {
+}
+
+export function Chip({ label, spoken, tone = 'second', icon }: ChipProps): ReactElement {
+  const { wash, raised } = usePalette();
   return (
-    <View style={useStyles().chip}>
+    <View
+      role={spoken ? 'img' : undefined}
+      aria-label={spoken}
+      style={[styles.chip, { backgroundColor: wash[tone] ?? raised }]}
+    >
       {icon && <Icon name={icon} tone={tone} size={13} />}
       <Text variant="label" tone={tone}>
         {label}
@@ -24,15 +29,14 @@ export function Chip({
   );
 }
 
-const useStyles = stylesFromPalette((palette) => ({
+const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
+    gap: SPACE.snug,
     paddingHorizontal: SPACE.tight,
-    paddingVertical: 5,
+    paddingVertical: SPACE.snug,
     borderRadius: RADII.input,
-    backgroundColor: palette.raised,
   },
-}));
+});

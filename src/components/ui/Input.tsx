@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { stylesFromPalette, usePalette } from '../../hooks/usePalette';
-import { RADII, SPACE, TYPE_SCALE } from '../../lib/theme';
+import { maxTextScaleOf, RADII, SPACE, TYPE_SCALE } from '../../lib/theme';
 import { Icon } from './Icon';
 
 interface InputProps extends TextInputProps {
@@ -19,7 +19,7 @@ export function Input({ invalid, style, ...rest }: InputProps): ReactElement {
       placeholderTextColor={palette.third}
       selectionColor={palette.accent}
       keyboardAppearance={palette.scheme}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxTextScaleOf(TYPE_SCALE.input.fontSize)}
       // A field of several lines grows, so that it is the form that scrolls to the cursor.
       scrollEnabled={!rest.multiline}
       onFocus={() => setFocused(true)}
@@ -70,7 +70,7 @@ const useStyles = stylesFromPalette((palette) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
     color: palette.main,
-    backgroundColor: palette.scheme === 'dark' ? palette.raised : palette.card,
+    backgroundColor: palette.control,
   },
   tall: { minHeight: 76, textAlignVertical: 'top' },
   focused: { borderColor: palette.middling },

@@ -14,5 +14,5 @@ export function LevelBar({ percent, tone }: { percent: number; tone: StatusTone 
 }
 
 const useStyles = stylesFromPalette((palette) => ({
-  bar: { height: 6, borderRadius: 3, backgroundColor: palette.raised },
+  bar: { height: 6, borderRadius: 3, backgroundColor: palette.outline },
 }));

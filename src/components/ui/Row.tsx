@@ -69,7 +69,9 @@ const useStyles = stylesFromPalette((palette) => ({
     gap: SPACE.gap,
     paddingHorizontal: SPACE.card,
     borderRadius: RADII.button,
-    backgroundColor: palette.raised,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.control,
   },
   words: { paddingVertical: SPACE.tight },
 }));

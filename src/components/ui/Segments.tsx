@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { stylesFromPalette } from '../../hooks/usePalette';
-import { RADII } from '../../lib/theme';
+import { RADII, SPACE } from '../../lib/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -57,8 +57,10 @@ const useStyles = stylesFromPalette((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: RADII.button,
-    backgroundColor: palette.raised,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.control,
   },
-  segment: { flexGrow: 1, paddingHorizontal: 4, borderRadius: RADII.button },
+  segment: { flexGrow: 1, paddingHorizontal: SPACE.snug, borderRadius: RADII.button - 1 },
   chosen: { backgroundColor: palette.accent },
 }));

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { stylesFromPalette, usePalette } from '../../hooks/usePalette';
-import { RADII, SPACE, type Tone } from '../../lib/theme';
+import { stylesFromPalette } from '../../hooks/usePalette';
+import { fillOf, RADII, SPACE, type Tone } from '../../lib/theme';
+import { Columns } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,7 @@ interface TileProps {
 /** A heavy figure over a small caption, under a coloured edge. */
 export function Tile({ label, figure, detail, tone, chosen }: TileProps): ReactElement {
   const styles = useStyles();
-  const edge = usePalette()[chosen ? 'accent' : tone];
+  const edge = fillOf(chosen ? 'middling' : tone);
   return (
     <View style={[styles.tile, chosen && styles.chosen, { borderTopColor: edge }]}>
       <Text variant="figure" tone={chosen ? 'ink' : 'main'} tabular>
@@ -31,6 +32,19 @@ export function Tile({ label, figure, detail, tone, chosen }: TileProps): ReactE
         {label}
       </Text>
     </View>
+  );
+}
+
+/** Room for "100 %", or for a word of eleven letters. */
+const NARROWEST_TILE = 85;
+
+/** Tiles at equal widths: three across, or pairs where there are four or the text is large. */
+export function Tiles({ children }: { children: ReactNode }): ReactElement {
+  const inPairs = Children.toArray(children).length === 4;
+  return (
+    <Columns gap="tight" minWidth={inPairs ? undefined : NARROWEST_TILE}>
+      {children}
+    </Columns>
   );
 }
 
@@ -54,11 +68,14 @@ export function FilterTile({
 const useStyles = stylesFromPalette((palette) => ({
   tile: {
     flexGrow: 1,
-    gap: SPACE.hair,
-    padding: 10,
+
+    paddingHorizontal: SPACE.tight + 1,
+    paddingVertical: SPACE.tight - 2,
     borderTopWidth: 3,
     borderRadius: RADII.button,
-    backgroundColor: palette.raised,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.control,
   },
   chosen: { backgroundColor: palette.accent },
   stretched: { flexGrow: 1 },

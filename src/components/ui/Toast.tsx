@@ -44,7 +44,7 @@ const useStyles = stylesFromPalette((palette) => ({
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
-    padding: 4,
+    padding: SPACE.snug,
     borderRadius: RADII.card,
     backgroundColor: palette.main,
   },

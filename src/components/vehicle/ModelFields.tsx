@@ -22,6 +22,7 @@ export function MakeAndModelFields<Typed extends { make: string; model: string }
           name={name as Path<Typed>}
           label={t.field[name]}
           rule={t.rule[name]}
+          placeholder={t.example[name]}
           autoCapitalize="words"
           autoCorrect={false}
         />
@@ -42,6 +43,7 @@ export function YearField<Typed extends { year: string }>({
       name={'year' as Path<Typed>}
       label={t.field.year}
       rule={t.rule.year}
+      placeholder={t.example.year}
       inputMode="numeric"
     />
   );
@@ -59,6 +61,7 @@ export function StartStopField<Typed extends { startStop: boolean }>({
       name={'startStop' as Path<Typed>}
       label={t.field.startStop}
       rule={t.rowFault.startStop}
+      hint={t.vehicleForm.startStopHint}
       options={[false, true]}
       textOf={(fitted) => (fitted ? t.common.yes : t.common.no)}
     />

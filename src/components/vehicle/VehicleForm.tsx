@@ -8,6 +8,7 @@ import {
 import { useDraftForm, type DraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { currentYear } from '../../store/clockStore';
+import { GroupField } from '../fleet/GroupField';
 import { DraftBanner } from '../form/DraftBanner';
 import { ChoiceField, TextField } from '../form/Fields';
 import { typedNumber } from '../form/typedNumber';
@@ -44,7 +45,13 @@ export function useVehicleForm(
 export function VehicleForm({ form }: { form: DraftForm<TypedVehicle> }): ReactElement {
   const t = useWording();
   const about = <Name extends 'name' | 'plate' | 'capacityAh'>(name: Name) =>
-    ({ form, name, label: t.field[name], rule: t.rule[name] }) as const;
+    ({
+      form,
+      name,
+      label: t.field[name],
+      rule: t.rule[name],
+      placeholder: t.example[name],
+    }) as const;
   return (
     <>
       <DraftBanner form={form} />
@@ -64,6 +71,7 @@ export function VehicleForm({ form }: { form: DraftForm<TypedVehicle> }): ReactE
         <TextField {...about('capacityAh')} inputMode="numeric" />
       </Columns>
       <TextField {...about('plate')} autoCapitalize="characters" autoCorrect={false} />
+      <GroupField form={form} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { PALETTES } from '../theme';
+import { PALETTES, type Tone } from '../theme';
 
 // As WCAG 2 defines them.
 function luminanceOf(hex: string) {
@@ -33,6 +33,9 @@ test.each(Object.values(PALETTES))(
           `${tone} on ${surface}`,
         ).toBeGreaterThanOrEqual(4.5);
       }
+    }
+    for (const [tone, wash] of Object.entries(palette.wash)) {
+      expect(contrastOf(palette[tone as Tone], wash), `${tone} chip`).toBeGreaterThanOrEqual(4.5);
     }
     expect(contrastOf(palette.ink, palette.accent)).toBeGreaterThanOrEqual(4.5);
   },
