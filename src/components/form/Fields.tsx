@@ -5,7 +5,10 @@ import type { DraftForm } from '../../hooks/useDraftForm';
 import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
 import { device } from '../../store/clientStore';
+import { useClockStore } from '../../store/clockStore';
+import { IconButton } from '../ui/Button';
 import { Input } from '../ui/Input';
+import { Inline, Stack } from '../ui/Layout';
 import { Row } from '../ui/Row';
 import type { SegmentsProps } from '../ui/Segments';
 import { Touchable } from '../ui/Touchable';
@@ -47,12 +50,16 @@ export function TextField<Typed extends FieldValues>({
   );
 }
 
-export function EmailField({ form }: { form: DraftForm<{ email: string }> }): ReactElement {
+export function EmailField<Typed extends { email: string }>({
+  form,
+}: {
+  form: DraftForm<Typed>;
+}): ReactElement {
   const t = useWording();
   return (
     <TextField
       form={form}
-      name="email"
+      name={'email' as Path<Typed>}
       label={t.field.email}
       rule={t.rule.email}
       placeholder={t.example.email}
@@ -86,14 +93,21 @@ export function ChoiceField<Typed extends FieldValues, Value>({
   );
 }
 
+interface DateFieldProps<Typed extends FieldValues> extends FieldProps<Typed> {
+  /** Its value may be empty. */
+  optional?: boolean;
+  /** What a tap on an empty field starts from. Today, unless given. */
+  suggested?: string;
+}
+
 export function DateField<Typed extends FieldValues>({
   form,
   name,
-  label,
   rule,
-  hint,
-}: FieldProps<Typed>): ReactElement {
-  const { format, locale } = useWording();
+  suggested,
+  ...labelled
+}: DateFieldProps<Typed>): ReactElement {
+  const { common, format, locale } = useWording();
   const { scheme, middling } = usePalette();
   const {
     field: { value, onChange },
@@ -101,20 +115,31 @@ export function DateField<Typed extends FieldValues>({
   } = useController({ control: form.control, name });
   const [picking, setPicking] = useState(false);
   const { DatePicker } = device();
+  const { label, optional } = labelled;
+  const text = value ? format.date(value) : common.notSet;
 
   function toggle(): void {
     Keyboard.dismiss();
+    // A picker reports only a change, so the date that it opens on has to count already.
+    if (!value) onChange(suggested ?? useClockStore.getState().today);
     setPicking(!picking);
   }
+  function clear(): void {
+    setPicking(false);
+    onChange('');
+  }
   return (
-    <Labelled label={label} hint={hint} problem={invalid ? rule : undefined}>
-      <Touchable
-        aria-label={`${label}: ${format.date(value)}`}
-        aria-expanded={picking}
-        onPress={toggle}
-      >
-        <Row icon="calendar" label={format.date(value)} />
-      </Touchable>
+    <Labelled {...labelled} problem={invalid ? rule : undefined}>
+      <Inline gap="tight">
+        <Stack fill>
+          <Touchable aria-label={`${label}: ${text}`} aria-expanded={picking} onPress={toggle}>
+            <Row icon="calendar" label={text} tone={value ? undefined : 'third'} />
+          </Touchable>
+        </Stack>
+        {optional && value ? (
+          <IconButton icon="close" label={common.clear(label)} onPress={clear} />
+        ) : null}
+      </Inline>
       {picking && (
         <DatePicker
           value={value}

@@ -3,7 +3,7 @@ import { defineTexts } from '../defineTexts';
 
 export const fleetTexts = defineTexts({
   en: {
-    common: { undo: 'Undo' },
+    common: { undo: 'Undo', notSet: 'Not set', clear: (what: string) => `Clear: ${what}` },
     fleet: {
       title: 'Vehicles',
       empty: 'No vehicles yet',
@@ -34,7 +34,11 @@ export const fleetTexts = defineTexts({
     },
   },
   de: {
-    common: { undo: 'Rückgängig' },
+    common: {
+      undo: 'Rückgängig',
+      notSet: 'Nicht angegeben',
+      clear: (what) => `Entfernen: ${what}`,
+    },
     fleet: {
       title: 'Fahrzeuge',
       empty: 'Noch keine Fahrzeuge',
@@ -65,7 +69,7 @@ export const fleetTexts = defineTexts({
     },
   },
   it: {
-    common: { undo: 'Ripristina' },
+    common: { undo: 'Ripristina', notSet: 'Non indicata', clear: (what) => `Togli: ${what}` },
     fleet: {
       title: 'Veicoli',
       empty: 'Ancora nessun veicolo',
