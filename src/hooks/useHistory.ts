@@ -4,8 +4,15 @@ import type { Reading } from '../domain/records/reading';
 import { useAccountStore } from '../store/clientStore';
 import { historyWithQueued, queuedHistoryOf } from '../store/historyView';
 
-/** A visited vehicle's readings, oldest first, and whether the server has no more. */
-export function useHistory(vehicleId: string): { readings: readonly Reading[]; complete: boolean } {
+export interface History {
+  /** Oldest first. */
+  readings: readonly Reading[];
+  /** The server has no more of the days that a phone keeps. */
+  complete: boolean;
+}
+
+/** A visited vehicle's readings. */
+export function useHistory(vehicleId: string): History {
   const stored = useAccountStore(({ histories }) => histories.get(vehicleId)?.columns);
   const behind = useAccountStore(({ historyBehind }) => historyBehind.includes(vehicleId));
   const queued = useAccountStore(useShallow((state) => queuedHistoryOf(state, vehicleId)));

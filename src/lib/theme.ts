@@ -18,6 +18,7 @@ const dark = {
   low: '#FF8A7A',
   critical: '#FF6B6B',
   voltage: '#54A0FF',
+  health: '#B0A6FF',
   violet: '#6C5CE7',
   scrim: 'rgba(4, 4, 12, 0.66)',
   hazeOpacity: 0.2,
@@ -43,6 +44,7 @@ const light: Palette = {
   low: '#A63D31',
   critical: '#B8232F',
   voltage: '#1B62BD',
+  health: '#5A48D6',
   scrim: 'rgba(20, 20, 43, 0.45)',
   hazeOpacity: 0.18,
   wash: { good: '#DFF6F4', middling: '#FFF1D6', low: '#FFE9E5', critical: '#FFE5E5' },
@@ -53,7 +55,7 @@ export const PALETTES = { dark, light };
 export type StatusTone = 'good' | 'middling' | 'low' | 'critical' | 'third';
 
 /** The colours that text may have. Each passes 4.5:1 on page, card and raised; `ink` on the accent. */
-export type Tone = StatusTone | 'main' | 'second' | 'voltage' | 'ink';
+export type Tone = StatusTone | 'main' | 'second' | 'voltage' | 'health' | 'ink';
 
 /** Large fills keep the bright colours in both themes: the light theme's are dark for text's sake. */
 export function fillOf(tone: Tone): string {

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import type { RecentCharts } from '../../domain/charts/recentCharts';
 import { crankTrendOf } from '../../domain/forecast/crankTrend';
-import type { Reading } from '../../domain/records/reading';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
+import { plotChangeText } from '../../i18n/plotText';
 import { useAccountStore } from '../../store/clientStore';
 import { Button } from '../ui/Button';
 import { Card, CardHead } from '../ui/Card';
@@ -11,24 +12,24 @@ import { InfoBadge } from '../ui/InfoBadge';
 import { Inline, Stack } from '../ui/Layout';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { Chart } from './Chart';
 
 const FIRST_SHOWN = 5;
 const MORE_SHOWN = 25;
 
 export function CrankCard({
   vehicleId,
-  readings,
+  charts: { starts, cranks: plot, span },
 }: {
   vehicleId: string;
-  readings: readonly Reading[];
+  charts: RecentCharts;
 }): ReactElement {
-  const { statistics, format } = useWording();
+  const t = useWording();
+  const { statistics, format } = t;
   const unit = useAccountStore(({ profile }) => profile.temperatureUnit);
   const trend = useVehicle(vehicleId, crankTrendOf);
   const [shown, setShown] = useState(FIRST_SHOWN);
-  const cranks = readings.filter(({ crankMinMv }) => crankMinMv !== null).reverse();
-  const change =
-    trend && `${trend.changeMv < 0 ? '−' : '+'}${format.volts(Math.abs(trend.changeMv))}`;
+  const change = trend && plotChangeText(t, { unit: 'millivolts' }, trend.changeMv);
 
   return (
     <Card>
@@ -48,20 +49,24 @@ export function CrankCard({
           )}
         </Inline>
       )}
+      {plot && <Chart vehicleId={vehicleId} name={statistics.cranks} plots={[plot]} span={span} />}
       <Stack gap="tight">
-        {cranks.length === 0 && <Text tone="second">{statistics.noCranks}</Text>}
-        {cranks.slice(0, shown).map(({ takenAt, tempC, crankMinMv }) => (
-          <Row
-            key={takenAt}
-            label={statistics.lowest(format.volts(crankMinMv!))}
-            detail={format.dayAndTime(takenAt)}
-          >
-            <Text variant="label" tone="second">
-              {format.temperature(tempC, unit)}
-            </Text>
-          </Row>
-        ))}
-        {cranks.length > shown && (
+        {starts.length === 0 && <Text tone="second">{statistics.noCranks}</Text>}
+        {starts
+          .slice(-shown)
+          .reverse()
+          .map(({ takenAt, tempC, crankMinMv }) => (
+            <Row
+              key={takenAt}
+              label={statistics.lowest(format.volts(crankMinMv!))}
+              detail={format.dayAndTime(takenAt)}
+            >
+              <Text variant="label" tone="second">
+                {format.temperature(tempC, unit)}
+              </Text>
+            </Row>
+          ))}
+        {starts.length > shown && (
           <Button
             kind="quiet"
             label={statistics.showMore}

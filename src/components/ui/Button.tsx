@@ -52,11 +52,13 @@ export function IconButton({
   kind = 'secondary',
   icon,
   busy,
-}: ButtonProps & { icon: IconName }): ReactElement {
+  repeats,
+}: ButtonProps & { icon: IconName; repeats?: boolean }): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       onPress={onPress}
+      repeats={repeats}
       aria-label={label}
       aria-busy={busy}
       style={[styles.round, styles[kind]]}

@@ -11,16 +11,18 @@ import { shieldTap } from './TapShield';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => unknown;
+  /** It is meant to be tapped in quick succession, as a stepper is. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Whatever can be tapped: large enough for a thumb, and visibly pressed. */
-export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, repeats, ...rest }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
       onPress={(event) => {
-        shieldTap(event);
+        if (!repeats) shieldTap(event);
         onPress();
       }}
       style={({ pressed }) => [

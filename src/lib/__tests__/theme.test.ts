@@ -26,6 +26,7 @@ test.each(Object.values(PALETTES))(
       'low',
       'critical',
       'voltage',
+      'health',
     ] as const) {
       for (const surface of ['page', 'card', 'raised'] as const) {
         expect(

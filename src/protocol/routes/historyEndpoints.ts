@@ -1,3 +1,44 @@
-import type { EndpointTable } from './endpoint';
+import { z } from 'zod';
+import { dayFiguresSchema } from '../../domain/charts/dayFigures';
+import { LAST_INSTANT } from '../../domain/common/fields';
+import type { Reading } from '../../domain/records/reading';
+import {
+  packReadings,
+  readingColumnsSchema,
+  type ReadingColumns,
+} from '../../domain/records/readingColumns';
+import { vehicleParams, type EndpointTable } from './endpoint';
 
-export const HISTORY_ENDPOINTS = {} as const satisfies EndpointTable;
+export const READINGS_PAGE_SIZE = 20_000;
+
+export function readingsPageOf(found: readonly Reading[]): {
+  columns: ReadingColumns;
+  more: boolean;
+} {
+  return {
+    columns: packReadings(found.slice(0, READINGS_PAGE_SIZE)),
+    more: found.length > READINGS_PAGE_SIZE,
+  };
+}
+
+const wholeNumber = (min: number, max: number): z.ZodCoercedNumber<number> =>
+  z.coerce.number<number>().int().min(min).max(max);
+
+export const HISTORY_ENDPOINTS = {
+  dailyFigures: {
+    method: 'GET',
+    url: '/vehicles/:id/days',
+    summary: 'Charge, health and starts for each day that has a reading, oldest first',
+    params: vehicleParams,
+    querystring: z.object({ utcOffsetMinutes: wholeNumber(-12 * 60, 14 * 60) }),
+    reply: z.object({ days: z.array(dayFiguresSchema) }),
+  },
+  readings: {
+    method: 'GET',
+    url: '/vehicles/:id/readings',
+    summary: 'A page of the readings from a time on, however old they are',
+    params: vehicleParams,
+    querystring: z.object({ from: wholeNumber(0, LAST_INSTANT) }),
+    reply: z.object({ columns: readingColumnsSchema, more: z.boolean() }),
+  },
+} as const satisfies EndpointTable;

@@ -1,92 +1,73 @@
-import { endOfHour } from 'date-fns/endOfHour';
-import { useMemo, useState, type ReactElement } from 'react';
-import { ChartCard } from '../../components/statistics/ChartCard';
-import { CrankCard } from '../../components/statistics/CrankCard';
+import { useState, type ReactElement } from 'react';
+import { RecentHistory } from '../../components/statistics/RecentHistory';
+import { WholeHistory } from '../../components/statistics/WholeHistory';
 import { SyncBanners } from '../../components/sync/SyncBanners';
-import { Banner, FailureBanner } from '../../components/ui/Banner';
+import { FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ScreenBody } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
 import { VehicleFrame } from '../../components/vehicle/VehicleFrame';
-import { CHART_DAYS, periodOf, type ChartDays } from '../../domain/charts/seriesFigures';
+import { hourOf, openingPeriodOf, PERIODS, type Period } from '../../domain/charts/periods';
 import { useAction } from '../../hooks/useAction';
 import { useHistory } from '../../hooks/useHistory';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { useAccountStore } from '../../store/clientStore';
 import { useClockStore } from '../../store/clockStore';
 import { exportReadings } from '../../store/historyActions';
 
 export function StatisticsScreen({ vehicleId }: { vehicleId: string }): ReactElement {
-  const { statistics, battery } = useWording();
-  const [days, setDays] = useState<ChartDays>(7);
-  // The axis moves by the hour, so that the clock's ticks redraw nothing.
-  const until = useClockStore(({ now }) => endOfHour(now).getTime());
-  const online = useAccountStore(({ link }) => link === 'online');
+  const { statistics } = useWording();
   const everRead = useVehicle(vehicleId, ({ historyVersion }) => historyVersion > 0);
-  const history = useHistory(vehicleId);
-  const { readings, span } = useMemo(
-    () => periodOf(history.readings, days, until),
-    [history.readings, days, until],
-  );
-  const share = useAction(() => exportReadings(vehicleId));
-
-  function nothingToChart(): ReactElement {
-    if (!everRead) {
-      return <EmptyState icon="chart" title={statistics.empty} hint={statistics.emptyHint} />;
-    }
-    if (history.complete) {
-      return (
-        <EmptyState icon="chart" title={statistics.emptyPeriod} hint={statistics.emptyPeriodHint} />
-      );
-    }
-    if (online) return <EmptyState title={statistics.downloading} />;
-    return (
-      <EmptyState
-        icon="offline"
-        title={statistics.notDownloaded}
-        hint={statistics.notDownloadedHint}
-      />
-    );
-  }
-
   return (
     <VehicleFrame vehicleId={vehicleId}>
       <ScreenBody>
         <SyncBanners />
-        <Segments<ChartDays>
-          label={statistics.period}
-          options={CHART_DAYS}
-          textOf={statistics.days}
-          value={days}
-          onChange={setDays}
-        />
-        {readings.length === 0 ? (
-          nothingToChart()
+        {everRead ? (
+          <Statistics vehicleId={vehicleId} />
         ) : (
-          <>
-            <ChartCard
-              vehicleId={vehicleId}
-              readings={readings}
-              span={span}
-              period={statistics.days(days)}
-            />
-            {!history.complete && (
-              <Banner icon="download" tone="third" title={statistics.partlyDownloaded} />
-            )}
-            <CrankCard vehicleId={vehicleId} readings={readings} />
-            <FailureBanner failure={share.failure} />
-            <Button
-              kind="secondary"
-              icon="upload"
-              label={battery.exportReadings}
-              busy={share.busy}
-              onPress={share.run}
-            />
-          </>
+          <EmptyState icon="chart" title={statistics.empty} hint={statistics.emptyHint} />
         )}
       </ScreenBody>
     </VehicleFrame>
+  );
+}
+
+function Statistics({ vehicleId }: { vehicleId: string }): ReactElement {
+  const { statistics, battery } = useWording();
+  // The axis moves by the hour, so that the clock's ticks redraw nothing.
+  const now = useClockStore((clock) => hourOf(clock.now));
+  const history = useHistory(vehicleId);
+  const share = useAction(() => exportReadings(vehicleId));
+
+  // Settled once, so that a reading which arrives later does not switch the period.
+  const [chosen, setChosen] = useState<Period | null>(null);
+  const opening = openingPeriodOf(history.readings, now);
+  if (chosen === null && history.complete) setChosen(opening);
+  const period = chosen ?? (opening === 'all' ? 7 : opening);
+
+  return (
+    <>
+      <Segments<Period>
+        label={statistics.period}
+        options={PERIODS}
+        textOf={(option) => (option === 'all' ? statistics.all : statistics.days(option))}
+        value={period}
+        onChange={setChosen}
+      />
+      {period === 'all' ? (
+        <WholeHistory vehicleId={vehicleId} history={history} now={now} />
+      ) : (
+        <RecentHistory vehicleId={vehicleId} history={history} now={now} days={period} />
+      )}
+      <FailureBanner failure={share.failure} />
+      <Button
+        kind="secondary"
+        icon="upload"
+        label={battery.exportReadings}
+        busy={share.busy}
+        onPress={share.run}
+      />
+    </>
   );
 }

@@ -1,8 +1,25 @@
-import type { HISTORY_ENDPOINTS } from '../../../src/protocol/routes/historyEndpoints';
-import type { MemoryBackend } from '../memoryBackend';
+import { requireRight } from '../../../src/domain/access/rights';
+import { dayFiguresOf } from '../../../src/domain/charts/dayFigures';
+import { mergeReadings } from '../../../src/domain/records/readingColumns';
+import {
+  readingsPageOf,
+  type HISTORY_ENDPOINTS,
+} from '../../../src/protocol/routes/historyEndpoints';
+import type { MemoryAccount, MemoryBackend } from '../memoryBackend';
 import type { FakeRoutes } from './fakeRoutes';
 
 export function historyRoutes(data: MemoryBackend): FakeRoutes<keyof typeof HISTORY_ENDPOINTS> {
-  void data;
-  return {};
+  function historyOf(vehicleId: string, { profile }: MemoryAccount) {
+    requireRight(profile, 'see', data.find(vehicleId));
+    return mergeReadings([], data.readings.get(vehicleId) ?? []);
+  }
+  return {
+    dailyFigures: ({ params, querystring }, account) => ({
+      days: dayFiguresOf(historyOf(params.id, account), querystring.utcOffsetMinutes),
+    }),
+    readings: ({ params, querystring }, account) =>
+      readingsPageOf(
+        historyOf(params.id, account).filter(({ takenAt }) => takenAt >= querystring.from),
+      ),
+  };
 }

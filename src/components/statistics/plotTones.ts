@@ -1,0 +1,16 @@
+import type { MarkKind, Plot } from '../../domain/charts/plots';
+import type { Tone } from '../../lib/theme';
+
+export const PLOT_TONES: Record<Plot['topic'], Tone> = {
+  charge: 'good',
+  health: 'health',
+  restingVoltage: 'voltage',
+  chargingVoltage: 'voltage',
+  crankVoltage: 'voltage',
+};
+
+export const MARK_TONES: Record<MarkKind, Tone> = {
+  healthy: 'good',
+  faulty: 'critical',
+  charger: 'third',
+};
