@@ -36,7 +36,8 @@ export async function startLocalBackend(
     LOG_LEVEL: 'error',
     ...settings,
   };
-  const server = await startServer(readServerSettings(environment), now);
+  const skipRemovalLog = (): void => undefined;
+  const server = await startServer(readServerSettings(environment), now, skipRemovalLog);
   return {
     ...server,
     mailbox,

@@ -12,6 +12,6 @@ export interface ReceivedMail {
 export function newestCodeIn(mails: readonly ReceivedMail[], address?: string): string | undefined {
   return mails
     .filter(({ to }) => to === (address ?? to))
-    .map(({ subject }) => /^\d{6}\b/.exec(subject)?.[0])
+    .map(({ subject }) => /^(\d{6}){1,2}\b/.exec(subject)?.[0])
     .find(Boolean);
 }

@@ -6,6 +6,7 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from '../../src/domain/common/limits';
 import { accountRoutes } from './accounts/accountRoutes';
+import { serveDeletionPage } from './accounts/serveDeletionPage';
 import { authRoutes } from './auth/authRoutes';
 import { catalogRoutes } from './catalog/catalogRoutes';
 import type { ServerContext } from './context';
@@ -45,7 +46,7 @@ export async function buildApp(
   // The compiler holds handlers to the reply schemas, and the phone checks what it receives.
   app.setSerializerCompiler(() => JSON.stringify);
   acceptJsonBodies(app);
-  answerErrors(app);
+  answerErrors(app, context);
   closeConnectionsOnShutdown(app);
   app.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
 
@@ -76,5 +77,6 @@ export async function buildApp(
   });
   serveReports(app, context);
   serveUnsubscribe(app, context);
+  serveDeletionPage(app, context);
   return app;
 }

@@ -6,6 +6,7 @@ import { openPool } from './database/pool';
 import { deliverDueMail } from './mail/deliverMail';
 import { createMailer } from './mail/mailer';
 import { migrate } from './migrate';
+import { keepRemovalLog, type LoggedRemoval } from './removals/removalLog';
 import { repeatJob } from './repeatJob';
 import type { ServerSettings } from './settings';
 
@@ -16,12 +17,19 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+/** A line among the other logs, whatever their level. */
+function printRemoval(removal: LoggedRemoval): void {
+  console.log(JSON.stringify({ time: Date.now(), removal }));
+}
+
 export async function startServer(
   settings: ServerSettings,
   now = Date.now,
+  logRemoval = printRemoval,
 ): Promise<RunningServer> {
   const pool = await openPool(settings.DATABASE_URL);
   await migrate(pool);
+  keepRemovalLog(pool, settings.AUTH_SECRET, logRemoval);
   const context = {
     pool,
     mailer: createMailer(settings),

@@ -11,8 +11,13 @@ export const accountCases: ApiCases = {
       400,
     ],
     ['signOut', 'signedIn'],
+    ['signOutByHash', 'anyone', () => ({ body: { tokenHash: 'ab'.repeat(32) } })],
     ['signOutOthers', 'signedIn'],
     ['deleteAccount', 'signedIn'],
     ['catalog', 'signedIn', () => ({ querystring: { make: 'Fiat', model: 'Panda', year: 2010 } })],
+  ],
+  pages: [
+    ['GET /delete-account', 'anyone'],
+    ['POST /delete-account', 'anyone', 400],
   ],
 };

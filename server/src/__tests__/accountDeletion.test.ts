@@ -41,6 +41,9 @@ test('nothing of a deleted account is left in any table', async () => {
   }
   await leaver.api('pairSensor', { body: { vehicleId: own, serial, kind: 'kit' } });
   await leaver.api('requestCode', { body: { email: leaver.email } });
+  await rawCall(backend, 'POST /auth/verify', {
+    body: { email: leaver.email, code: '0'.repeat(12) },
+  });
 
   const emailHash = keyedHash(backend.context.secret, leaver.email).toString('hex');
   const traces = new RegExp(
@@ -52,7 +55,12 @@ test('nothing of a deleted account is left in any table', async () => {
       traces.test(JSON.stringify(rows)) ? [] : table,
     );
   // So that a new table must be filled here too, before this test says anything about it.
-  expect(await tablesWithout()).toEqual(['sync_epoch', 'catalog_entries']);
+  expect(await tablesWithout()).toEqual([
+    'sync_epoch',
+    'catalog_entries',
+    'sessions_of_deleted_accounts',
+    'applied_removals',
+  ]);
 
   expect((await rawCall(backend, 'DELETE /account', leaver.session)).status).toBe(200);
   expect(await tablesWithout()).toEqual(Object.keys(await dumpRows(backend.context.pool)));

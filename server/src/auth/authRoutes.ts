@@ -1,59 +1,46 @@
-import { Refusal } from '../../../src/domain/common/refusal';
+import { CODE_DIGITS } from '../../../src/domain/account/signInCode';
+import { wordingFor, type Wording } from '../../../src/i18n/wording';
 import { ensureProfile } from '../accounts/accountRepository';
 import type { ServerContext } from '../context';
 import { inTransaction } from '../database/pool';
 import { DONE, type Handlers } from '../http/handlers';
-import { signInLetter } from '../mail/letters';
-import { keyedHash } from './keyedHash';
-import { forgetAllowances, spendAllowances } from './rateLimits';
-import { closeOtherSessions, closeSession, openSession } from './sessions';
-import { issueCode, redeemCode } from './signInCodes';
+import type { Letter } from '../mail/mailer';
+import { closeOtherSessions, closeSession } from './closeSessions';
+import { mailCode, redeemCode } from './proveAddress';
+import { openSession } from './sessions';
+
+function signInLetter({ mail }: Wording, code: string): Letter {
+  const paragraphs = [
+    mail.codeBody(code),
+    ...(code.length === CODE_DIGITS.long ? [mail.longCode] : []),
+  ];
+  return { subject: mail.codeSubject(code), text: paragraphs.join('\n\n') };
+}
 
 export function authRoutes(
   context: ServerContext,
-): Handlers<'requestCode' | 'verifyCode' | 'signOut' | 'signOutOthers'> {
-  const { pool, mailer, secret, now } = context;
+): Handlers<'requestCode' | 'verifyCode' | 'signOut' | 'signOutByHash' | 'signOutOthers'> {
+  const { pool, now } = context;
+  const signOut = (tokenHash: Buffer): Promise<typeof DONE> =>
+    inTransaction(pool, (db) => closeSession(db, tokenHash)).then(() => DONE);
+
   return {
-    // It never looks at accounts, so neither its reply nor its timing tells whether one exists.
     async requestCode({ body: { email, language = 'en' }, ip }) {
-      await inTransaction(pool, (db) => spendAllowances(db, context, [['codesFromIp', ip]]));
-      const code = await inTransaction(pool, async (db) => {
-        await spendAllowances(db, context, [
-          ['signInCodes', email],
-          ['signInCodesFromIp', email, ip],
-        ]);
-        return issueCode(db, context, email);
-      });
-      try {
-        await mailer.send(email, signInLetter(language, code));
-      } catch (cause) {
-        // A mail that never left must not count against someone who keeps trying through an outage.
-        await forgetAllowances(pool, keyedHash(secret, email), 'signInCodes');
-        throw new Refusal('mailUnavailable', 'The code could not be mailed; try again soon', {
-          cause,
-        });
-      }
-      return DONE;
+      const { longCode } = await mailCode(context, { email, ip }, (code) =>
+        signInLetter(wordingFor(language), code),
+      );
+      return longCode ? { ...DONE, longCode } : DONE;
     },
 
-    async verifyCode({ body: { email, code }, ip }) {
-      const signedIn = await inTransaction(pool, async (db) => {
-        await spendAllowances(db, context, [
-          ['triesFromIp', ip],
-          ['signInTries', email],
-          ['signInTriesFromIp', email, ip],
-        ]);
-        // Returns, since a throw would roll back the count of wrong tries.
-        if (!(await redeemCode(db, context, email, code))) return null;
-        const profile = await ensureProfile(db, email, now());
+    verifyCode: ({ body, ip }) =>
+      redeemCode(context, { ...body, ip }, async (db) => {
+        const profile = await ensureProfile(db, body.email, now());
         return { token: await openSession(db, profile.id, now()), profile };
-      });
-      if (!signedIn) throw new Refusal('wrongCode', 'The code is wrong or has expired');
-      await forgetAllowances(pool, keyedHash(secret, email), 'signIn');
-      return signedIn;
-    },
+      }),
 
-    signOut: (session) => closeSession(pool, session).then(() => DONE),
-    signOutOthers: (session) => closeOtherSessions(pool, session).then(() => DONE),
+    signOut: ({ tokenHash }) => signOut(tokenHash),
+    signOutByHash: ({ body }) => signOut(Buffer.from(body.tokenHash, 'hex')),
+    signOutOthers: (session) =>
+      inTransaction(pool, (db) => closeOtherSessions(db, session)).then(() => DONE),
   };
 }

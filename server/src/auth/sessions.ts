@@ -15,25 +15,28 @@ export interface Session {
 
 const hashOf = (token: string): Buffer => createHash('sha256').update(token).digest();
 
+export function tokenHashIn(authorization = ''): Buffer | undefined {
+  const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
+  return token === undefined ? undefined : hashOf(token);
+}
+
 export const signedOut = (): Refusal => new Refusal('signedOut', 'Sign in first');
 
 export async function openSession(db: Queryable, accountId: string, now: number): Promise<string> {
   const token = randomBytes(32).toString('base64url');
-  await db.query('insert into sessions values ($1, $2, from_ms($3))', [
-    hashOf(token),
-    accountId,
-    now + SESSION_IDLE_MS,
-  ]);
+  await db.query(
+    'insert into sessions (token_hash, account_id, expires_at) values ($1, $2, from_ms($3))',
+    [hashOf(token), accountId, now + SESSION_IDLE_MS],
+  );
   return token;
 }
 
 export async function authenticate(
   { pool, now }: ServerContext,
-  authorization = '',
+  authorization?: string,
 ): Promise<Session> {
-  const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
-  if (!token) throw signedOut();
-  const tokenHash = hashOf(token);
+  const tokenHash = tokenHashIn(authorization);
+  if (!tokenHash) throw signedOut();
   const [found] = await rowsOf<Actor & { expiresAt: number }>(
     pool,
     `select id, email, display_name as "displayName", to_ms(expires_at) as "expiresAt"
@@ -52,20 +55,6 @@ export async function authenticate(
     ]);
   }
   return { tokenHash, actor };
-}
-
-export async function closeSession(db: Queryable, { tokenHash }: Session): Promise<void> {
-  await db.query('delete from sessions where token_hash = $1', [tokenHash]);
-}
-
-export async function closeOtherSessions(
-  db: Queryable,
-  { tokenHash, actor }: Session,
-): Promise<void> {
-  await db.query('delete from sessions where account_id = $1 and token_hash <> $2', [
-    actor.id,
-    tokenHash,
-  ]);
 }
 
 export async function countSessions(db: Queryable, accountId: string): Promise<number> {

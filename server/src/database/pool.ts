@@ -71,13 +71,24 @@ export async function rowsOf<Row extends object>(
   return (await db.query<Row>({ name, text, values })).rows;
 }
 
+type Sequel = (pool: pg.Pool) => void;
+const sequelsOf = new WeakMap<Queryable, Sequel[]>();
+
+/** Runs once the transaction that `db` is in has committed, and never if it rolls back. */
+export function afterCommit(db: Queryable, sequel: Sequel): void {
+  sequelsOf.get(db)!.push(sequel);
+}
+
 async function transact<Result>(pool: pg.Pool, begin: string, work: Work<Result>): Promise<Result> {
   const client = await pool.connect();
+  const sequels: Sequel[] = [];
+  sequelsOf.set(client, sequels);
   let broken = false;
   try {
     await client.query(keepsItsSession.has(client) ? begin : `${begin}; ${settingsFor('local')}`);
     const result = await work(client);
     await client.query('commit');
+    for (const sequel of sequels) sequel(pool);
     return result;
   } catch (error) {
     await client.query('rollback').catch(() => (broken = true));

@@ -34,14 +34,10 @@ export function registerEndpoints(
       onRequest: open ? [] : [requireSession],
       handler: (request) => {
         const { params, query: querystring, body } = request;
-        const ip = callerNetworkOf(request.ip);
-        return handle({
-          params,
-          querystring,
-          body,
-          ip,
-          ...request.getDecorator<object>('session'),
-        });
+        const caller = open
+          ? { ip: callerNetworkOf(request) }
+          : request.getDecorator<object>('session');
+        return handle({ params, querystring, body, ...caller });
       },
     });
   }

@@ -1,3 +1,4 @@
+import { PassThrough } from 'node:stream';
 import { createTransport } from 'nodemailer';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/common/time';
 import type { ServerSettings } from '../settings';
@@ -15,7 +16,7 @@ export interface Mailer {
 
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
-/** A server that acknowledges late has still delivered, so giving up early would send a mail twice. */
+/** A mail server may scan a mail at length before it answers. */
 export const SMTP_ANSWER_MS = 2 * MINUTE_MS;
 
 /** A server that cannot be reached is reported before the phone stops waiting for its code. */
@@ -33,14 +34,23 @@ export function createMailer({
   SMTP_URL,
   MAIL_FROM,
 }: Pick<ServerSettings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
-  const transport = createTransport(withSafeDefaults(SMTP_URL), {
-    from: MAIL_FROM,
-    headers: SENT_BY_A_PROGRAM,
-  });
+  const url = withSafeDefaults(SMTP_URL);
   return {
     async send(address, letter) {
-      // As an object, since a comma in a string would make two recipients.
-      await transport.sendMail({ to: { name: '', address }, ...letter });
+      const transport = createTransport(url, { from: MAIL_FROM, headers: SENT_BY_A_PROGRAM });
+      const body = new PassThrough();
+      transport.use('stream', ({ message }, next) => {
+        message.transform(body);
+        next();
+      });
+      try {
+        // As an object, since a comma in a string would make two recipients.
+        await transport.sendMail({ to: { name: '', address }, ...letter });
+      } catch (error) {
+        // A server that took the whole mail and then fell silent has it, and a retry would double it.
+        if (!body.readableEnded || (error as NodeJS.ErrnoException).code !== 'ETIMEDOUT')
+          throw error;
+      }
     },
   };
 }

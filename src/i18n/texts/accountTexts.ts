@@ -1,29 +1,20 @@
 import { english, german, italian } from '../counts';
-import { defineTexts } from '../defineTexts';
+import { defineTexts, joinTexts } from '../defineTexts';
+import { aboutTexts } from './aboutTexts';
+import { deletionTexts } from './deletionTexts';
+import { signInTexts } from './signInTexts';
 
-export const accountTexts = defineTexts({
+const inBrackets = (count: number | null): string => (count === null ? '' : ` (${count})`);
+
+const settingsTexts = defineTexts({
   en: {
-    welcome: {
-      promise: 'Know before you turn the key.',
-      charge: 'See charge, remaining life and alternator from a sensor on the battery.',
-      warning: 'Learn the day to recharge before a parked vehicle lets you down.',
-      fleet: 'One car or a whole fleet, on every phone, online or not.',
-      signIn: 'Sign in',
-      noPassword: 'No password: we mail you a code. A new address gets a new profile.',
-      offline: 'Connect to the internet to sign in',
-      haveCode: 'I have a code',
-      codeTitle: 'Check your mail',
-      codeSent: (email: string) =>
-        `We sent a 6-digit code to ${email}. It is valid for 10 minutes.`,
-      verify: 'Continue',
-      resend: 'Send a new code',
-      resent: 'A new code is on its way',
-    },
     failure: {
       wrongCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
       signedOut: 'Your session has ended. Sign in again; unsent changes are kept.',
       tooManyRequests: 'Too many tries. Wait a while, then try again.',
       mailUnavailable: 'The code could not be mailed. Try again in a moment.',
+      deletionUnconfirmed:
+        'No answer came. If the account was deleted, this phone signs out at its next connection. If it stays signed in, try again.',
     },
     field: {
       email: 'E-mail address',
@@ -32,7 +23,7 @@ export const accountTexts = defineTexts({
     },
     rule: {
       email: 'Enter an address such as name@example.com',
-      code: 'Enter the 6 digits from the mail',
+      code: 'Enter all digits of the code from the mail',
       displayName: 'Use at most 60 characters',
     },
     settings: {
@@ -50,47 +41,26 @@ export const accountTexts = defineTexts({
       account: 'Account',
       signOut: 'Sign out',
       signOutEffect: 'Your data leaves this phone, and stays in your account.',
-      offlineSignOut:
-        'You are offline, so the server is not told. This phone forgets its sign-in all the same.',
+      offlineSignOut: 'You are offline. The server is told at the next connection.',
       unsentWarning: (count: number) =>
         `${english.counted(count, 'change has', 'changes have')} not reached the server, and will be lost if you sign out now.`,
       signOutOthers: 'Sign out other phones',
       signOutOthersEffect: 'Every other phone has to sign in again. This one stays signed in.',
       othersSignedOut: 'The other phones are signed out',
       deleteAccount: 'Delete account',
-      deleteEffect: (owned: number) =>
-        `This erases your profile and the vehicles that you own (${owned}), with all readings, alerts and deadlines. You also leave the vehicles shared with you. It cannot be undone.`,
-    },
-    mail: {
-      codeSubject: (code: string) => `${code} is your Cranklight code`,
-      codeBody: (code: string) =>
-        `Enter ${code} in Cranklight to sign in. It is valid for 10 minutes.\n\nIf you did not ask for it, ignore this mail.`,
+      deleteEffect: (owned: number | null) =>
+        `This erases your profile and the vehicles that you own${inBrackets(owned)}, with all readings, alerts and deadlines. You also leave the vehicles shared with you. It cannot be undone.`,
     },
   },
   de: {
-    welcome: {
-      promise: 'Gewissheit, bevor du den Schlüssel drehst.',
-      charge: 'Ein Sensor an der Batterie zeigt Ladung, Lebensdauer und Lichtmaschine.',
-      warning: 'Erfahre, wann du laden musst, bevor ein geparktes Fahrzeug streikt.',
-      fleet: 'Ein Auto oder eine ganze Flotte, auf jedem Handy, auch offline.',
-      signIn: 'Anmelden',
-      noPassword:
-        'Ohne Passwort: Wir senden dir einen Code. Eine neue Adresse erhält ein neues Profil.',
-      offline: 'Verbinde dich zum Anmelden mit dem Internet',
-      haveCode: 'Ich habe einen Code',
-      codeTitle: 'Sieh ins Postfach',
-      codeSent: (email) =>
-        `Wir haben einen 6-stelligen Code an ${email} gesendet. Er gilt 10 Minuten.`,
-      verify: 'Weiter',
-      resend: 'Neuen Code senden',
-      resent: 'Ein neuer Code ist unterwegs',
-    },
     failure: {
       wrongCode: 'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
       signedOut:
         'Du wurdest abgemeldet. Melde dich neu an; ungesendete Änderungen bleiben erhalten.',
       tooManyRequests: 'Zu viele Versuche. Warte etwas und versuche es dann erneut.',
       mailUnavailable: 'Der Code konnte nicht gesendet werden. Versuche es gleich noch einmal.',
+      deletionUnconfirmed:
+        'Es kam keine Antwort. Wurde das Konto gelöscht, meldet sich dieses Handy bei der nächsten Verbindung ab. Sonst versuche es erneut.',
     },
     field: {
       email: 'E-Mail-Adresse',
@@ -99,7 +69,7 @@ export const accountTexts = defineTexts({
     },
     rule: {
       email: 'Gib eine Adresse wie name@example.com ein',
-      code: 'Gib die 6 Ziffern aus der E-Mail ein',
+      code: 'Gib alle Ziffern des Codes aus der E-Mail ein',
       displayName: 'Verwende höchstens 60 Zeichen',
     },
     settings: {
@@ -117,8 +87,7 @@ export const accountTexts = defineTexts({
       account: 'Konto',
       signOut: 'Abmelden',
       signOutEffect: 'Deine Daten verlassen dieses Handy und bleiben in deinem Konto.',
-      offlineSignOut:
-        'Du bist offline, der Server erfährt also nichts davon. Dieses Handy vergisst die Anmeldung trotzdem.',
+      offlineSignOut: 'Du bist offline. Der Server erfährt es bei der nächsten Verbindung.',
       unsentWarning: (count) =>
         `${german.counted(count, 'Änderung ist', 'Änderungen sind')} noch nicht auf dem Server. Was ungesendet ist, geht beim Abmelden verloren.`,
       signOutOthers: 'Andere Handys abmelden',
@@ -127,36 +96,17 @@ export const accountTexts = defineTexts({
       othersSignedOut: 'Die anderen Handys sind abgemeldet',
       deleteAccount: 'Konto löschen',
       deleteEffect: (owned) =>
-        `Das löscht dein Profil und deine eigenen Fahrzeuge (${owned}) mit allen Messungen, Alarmen und Terminen. Du verlässt auch die mit dir geteilten Fahrzeuge. Das lässt sich nicht rückgängig machen.`,
-    },
-    mail: {
-      codeSubject: (code) => `${code} ist dein Cranklight-Code`,
-      codeBody: (code) =>
-        `Gib ${code} in Cranklight ein, um dich anzumelden. Der Code gilt 10 Minuten.\n\nFalls du ihn nicht angefordert hast, ignoriere diese E-Mail.`,
+        `Das löscht dein Profil und deine eigenen Fahrzeuge${inBrackets(owned)} mit allen Messungen, Alarmen und Terminen. Du verlässt auch die mit dir geteilten Fahrzeuge. Das lässt sich nicht rückgängig machen.`,
     },
   },
   it: {
-    welcome: {
-      promise: 'Lo sai prima di girare la chiave.',
-      charge: 'Un sensore sulla batteria mostra carica, vita residua e alternatore.',
-      warning: 'Scopri quando ricaricare, prima che un veicolo fermo ti lasci a piedi.',
-      fleet: 'Un’auto o un’intera flotta, su ogni telefono, anche offline.',
-      signIn: 'Accedi',
-      noPassword:
-        'Nessuna password: ti inviamo un codice. Un nuovo indirizzo crea un nuovo profilo.',
-      offline: 'Connettiti a Internet per accedere',
-      haveCode: 'Ho un codice',
-      codeTitle: 'Controlla la posta',
-      codeSent: (email) => `Abbiamo inviato un codice di 6 cifre a ${email}. Vale 10 minuti.`,
-      verify: 'Continua',
-      resend: 'Invia un nuovo codice',
-      resent: 'Un nuovo codice è in arrivo',
-    },
     failure: {
       wrongCode: 'Il codice è errato o scaduto. Controllalo o chiedine uno nuovo.',
       signedOut: 'L’accesso è scaduto. Accedi di nuovo; le modifiche non inviate restano.',
       tooManyRequests: 'Troppi tentativi. Aspetta un po’ e riprova.',
       mailUnavailable: 'Non è stato possibile inviare il codice. Riprova tra poco.',
+      deletionUnconfirmed:
+        'Nessuna risposta. Se l’account è stato eliminato, questo telefono esce alla prossima connessione. Altrimenti riprova.',
     },
     field: {
       email: 'Indirizzo e-mail',
@@ -165,7 +115,7 @@ export const accountTexts = defineTexts({
     },
     rule: {
       email: 'Inserisci un indirizzo come nome@example.com',
-      code: 'Inserisci le 6 cifre dell’e-mail',
+      code: 'Inserisci tutte le cifre del codice ricevuto',
       displayName: 'Usa al massimo 60 caratteri',
     },
     settings: {
@@ -183,8 +133,7 @@ export const accountTexts = defineTexts({
       account: 'Account',
       signOut: 'Esci',
       signOutEffect: 'I tuoi dati lasciano questo telefono e restano nel tuo account.',
-      offlineSignOut:
-        'Sei offline, quindi il server non viene avvisato. Questo telefono dimentica comunque l’accesso.',
+      offlineSignOut: 'Sei offline. Il server viene avvisato alla prossima connessione.',
       unsentWarning: (count) =>
         `${italian.counted(count, 'modifica non è', 'modifiche non sono')} ancora sul server. Se esci ora, perdi ciò che non è stato inviato.`,
       signOutOthers: 'Disconnetti gli altri telefoni',
@@ -192,12 +141,9 @@ export const accountTexts = defineTexts({
       othersSignedOut: 'Gli altri telefoni sono disconnessi',
       deleteAccount: 'Elimina account',
       deleteEffect: (owned) =>
-        `Elimina il tuo profilo e i tuoi veicoli (${owned}), con letture, avvisi e scadenze. Lasci anche i veicoli condivisi con te. Non si può annullare.`,
-    },
-    mail: {
-      codeSubject: (code) => `${code} è il tuo codice Cranklight`,
-      codeBody: (code) =>
-        `Inserisci ${code} in Cranklight per accedere. Vale 10 minuti.\n\nSe non l’hai chiesto tu, ignora questa e-mail.`,
+        `Elimina il tuo profilo e i tuoi veicoli${inBrackets(owned)}, con letture, avvisi e scadenze. Lasci anche i veicoli condivisi con te. Non si può annullare.`,
     },
   },
 });
+
+export const accountTexts = joinTexts(settingsTexts, signInTexts, deletionTexts, aboutTexts);

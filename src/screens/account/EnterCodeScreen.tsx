@@ -50,7 +50,7 @@ export function EnterCodeScreen({ route, navigation }: RouteProps<'EnterCode'>):
   return (
     <Screen title={t.welcome.codeTitle} haze="good" onBack={navigation.goBack}>
       <ScreenBody>
-        <Text tone="second">{t.welcome.codeSent(email)}</Text>
+        <Text tone="second">{t.welcome.codeSent(email, 6)}</Text>
         <TextField
           form={form}
           name="code"

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { matchesCatalogEntry } from '../../../src/domain/catalog/matchCatalog';
 import type { CatalogEntry } from '../../../src/domain/records/catalogEntry';
 import type { ACCOUNT_ENDPOINTS } from '../../../src/protocol/routes/accountEndpoints';
@@ -13,6 +14,12 @@ export function accountRoutes(
     requestCode: ({ body }) => data.issueCode(body.email),
     verifyCode: ({ body }) => data.signIn(body.email, body.code),
     signOut: (_input, _account, token) => void data.sessions.delete(token),
+    signOutByHash({ body }) {
+      for (const token of data.sessions.keys()) {
+        if (createHash('sha256').update(token).digest('hex') === body.tokenHash)
+          data.sessions.delete(token);
+      }
+    },
     signOutOthers: (_input, account, token) => data.endSessions(account, token),
     deleteAccount: (_input, account) => data.deleteAccount(account),
     catalog: ({ querystring }) => ({

@@ -1,0 +1,27 @@
+import type { Actor } from '../../../src/domain/records/profile';
+import { forgetPerson } from '../../../src/domain/sharing/invites';
+import { closeSessionsForDeletion } from '../auth/closeSessions';
+import { keyedHash } from '../auth/keyedHash';
+import { forgetAllowances } from '../auth/rateLimits';
+import { forgetSignIns } from '../auth/signInCodes';
+import type { Queryable } from '../database/pool';
+import { dropMailTo } from '../mail/outbox';
+import { logRemovals } from '../removals/removalLog';
+import { checkOutVehicles } from '../vehicles/checkOutVehicles';
+import { vehiclesThatMention } from '../vehicles/findVehicles';
+import { deleteAccountRow } from './accountRepository';
+
+export async function deleteAccount(db: Queryable, secret: string, actor: Actor): Promise<void> {
+  const others = await checkOutVehicles(db, await vehiclesThatMention(db, actor), actor.id);
+  await others.save([...others.vehicles.values()].map((vehicle) => forgetPerson(vehicle, actor)));
+
+  for (const subject of [actor.email, actor.id])
+    await forgetAllowances(db, keyedHash(secret, subject), '');
+  await forgetSignIns(db, keyedHash(secret, actor.email));
+  await dropMailTo(db, actor.email);
+  await closeSessionsForDeletion(db, actor.id);
+  // Years of a large fleet's readings take longer than any other statement may.
+  await db.query('set local statement_timeout = 0');
+  await deleteAccountRow(db, actor.id);
+  await logRemovals(db, 'account', [{ of: actor.id }]);
+}

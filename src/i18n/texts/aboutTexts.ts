@@ -1,0 +1,43 @@
+import { defineTexts } from '../defineTexts';
+
+export const aboutTexts = defineTexts({
+  en: {
+    about: {
+      title: 'About',
+      version: (version: string) => `Version ${version}`,
+      help: 'Help',
+      support: 'Contact support',
+      privacy: 'Privacy policy',
+      store: 'Open the store',
+      licences: 'Open-source licences',
+      licencesIntro:
+        'Cranklight is built with this open-source software. Tap a name to read its licence.',
+    },
+  },
+  de: {
+    about: {
+      title: 'Über die App',
+      version: (version) => `Version ${version}`,
+      help: 'Hilfe',
+      support: 'Support kontaktieren',
+      privacy: 'Datenschutz',
+      store: 'Zum Store',
+      licences: 'Open-Source-Lizenzen',
+      licencesIntro:
+        'Cranklight nutzt diese Open-Source-Software. Tippe auf einen Namen, um die Lizenz zu lesen.',
+    },
+  },
+  it: {
+    about: {
+      title: 'Informazioni',
+      version: (version) => `Versione ${version}`,
+      help: 'Aiuto',
+      support: 'Contatta l’assistenza',
+      privacy: 'Informativa sulla privacy',
+      store: 'Apri lo store',
+      licences: 'Licenze open source',
+      licencesIntro:
+        'Cranklight usa questo software open source. Tocca un nome per leggerne la licenza.',
+    },
+  },
+});
