@@ -1,7 +1,7 @@
 import { useLocales } from 'expo-localization';
 import { useEffect, useLayoutEffect } from 'react';
 import { AppState, useColorScheme, type AppStateStatus } from 'react-native';
-import { client } from '../store/clientStore';
+import { client, device, usePreferenceStore } from '../store/clientStore';
 import { followClient } from '../store/screenLifecycle';
 import { toastIfFails } from '../store/toastStore';
 
@@ -10,7 +10,7 @@ function followAppState(state: AppStateStatus): void {
   if (state === 'background') toastIfFails(client().enterBackground());
 }
 
-/** Tells the client of the phone's theme and languages, and when the app comes and goes. */
+/** Keeps the client and the phone agreed on theme and languages, and on when the app is in front. */
 export function usePhoneEvents(): void {
   const scheme = useColorScheme();
   const locales = useLocales();
@@ -19,6 +19,9 @@ export function usePhoneEvents(): void {
     [scheme, locales],
   );
   useEffect(() => followClient(), []);
+
+  const theme = usePreferenceStore((state) => state.theme);
+  useEffect(() => device().setSystemTheme(theme === 'phone' ? 'unspecified' : theme), [theme]);
 
   useEffect(() => {
     // The system also draws the app when it wakes it in the background.

@@ -97,8 +97,9 @@ describe('a code', () => {
 
 describe('after 20 wrong tries in 30 days', () => {
   async function guessAt(codes: number) {
-    for (let round = 0; round < codes; round++)
+    for (let round = 0; round < codes; round++) {
       await ask(STRANGER_IP).then(() => guess(5, STRANGER_IP));
+    }
   }
   const nextCode = () => ask().then(() => backend.codeFor(email));
 

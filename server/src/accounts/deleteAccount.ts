@@ -15,8 +15,9 @@ export async function deleteAccount(db: Queryable, secret: string, actor: Actor)
   const others = await checkOutVehicles(db, await vehiclesThatMention(db, actor), actor.id);
   await others.save([...others.vehicles.values()].map((vehicle) => forgetPerson(vehicle, actor)));
 
-  for (const subject of [actor.email, actor.id])
+  for (const subject of [actor.email, actor.id]) {
     await forgetAllowances(db, keyedHash(secret, subject), '');
+  }
   await forgetSignIns(db, keyedHash(secret, actor.email));
   await dropMailTo(db, actor.email);
   await closeSessionsForDeletion(db, actor.id);

@@ -48,8 +48,9 @@ export function createMailer({
         await transport.sendMail({ to: { name: '', address }, ...letter });
       } catch (error) {
         // A server that took the whole mail and then fell silent has it, and a retry would double it.
-        if (!body.readableEnded || (error as NodeJS.ErrnoException).code !== 'ETIMEDOUT')
+        if (!body.readableEnded || (error as NodeJS.ErrnoException).code !== 'ETIMEDOUT') {
           throw error;
+        }
       }
     },
   };

@@ -20,19 +20,21 @@ function AccountRows(): ReactElement {
   const { settings } = useWording();
   const offline = useAccountStore(({ link }) => link === 'offline');
   const unsent = useAccountStore((state) => state.unsent.length);
-  const owned = useAccountStore(
-    ({ vehicles, profile }) =>
-      [...vehicles.values()].filter((vehicle) => may(profile, 'deleteVehicle', vehicle)).length,
+  const owned = useAccountStore(({ vehicles, profile, hasSynced }) =>
+    hasSynced
+      ? [...vehicles.values()].filter((vehicle) => may(profile, 'deleteVehicle', vehicle)).length
+      : null,
   );
   return (
     <>
       <ConfirmRow
         icon="leave"
         label={settings.signOut}
-        effect={settings.signOutEffect}
+        effect={
+          offline ? `${settings.signOutEffect} ${settings.offlineSignOut}` : settings.signOutEffect
+        }
         onConfirm={() => client().session.signOut()}
       >
-        {offline && <Banner icon="offline" tone="third" title={settings.offlineSignOut} />}
         {unsent > 0 && <Banner tone="critical" title={settings.unsentWarning(unsent)} />}
       </ConfirmRow>
       <ConfirmRow

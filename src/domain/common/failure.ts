@@ -10,5 +10,6 @@ export type Failure =
   | 'silent'
   | 'updateServer'
   | 'offline'
+  | 'deletionUnconfirmed'
   | 'storageFull'
   | 'unexpected';

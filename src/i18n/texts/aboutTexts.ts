@@ -9,6 +9,7 @@ export const aboutTexts = defineTexts({
       support: 'Contact support',
       privacy: 'Privacy policy',
       store: 'Open the store',
+      cannotOpen: (address: string) => `No app on this phone opens ${address}`,
       licences: 'Open-source licences',
       licencesIntro:
         'Cranklight is built with this open-source software. Tap a name to read its licence.',
@@ -22,6 +23,7 @@ export const aboutTexts = defineTexts({
       support: 'Support kontaktieren',
       privacy: 'Datenschutz',
       store: 'Zum Store',
+      cannotOpen: (address) => `Keine App auf diesem Handy öffnet ${address}`,
       licences: 'Open-Source-Lizenzen',
       licencesIntro:
         'Cranklight nutzt diese Open-Source-Software. Tippe auf einen Namen, um die Lizenz zu lesen.',
@@ -35,6 +37,7 @@ export const aboutTexts = defineTexts({
       support: 'Contatta l’assistenza',
       privacy: 'Informativa sulla privacy',
       store: 'Apri lo store',
+      cannotOpen: (address) => `Nessuna app su questo telefono apre ${address}`,
       licences: 'Licenze open source',
       licencesIntro:
         'Cranklight usa questo software open source. Tocca un nome per leggerne la licenza.',

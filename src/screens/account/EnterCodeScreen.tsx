@@ -2,74 +2,94 @@ import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
+import { SignInFailure } from '../../components/account/SignInFailure';
 import { TextField } from '../../components/form/Fields';
-import { SubmitFooter } from '../../components/form/SubmitFooter';
-import { FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { CODE_DIGITS, typedCodeSchema } from '../../domain/account/signInCode';
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { TYPE_SCALE } from '../../lib/theme';
 import type { RouteProps } from '../../navigation/routes';
-import { ENDPOINTS } from '../../protocol/endpoints';
 import { client } from '../../store/clientStore';
+import { useSignInStore } from '../../store/signInStore';
 import { showToast } from '../../store/toastStore';
 
-const typedCodeSchema = z.object({
-  code: z
-    .string()
-    .transform((text) => text.replace(/[\s-]/g, ''))
-    .pipe(ENDPOINTS.verifyCode.body.shape.code),
-});
+const formSchema = z.object({ code: typedCodeSchema });
 
 export function EnterCodeScreen({ route, navigation }: RouteProps<'EnterCode'>): ReactElement {
   const { email } = route.params;
   const t = useWording();
+  const awaited = useSignInStore((state) =>
+    state.awaited?.email === email ? state.awaited : null,
+  );
+  const digits = awaited && CODE_DIGITS[awaited.longCode ? 'long' : 'short'];
   const resend = useAction(() =>
     client()
       .session.requestCode(email)
       .then(() => showToast(t.welcome.resent)),
   );
-  const form = useDraftForm({
-    // Never restored: an old code would be sent at once, and cost a try.
-    draft: route.key,
-    schema: typedCodeSchema,
-    initial: { code: '' },
-    save: ({ code }) => client().session.signIn(email, code),
-  });
-
-  const typed = useWatch({ control: form.control, name: 'code' });
-  const wholeCode = typedCodeSchema.safeParse({ code: typed }).data?.code;
-  const submit = useEffectEvent(form.submit.run);
-  useEffect(() => {
-    if (wholeCode) void submit();
-  }, [wholeCode]);
 
   return (
     <Screen title={t.welcome.codeTitle} haze="good" onBack={navigation.goBack}>
       <ScreenBody>
-        <Text tone="second">{t.welcome.codeSent(email, 6)}</Text>
-        <TextField
-          form={form}
-          name="code"
-          label={t.field.code}
-          rule={t.rule.code}
-          autoFocus
-          inputMode="numeric"
-          autoComplete="one-time-code"
-          onSubmitEditing={form.submit.run}
-          style={styles.code}
-        />
-        <SubmitFooter label={t.welcome.verify} action={form.submit} />
+        <Text tone="second">
+          {digits ? t.welcome.codeSent(email, digits) : t.welcome.codeExpected(email)}
+        </Text>
+        {awaited?.longCode && <Text tone="second">{t.welcome.whyLong}</Text>}
+        {/* A new code gets an empty field, without the last one's error. */}
+        <CodeForm key={awaited?.askedAt} email={email} digits={digits} />
+        <SignInFailure failure={resend.failure} />
         <Button kind="quiet" label={t.welcome.resend} busy={resend.busy} onPress={resend.run} />
-        <FailureBanner failure={resend.failure} />
       </ScreenBody>
     </Screen>
   );
 }
 
+/** `digits` is null for a code that was asked for elsewhere. */
+function CodeForm({ email, digits }: { email: string; digits: number | null }): ReactElement {
+  const t = useWording();
+  const form = useDraftForm({
+    schema: formSchema,
+    initial: { code: '' },
+    save: ({ code }) => client().session.signIn(email, code),
+  });
+  const { run, busy, failure } = form.submit;
+
+  const typed = useWatch({ control: form.control, name: 'code' });
+  const code = typedCodeSchema.safeParse(typed).data ?? '';
+  // Six digits may be the first half of a long code, and sending them would cost a try.
+  const wholeCode = code.length >= (digits ?? CODE_DIGITS.long) && code;
+  const submit = useEffectEvent(run);
+  useEffect(() => {
+    if (wholeCode) void submit();
+  }, [wholeCode]);
+
+  const example = '123456789012'.slice(0, digits ?? CODE_DIGITS.short);
+  return (
+    <>
+      <TextField
+        form={form}
+        name="code"
+        label={t.field.code}
+        rule={t.rule.code}
+        placeholder={example}
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        maxFontSizeMultiplier={1.2}
+        onSubmitEditing={run}
+        style={[styles.code, digits === CODE_DIGITS.short && styles.spread]}
+      />
+      <SignInFailure failure={failure} />
+      <Button label={t.welcome.verify} busy={busy} onPress={run} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  code: { ...TYPE_SCALE.title, letterSpacing: 10, textAlign: 'center' },
+  code: { ...TYPE_SCALE.title, textAlign: 'center' },
+  spread: { letterSpacing: 10 },
 });

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { AboutCard } from '../../components/settings/AboutCard';
 import { AccountCard } from '../../components/settings/AccountCard';
 import { LanguageCard, UnitsAndThemeCard } from '../../components/settings/DisplayCards';
 import { ProfileCard } from '../../components/settings/ProfileCard';
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactElement {
         <UnitsAndThemeCard {...fold('display')} />
         <LanguageCard {...fold('language')} />
         <AccountCard {...fold('account')} />
+        <AboutCard {...fold('about')} />
         <Inline>
           <PendingChip />
         </Inline>

@@ -5,6 +5,7 @@ import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useWording } from '../../hooks/useWording';
 import { client, useAccountStore } from '../../store/clientStore';
+import { openMakerLink } from '../../store/makerLinks';
 
 /** Shown in place of the app while the server refuses this version. */
 export function UpdateScreen(): ReactElement {
@@ -16,6 +17,7 @@ export function UpdateScreen(): ReactElement {
     <Screen title="Cranklight">
       <ScreenBody>
         <EmptyState icon="download" title={t.update.title} hint={hint}>
+          <Button label={t.about.store} onPress={() => openMakerLink('store')} />
           <Button kind="secondary" label={t.common.retry} busy={retry.busy} onPress={retry.run} />
         </EmptyState>
       </ScreenBody>

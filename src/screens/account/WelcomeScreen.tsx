@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { SignInFailure } from '../../components/account/SignInFailure';
 import { EmailField } from '../../components/form/Fields';
-import { Banner, FailureBanner } from '../../components/ui/Banner';
+import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { IconWell } from '../../components/ui/Icon';
 import { Inline, Stack } from '../../components/ui/Layout';
@@ -14,6 +15,7 @@ import { SPACE } from '../../lib/theme';
 import type { RouteProps } from '../../navigation/routes';
 import { ENDPOINTS } from '../../protocol/endpoints';
 import { client, useAccountStore } from '../../store/clientStore';
+import { useSignInStore } from '../../store/signInStore';
 
 const addressSchema = ENDPOINTS.requestCode.body.pick({ email: true });
 
@@ -28,33 +30,48 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactEleme
   const t = useWording();
   const offline = useAccountStore(({ link }) => link === 'offline');
   const expired = useAccountStore(({ phase }) => phase === 'expired');
-  const [askedFor, setAskedFor] = useState('');
-  const enterCode = (email: string): void => navigation.navigate('EnterCode', { email });
+  const accountDeleted = useSignInStore((state) => state.accountDeleted);
+  const [resumedFor] = useState(useSignInStore(({ awaited }) => awaited?.email));
+  const hasCode = useRef(false);
   const form = useDraftForm({
-    draft: 'signIn',
     schema: addressSchema,
-    initial: { email: '' },
+    initial: { email: resumedFor ?? '' },
     async save({ email }) {
-      setAskedFor(email);
-      await client().session.requestCode(email);
-      enterCode(email);
+      if (!hasCode.current) await client().session.requestCode(email);
+      navigation.navigate('EnterCode', { email });
     },
   });
   useEffect(() => void client().session.probeLink(), []);
+  useEffect(() => {
+    if (resumedFor) navigation.navigate('EnterCode', { email: resumedFor });
+  }, [navigation, resumedFor]);
 
   const { failure, busy, run } = form.submit;
+  async function goOnWithoutMail(): Promise<void> {
+    hasCode.current = true;
+    await run();
+    hasCode.current = false;
+  }
+
   const footer = (
     <>
-      {offline && <Banner icon="offline" title={t.welcome.offline} />}
-      {failure !== 'offline' && (
-        <FailureBanner failure={failure ?? (expired ? 'signedOut' : null)} />
+      {offline ? (
+        <Banner icon="offline" title={t.welcome.offline} />
+      ) : accountDeleted && !failure ? (
+        <Banner
+          icon="info"
+          tone="third"
+          title={t.deletion.done.title}
+          detail={t.deletion.leftPhone}
+        />
+      ) : (
+        failure !== 'offline' && (
+          <SignInFailure failure={failure ?? (expired ? 'signedOut' : null)} />
+        )
       )}
       <EmailField form={form} />
       <Button label={t.welcome.signIn} busy={busy} onPress={run} />
-      {/* Whoever used up the address's codes, the last one is in its owner's mailbox. */}
-      {failure === 'tooManyRequests' && (
-        <Button kind="quiet" label={t.welcome.haveCode} onPress={() => enterCode(askedFor)} />
-      )}
+      <Button kind="quiet" label={t.welcome.haveCode} onPress={goOnWithoutMail} />
     </>
   );
   return (

@@ -1,8 +1,9 @@
 import { toByteArray } from 'base64-js';
+import maker from '../../../maker.json';
 
 // What the firmware must offer. docs/firmware.md describes it for the sensor's maker.
-export const SERVICE_UUID = 'c7a10001-52b7-4e19-9a44-6f1d3c0ae8b2';
-export const FRAME_CHARACTERISTIC_UUID = 'c7a10002-52b7-4e19-9a44-6f1d3c0ae8b2';
+export const SERVICE_UUID = maker.serviceUuid;
+export const FRAME_CHARACTERISTIC_UUID = maker.frameCharacteristicUuid;
 
 /** Offsets in the manufacturer data, which starts with a two-byte company id. */
 const IDENTITY_LAYOUT = { serial: 2, firmwareMajor: 6, firmwareMinor: 7, length: 8 } as const;
@@ -15,7 +16,7 @@ export function identityIn(
   if (bytes.length < IDENTITY_LAYOUT.length) return null;
   const number = new DataView(bytes.buffer).getUint32(IDENTITY_LAYOUT.serial, true);
   return {
-    serial: `CL-${number.toString(16).toUpperCase().padStart(8, '0')}`,
+    serial: maker.serialPrefix + number.toString(16).toUpperCase().padStart(8, '0'),
     firmware: `${bytes[IDENTITY_LAYOUT.firmwareMajor]}.${bytes[IDENTITY_LAYOUT.firmwareMinor]}`,
   };
 }

@@ -16,8 +16,9 @@ export function accountRoutes(
     signOut: (_input, _account, token) => void data.sessions.delete(token),
     signOutByHash({ body }) {
       for (const token of data.sessions.keys()) {
-        if (createHash('sha256').update(token).digest('hex') === body.tokenHash)
+        if (createHash('sha256').update(token).digest('hex') === body.tokenHash) {
           data.sessions.delete(token);
+        }
       }
     },
     signOutOthers: (_input, account, token) => data.endSessions(account, token),
