@@ -13,19 +13,24 @@ export const LANGUAGE_CHOICES = ['phone', ...LANGUAGE_CODES] as const;
 const choicesSchema = z.object({
   theme: z.enum(THEME_CHOICES),
   language: z.enum(LANGUAGE_CHOICES),
+  checksInBackground: z.boolean().default(true),
 });
 type Choices = z.infer<typeof choicesSchema>;
 
 export interface PreferenceState extends Choices {
   phoneLocales: readonly string[];
   phoneScheme: 'dark' | 'light';
+  /** Depot watch keeps the screen dark, whatever the theme. */
+  dimmed: boolean;
 }
 
 export const FACTORY_PREFERENCES: PreferenceState = {
   theme: 'phone',
   language: 'phone',
+  checksInBackground: true,
   phoneLocales: [],
   phoneScheme: 'dark',
+  dimmed: false,
 };
 
 export function wordingOf({ language, phoneLocales }: PreferenceState): Wording {

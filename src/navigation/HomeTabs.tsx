@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { FLEET_CONTROLS_FROM } from '../domain/fleet/fleetOrder';
+import { may } from '../domain/access/rights';
 import { isOpenAlert } from '../domain/records/alert';
 import { useWording } from '../hooks/useWording';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
@@ -13,15 +13,20 @@ import { TabBar, tabOptions } from './TabBar';
 
 const Tabs = createBottomTabNavigator<HomeRoutes>();
 
-function countOpenAlerts({ vehicles }: AccountState): number {
+function countOpenAlerts({ vehicles, profile }: AccountState): number {
   let count = 0;
-  for (const { alerts } of vehicles.values()) count += alerts.filter(isOpenAlert).length;
+  for (const vehicle of vehicles.values()) {
+    if (vehicle.alerts.some(isOpenAlert) && may(profile, 'beNotified', vehicle)) {
+      count += vehicle.alerts.filter(isOpenAlert).length;
+    }
+  }
   return count;
 }
 
 export function HomeTabs(): ReactElement {
   const t = useWording();
-  const isFleet = useAccountStore(({ vehicles }) => vehicles.size >= FLEET_CONTROLS_FROM);
+  // A notification about two vehicles needs a list across them to land on.
+  const hasSeveral = useAccountStore(({ vehicles }) => vehicles.size > 1);
   const openAlerts = useAccountStore(countOpenAlerts);
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>
@@ -30,7 +35,7 @@ export function HomeTabs(): ReactElement {
         component={FleetScreen}
         options={tabOptions(t.fleet.title, 'car')}
       />
-      {isFleet && (
+      {hasSeveral && (
         <>
           <Tabs.Screen
             name="fleetAlerts"

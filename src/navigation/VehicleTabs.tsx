@@ -20,7 +20,7 @@ const Tabs = createBottomTabNavigator<VehicleRoutes>();
 const disconnectOnLeaving = (): (() => void) => () => client().session.account?.live.stop();
 
 export function VehicleTabs({ route }: RouteProps<'Vehicle'>): ReactElement {
-  const { vehicleId } = route.params;
+  const { vehicleId, deadlineId } = route.params;
   const t = useWording();
   const today = useClockStore((clock) => clock.today);
   const counts = useVehicle(vehicleId, ({ alerts, reminders }) => ({
@@ -45,7 +45,7 @@ export function VehicleTabs({ route }: RouteProps<'Vehicle'>): ReactElement {
         {() => <AlertsScreen vehicleId={vehicleId} />}
       </Tabs.Screen>
       <Tabs.Screen name="deadlines" options={tabOptions(t.deadlines.tab, 'calendar', counts.due)}>
-        {() => <DeadlinesScreen vehicleId={vehicleId} />}
+        {() => <DeadlinesScreen vehicleId={vehicleId} notifiedId={deadlineId} />}
       </Tabs.Screen>
     </Tabs.Navigator>
   );

@@ -14,7 +14,7 @@ export type RootRoutes = {
   Welcome: undefined;
   EnterCode: { email: string };
   Home: NavigatorScreenParams<HomeRoutes> | undefined;
-  Vehicle: OfVehicle & { screen?: keyof VehicleRoutes };
+  Vehicle: OfVehicle & { screen?: keyof VehicleRoutes; deadlineId?: string };
   AddVehicle: undefined;
   EditVehicle: OfVehicle;
   PairSensor: OfVehicle;
@@ -25,6 +25,7 @@ export type RootRoutes = {
   Licences: undefined;
   People: undefined;
   Replacements: undefined;
+  Report: undefined;
   DepotWatch: undefined;
   Check: OfVehicle;
 };

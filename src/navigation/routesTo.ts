@@ -9,10 +9,16 @@ const HOME_TAB_OF: Record<NotificationTarget['tab'], keyof HomeRoutes> = {
   deadlines: 'fleetDeadlines',
 };
 
-/** The screens behind a tapped notification. A tab that a small fleet lacks falls back to the list. */
-export function routesTo({ vehicleId, tab }: NotificationTarget): PartialState<NavigationState> {
+/** The screens behind a tapped notification. */
+export function routesTo({
+  vehicleId,
+  tab,
+  deadlineId,
+}: NotificationTarget): PartialState<NavigationState> {
   if (!vehicleId) {
     return { routes: [{ name: 'Home', state: { routes: [{ name: HOME_TAB_OF[tab] }] } }] };
   }
-  return { routes: [{ name: 'Home' }, { name: 'Vehicle', params: { vehicleId, screen: tab } }] };
+  return {
+    routes: [{ name: 'Home' }, { name: 'Vehicle', params: { vehicleId, screen: tab, deadlineId } }],
+  };
 }

@@ -2,6 +2,19 @@ import { sampleDeadline } from '../support/samples';
 import type { ApiCases } from './apiCase';
 
 export const deadlineCases: ApiCases = {
+  routes: [
+    ['doneDeadlines', 'members', ({ id }) => ({ params: { id }, querystring: { skip: 0 } })],
+    [
+      'describePhone',
+      'signedIn',
+      () => ({ body: { notifies: true, pushToken: 't', onDepotWatch: false } }),
+    ],
+    ['reportRound', 'signedIn', ({ id }) => ({ body: { everyMinutes: 60, vehicleIds: [id] } })],
+  ],
+  pages: [
+    ['GET /unsubscribe', 'anyone', 400],
+    ['POST /unsubscribe', 'anyone', 400],
+  ],
   writes: [
     ['reminder.create', 'members', () => sampleDeadline()],
     [

@@ -16,13 +16,14 @@ async function after(ms: number) {
   await Promise.all(
     [1, 2, 3].map(() => deliverDueMail(backend.context, { warn: () => undefined })),
   );
-  const claims = `select from pg_locks join pg_database on oid = database where locktype = 'advisory' and datname = current_database()`;
+  const claims = `select from outbox where claimed_until is not null union all
+    select from pg_locks join pg_database on oid = database where locktype = 'advisory' and datname = current_database()`;
   await expect.poll(() => backend.rows(claims)).toEqual([]);
 }
 
 const mailsTo = ({ email }: HeadlessPhone) =>
   backend.mailbox.mails.filter(
-    ({ to, subject }) => to === email && !subject.includes('shared with you'),
+    ({ to, subject }) => to === email && !subject.includes('with you on Cranklight'),
   );
 const countsFor = (...phones: HeadlessPhone[]) => phones.map((phone) => mailsTo(phone).length);
 

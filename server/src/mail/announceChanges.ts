@@ -1,16 +1,17 @@
+import { HOUR_MS } from '../../../src/domain/common/time';
 import { dueFrom, notificationKeyOf } from '../../../src/domain/deadlines/deadlineDates';
-import type { Alert } from '../../../src/domain/records/alert';
+import { isOpenDeadline } from '../../../src/domain/records/deadline';
 import type { Member } from '../../../src/domain/records/member';
 import type { Actor } from '../../../src/domain/records/profile';
-import { pendingInvitesOf } from '../../../src/domain/records/vehicle';
 import type { Queryable } from '../database/pool';
 import type { Revision } from '../vehicles/children/childTable';
-import { claimAlertNews } from './announcedAlerts';
+import { claimAlertNews, topicOfAlert } from './announcedAlerts';
 import { MAIL_DELAY_MS, queueNews, type PlannedNews } from './outbox';
 
 type Tidings = Omit<PlannedNews, 'vehicleId' | 'notBefore'>;
 
-export const topicOfAlert = (alert: Alert): string => `${alert.id}/${alert.episodeAt}`;
+/** A deadline that is reopened this soon was marked done by mistake, and is no news. */
+const UNDO_MS = HOUR_MS;
 
 /** Puts what is new in these vehicles in the outbox, in the transaction that changed them. */
 export async function announceChanges(
@@ -21,30 +22,22 @@ export async function announceChanges(
 ): Promise<void> {
   const alertIds = await claimAlertNews(db, revisions, now);
   const news = revisions.flatMap((revision) =>
-    [
-      ...newInvites(revision),
-      ...newEpisodes(revision, alertIds, actor),
-      ...newDeadlines(revision),
-    ].map((tidings) => ({
-      ...tidings,
-      vehicleId: revision.after.id,
-      notBefore: tidings.kind === 'invite' ? now : now + MAIL_DELAY_MS,
-    })),
+    [...newEpisodes(revision, alertIds, actor), ...newDeadlines(revision, actor, now)].map(
+      (tidings) => ({
+        ...tidings,
+        vehicleId: revision.after.id,
+        notBefore: now + MAIL_DELAY_MS,
+      }),
+    ),
   );
   return queueNews(db, news);
 }
 
 function toMember(
   { userId, email }: Member,
-  causedBy: string | null,
+  actor: Actor,
 ): Pick<Tidings, 'recipient' | 'ownDoing'> {
-  return { recipient: email!, ownDoing: userId === causedBy };
-}
-
-function newInvites({ before, after }: Revision): Tidings[] {
-  return pendingInvitesOf(after)
-    .filter(({ id }) => !before?.invites.some((known) => known.id === id))
-    .map(({ id, email }) => ({ kind: 'invite', topic: id, recipient: email, ownDoing: false }));
+  return { recipient: email!, ownDoing: userId === actor.id };
 }
 
 function newEpisodes({ after }: Revision, alertIds: ReadonlySet<string>, reader: Actor): Tidings[] {
@@ -54,26 +47,32 @@ function newEpisodes({ after }: Revision, alertIds: ReadonlySet<string>, reader:
       after.members.map((member) => ({
         kind: 'alert',
         topic: topicOfAlert(alert),
-        ...toMember(member, reader.id),
+        ...toMember(member, reader),
       })),
     );
 }
 
-/** A deadline that is new or moved, for everyone; every open one, for a new member. */
-function newDeadlines({ before, after }: Revision): Tidings[] {
-  const known = new Set(before?.reminders.map(notificationKeyOf));
-  const newcomers = after.members.filter(
-    ({ userId }) => !before?.members.some((member) => member.userId === userId),
+/** A deadline that is new, moved or reopened, for everyone; every open one, for a new member. */
+function newDeadlines({ before, after }: Revision, actor: Actor, now: number): Tidings[] {
+  if (before?.reminders === after.reminders && before.members === after.members) return [];
+  const known = new Map(
+    before?.reminders
+      .filter(({ doneAt }) => doneAt === null || doneAt > now - UNDO_MS)
+      .map((deadline) => [notificationKeyOf(deadline), deadline]),
   );
-  return after.reminders
-    .filter(({ doneAt }) => doneAt === null)
-    .flatMap((deadline) => {
-      const topic = notificationKeyOf(deadline);
-      return (known.has(topic) ? newcomers : after.members).map((member) => ({
+  const knownIds = new Set(before?.members.map(({ userId }) => userId));
+  return after.reminders.filter(isOpenDeadline).flatMap((deadline) => {
+    const topic = notificationKeyOf(deadline);
+    const was = known.get(topic);
+    const unchanged = was?.doneAt === null && was.notifyDaysBefore === deadline.notifyDaysBefore;
+    return after.members
+      .filter(({ userId }) => !unchanged || !knownIds.has(userId))
+      .map((member) => ({
         kind: 'deadline',
         topic,
         onDate: dueFrom(deadline),
-        ...toMember(member, deadline.createdBy),
+        again: was && knownIds.has(member.userId),
+        ...toMember(member, actor),
       }));
-    });
+  });
 }

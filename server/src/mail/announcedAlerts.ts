@@ -3,6 +3,14 @@ import { isOpenAlert, type Alert } from '../../../src/domain/records/alert';
 import { rowsOf, type Queryable } from '../database/pool';
 import type { Revision } from '../vehicles/children/childTable';
 
+export const topicOfAlert = (alert: Alert): string => `${alert.id}/${alert.episodeAt}`;
+
+/** Whether the episode that a topic names still stands, or has been followed by another. */
+export function isStillAbout(topic: string, alert: Alert): boolean {
+  const [id, episodeAt] = topic.split('/');
+  return alert.id === id && alert.episodeAt >= Number(episodeAt) && !alert.briefDip;
+}
+
 /**
  * Notes the critical alerts that are to be mailed now, and gives their ids. A relapse during an
  * alert's rest is passed over, until a reading after the rest still shows it.

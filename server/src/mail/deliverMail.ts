@@ -1,30 +1,31 @@
 import type { FastifyBaseLogger } from 'fastify';
 import type { ServerContext } from '../context';
 import { inTransaction } from '../database/pool';
+import { claimDueMail, finishMail, postponeMail } from './claimMail';
 import { composeMail } from './composeMail';
-import { claimDueMail, finishMail, postponeMail } from './outbox';
 
-/** Sends every mail that is due. Rows leave only after SMTP took the mail, so a crash loses none. */
+/**
+ * Sends every mail that is due. Rows leave only after SMTP took the mail, so a crash loses none.
+ * No transaction stays open meanwhile, so a slow mail server can take its time.
+ */
 export async function deliverDueMail(
-  { pool, mailer, now }: ServerContext,
+  context: ServerContext,
   log: Pick<FastifyBaseLogger, 'warn'>,
   signal?: AbortSignal,
 ): Promise<void> {
-  let mayBeMore = true;
-  while (mayBeMore && !signal?.aborted) {
-    mayBeMore = await inTransaction(pool, async (db) => {
-      const rows = await claimDueMail(db, now());
-      if (!rows[0]) return false;
-      const letter = await composeMail(db, rows);
-      try {
-        if (letter) await mailer.send(rows[0].recipient, letter);
-        await finishMail(db, rows);
-      } catch (err) {
-        log.warn({ err }, 'mail not sent');
-        await (isUnknownRecipient(err) ? finishMail(db, rows) : postponeMail(db, rows, now()));
-      }
-      return true;
-    });
+  const { pool, mailer, now } = context;
+  while (!signal?.aborted) {
+    const rows = await inTransaction(pool, (db) => claimDueMail(db, now()));
+    if (!rows[0]) return;
+    let settled = true;
+    try {
+      const letter = await composeMail(context, rows);
+      if (letter) await mailer.send(rows[0].recipient, letter);
+    } catch (err) {
+      log.warn({ err }, 'mail not sent');
+      settled = isUnknownRecipient(err);
+    }
+    await (settled ? finishMail(pool, rows) : postponeMail(pool, rows, now()));
   }
 }
 

@@ -1,9 +1,11 @@
-import type { Alert } from '../../../src/domain/records/alert';
-import type { Deadline } from '../../../src/domain/records/deadline';
+import type { VehicleAlert, VehicleDeadline } from '../../../src/domain/fleet/acrossFleet';
 import type { Member } from '../../../src/domain/records/member';
 import type { LanguageCode } from '../../../src/domain/records/profile';
+import type { Vehicle } from '../../../src/domain/records/vehicle';
+import { detailLine } from '../../../src/i18n/formats';
 import { wordingFor } from '../../../src/i18n/wording';
 import type { Letter } from './mailer';
+import type { MailTopic } from './unsubscribeLink';
 
 const MOST_LINES = 200;
 
@@ -23,52 +25,81 @@ function letter(
   return { subject: oneLine(subject), text: [shown.join('\n'), ...closing].join('\n\n') };
 }
 
-export function signInLetter(language: LanguageCode, code: string): Letter {
-  const { mail } = wordingFor(language);
-  return { subject: mail.codeSubject(code), text: mail.codeBody(code) };
-}
-
 export function inviteLetter(
   language: LanguageCode,
-  items: { name: string; owner: Member }[],
+  items: { name: string; owner: Member; manages?: boolean }[],
 ): Letter {
   const { mail } = wordingFor(language);
   const lines = items.map(({ name, owner: { displayName } }) =>
     displayName ? mail.sharedBy(name, displayName) : name,
   );
-  return letter(language, mail.inviteSubject(items.length), lines, [mail.inviteClosing]);
+  const { displayName, userId } = items[0]!.owner;
+  const ofOneOwner = items.every(({ owner }) => owner.userId === userId);
+  if (ofOneOwner && items[0]!.manages) {
+    return letter(language, mail.managerSubject(displayName), lines, [mail.managerClosing]);
+  }
+  const subject = mail.inviteSubject(items.length, ofOneOwner ? displayName : '');
+  return letter(language, subject, lines, [mail.inviteClosing]);
 }
 
-export function alertLetter(
-  language: LanguageCode,
-  items: { name: string; alert: Alert }[],
-): Letter {
+const lineAbout = ({ name, plate }: Vehicle, text: string): string =>
+  plate ? `${name}: ${text} (${plate})` : `${name}: ${text}`;
+
+export function alertLetter(language: LanguageCode, items: readonly VehicleAlert[]): Letter {
   const { mail, alerts, format } = wordingFor(language);
-  const lines = items.map(({ name, alert }) => {
-    const line = `${name}: ${alerts.title[alert.type]}, ${format.alertValue(alert)}`;
-    return alert.recoveredAt === null ? line : `${line} (${alerts.recovered})`;
+  const lines = items.map(({ vehicle, alert }) => {
+    const text = `${alerts.title[alert.type]}, ${format.alertValue(alert)}`;
+    return lineAbout(vehicle, alert.recoveredAt === null ? text : `${text} (${alerts.recovered})`);
   });
   const advice = [...new Set(items.map(({ alert }) => alert.type))].map(
     (type) => `${alerts.title[type]}: ${alerts.meaning[type]} ${alerts.advice[type]}`,
   );
   const subject = items.length === 1 ? lines[0]! : mail.alertsSubject(items.length);
-  return letter(language, subject, lines, [...advice, howToTurnOff(language, 'alertMail')]);
+  return letter(language, subject, lines, advice);
 }
 
-export function deadlineLetter(
-  language: LanguageCode,
-  items: { name: string; deadline: Deadline }[],
-): Letter {
+export function deadlineLetter(language: LanguageCode, items: readonly VehicleDeadline[]): Letter {
   const { deadlines, notifications, format } = wordingFor(language);
-  const lines = items.map(
-    ({ name, deadline }) =>
-      `${name}: ${deadline.title}. ${deadlines.dueOn(format.date(deadline.dueDate))}`,
+  const lines = items.map(({ vehicle, deadline }) =>
+    lineAbout(vehicle, `${deadline.title}. ${deadlines.dueOn(format.date(deadline.dueDate))}`),
   );
   const subject = items.length === 1 ? lines[0]! : notifications.deadlinesDue(items.length);
-  return letter(language, subject, lines, [howToTurnOff(language, 'deadlineMail')]);
+  return letter(language, subject, lines, []);
 }
 
-function howToTurnOff(language: LanguageCode, topic: 'alertMail' | 'deadlineMail'): string {
-  const { mail, settings } = wordingFor(language);
-  return mail.turnOff([settings.title, settings.warnings, settings.warning[topic]].join(' > '));
+/** Each vehicle is one that a phone was watching, which tells the reader where that phone is. */
+export function watchLetter(
+  language: LanguageCode,
+  items: readonly { vehicle: Vehicle }[],
+): Letter {
+  const { mail } = wordingFor(language);
+  const lines = items.map(({ vehicle: { name, plate, group } }) =>
+    mail.watchMissed(detailLine([name, plate, group])),
+  );
+  return letter(language, mail.watchSubject, lines, [mail.watchAdvice]);
+}
+
+/** Adds how to stop such mail: in the app and, if the server has a public address, with one click. */
+export function withWayOut(
+  { subject, text }: Letter,
+  language: LanguageCode,
+  topic: MailTopic,
+  unsubscribeUrl: string | undefined,
+): Letter {
+  const { mail } = wordingFor(language);
+  const inApp = `${text}\n\n${mail.turnOff(pathToToggle(language, topic))}`;
+  if (!unsubscribeUrl) return { subject, text: inApp };
+  return {
+    subject,
+    text: `${inApp}\n${mail.orUnsubscribe} ${unsubscribeUrl}`,
+    headers: {
+      'List-Unsubscribe': `<${unsubscribeUrl}>`,
+      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+    },
+  };
+}
+
+export function pathToToggle(language: LanguageCode, topic: MailTopic): string {
+  const { settings } = wordingFor(language);
+  return [settings.title, settings.warnings, settings.warning[topic]].join(' > ');
 }

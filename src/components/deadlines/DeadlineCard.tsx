@@ -1,16 +1,17 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { may, rightToChange } from '../../domain/access/rights';
 import { daysFromTo } from '../../domain/common/calendarDate';
 import { deadlineStateOn } from '../../domain/deadlines/deadlineDates';
-import { nextOccurrence } from '../../domain/deadlines/repeats';
-import type { Deadline } from '../../domain/records/deadline';
+import { repeatOf } from '../../domain/deadlines/repeats';
+import type { VehicleDeadline } from '../../domain/fleet/acrossFleet';
+import { isOpenDeadline, type Deadline } from '../../domain/records/deadline';
 import { useAction } from '../../hooks/useAction';
-import { useSheet } from '../../hooks/useSheet';
 import { useWording } from '../../hooks/useWording';
+import { detailLine } from '../../i18n/formats';
+import { repeatText } from '../../i18n/repeatText';
 import { useAccountStore } from '../../store/clientStore';
 import { useClockStore } from '../../store/clockStore';
-import { completeDeadline } from '../../store/deadlineActions';
-import { showToast } from '../../store/toastStore';
+import { completeDeadlines, reopenDeadline } from '../../store/deadlineActions';
 import { VehicleLink } from '../fleet/VehicleLink';
 import { PendingChip } from '../sync/PendingChip';
 import { FailureBanner } from '../ui/Banner';
@@ -18,8 +19,9 @@ import { IconButton } from '../ui/Button';
 import { Card, CardHead } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Inline } from '../ui/Layout';
+import { ChoiceMark } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { EditDeadlineSheet } from './DeadlineSheets';
+import { Touchable } from '../ui/Touchable';
 
 const STATE_TONES = {
   pending: 'second',
@@ -29,58 +31,107 @@ const STATE_TONES = {
 } as const;
 
 interface DeadlineCardProps {
-  vehicleId: string;
-  deadline: Deadline;
-  /** Given in a list across the fleet. */
-  vehicleName?: string;
+  entry: VehicleDeadline;
+  acrossFleet?: boolean;
+  marked?: boolean;
+  onEdit: () => void;
 }
 
 export function DeadlineCard({
-  vehicleId,
-  deadline,
-  vehicleName,
+  entry,
+  acrossFleet,
+  marked,
+  onEdit,
 }: DeadlineCardProps): ReactElement {
   const t = useWording();
-  const today = useClockStore((clock) => clock.today);
-  const editable = useAccountStore(({ vehicles, profile }) =>
-    may(profile, rightToChange(deadline, profile), vehicles.get(vehicleId)),
+  const { vehicle, deadline } = entry;
+  const { id, title, notes } = deadline;
+  const state = useClockStore(({ today }) => deadlineStateOn(today, deadline));
+  const mayChange = useAccountStore(({ profile }) =>
+    may(profile, rightToChange(deadline, profile), vehicle),
   );
-  const [sheet, edit] = useSheet();
-  const complete = useAction(async () => {
-    await completeDeadline(vehicleId, deadline.id);
-    const next = nextOccurrence(deadline, today)?.dueDate;
-    if (next) showToast(t.deadlines.nextOn(t.format.date(next)));
-  });
-
-  const { id, title, dueDate, repeat, notes } = deadline;
-  const state = deadlineStateOn(today, deadline);
-  const daysLeft = daysFromTo(today, dueDate);
-  const countdown = daysLeft === 0 ? t.deadlines.today : t.deadlines.inDays(daysLeft);
-  const coming = state === 'pending' || state === 'due';
+  const open = isOpenDeadline(deadline);
+  const toggle = useAction(() => (open ? completeDeadlines([entry]) : reopenDeadline(entry)));
+  const archived = !vehicle.reminders.includes(deadline);
 
   return (
-    <Card role="group" aria-label={title}>
-      {vehicleName !== undefined && <VehicleLink vehicleId={vehicleId} tab="deadlines" />}
-      <CardHead
-        icon={state === 'done' ? 'check' : 'calendar'}
-        iconTone={STATE_TONES[state]}
-        title={title}
-        detail={coming ? `${t.format.date(dueDate)} · ${countdown}` : t.format.date(dueDate)}
-      />
+    <Card role="group" aria-label={title} chosen={marked}>
+      {acrossFleet && <VehicleLink vehicleId={vehicle.id} tab="deadlines" />}
+      <DeadlineHead deadline={deadline} />
       {notes !== '' && <Text tone="second">{notes}</Text>}
-      <FailureBanner failure={complete.failure} />
+      <FailureBanner failure={toggle.failure} />
       <Inline gap="tight">
         <Inline wrap fill>
           <Chip tone={STATE_TONES[state]} label={t.deadlines.state[state]} />
-          {repeat !== 'none' && <Chip icon="repeat" label={t.deadlines.repeat[repeat]} />}
-          <PendingChip vehicleId={vehicleId} about={({ data }) => 'id' in data && data.id === id} />
+          {repeatOf(deadline) && <Chip icon="repeat" label={repeatText(t, deadline)} />}
+          <PendingChip
+            vehicleId={vehicle.id}
+            about={({ data }) => 'id' in data && data.id === id}
+          />
         </Inline>
-        {editable && <IconButton icon="edit" label={t.deadlines.editOne(title)} onPress={edit} />}
-        {editable && state !== 'done' && (
-          <IconButton icon="check" label={t.deadlines.markDone(title)} onPress={complete.run} />
+        {mayChange && !archived && (
+          <IconButton icon="edit" label={t.deadlines.editOne(title)} onPress={onEdit} />
+        )}
+        {mayChange && (
+          <IconButton
+            icon={open ? 'check' : 'undo'}
+            label={open ? t.deadlines.markDone(title) : t.deadlines.reopen(title)}
+            busy={archived && toggle.busy}
+            onPress={toggle.run}
+          />
         )}
       </Inline>
-      <EditDeadlineSheet vehicleId={vehicleId} deadline={deadline} {...sheet} />
     </Card>
+  );
+}
+
+interface DeadlineChoiceProps {
+  entry: VehicleDeadline;
+  chosen: boolean;
+  onToggle: () => void;
+}
+
+/** The card while many are being selected. */
+export function DeadlineChoice({
+  entry: { vehicle, deadline },
+  chosen,
+  onToggle,
+}: DeadlineChoiceProps): ReactElement {
+  return (
+    <Touchable role="checkbox" aria-checked={chosen} onPress={onToggle}>
+      <Card chosen={chosen}>
+        <Text variant="button">{detailLine([vehicle.name, vehicle.plate])}</Text>
+        <DeadlineHead deadline={deadline}>
+          <ChoiceMark chosen={chosen} />
+        </DeadlineHead>
+      </Card>
+    </Touchable>
+  );
+}
+
+function DeadlineHead({
+  deadline,
+  children,
+}: {
+  deadline: Deadline;
+  children?: ReactNode;
+}): ReactElement {
+  const { deadlines: t, format } = useWording();
+  const today = useClockStore((clock) => clock.today);
+  const { title, dueDate, doneAt } = deadline;
+  const days = daysFromTo(today, dueDate);
+  const countdown = days > 0 ? t.inDays(days) : days < 0 ? t.daysLate(-days) : t.today;
+  return (
+    <CardHead
+      icon={doneAt === null ? 'calendar' : 'check'}
+      iconTone={STATE_TONES[deadlineStateOn(today, deadline)]}
+      title={title}
+      detail={detailLine([
+        format.date(dueDate),
+        doneAt === null ? countdown : t.doneOn(format.date(doneAt)),
+      ])}
+    >
+      {children}
+    </CardHead>
   );
 }

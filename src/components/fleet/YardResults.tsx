@@ -20,6 +20,7 @@ import { Touchable } from '../ui/Touchable';
 const OUTCOME_TONES: Record<YardOutcome, StatusTone> = {
   sensorTaken: 'critical',
   unreadable: 'low',
+  pairingFailed: 'low',
   pairingNeedsLink: 'middling',
   busy: 'middling',
   read: 'good',

@@ -62,7 +62,7 @@ export function LanguageCard(fold: FoldProps): ReactElement {
               toastIfFails(
                 client()
                   .preferences.change({ language })
-                  .then(() => account().phoneProfile.describe()),
+                  .then(() => account().phoneProfile.saveLanguageChoice()),
               )
             }
           />

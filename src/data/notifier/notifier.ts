@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { alertNews } from '../../domain/notifications/alertNews';
-import { planNotifications } from '../../domain/notifications/planNotifications';
-import { alertMessages, plannedMessage } from '../../i18n/notificationText';
-import type { ScheduledNotification } from '../../services/notifications/notificationCenter';
+import { FleetDigest } from '../../domain/notifications/fleetDigest';
+import { alertMessages } from '../../i18n/notificationText';
 import { oneAtATime } from '../oneAtATime';
 import type { AccountContext } from '../openAccount';
+import { NotificationSchedule } from './notificationSchedule';
 import type { PhoneProfile } from './phoneProfile';
 
 const MEMORY_KEY = 'notified';
@@ -13,11 +12,16 @@ const MEMORY_KEY = 'notified';
 const REVIEW_DELAY_MS = 750;
 
 /** What this phone has told its user, so that nothing is told twice. */
-const memorySchema = z.object({
+const storedSchema = z.object({
   episodes: z.record(z.string(), z.number()),
   deadlines: z.record(z.string(), z.number()),
 });
-type Memory = z.infer<typeof memorySchema>;
+
+interface Memory {
+  digest: FleetDigest;
+  schedule: NotificationSchedule;
+  isFirstSync: boolean;
+}
 
 /** Keeps the phone's notifications in step with the account's data. */
 export class Notifier {
@@ -40,7 +44,14 @@ export class Notifier {
 
   /** In the foreground this follows every change by itself. */
   review(): Promise<void> {
-    return this.inTurn(() => (this.closed ? undefined : this.reviewNow()));
+    return this.inTurn(async () => {
+      try {
+        if (!this.closed) await this.reviewNow();
+      } catch (error) {
+        this.memory?.schedule.fallBehind();
+        throw error;
+      }
+    });
   }
 
   /** Takes back everything that was scheduled or shown. */
@@ -49,8 +60,9 @@ export class Notifier {
     clearTimeout(this.timer);
     for (const unsubscribe of this.unsubscribers) unsubscribe();
     return this.inTurn(async () => {
-      await this.holdExactly([]);
-      await this.context.services.notifications.dismiss(() => true);
+      const { notifications } = this.context.services;
+      for (const { id } of await notifications.scheduled()) await notifications.cancel(id);
+      await notifications.dismiss(() => true);
     });
   }
 
@@ -63,73 +75,59 @@ export class Notifier {
   }
 
   private async reviewNow(): Promise<void> {
-    const { announcements, replica, services, stores } = this.context;
-    const { notifications, push, now } = services;
-    const remembered = this.memory ?? (await replica.storage.read(MEMORY_KEY, memorySchema));
-    const { vehicles, profile, hasSynced } = stores.account.getState();
-    if (!hasSynced) return;
+    const { replica, services, stores } = this.context;
+    if (!stores.account.getState().hasSynced) return;
+    const memory = (this.memory ??= await this.recall());
+    const { digest, schedule, isFirstSync } = memory;
+    const { vehicles, profile } = stores.account.getState();
+    const changes = digest.update(vehicles, profile, replica.now());
+    const momentsBefore = schedule.moments;
+    memory.isFirstSync = false;
 
-    const wording = this.context.wording();
-    const { news, known } = alertNews(
-      vehicles.values(),
-      profile,
-      remembered?.episodes ?? {},
-      replica.now(),
-    );
-    const memory: Memory = (this.memory = {
-      episodes: known,
-      deadlines: remembered?.deadlines ?? {},
+    if (changes.news.length > 0) await this.phoneProfile.askForNotifications();
+    const allowed = await this.checkPermission();
+    const messages = alertMessages(this.context.wording(), changes.news, {
+      summarise: isFirstSync,
     });
-    if (news.length > 0) await this.phoneProfile.askForNotifications();
-    const permission = await notifications.permission();
-    if (permission !== stores.notifications.getState().permission) {
-      stores.notifications.setState({ permission });
+    for (const { title, body, target } of messages) {
+      this.context.announcements.emit(`${title}. ${body}`);
+      const { pushToken } = stores.notifications.getState();
+      if (allowed) await services.push.send(pushToken, title, body, target);
     }
 
-    for (const { title, body, target } of alertMessages(wording, news, {
-      summarise: !remembered,
-    })) {
-      announcements.emit(`${title}. ${body}`);
-      if (permission === 'granted') {
-        await push.send(stores.notifications.getState().pushToken, title, body, target);
-      }
+    if (allowed) await schedule.follow(digest, vehicles, changes);
+    else schedule.fallBehind();
+    if (changes.ids.size > 0 || vehicles.size === 0) {
+      await services.notifications.dismiss((target) => digest.hasOutlived(target));
     }
-
-    if (permission === 'granted') {
-      const plan = planNotifications(vehicles.values(), profile, memory.deadlines, now());
-      await this.holdExactly(
-        plan.notifications.map((notification) => ({
-          id: notification.id,
-          at: notification.at,
-          ...plannedMessage(wording, notification),
-        })),
-      );
-      await notifications.dismiss(
-        ({ vehicleId }) => vehicleId !== undefined && !vehicles.has(vehicleId),
-      );
-      memory.deadlines = plan.scheduled;
-    }
-    if (JSON.stringify(memory) !== JSON.stringify(remembered)) {
-      await replica.storage.writeIfRoom([[MEMORY_KEY, memory]]);
+    if (isFirstSync || changes.episodesChanged || schedule.moments !== momentsBefore) {
+      schedule.forgetAllBut(vehicles);
+      const stored = { episodes: digest.knownEpisodes(), deadlines: schedule.moments };
+      await replica.storage.writeIfRoom([[MEMORY_KEY, stored]]);
     }
   }
 
-  private async holdExactly(wanted: readonly ScheduledNotification[]): Promise<void> {
-    const { notifications } = this.context.services;
-    const held = await notifications.scheduled();
-    const isAmong = (
-      others: readonly ScheduledNotification[],
-      one: ScheduledNotification,
-    ): boolean =>
-      others.some(
-        ({ id, at, title, body }) =>
-          id === one.id && at === one.at && title === one.title && body === one.body,
-      );
-    for (const outdated of held.filter((one) => !isAmong(wanted, one))) {
-      await notifications.cancel(outdated.id);
+  private async checkPermission(): Promise<boolean> {
+    const { services, stores } = this.context;
+    const permission = await services.notifications.permission();
+    if (permission !== stores.notifications.getState().permission) {
+      stores.notifications.setState({ permission });
     }
-    for (const missing of wanted.filter((one) => !isAmong(held, one))) {
-      await notifications.schedule(missing);
-    }
+    void this.phoneProfile.report();
+    return permission === 'granted';
+  }
+
+  private async recall(): Promise<Memory> {
+    const stored = await this.context.replica.storage.read(MEMORY_KEY, storedSchema);
+    // The first release ended a deadline's key in its days of notice.
+    const moments = Object.entries(stored?.deadlines ?? {}).map(([key, at]) => [
+      key.split('/', 3).join('/'),
+      at,
+    ]);
+    return {
+      digest: new FleetDigest(stored?.episodes ?? {}),
+      schedule: new NotificationSchedule(this.context, Object.fromEntries(moments)),
+      isFirstSync: !stored,
+    };
   }
 }

@@ -1,10 +1,11 @@
 import type { NearbySensor } from '../../domain/records/sensor';
 import { knownSerialOf, type Vehicle } from '../../domain/records/vehicle';
 import { SensorError, type SensorLink } from '../../services/sensor/sensorLink';
+import { unlessAborted } from '../unlessAborted';
 import type { BriefRead, SensorConnection } from './sensorConnection';
 
 /** Why an expected sensor that was heard could not be paired. */
-export type PairingObstacle = 'sensorTaken' | 'pairingNeedsLink';
+export type PairingObstacle = 'sensorTaken' | 'pairingNeedsLink' | 'pairingFailed';
 
 export type YardOutcome = BriefRead | PairingObstacle | 'busy' | 'outOfRange';
 
@@ -77,7 +78,9 @@ async function visit(
   vehicle: Vehicle,
   sensor: NearbySensor,
 ): Promise<YardOutcome> {
-  const obstacle = vehicle.sensor ? null : await round.pairExpected(vehicle, sensor);
+  const obstacle = vehicle.sensor
+    ? null
+    : await unlessAborted(round.signal, round.pairExpected(vehicle, sensor));
   if (obstacle) return obstacle;
   try {
     return await round.connectionTo(vehicle.id, sensor.serial).readBriefly(round.signal);

@@ -5,7 +5,7 @@ import { HISTORY_SLOT_MS } from '../../domain/readings/keepReadings';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { failureOf } from '../failureOf';
 import type { AccountContext } from '../openAccount';
-import { readYard, type YardOutcome, type YardRound } from './readYard';
+import { readYard, type PairingObstacle, type YardOutcome, type YardRound } from './readYard';
 import type { Sensors } from './sensors';
 
 /** A sensor advertises at least once a second, so this hears each several times over. */
@@ -45,7 +45,7 @@ export class YardRounds {
     const { stores, sync } = this.context;
     const outcomes = new Map(onlyRest ? stores.yard.getState().outcomes : []);
     const vehicles = this.vehiclesToListenFor().filter(({ id }) => outcomes.get(id) !== 'read');
-    for (const { id } of vehicles) outcomes.set(id, 'cancelled');
+    for (const { id } of vehicles) outcomes.set(id, outcomes.get(id) ?? 'cancelled');
 
     const turn = (this.turn = new AbortController());
     const show = (state: Partial<YardState>): void => {
@@ -58,7 +58,9 @@ export class YardRounds {
       scanMs: YARD_SCAN_MS,
       onHeard: (heard) => show({ heard }),
       onReading: (readingId) => show({ phase: 'reading', readingId, visited: ++visited }),
-      onOutcome: (ids, outcome) => ids.forEach((id) => outcomes.set(id, outcome)),
+      onOutcome(ids, outcome) {
+        if (outcome !== 'cancelled') ids.forEach((id) => outcomes.set(id, outcome));
+      },
     });
     show({ phase: 'finished', outcomes, failure });
     await sync.now();
@@ -74,17 +76,24 @@ export class YardRounds {
     this.context.stores.yard.setState(ROUND_BEGUN);
   }
 
-  /** Reads the nearest few sensors without a tap. It never prompts, and gives way to the user. */
+  /** Reads the nearest few sensors when the app opens. */
   async readNearbyQuietly(): Promise<void> {
-    const { replica, services, sync } = this.context;
-    if (!(await services.sensorLink.isPermitted()) || !this.sensors.turns.idle) return;
+    if (await this.readUnasked(new AbortController(), QUIET_READS)) await this.context.sync.now();
+  }
+
+  /** It never prompts, and gives way to the user. Resolves with how many sensors it read. */
+  async readUnasked(turn: AbortController, most?: number): Promise<number> {
+    const { replica, services } = this.context;
     const vehicles = this.vehiclesToListenFor().filter(
       ({ battery }) => replica.now() - (battery.latest?.takenAt ?? 0) >= HISTORY_SLOT_MS,
     );
-    if (vehicles.length === 0) return;
+    if (vehicles.length === 0 || !(await services.sensorLink.isPermitted())) return 0;
+    if (!this.sensors.turns.idle) return 0;
+    let count = 0;
+    const onOutcome: YardRound['onOutcome'] = (_, outcome) => (count += Number(outcome === 'read'));
     // Nobody asked for this reading, so nobody is told that Bluetooth is off.
-    await this.read(new AbortController(), { vehicles, scanMs: QUIET_SCAN_MS, most: QUIET_READS });
-    await sync.now();
+    await this.read(turn, { vehicles, scanMs: QUIET_SCAN_MS, most, onOutcome });
+    return count;
   }
 
   /** Those with a sensor, or expecting one. */
@@ -108,15 +117,21 @@ export class YardRounds {
         signal,
         link: this.context.services.sensorLink,
         connectionTo: (vehicleId, serial) => sensors.connectionTo(vehicleId, serial),
-        pairExpected: ({ id }, sensor) =>
-          sensors.pair(id, sensor, 'kit').then(
-            () => null,
-            (error: unknown) =>
-              ['sensorTaken', 'sensorOnOwnVehicle'].includes(failureOf(error))
-                ? 'sensorTaken'
-                : 'pairingNeedsLink',
-          ),
+        pairExpected: pairingsOfOneRound(sensors),
       });
     return sensors.turns.take(job, turn).then(() => null, failureOf);
   }
+}
+
+/** Once the server has failed one pairing, the others of that round do not wait for it in turn. */
+function pairingsOfOneRound(sensors: Sensors): YardRound['pairExpected'] {
+  let serverTrouble: PairingObstacle | null = null;
+  function obstacleOf(error: unknown): PairingObstacle {
+    const failure = failureOf(error);
+    if (failure === 'sensorTaken' || failure === 'sensorOnOwnVehicle') return 'sensorTaken';
+    if (failure === 'noAccess' || failure === 'ownerOnly') return 'pairingFailed';
+    return (serverTrouble = failure === 'offline' ? 'pairingNeedsLink' : 'pairingFailed');
+  }
+  return async ({ id }, sensor) =>
+    serverTrouble ?? sensors.pair(id, sensor, 'kit').then(() => null, obstacleOf);
 }

@@ -11,6 +11,8 @@ export function createProfile(id: string, email: string, createdAt: number): Pro
     displayName: '',
     temperatureUnit: 'celsius',
     language: 'en',
+    languageChosen: false,
+    timeZone: null,
     utcOffsetMinutes: 0,
     notifyPrefs: {},
     pushTokens: [],
@@ -21,6 +23,7 @@ export function createProfile(id: string, email: string, createdAt: number): Pro
 /** Each toggle is a field of its own, so that two phones can change different ones. */
 export function editProfile(profile: Profile, edit: ProfileEdit, at: number): Profile {
   const { notifyPrefs = {}, pushToken, ...plain } = edit;
+  if (profile.languageChosen && plain.languageChosen === undefined) delete plain.language;
   const merged = mergeEdit(
     { fields: profile, editedAt: profile.editedAt, createdAt: 0 },
     plain,

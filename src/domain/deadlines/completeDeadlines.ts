@@ -1,3 +1,4 @@
+import { utcDateOf } from '../common/calendarDate';
 import { calendarDateSchema } from '../common/fields';
 import { parseOrRefuse } from '../common/refusal';
 import { isOpenDeadline } from '../records/deadline';
@@ -16,7 +17,7 @@ export function completeDeadline(
   const deadline = requireEditable(vehicle, findDeadline(vehicle, id), actor);
   if (!isOpenDeadline(deadline)) return vehicle;
   const completed = withDeadline(vehicle, { ...deadline, doneAt: at });
-  const next = nextOccurrence(deadline, doneOn ?? new Date(at).toISOString().slice(0, 10));
+  const next = nextOccurrence(deadline, doneOn ?? utcDateOf(at));
   if (!next) return completed;
   parseOrRefuse(calendarDateSchema, next.dueDate);
   const successor = { ...deadline, ...next, id: successorIdOf(deadline), editedAt: {}, forks: 0 };

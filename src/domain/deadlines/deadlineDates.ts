@@ -21,7 +21,7 @@ export function soonestFirst(a: Deadline, b: Deadline): number {
   return Number(first > second) - Number(first < second);
 }
 
-/** A deadline is announced once under this key. Moving its dates makes it news again. */
-export function notificationKeyOf({ id, dueDate, notifyDaysBefore }: Deadline): string {
-  return `${id}/${dueDate}/${notifyDaysBefore}`;
+/** A deadline is announced once under this key. Moving its due date makes it news again. */
+export function notificationKeyOf({ id, dueDate }: Deadline): string {
+  return `${id}/${dueDate}`;
 }

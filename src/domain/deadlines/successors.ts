@@ -14,6 +14,11 @@ export function successorIdOf({ id, forks }: Pick<Deadline, 'id' | 'forks'>): st
   return forks ? derivedId(id, 'next', forks) : derivedId(id, 'next');
 }
 
+/** Whether completing another one made it: a derived id is of version 5, and a phone's own of 4. */
+export function isSuccessor({ id }: Pick<Deadline, 'id'>): boolean {
+  return id.charAt(14) === '5';
+}
+
 /** The open one that this deadline's repeat has reached. Those between need not be at hand. */
 export function openSuccessorOf(vehicle: Vehicle, id: string): Deadline | undefined {
   let step: Pick<Deadline, 'id' | 'forks'> = findDeadline(vehicle, id) ?? { id };

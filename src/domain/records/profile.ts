@@ -16,18 +16,29 @@ export const WARNING_TOPICS = [
 const notifyTopicSchema = z.enum([...ALERT_TYPES, ...WARNING_TOPICS]);
 export type NotifyTopic = z.infer<typeof notifyTopicSchema>;
 
+/** Such as `Europe/Berlin`. PostgreSQL would read a name like `GMT+2` with the opposite sign. */
+export const timeZoneSchema = z
+  .string()
+  .max(64)
+  .regex(/^[A-Za-z]+(\/[\w+-]+){1,2}$/);
+
 export const profileFieldsSchema = z.object({
   displayName: textSchema(0, 60),
   temperatureUnit: z.enum(['celsius', 'fahrenheit']),
-  /** The language of mail, and where its morning is. The phone keeps both up to date. */
+  /** The language of mail. It follows the phone last opened, until one is chosen in Settings. */
   language: languageCodeSchema,
+  languageChosen: z.boolean().optional(),
+  /** Where the morning of a deadline's mail is. The offset serves where no zone is known. */
+  timeZone: timeZoneSchema.nullish(),
   utcOffsetMinutes: z.int().min(-720).max(840),
   /** A topic that is not listed is on. */
   notifyPrefs: z.partialRecord(notifyTopicSchema, z.boolean()),
 });
 
+export const pushTokenSchema = textSchema(1, 512);
+
 export const profileEditSchema = profileFieldsSchema
-  .extend({ pushToken: textSchema(1, 512) })
+  .extend({ pushToken: pushTokenSchema })
   .partial();
 export type ProfileEdit = z.infer<typeof profileEditSchema>;
 

@@ -1,7 +1,9 @@
 import { english, german, italian } from '../counts';
-import { defineTexts } from '../defineTexts';
+import { defineTexts, joinTexts } from '../defineTexts';
+import { deadlineListTexts } from './deadlineListTexts';
+import { repeatTexts } from './repeatTexts';
 
-export const deadlineTexts = defineTexts({
+const ownTexts = defineTexts({
   en: {
     deadlines: {
       tab: 'Deadlines',
@@ -12,17 +14,10 @@ export const deadlineTexts = defineTexts({
       markDone: (title: string) => `Mark done: ${title}`,
       editOne: (title: string) => `Edit: ${title}`,
       state: { pending: 'Pending', due: 'Due', overdue: 'Overdue', done: 'Done' },
-      repeat: { none: 'None', monthly: 'Monthly', yearly: 'Yearly' },
-      weekly: 'Weekly',
-      span: {
-        weeks: (count: number) => english.counted(count, 'week', 'weeks'),
-        months: (count: number) => english.counted(count, 'month', 'months'),
-        years: (count: number) => english.counted(count, 'year', 'years'),
-      },
-      every: (span: string) => `Every ${span}`,
-      afterDone: (span: string) => `${span} after done`,
       dueOn: (date: string) => `Due on ${date}`,
       today: 'today',
+      daysLate: (count: number) => `${english.days(count)} late`,
+      doneOn: (date: string) => `done ${date}`,
       inDays: (count: number) => `in ${english.days(count)}`,
       nextOn: (date: string) => `Done. The next one is due on ${date}.`,
       addedTo: (count: number) => `Deadline added to ${english.vehicles(count)}`,
@@ -40,6 +35,11 @@ export const deadlineTexts = defineTexts({
       inspection: 'Inspection',
       insurance: 'Insurance',
       service: 'Service',
+    },
+    example: {
+      deadlineTitle: 'e.g. Winter tyres',
+      leadDays: (days: number) => `e.g. ${days}`,
+      deadlineNotes: 'e.g. Book two weeks ahead',
     },
     rule: {
       title: 'Enter a title of 1 to 60 characters',
@@ -66,17 +66,10 @@ export const deadlineTexts = defineTexts({
       markDone: (title) => `Als erledigt markieren: ${title}`,
       editOne: (title) => `Bearbeiten: ${title}`,
       state: { pending: 'Geplant', due: 'Fällig', overdue: 'Überfällig', done: 'Erledigt' },
-      repeat: { none: 'Nie', monthly: 'Monatlich', yearly: 'Jährlich' },
-      weekly: 'Wöchentlich',
-      span: {
-        weeks: (count) => german.counted(count, 'Woche', 'Wochen'),
-        months: (count) => german.counted(count, 'Monat', 'Monate'),
-        years: (count) => german.counted(count, 'Jahr', 'Jahre'),
-      },
-      every: (span) => `Alle ${span}`,
-      afterDone: (span) => `${span} ab Erledigung`,
       dueOn: (date) => `Fällig am ${date}`,
       today: 'heute',
+      daysLate: (count) => `vor ${german.daysDative(count)}`,
+      doneOn: (date) => `erledigt am ${date}`,
       inDays: (count) => `in ${german.daysDative(count)}`,
       nextOn: (date) => `Erledigt. Der nächste ist am ${date} fällig.`,
       addedTo: (count) => `Termin für ${german.vehicles(count)} angelegt`,
@@ -94,6 +87,11 @@ export const deadlineTexts = defineTexts({
       inspection: 'Hauptuntersuchung',
       insurance: 'Versicherung',
       service: 'Wartung',
+    },
+    example: {
+      deadlineTitle: 'z. B. Winterreifen',
+      leadDays: (days) => `z. B. ${days}`,
+      deadlineNotes: 'z. B. Zwei Wochen vorher anmelden',
     },
     rule: {
       title: 'Gib einen Titel mit 1 bis 60 Zeichen ein',
@@ -120,17 +118,10 @@ export const deadlineTexts = defineTexts({
       markDone: (title) => `Segna come fatta: ${title}`,
       editOne: (title) => `Modifica: ${title}`,
       state: { pending: 'In programma', due: 'In scadenza', overdue: 'Scaduta', done: 'Fatta' },
-      repeat: { none: 'Mai', monthly: 'Mensile', yearly: 'Annuale' },
-      weekly: 'Settimanale',
-      span: {
-        weeks: (count) => italian.counted(count, 'settimana', 'settimane'),
-        months: (count) => italian.counted(count, 'mese', 'mesi'),
-        years: (count) => italian.counted(count, 'anno', 'anni'),
-      },
-      every: (span) => `Ogni ${span}`,
-      afterDone: (span) => `${span} da quando è fatta`,
       dueOn: (date) => `Scadenza: ${date}`,
       today: 'oggi',
+      daysLate: (count) => `${italian.days(count)} fa`,
+      doneOn: (date) => `fatta: ${date}`,
       inDays: (count) => `tra ${italian.days(count)}`,
       nextOn: (date) => `Fatto. Prossima scadenza: ${date}.`,
       addedTo: (count) => `Scadenza aggiunta a ${italian.vehicles(count)}`,
@@ -149,6 +140,11 @@ export const deadlineTexts = defineTexts({
       insurance: 'Assicurazione',
       service: 'Tagliando',
     },
+    example: {
+      deadlineTitle: 'es. Gomme invernali',
+      leadDays: (days) => `es. ${days}`,
+      deadlineNotes: 'es. Prenotare due settimane prima',
+    },
     rule: {
       title: 'Inserisci un titolo da 1 a 60 caratteri',
       dueDate: 'Inserisci una data come 2027-03-31',
@@ -165,3 +161,5 @@ export const deadlineTexts = defineTexts({
     },
   },
 });
+
+export const deadlineTexts = joinTexts(ownTexts, deadlineListTexts, repeatTexts);

@@ -10,6 +10,8 @@ const ownTexts = defineTexts({
       rechargeMany: (count: number) => `Recharge ${english.vehicles(count)} soon`,
       unreadMany: (count: number) => `${english.vehicles(count)} not read for a week`,
       deadlinesDue: (count: number) => `${count} deadlines are due`,
+      mailedInstead: 'You are reminded by mail instead.',
+      notMailedEither: 'Mail is turned off in Settings too, so nothing will remind you.',
     },
     settings: {
       alerts: 'Alert notifications',
@@ -33,6 +35,8 @@ const ownTexts = defineTexts({
       rechargeMany: (count) => `${german.vehicles(count)} bald nachladen`,
       unreadMany: (count) => `${german.vehicles(count)} seit einer Woche nicht gemessen`,
       deadlinesDue: (count) => `${count} Termine sind fällig`,
+      mailedInstead: 'Du wirst stattdessen per E-Mail erinnert.',
+      notMailedEither: 'Auch E-Mails sind in den Einstellungen aus. Du wirst also nicht erinnert.',
     },
     settings: {
       alerts: 'Mitteilungen bei Alarm',
@@ -56,6 +60,9 @@ const ownTexts = defineTexts({
       rechargeMany: (count) => `Ricarica presto ${italian.vehicles(count)}`,
       unreadMany: (count) => `${italian.vehicles(count)} senza letture da una settimana`,
       deadlinesDue: (count) => `${count} scadenze in arrivo`,
+      mailedInstead: 'Riceverai i promemoria per e-mail.',
+      notMailedEither:
+        'Anche le e-mail sono disattivate nelle Impostazioni: non riceverai promemoria.',
     },
     settings: {
       alerts: 'Notifiche degli avvisi',

@@ -1,26 +1,120 @@
-import { useMemo, type ReactElement } from 'react';
-import { DeadlineCard } from '../../components/deadlines/DeadlineCard';
-import { SyncedList } from '../../components/sync/SyncedList';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { DeadlineChoice } from '../../components/deadlines/DeadlineCard';
+import { DeadlineList, keyOfEntry } from '../../components/deadlines/DeadlineList';
+import { ManyDeadlinesActions } from '../../components/deadlines/ManyDeadlinesActions';
+import { NoMatch, VehicleSearchField } from '../../components/fleet/VehicleSearch';
+import { LeftOutBanner } from '../../components/sharing/LeftOutBanner';
+import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
-import { comingDeadlinesAcross } from '../../domain/fleet/acrossFleet';
+import { may, rightToChange } from '../../domain/access/rights';
+import { looseText } from '../../domain/common/fields';
+import type { VehicleDeadline } from '../../domain/fleet/acrossFleet';
+import { vehicleMatcher } from '../../domain/fleet/vehicleSearch';
+import { isOpenDeadline } from '../../domain/records/deadline';
+import type { Vehicle } from '../../domain/records/vehicle';
 import { useFleetSnapshot } from '../../hooks/useFleetSnapshot';
 import { useWording } from '../../hooks/useWording';
+import { useAccountStore } from '../../store/clientStore';
+
+function deadlinesAcross(vehicles: Iterable<Vehicle>): VehicleDeadline[] {
+  return [...vehicles]
+    .sort((a, b) => (a.name < b.name ? -1 : 1))
+    .flatMap((vehicle) => vehicle.reminders.map((deadline) => ({ vehicle, deadline })));
+}
+
+/** By their vehicle or their title. */
+function foundBy(search: string, entries: readonly VehicleDeadline[]): readonly VehicleDeadline[] {
+  const [isFound, words] = [vehicleMatcher(search), looseText(search)];
+  return words === ''
+    ? entries
+    : entries.filter(
+        ({ vehicle, deadline }) => isFound(vehicle) || looseText(deadline.title).includes(words),
+      );
+}
 
 export function FleetDeadlinesScreen(): ReactElement {
   const t = useWording();
   const { vehicles } = useFleetSnapshot();
-  const coming = useMemo(() => comingDeadlinesAcross(vehicles.values()), [vehicles]);
+  const profile = useAccountStore((state) => state.profile);
+  const [search, setSearch] = useState('');
+  const applied = useDeferredValue(search);
+  const [chosenKeys, setChosenKeys] = useState<ReadonlySet<string>>();
+  const selecting = chosenKeys !== undefined;
+
+  const all = useMemo(() => deadlinesAcross(vehicles.values()), [vehicles]);
+  const selectable = useMemo(
+    () =>
+      all.filter(
+        ({ vehicle, deadline }) =>
+          isOpenDeadline(deadline) && may(profile, rightToChange(deadline, profile), vehicle),
+      ),
+    [all, profile],
+  );
+  const listed = useMemo(
+    () => foundBy(applied, selecting ? selectable : all),
+    [applied, selecting, selectable, all],
+  );
+  const isChosen = (entry: VehicleDeadline): boolean => chosenKeys?.has(keyOfEntry(entry)) ?? false;
+  const chosen = selectable.filter(isChosen);
+  const choose = (entries: readonly VehicleDeadline[]): void =>
+    setChosenKeys(new Set(entries.map(keyOfEntry)));
+  const stopSelecting = (): void => setChosenKeys(undefined);
+
+  const renderChoice = (entry: VehicleDeadline): ReactElement => (
+    <DeadlineChoice
+      entry={entry}
+      chosen={isChosen(entry)}
+      onToggle={() =>
+        choose(isChosen(entry) ? chosen.filter((other) => other !== entry) : [...chosen, entry])
+      }
+    />
+  );
   return (
-    <Screen title={t.deadlines.tab} inTabs>
-      <SyncedList
-        data={coming}
-        keyExtractor={({ vehicle, deadline }) => vehicle.id + deadline.id}
-        renderItem={({ item: { vehicle, deadline } }) => (
-          <DeadlineCard vehicleId={vehicle.id} vehicleName={vehicle.name} deadline={deadline} />
-        )}
-        ListEmptyComponent={
-          <EmptyState icon="calendar" title={t.deadlines.empty} hint={t.deadlines.fleetEmptyHint} />
+    <Screen
+      inTabs
+      title={t.deadlines.tab}
+      subtitle={selecting ? t.fleet.selected(chosen.length) : undefined}
+      actions={
+        (selecting || selectable.length > 1) && (
+          <Button
+            kind="quiet"
+            label={selecting ? t.common.cancel : t.deadlines.select}
+            onPress={selecting ? stopSelecting : () => choose([])}
+          />
+        )
+      }
+      footer={
+        selecting && (
+          <ManyDeadlinesActions
+            chosen={chosen}
+            listed={listed}
+            onChoose={choose}
+            onFinished={stopSelecting}
+          />
+        )
+      }
+    >
+      <DeadlineList
+        acrossFleet
+        entries={listed}
+        renderChoice={selecting ? renderChoice : undefined}
+        header={
+          <>
+            <LeftOutBanner what="deadlines" />
+            {all.length > 0 && <VehicleSearchField search={search} onChange={setSearch} />}
+          </>
+        }
+        empty={
+          all.length > 0 ? (
+            <NoMatch onShowAll={() => setSearch('')} />
+          ) : (
+            <EmptyState
+              icon="calendar"
+              title={t.deadlines.empty}
+              hint={t.deadlines.fleetEmptyHint}
+            />
+          )
         }
       />
     </Screen>

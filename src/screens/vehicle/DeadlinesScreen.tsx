@@ -1,30 +1,76 @@
-import type { ReactElement } from 'react';
-import { DeadlineCard } from '../../components/deadlines/DeadlineCard';
+import { useMemo, useState, type ReactElement } from 'react';
+import { DeadlineList } from '../../components/deadlines/DeadlineList';
 import { AddDeadlineSheet } from '../../components/deadlines/DeadlineSheets';
-import { SyncedList } from '../../components/sync/SyncedList';
+import { LeftOutBanner } from '../../components/sharing/LeftOutBanner';
+import { FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Stack } from '../../components/ui/Layout';
 import { VehicleFrame } from '../../components/vehicle/VehicleFrame';
-import { soonestFirst } from '../../domain/deadlines/deadlineDates';
+import { doneAmong, RECENT_DONE } from '../../domain/deadlines/archiveDeadlines';
+import type { Deadline } from '../../domain/records/deadline';
+import { useAction } from '../../hooks/useAction';
+import { useFleetSnapshot } from '../../hooks/useFleetSnapshot';
 import { useSheet } from '../../hooks/useSheet';
-import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
+import { fetchDoneDeadlines } from '../../store/deadlineActions';
 
-export function DeadlinesScreen({ vehicleId }: { vehicleId: string }): ReactElement {
+interface DeadlinesScreenProps {
+  vehicleId: string;
+  notifiedId?: string;
+}
+
+export function DeadlinesScreen({ vehicleId, notifiedId }: DeadlinesScreenProps): ReactElement {
   const t = useWording();
-  const reminders = useVehicle(vehicleId, (vehicle) => vehicle.reminders);
+  const vehicle = useFleetSnapshot().vehicles.get(vehicleId);
   const [sheet, add] = useSheet();
+  const [older, setOlder] = useState({ deadlines: [] as Deadline[], more: true });
+  const loadOlder = useAction(async () => {
+    const { reminders, more } = await fetchDoneDeadlines(
+      vehicleId,
+      RECENT_DONE + older.deadlines.length,
+    );
+    setOlder({ deadlines: [...older.deadlines, ...reminders], more });
+  });
+
+  // One that is with the vehicle is followed there, or its fetched copy would outlast its deletion.
+  const isArchived = ({ id }: Deadline): boolean =>
+    !vehicle?.reminders.some((held) => held.id === id);
+  if (!older.deadlines.every(isArchived)) {
+    setOlder({ ...older, deadlines: older.deadlines.filter(isArchived) });
+  }
+
+  const entries = useMemo(() => {
+    if (!vehicle) return [];
+    const byId = new Map([...older.deadlines, ...vehicle.reminders].map((one) => [one.id, one]));
+    return [...byId.values()].map((deadline) => ({ vehicle, deadline }));
+  }, [vehicle, older.deadlines]);
+  const mayHaveOlder = older.more && doneAmong(vehicle?.reminders ?? []).length >= RECENT_DONE;
+
   return (
     <VehicleFrame
       vehicleId={vehicleId}
       footer={<Button icon="plus" label={t.deadlines.add} onPress={add} />}
     >
-      <SyncedList
-        data={[...reminders].sort(soonestFirst)}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <DeadlineCard vehicleId={vehicleId} deadline={item} />}
-        ListEmptyComponent={
+      <DeadlineList
+        entries={entries}
+        notifiedId={notifiedId}
+        header={<LeftOutBanner what="deadlines" vehicleId={vehicleId} />}
+        empty={
           <EmptyState icon="calendar" title={t.deadlines.empty} hint={t.deadlines.emptyHint} />
+        }
+        afterDone={
+          mayHaveOlder ? (
+            <Stack>
+              <FailureBanner failure={loadOlder.failure} />
+              <Button
+                kind="quiet"
+                label={t.deadlines.older}
+                busy={loadOlder.busy}
+                onPress={loadOlder.run}
+              />
+            </Stack>
+          ) : null
         }
       />
       <AddDeadlineSheet vehicleIds={[vehicleId]} {...sheet} />
