@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
 import { exitWithReason } from '../../server/src/exitWithReason';
+import { calendarDateOf } from '../../src/domain/common/calendarDate';
+import { readFleetTables } from '../../src/domain/fleetFile/fleetTables';
+import { NO_CHOICES } from '../../src/domain/fleetFile/importChoices';
 import { previewImport, type PreviewRow } from '../../src/domain/fleetFile/previewImport';
-import { refuseIfTooBig } from '../../src/domain/spreadsheet/readGrid';
+import { refuseIfTooBig } from '../../src/domain/spreadsheet/readSheets';
 import { UnreadableFile } from '../../src/domain/spreadsheet/table';
+import { deadlineTitling } from '../../src/i18n/deadlineTitles';
 import { fileFaultText, rowFaultText } from '../../src/i18n/fileFaultText';
 import { wordingFor } from '../../src/i18n/wording';
 
 interface PrintedPreview {
   vehicles: object[];
-  problems: { row: number | null; message: string }[];
+  problems: { sheet?: string; row: number | null; message: string }[];
 }
 
 const wording = wordingFor('en');
@@ -23,17 +27,22 @@ function printed({ status, fields, serial, deadlines }: PreviewRow): object {
 async function previewFile(file: string): Promise<PrintedPreview> {
   try {
     refuseIfTooBig((await stat(file)).size);
-    const { rows } = await previewImport(await readFile(file), {
+    const today = calendarDateOf(Date.now());
+    const rows = previewImport(await readFleetTables(await readFile(file), today), NO_CHOICES, {
       fleet: [],
       actor: { id: '', email: '', displayName: '' },
-      currentYear: new Date().getFullYear(),
-      titles: wording.field,
+      today,
+      ...deadlineTitling(wording),
       newId: randomUUID,
     });
     return {
-      vehicles: rows.filter(({ status }) => status !== 'wrong').map(printed),
-      problems: rows.flatMap(({ row, faults }) =>
-        faults.map((fault) => ({ row, message: rowFaultText(wording, fault) })),
+      vehicles: rows.filter(({ faults }) => faults.length === 0).map(printed),
+      problems: rows.flatMap(({ sheet, row, faults }) =>
+        faults.map((fault) => ({
+          sheet: sheet || undefined,
+          row,
+          message: rowFaultText(wording, fault),
+        })),
       ),
     };
   } catch (error) {

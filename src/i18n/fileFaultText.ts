@@ -1,31 +1,48 @@
-import type { RowFault } from '../domain/fleetFile/fleetColumns';
+import type { FleetColumn, RowFault } from '../domain/fleetFile/fleetColumns';
 import type { FileFault } from '../domain/spreadsheet/table';
 import type { Wording } from './wording';
 
-const LONGEST_QUOTE = 50;
+const LONGEST_QUOTE = 40;
+
+/** A cell, cut to a length that can be quoted. */
+export function shortened(cell: string): string {
+  const letters = Array.from(cell.slice(0, 4 * LONGEST_QUOTE));
+  return letters.length > LONGEST_QUOTE ? `${letters.slice(0, LONGEST_QUOTE).join('')}…` : cell;
+}
+
+export function columnName({ field, importColumn }: Wording, column: FleetColumn | null): string {
+  return { ...field, ...importColumn }[column ?? 'none'];
+}
+
+export function rowPlaceText(
+  { fleetImport }: Wording,
+  { sheet, row }: { sheet: string; row: number },
+): string {
+  return sheet ? `${fleetImport.row(row)} (${sheet})` : fleetImport.row(row);
+}
 
 export function fileFaultText({ fileFault, format }: Wording, fault: FileFault): string {
   if ('limit' in fault) return fileFault[fault.code](format.count(fault.limit));
-  if ('columns' in fault) return fileFault.noHeader(fault.columns.join(', '));
-  if ('column' in fault) return fileFault.doubledColumn(fault.column);
   if ('row' in fault) return fileFault.openQuote(fault.row);
   return fileFault[fault.code];
 }
 
-export function rowFaultText({ rowFault, field, rule }: Wording, fault: RowFault): string {
+export function rowFaultText(wording: Wording, fault: RowFault): string {
+  const { rowFault, rule } = wording;
   if ('value' in fault) {
-    const quoted =
-      fault.value.length > LONGEST_QUOTE ? `${fault.value.slice(0, LONGEST_QUOTE)}…` : fault.value;
-    const advice = fault.code === 'invalid' ? ruleOf(rule, fault.column) : rowFault.ambiguousDate;
-    return `${field[fault.column]} “${quoted}”: ${advice}`;
+    // The columns without a rule of their own hold dates.
+    const rules: Partial<Record<FleetColumn, string>> = {
+      ...rule,
+      unit: rule.name,
+      repeat: rowFault.repeat,
+    };
+    const advice =
+      fault.code === 'invalid' ? (rules[fault.column] ?? rule.dueDate) : rowFault.ambiguousDate;
+    return `${columnName(wording, fault.column)} “${shortened(fault.value)}”: ${advice}`;
   }
-  if ('column' in fault) return rowFault.missing(field[fault.column]);
-  if ('row' in fault) return rowFault.repeatsRow(fault.row);
+  if ('column' in fault) return rowFault.missing(columnName(wording, fault.column));
+  if ('word' in fault) return rowFault[fault.code](shortened(fault.word));
+  if ('row' in fault) return rowFault.repeatsRow(rowPlaceText(wording, fault));
   if ('name' in fault) return rowFault.serialInUse(fault.name);
   return rowFault[fault.code];
-}
-
-/** The columns without a rule of their own are the named deadlines, which hold dates. */
-function ruleOf(rules: Wording['rule'], column: string): string {
-  return column in rules ? rules[column as keyof typeof rules] : rules.dueDate;
 }

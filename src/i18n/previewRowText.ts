@@ -1,47 +1,73 @@
+import { repeatOf } from '../domain/deadlines/repeats';
 import type { PreviewRow } from '../domain/fleetFile/previewImport';
-import type { VehicleChange } from '../protocol/write';
+import type { ImportChange } from '../domain/fleetFile/rowChanges';
+import type { DeadlineFields } from '../domain/records/deadline';
+import type { Vehicle } from '../domain/records/vehicle';
+import type { VehicleFields } from '../domain/records/vehicleFields';
 import { rowFaultText } from './fileFaultText';
 import { detailLine } from './formats';
+import { repeatText } from './repeatText';
 import type { Wording } from './wording';
 
-/** What is wrong with a row of an import, or else what it would set. */
-export function previewRowText(wording: Wording, { faults, changes }: PreviewRow): string {
-  if (faults.length > 0) return faults.map((fault) => rowFaultText(wording, fault)).join('\n');
-  return detailLine(changes.flatMap((change) => valuesSetBy(wording, change)));
+type Values = [label: string, value: unknown][];
+
+/** Why a row of an import is passed over, or else what it would set, with what that replaces. */
+export function previewRowLines(
+  t: Wording,
+  { faults, changes, vehicle, fields, serial }: PreviewRow,
+): string[] {
+  if (faults.length === 0) return changes.flatMap((change) => linesOf(t, change, vehicle));
+  return [
+    detailLine([fields.plate, serial]),
+    ...faults.map((fault) => rowFaultText(t, fault)),
+  ].filter(Boolean);
 }
 
-function valuesSetBy(
-  { field, format, vehicleType, deadlines }: Wording,
-  change: VehicleChange,
-): unknown[] {
-  if (change.type === 'reminder.create') {
-    return [`${change.data.title}: ${format.date(change.data.dueDate)}`];
+function linesOf(t: Wording, { type, data }: ImportChange, vehicle?: Vehicle): string[] {
+  switch (type) {
+    case 'vehicle.create':
+      return [detailLine(vehicleValues(t, { ...data, name: '' }).map(([, value]) => value))];
+    case 'vehicle.edit':
+      return differences(vehicleValues(t, vehicle!), vehicleValues(t, { ...vehicle, ...data }));
+    case 'reminder.create':
+      return [
+        detailLine([
+          `${data.title}: ${t.format.date(data.dueDate)}`,
+          repeatOf(data) && repeatText(t, data),
+        ]),
+      ];
+    case 'reminder.edit': {
+      const held = vehicle!.reminders.find(({ id }) => id === data.id)!;
+      return differences(deadlineValues(t, held), deadlineValues(t, { ...held, ...data }));
+    }
   }
-  if (change.type === 'reminder.edit') {
-    const { dueDate, repeat, notifyDaysBefore: days } = change.data;
-    return [
-      dueDate && `${field.dueDate}: ${format.date(dueDate)}`,
-      repeat && deadlines.repeat[repeat],
-      days !== undefined && `${field.notifyDaysBefore}: ${days}`,
-    ];
-  }
-  if (change.type !== 'vehicle.create' && change.type !== 'vehicle.edit') return [];
+}
 
-  const {
-    name,
-    type,
-    plate,
-    make,
-    model,
-    year,
-    capacityAh,
-    expectedSerial: sensorId,
-  } = change.data;
-  const kind = type && vehicleType[type];
-  if (change.type === 'vehicle.create') {
-    return [kind, plate, make, model, year, capacityAh && `${capacityAh}\u00a0Ah`, sensorId];
-  }
-  return Object.entries({ name, type: kind, plate, make, model, year, capacityAh, sensorId }).map(
-    ([column, value]) => value && `${field[column as keyof typeof field]}: ${value}`,
-  );
+function differences(before: Values, after: Values): string[] {
+  return after.flatMap(([label, value], place) => {
+    const [, old] = before[place]!;
+    return old === value ? [] : `${label}: ${old || '–'} → ${value}`;
+  });
+}
+
+function vehicleValues({ field, vehicleType }: Wording, fields: Partial<VehicleFields>): Values {
+  return [
+    [field.name, fields.name],
+    [field.type, fields.type && vehicleType[fields.type]],
+    ...(['plate', 'make', 'model', 'year', 'group'] as const).map((name): Values[number] => [
+      field[name],
+      fields[name],
+    ]),
+    [field.capacityAh, fields.capacityAh && `${fields.capacityAh}\u00a0Ah`],
+    [field.sensorId, fields.expectedSerial],
+  ];
+}
+
+function deadlineValues(t: Wording, deadline: DeadlineFields): Values {
+  const { title, dueDate, notifyDaysBefore } = deadline;
+  return [
+    [title, t.format.date(dueDate)],
+    [detailLine([title, t.field.repeat]), repeatText(t, deadline)],
+    [detailLine([title, t.field.notifyDaysBefore]), String(notifyDaysBefore)],
+  ];
 }

@@ -3,22 +3,29 @@ import { derivedId, textSchema } from '../../../src/domain/common/fields';
 import type { CatalogEntry } from '../../../src/domain/records/catalogEntry';
 import { readWholeNumber, readYesNo } from '../../../src/domain/spreadsheet/cells';
 import { readCsvGrid } from '../../../src/domain/spreadsheet/csvGrid';
-import { toTable, type TableRow, type TableShape } from '../../../src/domain/spreadsheet/table';
+import {
+  HEADER_SEARCH_ROWS,
+  headingKey,
+  rowsBelow,
+  UnreadableFile,
+  type GridRow,
+  type TableRow,
+} from '../../../src/domain/spreadsheet/table';
 
 type Column = Exclude<keyof CatalogEntry, 'id'>;
 
-const CATALOG_SHAPE: TableShape<Column> = {
-  headings: {
-    make: ['brand', 'manufacturer'],
-    modelPattern: ['model'],
-    yearFrom: ['from', 'from year'],
-    yearTo: ['to', 'to year'],
-    batteryCode: ['battery'],
-    kitFits: ['kit'],
-  },
-  required: [['make', 'modelPattern', 'yearFrom', 'yearTo', 'batteryCode', 'kitFits']],
-  maxRows: 200_000,
+/** The headings that mean each column, besides its own name. */
+const HEADINGS: Record<Column, string[]> = {
+  make: ['brand', 'manufacturer'],
+  modelPattern: ['model'],
+  yearFrom: ['from', 'from year'],
+  yearTo: ['to', 'to year'],
+  batteryCode: ['battery'],
+  kitFits: ['kit'],
 };
+const COLUMNS = Object.keys(HEADINGS) as Column[];
+
+const MOST_ROWS = 200_000;
 
 const yearCell = z.string().transform(readWholeNumber).pipe(z.int().min(1900).max(9999));
 
@@ -41,12 +48,17 @@ const MOST_PROBLEMS_SHOWN = 100;
 
 /** The entries of the maker's CSV file, or an error that names each bad row. */
 export function readCatalogFile(bytes: Uint8Array): CatalogEntry[] {
-  const { rows } = toTable(readCsvGrid(bytes, CATALOG_SHAPE), CATALOG_SHAPE);
+  const grid = readCsvGrid(bytes);
+  const header = headerOf(grid);
+  const columns = header.cells.map(columnHeaded);
+  const rows = rowsBelow(grid, header);
+  if (rows.length > MOST_ROWS) throw new UnreadableFile({ code: 'tooManyRows', limit: MOST_ROWS });
+
   const entries = new Map<string, CatalogEntry>();
   const problems = rows.length === 0 ? ['The file has no rows below its header.'] : [];
 
   for (const row of rows) {
-    const entry = entryOf(row);
+    const entry = entryOf(row, columns);
     if (typeof entry === 'string') {
       problems.push(`Row ${row.row}: ${entry}.`);
     } else if (entries.get(entry.id)?.kitFits === !entry.kitFits) {
@@ -60,9 +72,31 @@ export function readCatalogFile(bytes: Uint8Array): CatalogEntry[] {
   throw new Error([...problems.slice(0, MOST_PROBLEMS_SHOWN), verdict].join('\n'));
 }
 
+function columnHeaded(heading: string): Column | undefined {
+  return COLUMNS.find((name) =>
+    [name, ...HEADINGS[name]].map(headingKey).includes(headingKey(heading)),
+  );
+}
+
+function headerOf(grid: readonly GridRow[]): GridRow {
+  for (const row of grid.slice(0, HEADER_SEARCH_ROWS)) {
+    const columns = row.cells.map(columnHeaded);
+    if (!COLUMNS.every((name) => columns.includes(name))) continue;
+    const doubled = columns.findIndex((name, place) => name && columns.indexOf(name) !== place);
+    if (doubled >= 0) throw new Error(`The column “${row.cells[doubled]}” repeats an earlier one.`);
+    return row;
+  }
+  throw new Error(`No header row was found. It needs these columns: ${COLUMNS.join(', ')}.`);
+}
+
 /** The row's entry, or what is wrong with it. */
-function entryOf({ cells, overflows }: TableRow<Column>): CatalogEntry | string {
-  if (overflows) return 'it has more cells than the header; quote text that holds the separator';
+function entryOf(row: TableRow, columns: readonly (Column | undefined)[]): CatalogEntry | string {
+  if (row.overflows) {
+    return 'it has more cells than the header; quote text that holds the separator';
+  }
+  const cells: Partial<Record<Column, string>> = Object.fromEntries(
+    COLUMNS.map((name) => [name, row.cells[columns.indexOf(name)]]),
+  );
   const parsed = rowSchema.safeParse(cells);
   if (!parsed.success) {
     const complaints = parsed.error.issues.map(({ path }) => {

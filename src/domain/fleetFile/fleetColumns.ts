@@ -1,66 +1,47 @@
-import type { TableShape } from '../spreadsheet/table';
+import type { DateReading } from '../spreadsheet/dates';
 
-/** Columns whose heading is the deadline's title, and whose cells are its date. */
-export const NAMED_DEADLINES = ['inspection', 'insurance', 'service'] as const;
+/** Columns that hold the date of a deadline with one of the usual titles. */
+export const USUAL_DEADLINES = ['inspection', 'insurance', 'service'] as const;
 
-const due = (title: string): string[] => [
-  `${title} due`,
-  `${title} date`,
-  `${title} due date`,
-  `next ${title}`,
-];
+/** What a column can be imported as. Only `deadline`, which takes its heading as title, can occur twice. */
+export const FLEET_COLUMNS = [
+  'name',
+  'unit',
+  'plate',
+  'type',
+  'make',
+  'model',
+  'year',
+  'group',
+  'sensorId',
+  'capacityAh',
+  'startStop',
+  'deadline',
+  ...USUAL_DEADLINES,
+  'title',
+  'dueDate',
+  'repeat',
+  'notifyDaysBefore',
+] as const;
+export type FleetColumn = (typeof FLEET_COLUMNS)[number];
 
-const HEADINGS = {
-  name: ['vehicle', 'vehicle name', 'fahrzeug', 'nome', 'veicolo'],
-  type: ['vehicle type', 'typ', 'fahrzeugtyp', 'tipo'],
-  plate: ['number plate', 'licence plate', 'license plate', 'registration', 'kennzeichen', 'targa'],
-  make: ['brand', 'manufacturer', 'marke', 'hersteller', 'marca'],
-  model: ['modell', 'modello'],
-  year: ['model year', 'baujahr', 'jahr', 'anno'],
-  startStop: ['start and stop', 'start-stopp'],
-  capacityAh: [
-    'capacity',
-    'battery capacity',
-    'battery capacity (Ah)',
-    'Ah',
-    'Kapazität',
-    'Kapazität (Ah)',
-    'capacità',
-    'capacità (Ah)',
-  ],
-  sensorId: [
-    'sensor',
-    'serial',
-    'sensor serial',
-    'serial number',
-    'sensor serial number',
-    'Seriennummer',
-    'sensore',
-  ],
-  title: ['deadline', 'deadline title', 'reminder', 'reminder title', 'Termin', 'scadenza'],
-  dueDate: ['due', ...due('deadline'), 'reminder date', 'fällig am', 'data di scadenza'],
-  notifyDaysBefore: [],
-  repeat: ['Wiederholung', 'ripetizione'],
-  inspection: [...due('inspection'), 'MOT', 'HU', 'TÜV', 'Hauptuntersuchung', 'revisione'],
-  insurance: [...due('insurance'), 'Versicherung', 'assicurazione'],
-  service: [...due('service'), 'Wartung', 'tagliando'],
-};
+/** What each of a table's columns is imported as. Null for not at all. */
+export type ColumnRoles = readonly (FleetColumn | null)[];
 
-export type FleetColumn = keyof typeof HEADINGS;
-
-export const FLEET_SHAPE: TableShape<FleetColumn> = {
-  headings: HEADINGS,
-  required: [['name', 'type'], ['name'], ['plate']],
-  maxRows: 10_000,
-};
+export const DATE_COLUMNS: readonly FleetColumn[] = ['deadline', ...USUAL_DEADLINES, 'dueDate'];
 
 /** The titles that deadlines get when the file gives only a date. */
-export type DeadlineTitles = Record<(typeof NAMED_DEADLINES)[number] | 'title', string>;
+export type DeadlineTitles = Record<(typeof USUAL_DEADLINES)[number] | 'untitled', string>;
 
-/** Why a row cannot be imported. */
+/** Why a row is not imported. */
 export type RowFault =
-  | { code: 'startStop' | 'shifted' | 'severalMatch' | 'notOwner' | 'otherSensorPaired' }
+  | {
+      code:
+        'startStop' | 'shifted' | 'viewOnly' | 'otherSensorPaired' | 'noVehicle' | 'unclearMatch';
+    }
   | { code: 'missing'; column: FleetColumn }
-  | { code: 'invalid' | 'ambiguousDate'; column: FleetColumn; value: string }
-  | { code: 'repeatsRow'; row: number }
+  | { code: 'invalid'; column: FleetColumn; value: string }
+  | { code: 'ambiguousDate'; column: FleetColumn; value: string; readings: DateReading[] }
+  | { code: 'unknownType' | 'typeLeftOut'; word: string }
+  | { code: 'repeatsRow'; sheet: string; row: number }
   | { code: 'serialInUse'; name: string };

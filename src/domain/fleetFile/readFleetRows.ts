@@ -1,155 +1,101 @@
-import type { z } from 'zod';
 import { looseText, serialSchema } from '../common/fields';
-import { deadlineFieldsSchema, type DeadlineFields } from '../records/deadline';
-import { vehicleFieldsSchema, type VehicleFields } from '../records/vehicleFields';
-import { readWholeNumber, readYesNo } from '../spreadsheet/cells';
-import { provenDateOrder, readDates, type DateOrder } from '../spreadsheet/dates';
-import type { TableRow } from '../spreadsheet/table';
 import {
-  NAMED_DEADLINES,
-  type DeadlineTitles,
-  type FleetColumn,
-  type RowFault,
-} from './fleetColumns';
-
-export type RowDeadline = Pick<DeadlineFields, 'title' | 'dueDate'> & Partial<DeadlineFields>;
+  vehicleFieldsSchema,
+  type VehicleFields,
+  type VehicleType,
+} from '../records/vehicleFields';
+import { readYesNo } from '../spreadsheet/cells';
+import type { TableRow } from '../spreadsheet/table';
+import { CellReader, onceForEachCell } from './cellReader';
+import { looksLikePlate, readCapacity, readType, readYear } from './fleetCells';
+import type { RowFault } from './fleetColumns';
+import { filledCellsOf, rolesOf, type FleetTable } from './fleetTables';
+import type { ImportChoices } from './importChoices';
+import { deadlineReaderFor, type DeadlineSetting, type RowDeadline } from './rowDeadlines';
 
 /** What a row says. A blank cell says nothing, and is undefined here. */
 export interface FleetRow {
+  /** Tells it from the file's other rows. */
+  key: string;
+  sheet: string;
   row: number;
   fields: Partial<VehicleFields>;
-  serial: string | undefined;
+  /** Its name, or else what a new vehicle would be called. Only a name of its own renames one. */
+  label: string;
+  unit?: string;
+  serial?: string;
   deadlines: RowDeadline[];
+  /** It reads like a subheading, a footnote or a total. */
+  isRemark?: boolean;
   faults: RowFault[];
 }
 
-function wordsFor(meanings: Record<string, string[]>): (cell: string) => string | undefined {
-  const pairs = Object.entries(meanings).flatMap(([meaning, words]) =>
-    [meaning, ...words].map((word) => [word, meaning] as const),
-  );
-  const meaningOf = new Map(pairs);
-  return (cell) => meaningOf.get(looseText(cell));
-}
+const TOTAL = /^((grand|sub) ?)?(totals?|totale|sum|summe|gesamt|insgesamt)\b[^a-z]*$/i;
 
-const readType = wordsFor({
-  car: ['van', 'pickup', 'suv', 'auto', 'pkw', 'transporter', 'furgone'],
-  truck: ['lorry', 'lkw', 'camion'],
-  camper: ['campervan', 'motorhome', 'wohnmobil'],
-  bus: ['coach', 'autobus'],
-});
-const readRepeat = wordsFor({
-  none: ['no', 'never', 'nie', 'mai'],
-  monthly: ['monatlich', 'mensile'],
-  yearly: ['annually', 'jahrlich', 'annuale'],
-});
-const readCapacity = (cell: string): number | undefined =>
-  readWholeNumber(cell.replace(/ ?Ah$/i, ''));
-
-const DATE_COLUMNS = ['title', 'dueDate', ...NAMED_DEADLINES] as const;
-
-/** Reads one row's cells by the rules of the forms, and notes each that breaks them. */
-class CellReader {
-  readonly faults: RowFault[] = [];
-
-  constructor(
-    readonly cells: TableRow<FleetColumn>['cells'],
-    private readonly dateOrders: ReadonlyMap<FleetColumn, DateOrder | undefined>,
-  ) {}
-
-  value<Value>(
-    column: FleetColumn,
-    schema: z.ZodType<Value>,
-    read: (cell: string) => unknown = String,
-  ): Value | undefined {
-    const value = this.cells[column];
-    if (value === undefined) return undefined;
-    const parsed = schema.safeParse(read(value));
-    if (!parsed.success) this.faults.push({ code: 'invalid', column, value });
-    return parsed.data;
-  }
-
-  date(column: FleetColumn): string | undefined {
-    const value = this.cells[column];
-    if (value === undefined) return undefined;
-    const dates = readDates(value, this.dateOrders.get(column));
-    if (dates.length === 1) return dates[0];
-    this.faults.push({ code: dates.length === 0 ? 'invalid' : 'ambiguousDate', column, value });
-  }
+function isRemark(row: TableRow, { usualFill }: FleetTable): boolean {
+  const [first = '', ...others] = filledCellsOf(row);
+  return TOTAL.test(first) || (others.length === 0 && usualFill > 2 && !looksLikePlate(first));
 }
 
 export function readFleetRows(
-  rows: readonly TableRow<FleetColumn>[],
-  currentYear: number,
-  titles: DeadlineTitles,
+  table: FleetTable,
+  choices: ImportChoices,
+  setting: DeadlineSetting,
 ): FleetRow[] {
-  const { shape } = vehicleFieldsSchema(currentYear);
-  const dateOrders = new Map(
-    DATE_COLUMNS.map((column) => [
-      column,
-      provenDateOrder(rows.flatMap(({ cells }) => cells[column] ?? [])),
-    ]),
+  const roles = rolesOf(table, choices);
+  const { shape } = vehicleFieldsSchema(Number(setting.today.slice(0, 4)));
+  const deadlinesIn = deadlineReaderFor(table, roles, { ...setting, dateOrder: choices.dateOrder });
+  const yearIn = onceForEachCell(readYear);
+  const typeMeantBy = onceForEachCell(
+    (word) => readType(word) ?? choices.typeWords.get(looseText(word)),
   );
 
-  return rows.map(({ row, cells, overflows }) => {
-    const reader = new CellReader(withoutPlaceholders(cells), dateOrders);
-    if (readYesNo(cells.startStop ?? '')) reader.faults.push({ code: 'startStop' });
-    else reader.value('startStop', shape.startStop, readYesNo);
+  function typeIn(reader: CellReader): VehicleType | undefined {
+    const word = reader.text('type');
+    if (!word) return undefined;
+    const type = typeMeantBy(word);
+    if (type && type !== 'leaveOut') return type;
+    reader.faults.push({ code: type ? 'typeLeftOut' : 'unknownType', word });
+  }
 
+  return table.rows.map((tableRow): FleetRow => {
+    const { row, cells, overflows } = tableRow;
+    const where = { key: `${table.sheet}/${row}`, sheet: table.sheet, row };
+    if (overflows) {
+      return {
+        ...where,
+        fields: {},
+        label: cells[0]!,
+        deadlines: [],
+        faults: [{ code: 'shifted' }],
+      };
+    }
+
+    const reader = new CellReader(cells, roles);
+    if (readYesNo(reader.text('startStop') ?? '')) reader.faults.push({ code: 'startStop' });
+    else reader.value('startStop', shape.startStop, readYesNo);
     const fields = {
       name: reader.value('name', shape.name),
-      type: reader.value('type', shape.type, readType),
+      type: typeIn(reader),
       plate: reader.value('plate', shape.plate),
       make: reader.value('make', shape.make),
       model: reader.value('model', shape.model),
-      year: reader.value('year', shape.year, readWholeNumber),
+      year: reader.value('year', shape.year, yearIn),
       capacityAh: reader.value('capacityAh', shape.capacityAh, readCapacity),
+      group: reader.value('group', shape.group),
     };
-    const serial = reader.value('sensorId', serialSchema);
-    const deadlines = deadlinesIn(reader, titles);
+    const unit = reader.value('unit', shape.name);
+    const makeAndModel = (): string =>
+      shape.name.safeParse(`${fields.make ?? ''} ${fields.model ?? ''}`).data ?? '';
     return {
-      row,
+      ...where,
       fields,
-      serial,
-      deadlines,
-      faults: overflows ? [{ code: 'shifted' }] : reader.faults,
+      label: fields.name ?? unit ?? fields.plate ?? makeAndModel(),
+      unit,
+      serial: reader.value('sensorId', serialSchema),
+      deadlines: deadlinesIn(reader),
+      isRemark: isRemark(tableRow, table),
+      faults: reader.faults,
     };
   });
-}
-
-/** What people type for "nothing here". As a plate, it would match an unrelated vehicle. */
-const PLACEHOLDER = /^([-–—?]+|n\/a|n\.a\.|none|tbd|unknown)$/i;
-
-function withoutPlaceholders({
-  name,
-  repeat,
-  ...others
-}: CellReader['cells']): CellReader['cells'] {
-  const filled = Object.entries(others).filter(([, cell]) => !PLACEHOLDER.test(cell));
-  return { name, repeat, ...Object.fromEntries(filled) };
-}
-
-function deadlinesIn(reader: CellReader, titles: DeadlineTitles): RowDeadline[] {
-  const { shape } = deadlineFieldsSchema;
-  const dateOfTitle = new Map(
-    NAMED_DEADLINES.map((column) => [titles[column], reader.date(column)]),
-  );
-
-  const { title, dueDate } = reader.cells;
-  if (dueDate !== undefined) {
-    dateOfTitle.set(reader.value('title', shape.title) ?? titles.title, reader.date('dueDate'));
-  } else if (title !== undefined) {
-    // A column that is headed "Deadline" holds the date as often as the title.
-    if (readDates(title, undefined).length > 0) dateOfTitle.set(titles.title, reader.date('title'));
-    else reader.faults.push({ code: 'missing', column: 'dueDate' });
-  }
-
-  const notifyDaysBefore = reader.value(
-    'notifyDaysBefore',
-    shape.notifyDaysBefore,
-    readWholeNumber,
-  );
-  const repeat = reader.value('repeat', shape.repeat, readRepeat);
-  return [...dateOfTitle].flatMap(([text, date]) =>
-    date ? { title: text, dueDate: date, notifyDaysBefore, repeat } : [],
-  );
 }

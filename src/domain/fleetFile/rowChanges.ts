@@ -1,6 +1,10 @@
+import equal from 'fast-deep-equal';
+import { daysFromTo } from '../common/calendarDate';
 import { changedFields } from '../common/fieldEdits';
+import { repeatOf } from '../deadlines/repeats';
 import {
   USUAL_LEAD_DAYS,
+  type Deadline,
   type DeadlineEdit,
   type DeadlineFields,
   type NewDeadline,
@@ -8,8 +12,8 @@ import {
 import type { Vehicle } from '../records/vehicle';
 import type { NewVehicleFields, VehicleFields } from '../records/vehicleFields';
 import { tidyCell } from '../spreadsheet/table';
-import { comparableName } from './matchRows';
-import type { FleetRow, RowDeadline } from './readFleetRows';
+import type { FleetRow } from './readFleetRows';
+import type { RowDeadline } from './rowDeadlines';
 
 /** The writes that an import can queue. */
 export type ImportChange = { vehicleId: string } & (
@@ -19,38 +23,64 @@ export type ImportChange = { vehicleId: string } & (
   | { type: 'reminder.edit'; data: DeadlineEdit }
 );
 
+export interface ChangeSetting {
+  /** The same for titles that mean one deadline, in whichever language. */
+  titleKey: (title: string) => string;
+  newId: () => string;
+}
+
 /** The fields in which a row differs from its vehicle. Spacing alone is no difference. */
 export function fieldsChangedBy(
   { fields, serial }: FleetRow,
   vehicle: Vehicle,
 ): Partial<VehicleFields> {
-  const held: VehicleFields = { ...vehicle };
-  for (const text of ['name', 'make', 'model', 'plate'] as const) held[text] = tidyCell(held[text]);
-  return changedFields(held, {
-    ...fields,
-    expectedSerial: serial === vehicle.sensor?.id ? undefined : serial,
-  });
+  const expectedSerial = serial === vehicle.sensor?.id ? undefined : serial;
+  const edit = changedFields<VehicleFields>(vehicle, { ...fields, expectedSerial });
+  for (const text of ['name', 'make', 'model', 'plate', 'group'] as const) {
+    if (text in edit && edit[text] === tidyCell(vehicle[text])) delete edit[text];
+  }
+  return edit;
+}
+
+/** A file that is imported again still has the date of a deadline that was done since. */
+function isDoneAlready(date: string, namesakes: readonly Deadline[], open?: Deadline): boolean {
+  return namesakes.some(
+    ({ doneAt, dueDate }) =>
+      doneAt !== null &&
+      (date <= dueDate || (open && daysFromTo(dueDate, date) < daysFromTo(date, open.dueDate))),
+  );
 }
 
 /** A deadline that the vehicle has under the same title is updated, never doubled. */
 export function deadlineChanges(
   { id: vehicleId, reminders }: Pick<Vehicle, 'id' | 'reminders'>,
-  { title, ...given }: RowDeadline,
-  newId: () => string,
+  { title, dueDate, notifyDaysBefore, ...repeat }: RowDeadline,
+  { titleKey, newId }: ChangeSetting,
 ): ImportChange[] {
-  const namesakes = reminders.filter(
-    (deadline) => comparableName(deadline.title) === comparableName(title),
-  );
-  const held =
-    namesakes.find(({ dueDate }) => dueDate === given.dueDate) ??
-    namesakes.find(({ doneAt }) => doneAt === null);
-  if (held) {
-    const edit = changedFields<DeadlineFields>(held, given);
-    return Object.keys(edit).length > 0
-      ? [{ type: 'reminder.edit', vehicleId, data: { id: held.id, ...edit } }]
-      : [];
+  const namesakes = reminders.filter((deadline) => titleKey(deadline.title) === titleKey(title));
+  const open = namesakes.filter(({ doneAt }) => doneAt === null);
+  const held = open.find((deadline) => deadline.dueDate === dueDate) ?? open[0];
+  if (held?.dueDate !== dueDate && isDoneAlready(dueDate, namesakes, held)) return [];
+
+  if (!held) {
+    const usual = {
+      notifyDaysBefore: notifyDaysBefore ?? USUAL_LEAD_DAYS,
+      repeat: 'none',
+      notes: '',
+    } as const;
+    return [
+      {
+        type: 'reminder.create',
+        vehicleId,
+        data: { id: newId(), title, dueDate, ...usual, ...repeat },
+      },
+    ];
   }
-  const { dueDate, notifyDaysBefore = USUAL_LEAD_DAYS, repeat = 'none' } = given;
-  const data = { id: newId(), title, dueDate, notifyDaysBefore, repeat, notes: '' };
-  return [{ type: 'reminder.create', vehicleId, data }];
+  const edit = {
+    ...changedFields<DeadlineFields>(held, { dueDate, notifyDaysBefore }),
+    ...(!equal(repeatOf({ ...held, ...repeat }), repeatOf(held)) && repeat),
+  };
+  return Object.keys(edit).length > 0
+    ? [{ type: 'reminder.edit', vehicleId, data: { id: held.id, seenOpen: true, ...edit } }]
+    : [];
 }

@@ -1,4 +1,4 @@
-import { calendarDateSchema, looseText } from '../common/fields';
+import { calendarDateSchema, LAST_INSTANT, looseText } from '../common/fields';
 import { DAY_MS } from '../common/time';
 
 /** In English, German and Italian. Three letters or more of a name are enough. */
@@ -21,64 +21,101 @@ const MONTH_SPELLINGS = [
 const TIME_OF_DAY =
   /,?[t ](00:00(:00(\.0+)?)? ?(z|utc|[+-][\d:]+)|\d\d?:\d\d(:\d\d(\.\d+)?)?( ?[ap]m)?)$/i;
 const LEADING_WEEKDAY = /^((mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?|\p{L}+\.?,) /iu;
-const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 
-export type DateOrder = 'dayFirst' | 'monthFirst';
+/** Spreadsheets store a date as the number of days since this moment. */
+export const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 
-/** What a cell means under each order in which it is a date. Most spellings mean one day in both. */
+/** A short year below this one is as likely a day, in a date that starts with its year. */
+const FIRST_LIKELY_SHORT_YEAR = 20;
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+/** What a cell means under each order in which it is a date. Most spellings mean one day in all. */
 type DateMeanings = Partial<Record<DateOrder, string>>;
 
-function dateFrom(year = '', month: string | number = '', day = ''): string | undefined {
+const certain = (date?: string): DateMeanings => ({
+  dayFirst: date,
+  monthFirst: date,
+  yearFirst: date,
+});
+
+export function dateOfDayNumber(days: number): string | undefined {
+  const moment = SPREADSHEET_DAY_ZERO + Math.floor(days) * DAY_MS;
+  return days > 0 && moment < LAST_INSTANT
+    ? new Date(moment).toISOString().slice(0, 10)
+    : undefined;
+}
+
+/** Without a day, it is the month's last: an inspection that is due in 05/2027 has all of May. */
+function dateFrom(year = '', month: string | number = '', day?: string): string | undefined {
   const fullYear = year.length === 2 ? `20${year}` : year;
+  const lastDay = (): number => new Date(Date.UTC(Number(fullYear), Number(month), 0)).getUTCDate();
+  const twoDigits = (part: string | number): string => String(part).padStart(2, '0');
   return calendarDateSchema.safeParse(
-    `${fullYear}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`,
+    `${fullYear}-${twoDigits(month)}-${twoDigits(day ?? lastDay())}`,
   ).data;
 }
 
+function monthNamed(word: string): number {
+  const start = looseText(word);
+  return 1 + MONTH_SPELLINGS.findIndex((names) => names.some((name) => name.startsWith(start)));
+}
+
 function meaningsOf(cell: string): DateMeanings {
-  const certain = (date?: string): DateMeanings => ({ dayFirst: date, monthFirst: date });
   const text = cell.replace(TIME_OF_DAY, '').replace(LEADING_WEEKDAY, '').replace(/^'/, '');
-  if (/^[4-6]\d{4}$/.test(text)) {
-    return certain(
-      new Date(SPREADSHEET_DAY_ZERO + Number(text) * DAY_MS).toISOString().slice(0, 10),
-    );
-  }
+  if (/^[4-6]\d{4}$/.test(text)) return certain(dateOfDayNumber(Number(text)));
   const parts = text
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
     .replace(/(\d)(st|nd|rd|th)( of)?\b/i, '$1')
     .split(/[\s,./-]+/)
     .filter(Boolean);
-  if (parts.length !== 3) return {};
 
   const word = parts.find((part) => /^\D{3,}$/.test(part));
-  const [first, second, third] = parts.filter((part) => part !== word);
-  const yearFirst = first?.length === 4;
-  if (word) {
-    const month =
-      1 +
-      MONTH_SPELLINGS.findIndex((names) => names.some((name) => name.startsWith(looseText(word))));
-    return certain(yearFirst ? dateFrom(first, month, second) : dateFrom(second, month, first));
+  const numbers = parts.filter((part) => part !== word);
+  const longYear = numbers.find((part) => /^\d{4}$/.test(part));
+  if (parts.length === 2 && longYear) {
+    return certain(
+      dateFrom(longYear, word ? monthNamed(word) : numbers.find((part) => part !== longYear)),
+    );
   }
-  if (yearFirst) return certain(dateFrom(first, second, third));
+  if (parts.length !== 3) return {};
+
+  const [first, second, third] = numbers;
+  if (word) {
+    const [year, day] = first === longYear ? [first, second] : [second, first];
+    return certain(dateFrom(year, monthNamed(word), day));
+  }
+  if (first === longYear) return certain(dateFrom(first, second, third));
   const dayFirst = dateFrom(third, second, first);
-  // Wherever dates are written with dots, the day comes first.
-  return text.includes('.')
-    ? certain(dayFirst)
-    : { dayFirst, monthFirst: dateFrom(third, first, second) };
+  const mayStartWithYear = text.includes('-') || Number(third) < FIRST_LIKELY_SHORT_YEAR;
+  return {
+    dayFirst,
+    // Wherever dates are written with dots, the month never comes first.
+    monthFirst: text.includes('.') ? dayFirst : dateFrom(third, first, second),
+    yearFirst: !longYear && mayStartWithYear ? dateFrom(first, second, third) : undefined,
+  };
 }
 
-/** The order that a column's own dates prove, as 25/03/2027 does. None if they prove both. */
-export function provenDateOrder(cells: readonly string[]): DateOrder | undefined {
-  const meanings = [...new Set(cells)].map(meaningsOf);
-  const dayFirst = meanings.some((meaning) => meaning.dayFirst && !meaning.monthFirst);
-  const monthFirst = meanings.some((meaning) => meaning.monthFirst && !meaning.dayFirst);
-  if (dayFirst === monthFirst) return undefined;
-  return dayFirst ? 'dayFirst' : 'monthFirst';
+/** The orders in which all of a column's dates can be read: 25/03/2027 rules out month first. */
+export function possibleDateOrders(cells: readonly string[]): readonly DateOrder[] {
+  const dates = [...new Set(cells)]
+    .map(meaningsOf)
+    .filter((meanings) => Object.values(meanings).some(Boolean));
+  const possible = DATE_ORDERS.filter((order) => dates.every((meanings) => meanings[order]));
+  return possible.length > 0 ? possible : DATE_ORDERS;
 }
 
-/** The days that a cell can mean: none if it is no date, and two if it is ambiguous. */
-export function readDates(cell: string, order: DateOrder | undefined): string[] {
+export interface DateReading {
+  date: string;
+  order: DateOrder;
+}
+
+/** The days that a cell can mean: none if it is no date, and several if it is ambiguous. */
+export function readDates(cell: string, orders: readonly DateOrder[] = DATE_ORDERS): DateReading[] {
   const meanings = meaningsOf(cell);
-  const possible = order ? [meanings[order]] : Object.values(meanings);
-  return [...new Set(possible)].filter((date) => date !== undefined);
+  const dates = orders.map((order) => meanings[order]);
+  return dates.flatMap((date, place) =>
+    date && dates.indexOf(date) === place ? { date, order: orders[place]! } : [],
+  );
 }

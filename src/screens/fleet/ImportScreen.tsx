@@ -1,53 +1,75 @@
 import { useState, type ReactElement } from 'react';
-import { ImportPreviewList } from '../../components/fleet/ImportPreviewList';
+import { ImportPreview } from '../../components/files/ImportPreview';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
-import { Banner, FailureBanner } from '../../components/ui/Banner';
+import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { LevelBar } from '../../components/ui/LevelBar';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
-import { useAction } from '../../hooks/useAction';
+import { useStoppableAction } from '../../hooks/useStoppableAction';
 import { useWording } from '../../hooks/useWording';
 import { fileFaultText } from '../../i18n/fileFaultText';
 import type { RouteProps } from '../../navigation/routes';
+import { shareTemplate } from '../../store/fileActions';
 import {
-  importFleet,
   pickFleetFile,
-  shareTemplate,
+  rememberChoices,
+  type FileProgress,
   type PickedFleetFile,
-} from '../../store/fileActions';
-import { showToast, toastIfFails } from '../../store/toastStore';
+} from '../../store/importActions';
+import { toastIfFails } from '../../store/toastStore';
 
 export function ImportScreen({ navigation }: RouteProps<'Import'>): ReactElement {
   const t = useWording();
   const [file, setFile] = useState<PickedFleetFile | null>(null);
-  const preview = file && 'preview' in file ? file.preview : null;
-  const changing = preview?.rows.filter(({ changes }) => changes.length > 0).length ?? 0;
-
-  const choose = useAction(async () => setFile((await pickFleetFile()) ?? file));
-  const confirm = useAction(async () => {
-    await importFleet(preview!);
-    showToast(t.fleetImport.imported(changing));
-    navigation.goBack();
+  const [progress, setProgress] = useState<FileProgress | null>(null);
+  const choose = useStoppableAction(async (signal) => {
+    const picked = await pickFleetFile(setProgress, signal).finally(() => setProgress(null));
+    if (picked) setFile(picked);
   });
+  const frame = {
+    title: t.fleetImport.title,
+    subtitle: (progress ?? file)?.name,
+    onBack: navigation.goBack,
+  };
 
-  const footer = preview ? (
-    <>
-      <FailureBanner failure={choose.failure} />
-      {changing > 0 ? (
-        <SubmitFooter label={t.fleetImport.confirm(changing)} action={confirm} />
-      ) : (
-        <Banner icon="info" tone="third" title={t.fleetImport.nothing} />
-      )}
-      <Button
-        kind="quiet"
-        label={t.fleetImport.chooseAnother}
-        busy={choose.busy}
-        onPress={choose.run}
+  if (progress) {
+    const percent = 100 * progress.share;
+    return (
+      <Screen
+        {...frame}
+        footer={<Button kind="secondary" label={t.common.cancel} onPress={choose.stop} />}
+      >
+        <ScreenBody>
+          <EmptyState
+            title={t.fleetImport.reading}
+            hint={percent > 0 ? t.format.percent(percent) : undefined}
+          >
+            {percent > 0 && <LevelBar percent={percent} tone="middling" />}
+          </EmptyState>
+        </ScreenBody>
+      </Screen>
+    );
+  }
+
+  if (file && 'tables' in file) {
+    return (
+      <ImportPreview
+        frame={frame}
+        file={file}
+        chooseAnother={choose}
+        onChoose={(choice) => {
+          const choices = { ...file.choices, ...choice };
+          setFile({ ...file, choices });
+          rememberChoices(choices);
+        }}
       />
-    </>
-  ) : (
+    );
+  }
+
+  const footer = (
     <>
-      {file && 'fault' in file && <Banner tone="critical" title={fileFaultText(t, file.fault)} />}
+      {file && <Banner tone="critical" title={fileFaultText(t, file.fault)} />}
       <SubmitFooter label={t.fleetImport.choose} action={choose} />
       <Button
         kind="quiet"
@@ -57,23 +79,10 @@ export function ImportScreen({ navigation }: RouteProps<'Import'>): ReactElement
     </>
   );
   return (
-    <Screen
-      title={t.fleetImport.title}
-      subtitle={file?.name}
-      onBack={navigation.goBack}
-      footer={footer}
-    >
-      {preview ? (
-        <ImportPreviewList preview={preview} />
-      ) : (
-        <ScreenBody>
-          <EmptyState
-            icon="spreadsheet"
-            title={t.fleetImport.intro}
-            hint={t.fleetImport.introHint}
-          />
-        </ScreenBody>
-      )}
+    <Screen {...frame} footer={footer}>
+      <ScreenBody>
+        <EmptyState icon="spreadsheet" title={t.fleetImport.intro} hint={t.fleetImport.introHint} />
+      </ScreenBody>
     </Screen>
   );
 }

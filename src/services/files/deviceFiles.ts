@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { FileExchange } from './fileExchange';
 
-const exportsFolder = (): Directory => new Directory(Paths.cache, 'exports');
+export const exportsFolder = (): Directory => new Directory(Paths.cache, 'exports');
 const pickedCopiesFolder = (): Directory => new Directory(Paths.cache, 'DocumentPicker');
 
 export const deviceFiles: FileExchange = {

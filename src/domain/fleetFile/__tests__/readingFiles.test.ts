@@ -1,13 +1,13 @@
 import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
-import { previewOf } from './previewOf';
+import { imported, outcomesOf, previewOf } from './previewOf';
 
 const CLEAN = `Name,Type,Year,Start-stop,Capacity (Ah),Sensor serial,Deadline,Due date
 Büs 1,bus,2019,No,70,CL-0000A001,Inspection,2027-03-04`;
 
 const meaningOf = async (file: string | Uint8Array) =>
-  (await previewOf(file)).map(({ row, changes, ...meaning }) => meaning);
+  (await previewOf(file)).map(({ key, row, changes, ...meaning }) => meaning);
 const datesOf = async (...cells: string[]) => {
   const rows = await previewOf(
     ['Name;Type;Inspection', ...cells.map((cell, place) => `Van ${place};car;${cell}`)].join('\n'),
@@ -110,7 +110,24 @@ describe('dates', () => {
     ]);
   });
 
-  test.each(['31.02.2027', 'March 2027', 'soon', '2027-03-03T23:00:00Z'])(
+  test.each(['02/2028', '2.2028', '2028-02', 'Feb 2028', 'febbraio 2028'])(
+    '%s is the last day of that month',
+    async (cell) => {
+      expect(await datesOf(cell)).toEqual(['2028-02-29']);
+    },
+  );
+
+  test('a short year may come first, unless its column or the user says otherwise', async () => {
+    expect(await datesOf('27-03-04')).toEqual(['ambiguousDate']);
+    expect(await datesOf('27/03/04')).toEqual(['ambiguousDate']);
+    expect(await datesOf('31/05/27')).toEqual(['2027-05-31']);
+    expect(await datesOf('27-03-04', '32-01-01')).toEqual(['2027-03-04', '2032-01-01']);
+    expect(await previewOf('Name,MOT\nVan,27-03-04', [], { dateOrder: 'yearFirst' })).toMatchObject(
+      [{ deadlines: [{ dueDate: '2027-03-04' }] }],
+    );
+  });
+
+  test.each(['31.02.2027', '13/2027', 'soon', '2027-03-03T23:00:00Z'])(
     '%s is refused',
     async (cell) => {
       expect(await datesOf(cell)).toEqual(['invalid']);
@@ -125,12 +142,32 @@ test.each([
   ['70', '70.5', { code: 'invalid', column: 'capacityAh', value: '70.5' }],
   ['2019', '2029', { code: 'invalid', column: 'year' }],
   ['CL-0000A001', '1.23E+11', { code: 'invalid', column: 'sensorId' }],
-  ['bus', '', { code: 'missing', column: 'type' }],
   ['2027-03-04', '', { code: 'missing', column: 'dueDate' }],
   ['Büs 1', 'Bus, red', { code: 'shifted' }],
 ])('a row with %s replaced by "%s" is wrong: %o', async (before, after, fault) => {
   expect(await previewOf(CLEAN.replace(before, after))).toMatchObject([
     { row: 2, status: 'wrong', faults: [fault], changes: [] },
+  ]);
+});
+
+test('an empty cell too many shifts a row, unless every row ends in a separator', async () => {
+  const header = 'Name,Type,Capacity,Plate';
+  expect(await outcomesOf(`${header}\nA,car,70,5,`)).toEqual(['shifted']);
+  expect(await outcomesOf(`${header}\nA,car,70,5,\nB,car,70,`)).toEqual(['shifted', 'new']);
+  expect(await outcomesOf(`${header}\nA,car,70,X 1,\nB,car,70,5,,`)).toEqual(['new', 'shifted']);
+});
+
+test.each([
+  ['yearly', 'yearly', null],
+  ['1 month', 'monthly', null],
+  ['None', 'none', null],
+  ['6 weeks', 'none', { every: 6, unit: 'weeks' }],
+  ['6-weekly', 'none', { every: 6, unit: 'weeks' }],
+  ['alle 2 Jahre', 'none', { every: 2, unit: 'years' }],
+  ['semestrale', 'none', { every: 6, unit: 'months' }],
+])('the repeat "%s"', async (cell, repeat, customRepeat) => {
+  expect(await imported(`Name,Due date,Repeat\nVan,2027-03-01,${cell}`)).toMatchObject([
+    { reminders: [{ repeat, customRepeat }] },
   ]);
 });
 
@@ -140,9 +177,9 @@ const rowsOf = (count: number) =>
 test.each([
   ['encoding', Buffer.from(CLEAN, 'latin1')],
   ['encoding', Buffer.from(`\ufeff${CLEAN}`, 'utf16le')],
-  ['noHeader', 'Van 1,car'],
-  ['noHeader', ''],
-  ['doubledColumn', 'Name,Type,Vehicle name\na,car,b'],
+  ['noRows', 'Name,Type'],
+  ['noRows', ''],
+  ['tooManyColumns', 'a,'.repeat(501)],
   ['openQuote', 'Name,Type\n"Van 1,car\nVan 2,car'],
   ['oldExcel', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
   ['damagedWorkbook', Buffer.from('504b030400', 'hex')],

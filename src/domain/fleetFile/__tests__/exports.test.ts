@@ -1,0 +1,47 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { VehicleStory } from '../../../../test/support/vehicleStory';
+import { storedFieldsSchema } from '../../records/vehicleFields';
+import { fleetCsv, templateCsv } from '../exportFiles';
+import { imported, outcomesOf } from './previewOf';
+
+test('the template imports', async () => {
+  expect(await outcomesOf(templateCsv(2027), [])).toEqual(['new']);
+});
+
+test.each(['=1+1', '+39 van', '-5', '@home', "'=1"])(
+  'the name %s stays text in a spreadsheet, and imports as it was',
+  async (name) => {
+    const csv = fleetCsv([new VehicleStory({ name }).vehicle], () => '');
+    expect(csv).toContain(`\n"'${name}",`);
+    expect(await imported(csv)).toMatchObject([{ name }]);
+  },
+);
+
+test('any exported fleet imports back unchanged', async () => {
+  const awkward = fc
+    .string({ unit: fc.constantFrom(...`aA1 ,;"'=-\t\né`, '🚚'), maxLength: 4 })
+    .map((text) => text.trim());
+  const fields = fc.record({
+    name: awkward.filter((name) => storedFieldsSchema.shape.name.safeParse(name).success),
+    plate: awkward,
+    make: awkward,
+    group: awkward,
+  });
+  const property = fc.asyncProperty(
+    fc.array(fields, { minLength: 1, maxLength: 8 }),
+    async (all) => {
+      const vehicles = all.map((one, place) => ({
+        ...new VehicleStory(one).read(0, { tempC: -3 }).vehicle,
+        ...(place % 3 > 0 && { sensor: null }),
+      }));
+      expect(
+        await outcomesOf(
+          fleetCsv(vehicles, () => 'Ready'),
+          vehicles.toReversed(),
+        ),
+      ).toEqual(all.map(() => 'unchanged'));
+    },
+  );
+  await fc.assert(property, { seed: 1, numRuns: 500 });
+});
