@@ -1,6 +1,7 @@
 import { localMomentOf } from '../domain/common/calendarDate';
 import { isAlternatorAlert, type Alert } from '../domain/records/alert';
 import type { Profile } from '../domain/records/profile';
+import type { VoltageBand } from '../domain/records/voltageLimits';
 
 /** An instant, or a calendar date as `YYYY-MM-DD`. */
 type Moment = number | string;
@@ -9,6 +10,8 @@ export interface Formats {
   count(value: number): string;
   percent(value: number): string;
   volts(millivolts: number, decimals?: 0 | 1 | 2): string;
+  voltRange(band: VoltageBand): string;
+  percentRange(low: number, high: number): string;
   temperature(celsius: number, unit: Profile['temperatureUnit']): string;
   oneDecimal(value: number): string;
   alertValue(alert: Pick<Alert, 'type' | 'value'>): string;
@@ -28,19 +31,24 @@ export function createFormats(locale: string): Formats {
       maximumFractionDigits: decimals,
     })).format(value);
   const calendar = (parts: Intl.DateTimeFormatOptions): ((moment: Moment) => string) => {
-    let format: Intl.DateTimeFormat | undefined;
-    return (moment) =>
-      (format ??= new Intl.DateTimeFormat(locale, {
+    // A formatter keeps the time zone that it was made in, and a phone travels.
+    const byOffset: Record<number, Intl.DateTimeFormat> = {};
+    return (moment) => {
+      const date = typeof moment === 'string' ? localMomentOf(moment, 12) : new Date(moment);
+      return (byOffset[date.getTimezoneOffset()] ??= new Intl.DateTimeFormat(locale, {
         day: 'numeric',
         month: 'short',
         ...parts,
-      })).format(typeof moment === 'string' ? localMomentOf(moment, 12) : moment);
+      })).format(date);
+    };
   };
 
   const formats: Formats = {
     count: (value) => figure(value, 0),
     percent: (value) => withUnit(figure(value, 0), '%'),
     volts: (millivolts, decimals = 2) => withUnit(figure(millivolts / 1000, decimals), 'V'),
+    voltRange: ({ minMv, maxMv }) => `${figure(minMv / 1000, 1)}–${formats.volts(maxMv, 1)}`,
+    percentRange: (low, high) => (low === high ? '' : `${figure(low, 0)}–`) + formats.percent(high),
     temperature: (celsius, unit) =>
       unit === 'celsius'
         ? withUnit(figure(celsius, 0), '°C')

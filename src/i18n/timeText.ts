@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../domain/common/time';
 import type { DateRange } from '../domain/forecast/forecast';
+import type { Start } from '../domain/readings/cranks';
 import type { Wording } from './wording';
 
 export function timeAgoText({ ago }: Wording, then: number, now: number): string {
@@ -23,4 +24,8 @@ export function dateRangeText(
   return [...new Set([earliest, latest].map((moment) => nearDayText(wording, moment, now)))].join(
     ' – ',
   );
+}
+
+export function startTimeText({ battery, format }: Wording, { at, heardLater }: Start): string {
+  return heardLater ? battery.before(format.dayAndTime(at)) : format.dayAndTime(at);
 }

@@ -134,7 +134,7 @@ const styles = StyleSheet.create({
   gauge: {
     width: '100%',
     maxWidth: CANVAS.width,
-    height: CANVAS.height,
+    aspectRatio: CANVAS.width / CANVAS.height,
     alignSelf: 'center',
   },
 });

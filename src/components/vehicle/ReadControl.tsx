@@ -6,18 +6,23 @@ import { account, client, useLiveStore } from '../../store/clientStore';
 import { Banner, FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
+/** Whether this person can read it now. An expected sensor pairs as it is read. */
+export function useReadable(vehicleId: string): boolean {
+  const mayPair = useRight('pairSensor', vehicleId);
+  return useVehicle(
+    vehicleId,
+    ({ sensor, expectedSerial }) => sensor !== null || (mayPair && expectedSerial !== null),
+  );
+}
+
 /** The screen's main action, and whatever stands in its way. */
 export function ReadControl({ vehicleId }: { vehicleId: string }): ReactElement | null {
   const t = useWording();
   const navigation = useNavigation();
   const mayPair = useRight('pairSensor', vehicleId);
-  const readable = useVehicle(
-    vehicleId,
-    ({ sensor, expectedSerial }) => sensor !== null || (mayPair && expectedSerial !== null),
-  );
+  const readable = useReadable(vehicleId);
   const phase = useLiveStore((live) => live.phase);
   const failure = useLiveStore((live) => live.failure);
-  const surfaceCharge = useLiveStore((live) => live.surfaceCharge);
 
   if (!readable) {
     const pair = (): void => navigation.navigate('PairSensor', { vehicleId });
@@ -42,7 +47,6 @@ export function ReadControl({ vehicleId }: { vehicleId: string }): ReactElement 
       )}
       <FailureBanner failure={failure} />
       {phase === 'unreadable' && <Banner title={t.battery.unreadable} />}
-      {surfaceCharge && <Banner icon="info" tone="third" title={t.battery.surfaceCharge} />}
     </>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { findingOf, VERDICT_OF, type Verdict } from '../../domain/verdict/verdict';
 import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { findingText, nextStepText } from '../../i18n/findingText';
+import { adviceText, reasonText } from '../../i18n/findingText';
 import { VERDICT_TONES } from '../../lib/tones';
 import { useClockStore } from '../../store/clockStore';
 import { Card } from '../ui/Card';
@@ -24,8 +24,8 @@ export function VerdictCard({ vehicleId }: { vehicleId: string }): ReactElement 
   const now = useClockStore((clock) => clock.now);
   const mayPair = useRight('pairSensor', vehicleId);
   const finding = useVehicle(vehicleId, (vehicle) => findingOf(vehicle, now));
-  const reason = useVehicle(vehicleId, (vehicle) => findingText(t, finding, vehicle, now));
-  const nextStep = useVehicle(vehicleId, (vehicle) => nextStepText(t, finding, vehicle, now));
+  const reason = useVehicle(vehicleId, (vehicle) => reasonText(t, vehicle, now));
+  const nextStep = useVehicle(vehicleId, (vehicle) => adviceText(t, vehicle, now));
   const verdict = VERDICT_OF[finding];
   const tone = VERDICT_TONES[verdict];
   return (

@@ -3,7 +3,7 @@ import { SECOND_MS } from '../../domain/common/time';
 import { weighReading } from '../../domain/readings/keepReadings';
 import type { Vehicle } from '../../domain/records/vehicle';
 import type { Frame } from '../../domain/sensor/frame';
-import { judgeFrame, type Judgement } from '../../domain/sensor/judgeFrame';
+import { judgeFrame, type FirstFault, type Judgement } from '../../domain/sensor/judgeFrame';
 import { oneAtATime } from '../oneAtATime';
 import type { Replica } from '../sync/replica';
 import { readingChange, type SensorChange } from '../sync/sensorChange';
@@ -31,7 +31,7 @@ export class FrameRecorder {
     private readonly replica: Replica,
     readonly source: SensorSource,
     /** By vehicle, so that a dip still closes its alert when Read now takes over from a quiet read. */
-    private readonly firstFaults = new Map<string, Judgement['firstFault']>(),
+    private readonly firstFaults = new Map<string, FirstFault | null>(),
   ) {}
 
   /** Whether `save` has something to do. */
@@ -51,12 +51,17 @@ export class FrameRecorder {
     const now = this.replica.now();
     const at = Math.max(now + this.aheadMs, (vehicle.battery.latest?.takenAt ?? 0) + 1);
     if (!this.previous) this.aheadMs = at - now;
-    const earlierFault = this.firstFaults.get(source.vehicleId) ?? null;
+    const earlierFault = this.firstFaults.get(source.vehicleId);
     const judgement = (this.previous = judgeFrame(this.previous, frame, vehicle, at, earlierFault));
     this.firstFaults.set(source.vehicleId, judgement.firstFault);
 
-    const { reading, endedDip, missedCharging } = judgement;
-    const change = readingChange(source, reading, weighReading(vehicle, reading));
+    const { reading, endedDip } = judgement;
+    const weight = weighReading(vehicle, reading);
+    // History has no room for signs, so they travel ahead of it.
+    if (weight === 'history' && reading.signs) {
+      unsaved.push(readingChange(source, reading, 'turningPoint'));
+    }
+    const change = readingChange(source, reading, weight);
     const canWait = change.passing && at - this.queuedAt < this.pauseMs;
     this.passing = canWait ? [change] : [];
     if (!canWait) {
@@ -67,7 +72,7 @@ export class FrameRecorder {
     if (endedDip) {
       unsaved.push({ type: 'alert.closeDip', ...source, data: { type: ALERT_OF_FAULT[endedDip] } });
     }
-    if (missedCharging) unsaved.push({ type: 'battery.noCharging', ...source, data: {} });
+
     return judgement;
   }
 

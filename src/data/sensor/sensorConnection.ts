@@ -4,6 +4,7 @@ import { knownSerialOf, type Vehicle } from '../../domain/records/vehicle';
 import { decodeFrame } from '../../domain/sensor/frame';
 import type { Judgement } from '../../domain/sensor/judgeFrame';
 import { sensorMoved } from '../../domain/sensor/pairing';
+import { GLITCH_MS } from '../../domain/sensor/steadyPercent';
 import { SensorError } from '../../services/sensor/sensorLink';
 import type { AccountContext } from '../openAccount';
 import type { FrameRecorder } from './frameRecorder';
@@ -81,18 +82,19 @@ export class SensorConnection {
   }
 
   /**
-   * Takes one reading and lets go. If that shows a charging fault it listens on for up to 30 s, so
-   * that a brief dip can close its own alert.
+   * Takes one reading and lets go. If that shows a new charging fault, or the other system voltage,
+   * it listens on for the 30 s that settle it.
    */
   async readBriefly(signal: AbortSignal): Promise<BriefRead> {
     let outcome: BriefRead = 'cancelled';
     let dipWatch: ReturnType<typeof setTimeout> | undefined;
     const stop = (): void => this.end();
     await this.stream(signal, {
-      onReading({ firstFault }) {
+      onReading({ firstFault, otherSystemSince }) {
         outcome = 'read';
-        if (firstFault) dipWatch ??= setTimeout(stop, FAULT_HOLD_MS);
-        else stop();
+        if (firstFault || otherSystemSince) {
+          dipWatch ??= setTimeout(stop, FAULT_HOLD_MS + GLITCH_MS);
+        } else stop();
       },
       onUnreadable() {
         if (outcome !== 'read') outcome = 'unreadable';

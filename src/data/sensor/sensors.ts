@@ -1,5 +1,5 @@
 import type { NearbySensor, SensorKind } from '../../domain/records/sensor';
-import type { Judgement } from '../../domain/sensor/judgeFrame';
+import type { FirstFault } from '../../domain/sensor/judgeFrame';
 import { SCAN_DURATION_MS } from '../../services/sensor/sensorLink';
 import type { AccountContext } from '../openAccount';
 import { FrameRecorder } from './frameRecorder';
@@ -9,7 +9,7 @@ import { SensorTurns } from './sensorTurns';
 /** An account's way to its sensors: finding, pairing and connecting. */
 export class Sensors {
   readonly turns = new SensorTurns();
-  private readonly firstFaults = new Map<string, Judgement['firstFault']>();
+  private readonly firstFaults = new Map<string, FirstFault | null>();
 
   constructor(private readonly context: AccountContext) {}
 
@@ -38,6 +38,11 @@ export class Sensors {
     await this.context.sync.changeOnServer('pairSensor', {
       body: { vehicleId, serial, kind, firmware, move },
     });
+  }
+
+  /** One brief read, such as the first after pairing. Read now takes over from it. */
+  async readOnce(vehicleId: string, serial: string): Promise<void> {
+    await this.turns.take((signal) => this.connectionTo(vehicleId, serial).readBriefly(signal));
   }
 
   async unpair(id: string): Promise<void> {

@@ -1,5 +1,5 @@
 import type { ReadingWeight } from '../../domain/readings/keepReadings';
-import type { Reading } from '../../domain/records/reading';
+import type { JudgedReading } from '../../domain/records/reading';
 import { packReadings, unpackReadings } from '../../domain/records/readingColumns';
 import type { ClockView } from '../../protocol/clock';
 import type { VehicleChange } from '../../protocol/write';
@@ -10,7 +10,7 @@ export type SensorChange = VehicleChange & { sensorId?: string; passing?: boolea
 
 export function readingChange(
   source: Pick<SensorChange, 'vehicleId' | 'sensorId'>,
-  reading: Reading,
+  reading: JudgedReading,
   weight: ReadingWeight,
 ): SensorChange {
   return weight === 'history'

@@ -1,5 +1,6 @@
 import { medianOf } from '../common/lists';
 import { batteryFittedAt } from '../records/battery';
+import { temperatureOf } from '../records/reading';
 import type { Vehicle } from '../records/vehicle';
 import { systemVoltsOf } from '../records/voltageLimits';
 
@@ -16,10 +17,15 @@ export interface CrankTrend {
 
 /**
  * Compares a battery only with itself, at a like temperature. No fixed voltage would do: healthy
- * vehicles dip anywhere down to about 7 V. Null until there are enough starts.
+ * vehicles dip anywhere down to about 7 V. Null until enough starts were seen live.
  */
 export function crankTrendOf(vehicle: Vehicle): CrankTrend | null {
-  const cranks = vehicle.battery.cranks.filter(({ at }) => at >= batteryFittedAt(vehicle.battery));
+  const cranks = vehicle.battery.cranks.filter(
+    (crank) =>
+      crank.at >= batteryFittedAt(vehicle.battery) &&
+      !crank.heardLater &&
+      temperatureOf(crank) !== null,
+  );
   const alike = cranks
     .filter(({ tempC }) => Math.abs(tempC - cranks.at(-1)!.tempC) <= LIKE_TEMPERATURE_C)
     .map(({ minMv }) => minMv);

@@ -13,21 +13,22 @@ const UNSEEN_CHARGE_ODDS = 0.15;
 /** A charge adds anything up to about this much. */
 const CHARGE_SPREAD_PCT = 25;
 /** A rise of this much is as likely to be noise as a charge. */
-const SMALLEST_CHARGE_PCT = 3;
+export const SMALLEST_CHARGE_PCT = 3;
 
+const SHORTEST_LONE_GAP_MS = 2 * DAY_MS;
 /** From 0.05 to 40 points a day, in steps of 4 %. */
 const rateAtStep = (step: number): number => 0.05 * 1.04 ** step;
 const CANDIDATE_RATES = Array.from({ length: 172 }, (_, step) => rateAtStep(step));
 
 /** A lead battery loses about this much a day by itself, so slower rates are ever less likely. */
-const SELF_DISCHARGE_PCT = 0.2;
+export const SELF_DISCHARGE_PCT = 0.2;
 
 /**
  * Weighs each candidate rate by how well it explains the samples, over every way in which unseen
  * charges could lie between them. So a doubtful rise widens the range and spoils nothing.
  */
 export function estimateDrainRate(samples: readonly ParkedSample[]): DrainRate | null {
-  if (samples.slice(1).filter((sample) => !sample.afterCharge).length < 2) return null;
+  if (countParkedGaps(samples) < 2) return null;
 
   let total = 0;
   const cumulative = CANDIDATE_RATES.map((rate) => (total += weightOfRate(rate, samples)));
@@ -40,6 +41,23 @@ export function estimateDrainRate(samples: readonly ParkedSample[]): DrainRate |
     return Number(rateAtStep(step - 0.5 + intoStep).toPrecision(3));
   };
   return { likely: quantile(0.5), low: quantile(RANGE_TAIL), high: quantile(1 - RANGE_TAIL) };
+}
+
+/**
+ * The gaps between samples in which the vehicle plausibly stood. A short fall between two rises is
+ * not one: a daily car's charge goes up and down with its trips. Seen starts rule that out.
+ */
+function countParkedGaps(samples: readonly ParkedSample[]): number {
+  const stoodBefore = samples.map(
+    ({ socPct, afterCharge }, place) =>
+      place > 0 && !afterCharge && socPct < samples[place - 1]!.socPct + SMALLEST_CHARGE_PCT,
+  );
+  return samples.filter(({ at }, place) => {
+    if (!stoodBefore[place]) return false;
+    const from = samples[place - 1]!;
+    const isLong = at - from.at >= SHORTEST_LONE_GAP_MS;
+    return isLong || from.afterCharge || stoodBefore[place - 1] || stoodBefore[place + 1];
+  }).length;
 }
 
 function weightOfRate(rate: number, samples: readonly ParkedSample[]): number {

@@ -4,6 +4,7 @@ import { currentReading } from '../records/battery';
 import type { DrainRate } from '../records/drain';
 import type { Reading } from '../records/reading';
 import type { Vehicle } from '../records/vehicle';
+import { drainRateOf } from './drainRecord';
 
 const HIGH_DRAIN_MA = 50;
 /** A drain is flagged only if even the low end of its range is above what a healthy vehicle draws. */
@@ -21,7 +22,7 @@ export interface DateRange {
 
 /** Where the charge goes from a reading, if the vehicle stays parked. */
 export interface DrainCourse {
-  from: Reading;
+  from: Pick<Reading, 'takenAt' | 'socPct'>;
   rate: DrainRate;
 }
 
@@ -34,9 +35,13 @@ export interface DrainForecast extends DrainCourse {
 /** Null while the readings are too few, or too close together, to tell. */
 export function forecastOf({ battery }: Pick<Vehicle, 'battery'>): DrainForecast | null {
   const from = currentReading(battery);
-  const { rate } = battery.drain;
-  if (!from || !rate || rate.high > WIDEST_RANGE * rate.low) return null;
+  const rate = drainRateOf(battery.drain);
+  return from && rate && rate.high <= WIDEST_RANGE * rate.low
+    ? forecastAlong({ from, rate })
+    : null;
+}
 
+export function forecastAlong({ from, rate }: DrainCourse): DrainForecast {
   const reaching = (levelPct: number): DateRange | null => {
     const left = from.socPct - levelPct;
     if (left <= 0) return null;
@@ -59,7 +64,7 @@ export function parkedDrawOf({
   battery,
   capacityAh,
 }: Pick<Vehicle, 'battery' | 'capacityAh'>): { milliamps: number; high: boolean } | null {
-  const { rate } = battery.drain;
+  const rate = drainRateOf(battery.drain);
   if (!rate || capacityAh === null) return null;
   const milliampsAt = (pctPerDay: number): number => ((pctPerDay / 100) * capacityAh * 1000) / 24;
   const milliamps = milliampsAt(rate.likely);

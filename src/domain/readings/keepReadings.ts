@@ -1,9 +1,14 @@
+import isEqual from 'fast-deep-equal';
 import { MINUTE_MS, type TimeSpan } from '../common/time';
-import type { Reading } from '../records/reading';
+import { isAlternatorAlert, worstOf } from '../records/alert';
+import type { JudgedReading, Reading } from '../records/reading';
 import type { Vehicle } from '../records/vehicle';
 import { observeReadings, type Observation } from './observeReadings';
 
 export const HISTORY_SLOT_MS = 5 * MINUTE_MS;
+
+/** An alert's worst voltage is kept to within this, so that noise does not fill the queue. */
+const WORST_TO_MV = 20;
 
 const slotOf = (takenAt: number): number => Math.floor(takenAt / HISTORY_SLOT_MS);
 
@@ -18,7 +23,7 @@ function isLandmark(reading: Reading, { episodeStarts }: Observation): boolean {
  */
 export function keepReadings(
   before: Vehicle,
-  incoming: readonly Reading[],
+  incoming: readonly JudgedReading[],
   { storedAt, fillSlots }: { storedAt: readonly number[]; fillSlots: boolean },
 ): { vehicle: Vehicle; kept: Reading[] } {
   const observation = observeReadings(before, incoming);
@@ -60,21 +65,28 @@ export function overlapWithHistory(
  */
 export type ReadingWeight = 'history' | 'turningPoint' | 'passing';
 
-export function weighReading(before: Vehicle, reading: Reading): ReadingWeight {
+export function weighReading(before: Vehicle, reading: JudgedReading): ReadingWeight {
   const observation = observeReadings(before, [reading]);
   const { lastKeptAt, lastAlternator } = before.battery;
-  const slotPassedSince = (moment: number | null): boolean =>
-    moment === null || Math.abs(reading.takenAt - moment) >= HISTORY_SLOT_MS;
+  const slotPassedSince = (moment: number | null | undefined): boolean =>
+    Math.abs(reading.takenAt - (moment ?? -Infinity)) >= HISTORY_SLOT_MS;
   if (slotPassedSince(lastKeptAt) || isLandmark(reading, observation)) return 'history';
 
-  const unrecovered = ({ alerts }: Vehicle): number =>
-    alerts.filter((alert) => alert.recoveredAt === null).length;
-  const alternatorNews =
-    reading.alternator !== 'unknown' &&
-    (reading.alternator !== lastAlternator?.status || slotPassedSince(lastAlternator.at));
   const turns =
-    alternatorNews ||
-    unrecovered(observation.vehicle) !== unrecovered(before) ||
-    observation.vehicle.systemVolts !== before.systemVolts;
+    (reading.alternator !== 'unknown' && slotPassedSince(lastAlternator?.at)) ||
+    !isEqual(situationOf(before), situationOf(observation.vehicle));
   return turns ? 'turningPoint' : 'passing';
+}
+
+/** All that a later reading could not make up for, if the one that changed it were dropped. */
+function situationOf({ alerts, battery, systemVolts }: Vehicle): unknown[] {
+  const { activity, lastAlternator, engineKnown, flatSince, foreignCrankMv, parking } = battery;
+  return [
+    alerts.map((alert) => [
+      alert.recoveredAt === null,
+      Math.round(worstOf(alert) / (isAlternatorAlert(alert) ? WORST_TO_MV : 1)),
+    ]),
+    [activity?.state, activity?.restsHigh, lastAlternator?.status, engineKnown?.from],
+    [systemVolts, flatSince, foreignCrankMv, parking?.peakPct],
+  ];
 }

@@ -1,11 +1,15 @@
+import { learnEngine } from '../alerts/alternatorFaults';
 import { followAlert } from '../alerts/followAlert';
-import { recordDrain } from '../forecast/drainRecord';
+import { reviewOldAlerts } from '../alerts/reviewAlerts';
+import { CLOCK_TOLERANCE_MS } from '../common/time';
 import { ALERT_TYPES, newestEpisodeFirst } from '../records/alert';
-import { batteryFittedAt, type BatterySummary, type Crank } from '../records/battery';
-import type { Reading } from '../records/reading';
+import { hasSign, type JudgedReading, type Reading } from '../records/reading';
 import type { Vehicle } from '../records/vehicle';
-import { systemShownBy, systemVoltsOf, voltageLimits } from '../records/voltageLimits';
-import { isNewCrank, thinCranks } from './cranks';
+import { limitsOf, systemVoltsOf } from '../records/voltageLimits';
+import { activityOf, nextActivity } from './activity';
+import { siftCranks } from './cranks';
+import { followActivity } from './followActivity';
+import { settleSystem } from './systemVolts';
 
 export interface Observation {
   vehicle: Vehicle;
@@ -16,59 +20,64 @@ export interface Observation {
 }
 
 /** What readings, oldest first, do to a vehicle's alerts and summary. History is not its concern. */
-export function observeReadings(vehicle: Vehicle, incoming: readonly Reading[]): Observation {
-  const { battery } = vehicle;
-  const { readings, cranks } = siftCranks(battery.cranks, incoming);
+export function observeReadings(stored: Vehicle, incoming: readonly JudgedReading[]): Observation {
+  const vehicle = incoming.reduce(learnFrom, reviewOldAlerts(stored));
+  const { battery: sifted, readings } = siftCranks(vehicle.battery, corrected(vehicle, incoming), {
+    limits: limitsOf(vehicle),
+    pairedAt: (vehicle.sensor?.pairedAt ?? 0) - CLOCK_TOLERANCE_MS,
+  });
   const trails = ALERT_TYPES.map((type) => followAlert(vehicle, type, readings));
-  const systemVolts = readings.reduce(
-    (settled, reading) => settled ?? systemShownBy(reading.voltageMv),
-    vehicle.systemVolts,
-  );
-  const fittedAt = batteryFittedAt(battery);
 
-  const observed: BatterySummary = {
-    ...battery,
-    ...newestValues(battery, readings),
-    clearedAt: Object.fromEntries(trails.map((trail) => [trail.type, trail.clearedAt])),
-    cranks,
-    drain: recordDrain(
-      battery.drain,
-      readings.filter((reading) => reading.takenAt >= fittedAt),
-      voltageLimits(systemVoltsOf({ type: vehicle.type, systemVolts })),
-    ),
-  };
+  const battery = followActivity(sifted, readings, systemVoltsOf(vehicle));
+  battery.latest &&= withoutSigns(battery.latest);
+  battery.clearedAt = Object.fromEntries(trails.map((trail) => [trail.type, trail.clearedAt]));
   const alerts = trails.flatMap((trail) => trail.alerts).sort(newestEpisodeFirst);
+
   return {
-    vehicle: { ...vehicle, systemVolts, alerts, battery: observed },
-    readings,
+    vehicle: { ...vehicle, alerts, battery },
+    readings: readings.map(withoutSigns),
     episodeStarts: new Set(trails.flatMap((trail) => trail.episodeStarts)),
   };
 }
 
-function siftCranks(
-  known: readonly Crank[],
-  incoming: readonly Reading[],
-): { readings: Reading[]; cranks: Crank[] } {
-  const cranks = [...known];
-  const readings = incoming.map((reading) => {
-    const { takenAt: at, crankMinMv: minMv, tempC } = reading;
-    if (minMv === null) return reading;
-    if (minMv === 0 || !isNewCrank(cranks, minMv, at)) return { ...reading, crankMinMv: null };
-    cranks.splice(cranks.findLastIndex((crank) => crank.at <= at) + 1, 0, { at, minMv, tempC });
-    return reading;
+/** "The engine is off": what was taken for the engine was a charger, or the battery itself. */
+export function answerEngineOff(stored: Vehicle, at: number): Vehicle {
+  const vehicle = learnEngine(reviewOldAlerts(stored), { from: 'answer', at });
+  const { battery } = vehicle;
+  if (!battery.latest || battery.engineKnown?.from === 'sensor') return vehicle;
+
+  const latest: Reading = { ...battery.latest, alternator: 'unknown' };
+  const activity = nextActivity({ ...activityOf(battery), engineAt: 0 }, latest, {
+    previous: null,
+    limits: limitsOf(vehicle),
+    engineKnown: true,
   });
-  return { readings, cranks: thinCranks(cranks) };
+  return { ...vehicle, battery: { ...battery, latest, activity, noChargingAt: null } };
 }
 
-/** A late upload never replaces newer values. */
-function newestValues(
-  { latest, lastAlternator }: BatterySummary,
-  readings: readonly Reading[],
-): Pick<BatterySummary, 'latest' | 'lastAlternator'> {
-  for (const reading of readings) {
-    const { takenAt: at, alternator: status } = reading;
-    if (at >= (latest?.takenAt ?? 0)) latest = reading;
-    if (status !== 'unknown' && at >= (lastAlternator?.at ?? 0)) lastAlternator = { status, at };
-  }
-  return { latest, lastAlternator };
+export function withoutSigns(reading: JudgedReading): Reading {
+  if (reading.signs === undefined) return reading;
+  const { signs, ...values } = reading;
+  return values;
+}
+
+function learnFrom(vehicle: Vehicle, reading: JudgedReading): Vehicle {
+  const settled = settleSystem(vehicle, reading);
+  return hasSign(reading, 'engineByte')
+    ? learnEngine(settled, { from: 'sensor', at: reading.takenAt })
+    : settled;
+}
+
+/** A phone that has not heard "The engine is off" still takes 13.1 V for a weak alternator. */
+function corrected(vehicle: Vehicle, readings: readonly JudgedReading[]): readonly JudgedReading[] {
+  const { engineKnown, cranks } = vehicle.battery;
+  if (engineKnown?.from !== 'answer') return readings;
+  const startedAt = cranks.findLast(({ heardLater }) => !heardLater)?.at ?? 0;
+  const isGuess = (reading: JudgedReading): boolean =>
+    reading.alternator === 'low' &&
+    reading.voltageMv > limitsOf(vehicle).runningMv &&
+    (startedAt < engineKnown.at || reading.takenAt < startedAt);
+  return readings.map((reading) =>
+    isGuess(reading) ? { ...reading, alternator: 'unknown' } : reading,
+  );
 }

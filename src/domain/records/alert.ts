@@ -10,6 +10,16 @@ export const ALERT_TYPES = [
 export const alertTypeSchema = z.enum(ALERT_TYPES);
 export type AlertType = z.infer<typeof alertTypeSchema>;
 
+export const NOTE_LENGTH = 200;
+
+const noteSchema = z.object({
+  text: z.string(),
+  /** Null once that account is deleted. */
+  by: z.string().nullable(),
+  at: z.number(),
+});
+export type AlertNote = z.infer<typeof noteSchema>;
+
 export const alertSchema = z.object({
   id: z.string(),
   /** The reading that opened it, or last opened it again. History always keeps it. */
@@ -18,6 +28,8 @@ export const alertSchema = z.object({
   severity: z.enum(['warning', 'critical']),
   /** Millivolts for an alternator alert, otherwise percent. */
   value: z.number(),
+  /** Null on an alert from before it was kept. Read it through `worstOf`. */
+  worst: z.number().nullable().default(null),
   createdAt: z.number(),
   state: z.enum(['open', 'acknowledged']),
   ackBy: z.string().nullable(),
@@ -31,6 +43,15 @@ export const alertSchema = z.object({
   recoveredAt: z.number().nullable(),
   /** It closed itself: a connection's first frame caught a dip that ended within 30 s. */
   briefDip: z.boolean(),
+  /**
+   * What an alternator alert rests on: an `engine` that the sensor reported, an engine guessed from
+   * the `voltage` alone, or a `charger`. Null on other alerts, and on one not yet reviewed.
+   */
+  basis: z.enum(['engine', 'voltage', 'charger']).nullable().default(null),
+  /** What showed later that it never was a fault. */
+  withdrawnFor: z.enum(['engineOff', 'smartAlternator', 'wrongSystem']).nullable().default(null),
+  /** One for each person, oldest first. */
+  notes: z.array(noteSchema).default([]),
 });
 export type Alert = z.infer<typeof alertSchema>;
 
@@ -45,6 +66,15 @@ export function isAlternatorAlert({ type }: Pick<Alert, 'type'>): boolean {
 
 export function isOpenAlert(alert: Alert): boolean {
   return alert.state === 'open';
+}
+
+/** It turned out to be no fault. */
+export function isWithdrawn({ briefDip, withdrawnFor }: Alert): boolean {
+  return briefDip || withdrawnFor !== null;
+}
+
+export function worstOf({ worst, value }: Alert): number {
+  return worst ?? value;
 }
 
 export function newestEpisodeFirst(a: Alert, b: Alert): number {

@@ -1,10 +1,31 @@
 import { z } from 'zod';
 import { alertTypeSchema } from './alert';
+import { batteryRecordSchema, checkSchema, parkingPlanSchema } from './batteryCare';
 import { drainRecordSchema, EMPTY_DRAIN_RECORD } from './drain';
 import { readingSchema, type Reading } from './reading';
 
-const crankSchema = z.object({ at: z.number(), minMv: z.number(), tempC: z.number() });
+const crankSchema = z.object({
+  at: z.number(),
+  minMv: z.number(),
+  tempC: z.number(),
+  /** It happened some time before `at`, so `tempC` is not its temperature. */
+  heardLater: z.boolean().optional(),
+});
 export type Crank = z.infer<typeof crankSchema>;
+
+/** What the vehicle was doing at its newest reading. */
+const activitySchema = z.object({
+  state: z.enum(['parked', 'starting', 'running', 'onCharger']),
+  since: z.number(),
+  /** The charge at `since`. */
+  fromPct: z.number(),
+  /** The last sign of the engine, from which surface charge fades. */
+  engineAt: z.number(),
+  /** The battery was seen to drain above 13 V, as a lithium one does. */
+  restsHigh: z.boolean(),
+});
+export type Activity = z.infer<typeof activitySchema>;
+export type ActivityState = Activity['state'];
 
 /** What a vehicle's readings add up to, so that no rule and no card needs its history. */
 export const batterySummarySchema = z.object({
@@ -23,6 +44,20 @@ export const batterySummarySchema = z.object({
   replacedAt: z.array(z.number()),
   /** When a sensor last left the vehicle. What it sent after that is another battery's. */
   sensorLeftAt: z.number().optional(),
+  activity: activitySchema.optional(),
+  /** Since this moment the voltage alone no longer shows a running engine. */
+  engineKnown: z.object({ from: z.enum(['sensor', 'answer']), at: z.number() }).optional(),
+  smartAlternator: z.object({ fitted: z.boolean(), at: z.number() }).optional(),
+  /** A start that the battery was too weak for, with no better one since. */
+  failedStartAt: z.number().optional(),
+  /** Since when the voltage has been under the flat limit. */
+  flatSince: z.number().optional(),
+  /** The crank that the sensor brought from another vehicle. Null until its first reading here. */
+  foreignCrankMv: z.number().nullable().optional(),
+  record: batteryRecordSchema.optional(),
+  parking: parkingPlanSchema.optional(),
+  /** The last two guided checks, oldest first. */
+  checks: z.array(checkSchema).optional(),
 });
 export type BatterySummary = z.infer<typeof batterySummarySchema>;
 
@@ -36,6 +71,10 @@ export const UNREAD_BATTERY: BatterySummary = {
   drain: EMPTY_DRAIN_RECORD,
   replacedAt: [],
 };
+
+export function hasSmartAlternator({ smartAlternator }: BatterySummary): boolean {
+  return smartAlternator?.fitted ?? false;
+}
 
 /** When the present battery went in, or 0 for the vehicle's first. */
 export function batteryFittedAt(battery: BatterySummary): number {

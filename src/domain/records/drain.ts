@@ -17,8 +17,16 @@ export const drainRecordSchema = z.object({
   samples: z.array(parkedSampleSchema),
   /** The last reading that showed a drive or a charger. */
   chargedAt: z.number().nullable(),
+  /** Read it through `drainRateOf`. */
   rate: drainRateSchema.nullable(),
+  /** False while `rate` lags behind the samples. Missing where an earlier release fitted it. */
+  fitted: z.boolean().optional(),
 });
 export type DrainRecord = z.infer<typeof drainRecordSchema>;
 
-export const EMPTY_DRAIN_RECORD: DrainRecord = { samples: [], chargedAt: null, rate: null };
+export const EMPTY_DRAIN_RECORD: DrainRecord = {
+  samples: [],
+  chargedAt: null,
+  rate: null,
+  fitted: true,
+};

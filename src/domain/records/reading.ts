@@ -33,6 +33,40 @@ export const readingSchema = z.object({
 });
 export type Reading = z.infer<typeof readingSchema>;
 
+/** What only the connection could tell about a reading. History does not keep these. */
+export const READING_SIGNS = [
+  /** The sensor's alternator byte said that the engine runs. */
+  'engineByte',
+  /** Its crank happened just now. */
+  'startSeen',
+  /** Its crank happened before the connection began. */
+  'startMissed',
+  /** An overcharge has held with the engine off. */
+  'chargerOver',
+  /** The voltage of the other system, 12 or 24 V, has held. */
+  'otherSystem',
+] as const;
+export type ReadingSign = (typeof READING_SIGNS)[number];
+
+export const judgedReadingSchema = readingSchema.extend({
+  signs: z.array(z.enum(READING_SIGNS)).max(READING_SIGNS.length).optional(),
+});
+export type JudgedReading = z.infer<typeof judgedReadingSchema>;
+
+export function hasSign({ signs }: JudgedReading, sign: ReadingSign): boolean {
+  return signs !== undefined && signs.includes(sign);
+}
+
+/** Null for what a missing or broken probe sends. */
+export function temperatureOf({ tempC }: Pick<Reading, 'tempC'>): number | null {
+  return tempC >= -50 && tempC <= 110 ? tempC : null;
+}
+
+/** Null while the sensor has no estimate. */
+export function monthsLeftOf({ remainingMonths }: Pick<Reading, 'remainingMonths'>): number | null {
+  return remainingMonths === 255 ? null : remainingMonths;
+}
+
 /** `live` while frames arrive, `cached` when a saved reading is shown again. */
 export type ReadingSource = 'live' | 'cached';
 

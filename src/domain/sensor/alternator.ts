@@ -1,24 +1,31 @@
 import { FAULT_HOLD_MS } from '../alerts/alertRules';
 import type { AlternatorFault, AlternatorStatus } from '../records/reading';
-import type { VoltageLimits } from '../records/voltageLimits';
-import type { Frame } from './frame';
+import type { VoltageBand } from '../records/voltageLimits';
+import { GLITCH_MS } from './steadyPercent';
 
 export function isAlternatorFault(status: AlternatorStatus | undefined): status is AlternatorFault {
   return status === 'low' || status === 'over';
 }
 
-/** What one frame says. A dead alternator stays under 13 V, so the sensor's byte counts too. */
-export function classifyAlternator(frame: Frame, limits: VoltageLimits): AlternatorStatus {
-  const engineRuns = frame.voltageMv > limits.runningMv || frame.alternator !== 0;
-  if (!engineRuns) return 'unknown';
-  if (frame.voltageMv < limits.chargingMinMv) return 'low';
-  return frame.voltageMv > limits.chargingMaxMv ? 'over' : 'ok';
+export function statusIn({ minMv, maxMv }: VoltageBand, voltageMv: number): 'ok' | AlternatorFault {
+  if (voltageMv < minMv) return 'low';
+  return voltageMv > maxMv ? 'over' : 'ok';
+}
+
+/** A stretch of time outside the healthy band, on either side or both. */
+interface Spell {
+  since: number;
+  side: AlternatorFault;
+  sideSince: number;
+  lastAt: number;
 }
 
 export interface HeldStatus {
+  /** What counts. */
   status: AlternatorStatus;
-  /** A fault that has not yet held for long enough. */
-  suspect: { fault: AlternatorFault; since: number } | null;
+  /** What the last frame alone showed. While the two differ, a fault is being checked. */
+  shown: AlternatorStatus;
+  spell: Spell | null;
 }
 
 /** Follows the frames at once, except into a fault. A connection's first frame has no `held`. */
@@ -27,10 +34,33 @@ export function holdStatus(
   shown: AlternatorStatus,
   at: number,
 ): HeldStatus {
-  if (!held || !isAlternatorFault(shown) || shown === held.status) {
-    return { status: shown, suspect: null };
-  }
-  const since = held.suspect?.fault === shown ? held.suspect.since : at;
-  if (at - since >= FAULT_HOLD_MS) return { status: shown, suspect: null };
-  return { status: held.status, suspect: { fault: shown, since } };
+  if (!isAlternatorFault(shown)) return { status: shown, shown, spell: held?.spell ?? null };
+
+  const going = held?.spell && goesOn(held.spell, held.shown, shown, at) ? held.spell : null;
+  const spell = {
+    since: going?.since ?? at,
+    side: shown,
+    sideSince: going?.side === shown ? going.sideSince : at,
+    lastAt: at,
+  };
+  if (!held) return { status: shown, shown, spell };
+  // One fault turns into the other for a moment when the engine stops.
+  const isGlitch = isAlternatorFault(held.status) && at - spell.sideSince < GLITCH_MS;
+  const counts = at - spell.since >= FAULT_HOLD_MS && !isGlitch;
+  return { status: counts ? shown : held.status, shown, spell };
+}
+
+/**
+ * A swinging regulator passes through the healthy band, and its troughs look like a stopped engine
+ * to a sensor that goes by the voltage. Neither ends its spell.
+ */
+function goesOn(
+  spell: Spell,
+  before: AlternatorStatus,
+  side: AlternatorFault,
+  at: number,
+): boolean {
+  const pauseMs = at - spell.lastAt;
+  if (before === 'ok') return side !== spell.side && pauseMs <= GLITCH_MS;
+  return before !== 'unknown' || (side === 'over' && pauseMs <= FAULT_HOLD_MS);
 }

@@ -1,80 +1,133 @@
 import { FAULT_HOLD_MS } from '../alerts/alertRules';
-import { MINUTE_MS } from '../common/time';
-import { isNewCrank } from '../readings/cranks';
-import type { AlternatorFault, Reading } from '../records/reading';
+import { reviewOldAlerts } from '../alerts/reviewAlerts';
+import { beginsVisit, isCrank, isNewCrank } from '../readings/cranks';
+import { isSystemStated } from '../readings/systemVolts';
+import {
+  READING_SIGNS,
+  type AlternatorFault,
+  type JudgedReading,
+  type ReadingSign,
+} from '../records/reading';
 import type { Vehicle } from '../records/vehicle';
-import { systemShownBy, systemVoltsOf, voltageLimits } from '../records/voltageLimits';
-import { classifyAlternator, holdStatus, isAlternatorFault, type HeldStatus } from './alternator';
+import {
+  chargingBand,
+  systemShownBy,
+  systemVoltsOf,
+  voltageLimits,
+} from '../records/voltageLimits';
+import { holdStatus, isAlternatorFault, type HeldStatus } from './alternator';
+import { engineCameOn, engineRuns, statusWhileRunning } from './engineSigns';
 import type { Frame } from './frame';
+import { steadyPercent, type SteadyPercent } from './steadyPercent';
 
-const CHARGING_DUE_MS = MINUTE_MS;
+/** A fault that only a connection's first frame vouches for. If ok follows soon, it was a dip. */
+export interface FirstFault {
+  fault: AlternatorFault;
+  at: number;
+}
 
-/** What a frame means, and what the connection's next frame needs to know. */
-export interface Judgement extends HeldStatus {
-  reading: Reading;
-  /** The voltage would be low with the engine running, but is likelier a battery at rest. */
-  surfaceCharge: boolean;
+/** What a frame means, and the holds that the connection's next frame goes on from. */
+export interface Judgement {
+  reading: JudgedReading;
+  connectedAt: number;
+  alternator: HeldStatus;
+  charge: SteadyPercent;
+  health: SteadyPercent;
+  otherSystemSince: number | null;
+  firstFault: FirstFault | null;
   /** This frame shows that the first frame's fault was a brief dip. */
   endedDip: AlternatorFault | null;
-  /** This frame completes a minute without charging after a start. */
-  missedCharging: boolean;
-  firstFault: { fault: AlternatorFault; at: number } | null;
-  crankedSinceOk: boolean;
-  unchargedSince: number | null;
+}
+
+/** Something has shown that has not yet held for long enough to count. */
+export function isChecking({ alternator, otherSystemSince }: Judgement): boolean {
+  return alternator.shown !== alternator.status || otherSystemSince !== null;
 }
 
 /**
- * Judges a connection's next good frame. `previous` is null for its first, and `earlierFault` is
- * the first frame's fault that the connection before did not see the end of.
+ * Turns a connection's next good frame into a reading, telling a glitch from a fault. What the
+ * vehicle is doing comes from its summary, which has taken every frame before this one. `previous`
+ * is null for the first, and `earlierFault` is what the connection before did not see the end of.
  */
 export function judgeFrame(
   previous: Judgement | null,
   frame: Frame,
   vehicle: Vehicle,
   at: number,
-  earlierFault: Judgement['firstFault'],
+  earlierFault: FirstFault | null = null,
 ): Judgement {
-  const { seq, ...values } = frame;
-  const { battery } = vehicle;
+  const { battery } = reviewOldAlerts(vehicle);
+  const connectedAt = previous?.connectedAt ?? at;
+  const otherSince = otherSystemSince(previous, frame, vehicle, at);
+  const otherSystem = otherSince !== null && at - otherSince >= FAULT_HOLD_MS;
+  const inDoubt = otherSince !== null && !otherSystem;
   const limits = voltageLimits(
-    vehicle.systemVolts ?? systemShownBy(frame.voltageMv) ?? systemVoltsOf(vehicle),
+    (otherSystem ? null : vehicle.systemVolts) ?? systemShownBy(frame) ?? systemVoltsOf(vehicle),
   );
+  const scene = { frame, at, connectedAt, battery, limits };
 
-  const newCrank = frame.crankMinMv !== 0 && isNewCrank(battery.cranks, frame.crankMinMv, at);
+  const cranked =
+    isCrank(frame.crankMinMv, limits) &&
+    (isNewCrank(battery, frame.crankMinMv, at) || engineCameOn(scene));
   // The first frame repeats the last start, which may be days old.
-  const crankedNow = newCrank && previous !== null;
-  const cranked = crankedNow || previous?.crankedSinceOk === true;
+  const startSeen = cranked && previous !== null;
+  const running = engineRuns(scene, startSeen);
 
-  const shown = classifyAlternator(frame, limits);
-  const surfaceCharge =
-    shown === 'low' &&
-    frame.alternator === 0 &&
-    battery.lastAlternator?.status === 'ok' &&
-    !cranked;
-  const held = holdStatus(previous, surfaceCharge ? 'unknown' : shown, at);
-  const charging = held.status === 'ok';
+  const unproven = previous ? previous.firstFault : earlierFault;
+  const pending = unproven && at - unproven.at <= FAULT_HOLD_MS ? unproven : null;
+  const tooHigh = frame.voltageMv > chargingBand(limits, frame).maxMv;
+  const shown = running ? statusWhileRunning(scene, !pending) : tooHigh ? 'over' : 'unknown';
+  const alternator = holdStatus(previous?.alternator ?? null, inDoubt ? 'unknown' : shown, at);
+  const status = running ? alternator.status : 'unknown';
+  const opens = !previous && isAlternatorFault(status) && status !== battery.lastAlternator?.status;
 
-  const faultNow = isAlternatorFault(held.status) ? { fault: held.status, at } : null;
-  const firstFault = previous ? previous.firstFault : (faultNow ?? earlierFault);
-  const dipEnded = charging && firstFault !== null && at - firstFault.at <= FAULT_HOLD_MS;
-
-  const startedAt = crankedNow ? at : (previous?.unchargedSince ?? null);
-  const unchargedSince = frame.voltageMv <= limits.runningMv ? startedAt : null;
-  const missedCharging = unchargedSince !== null && at - unchargedSince >= CHARGING_DUE_MS;
+  const charge = steadyPercent(previous?.charge, frame.socPct, at);
+  const health = steadyPercent(previous?.health, frame.healthPct, at);
+  // A sign travels only where the reading alone would be misread.
+  const shows: Record<ReadingSign, boolean> = {
+    engineByte:
+      frame.alternator !== 0 && (status === 'unknown' || battery.engineKnown?.from !== 'sensor'),
+    startSeen,
+    startMissed: cranked && !startSeen && !beginsVisit(at, battery.latest),
+    chargerOver: !running && alternator.status === 'over',
+    otherSystem,
+  };
+  const signs = READING_SIGNS.filter((sign) => shows[sign]);
 
   return {
-    ...held,
     reading: {
-      ...values,
       takenAt: at,
-      alternator: held.status,
-      crankMinMv: newCrank ? frame.crankMinMv : null,
+      voltageMv: frame.voltageMv,
+      socPct: charge.value,
+      healthPct: health.value,
+      remainingMonths: frame.remainingMonths,
+      alternator: status,
+      tempC: frame.tempC,
+      crankMinMv: cranked ? frame.crankMinMv : null,
+      ...(signs.length > 0 && { signs }),
     },
-    surfaceCharge,
-    endedDip: dipEnded ? firstFault.fault : null,
-    missedCharging,
-    firstFault: charging ? null : firstFault,
-    crankedSinceOk: cranked && shown !== 'ok',
-    unchargedSince: missedCharging ? null : unchargedSince,
+    connectedAt,
+    alternator,
+    charge,
+    health,
+    otherSystemSince: inDoubt ? otherSince : null,
+    firstFault: opens ? { fault: status, at } : status === 'ok' ? null : pending,
+    endedDip: status === 'ok' ? (pending?.fault ?? null) : null,
   };
+}
+
+/** Since when the frames have shown 24 V on a 12 V vehicle, or the reverse. */
+function otherSystemSince(
+  previous: Judgement | null,
+  frame: Frame,
+  vehicle: Vehicle,
+  at: number,
+): number | null {
+  const { type, systemVolts, battery } = vehicle;
+  const shown = systemShownBy(frame);
+  if (!shown || !systemVolts || shown === systemVolts || isSystemStated(vehicle)) return null;
+  if (previous) return previous.otherSystemSince ?? at;
+  // An unusual system that the last reading did not bear out either needs no further proof.
+  const borneOut = !battery.latest || systemShownBy(battery.latest) === systemVolts;
+  return borneOut || shown !== systemVoltsOf({ type, systemVolts: null }) ? at : at - FAULT_HOLD_MS;
 }

@@ -1,5 +1,6 @@
 import { may, requireRight } from '../access/rights';
 import { Refusal } from '../common/refusal';
+import { isSystemStated } from '../readings/systemVolts';
 import type { Actor } from '../records/profile';
 import type { SensorKind } from '../records/sensor';
 import type { Vehicle } from '../records/vehicle';
@@ -14,22 +15,33 @@ export interface PairRequest {
   move?: boolean;
 }
 
-/** The vehicles that a pairing changes. `holder` is the one that has the sensor now. */
+interface PairScene {
+  target: Vehicle | undefined;
+  /** The vehicle that has the sensor now. */
+  holder: Vehicle | undefined;
+  /** Its last pairing was with another vehicle, which may be long gone. */
+  usedElsewhere?: boolean;
+}
+
+/** The vehicles that a pairing changes. */
 export function pairSensor(
-  { target, holder }: { target: Vehicle | undefined; holder: Vehicle | undefined },
+  { target, holder, usedElsewhere }: PairScene,
   { serial, kind, firmware = '', move }: PairRequest,
   actor: Actor,
   now: number,
 ): Vehicle[] {
   const vehicle = requireRight(actor, 'pairSensor', target);
-  const keepsSystem = holder?.id === vehicle.id || vehicle.editedAt.systemVolts !== undefined;
+  const stays = holder?.id === vehicle.id;
+  const keepsSystem = stays || isSystemStated(vehicle);
+  const { battery } = stays ? vehicle : withoutSensor(vehicle, now);
   const paired: Vehicle = {
-    ...withoutSensor(vehicle, now),
+    ...vehicle,
+    battery: !stays && (holder || usedElsewhere) ? { ...battery, foreignCrankMv: null } : battery,
     sensor: { id: serial, kind, firmware, pairedAt: now },
     expectedSerial: null,
     systemVolts: keepsSystem ? vehicle.systemVolts : null,
   };
-  if (!holder || holder.id === vehicle.id) return [paired];
+  if (!holder || stays) return [paired];
   if (!may(actor, 'pairSensor', holder)) throw new Refusal('sensorTaken', SENSOR_TAKEN_REFUSAL);
   if (!move) throw new Refusal('sensorOnOwnVehicle', 'Sensor paired with another of your vehicles');
   return [withoutSensor(holder, now), paired];
@@ -41,7 +53,10 @@ export function unpairSensor(vehicle: Vehicle | undefined, actor: Actor, now: nu
 
 export function withoutSensor(vehicle: Vehicle, now: number): Vehicle {
   if (!vehicle.sensor) return vehicle;
-  return { ...vehicle, sensor: null, battery: { ...vehicle.battery, sensorLeftAt: now } };
+  // The next sensor may never report the engine.
+  const { engineKnown, foreignCrankMv, ...battery } = vehicle.battery;
+  const answered = engineKnown?.from === 'answer' && { engineKnown };
+  return { ...vehicle, sensor: null, battery: { ...battery, ...answered, sensorLeftAt: now } };
 }
 
 export const sensorMoved = (): Refusal =>

@@ -1,4 +1,5 @@
 import { changedFields, mergeEdit } from '../common/fieldEdits';
+import { rejudged } from '../readings/systemVolts';
 import { UNREAD_BATTERY } from '../records/battery';
 import type { Actor } from '../records/profile';
 import type { Vehicle } from '../records/vehicle';
@@ -23,7 +24,7 @@ export function createVehicle(
     ownerId: owner.id,
     createdAt: at,
     updatedAt: at,
-    editedAt: {},
+    editedAt: data.systemVolts ? { systemVolts: at } : {},
     sensor: null,
     members: [asMember(owner, 'owner')],
     invites: [],
@@ -36,5 +37,5 @@ export function createVehicle(
 
 export function editVehicle(vehicle: Vehicle, edit: Partial<VehicleFields>, at: number): Vehicle {
   const { fields, editedAt } = mergeEdit({ ...vehicle, fields: vehicle }, edit, at);
-  return { ...fields, editedAt, updatedAt: Math.max(vehicle.updatedAt, at) };
+  return rejudged(vehicle, { ...fields, editedAt, updatedAt: Math.max(vehicle.updatedAt, at) }, at);
 }

@@ -1,18 +1,35 @@
 import { closeBatteryAlerts } from '../alerts/closeAlert';
+import { DAY_MS } from '../common/time';
 import { drainSince } from '../forecast/drainRecord';
+import { batteryFittedAt } from '../records/battery';
 import type { Authorship } from '../records/profile';
 import type { Vehicle } from '../records/vehicle';
+import { withoutBatteryRecord } from './batteryRecord';
 
 const REMEMBERED_REPLACEMENTS = 10;
 
-export function replaceBattery(vehicle: Vehicle, { actor, at }: Authorship): Vehicle {
-  const { battery } = vehicle;
-  const replacedAt = [...battery.replacedAt, at].sort((a, b) => a - b);
+/**
+ * `follows` is when the old battery went in, as the phone knew it. If another phone has recorded a
+ * replacement since, or within a day of this one, the two are one.
+ */
+export function replaceBattery(
+  vehicle: Vehicle,
+  { follows = Infinity }: { follows?: number },
+  authorship: Authorship,
+): Vehicle {
+  const { actor, at } = authorship;
+  const lastAt = batteryFittedAt(vehicle.battery);
+  if (at - lastAt < DAY_MS || lastAt - follows >= DAY_MS) return vehicle;
+
+  const { battery, ...cleared } = withoutBatteryRecord(
+    closeBatteryAlerts(vehicle, actor.id, at),
+    authorship,
+  );
   return {
-    ...closeBatteryAlerts(vehicle, actor.id, at),
+    ...cleared,
     battery: {
       ...battery,
-      replacedAt: replacedAt.slice(-REMEMBERED_REPLACEMENTS),
+      replacedAt: [...battery.replacedAt, at].slice(-REMEMBERED_REPLACEMENTS),
       drain: drainSince(battery.drain, at),
     },
   };

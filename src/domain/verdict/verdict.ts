@@ -1,17 +1,29 @@
-import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT, WEAK_HEALTH_PCT } from '../alerts/alertRules';
+import {
+  DEEP_DISCHARGE_PCT,
+  FAULT_HOLD_MS,
+  LOW_CHARGE_PCT,
+  WEAK_HEALTH_PCT,
+} from '../alerts/alertRules';
+import { standingFaultsOf } from '../alerts/alternatorFaults';
 import { DAY_MS } from '../common/time';
 import { crankTrendOf } from '../forecast/crankTrend';
 import { forecastOf } from '../forecast/forecast';
-import { currentReading, type BatterySummary } from '../records/battery';
-import type { Reading } from '../records/reading';
+import { parkingPlanAt, wasLaidUp } from '../forecast/parked';
+import { activityOf } from '../readings/activity';
+import { batteryFittedAt, currentReading } from '../records/battery';
+import { temperatureOf, type Reading } from '../records/reading';
 import { knownSerialOf, type Vehicle } from '../records/vehicle';
+import { limitsOf } from '../records/voltageLimits';
+import { isStale, needsReplacing } from './vitals';
 
-export const READING_STALE_MS = 7 * DAY_MS;
+export { isStale, READING_STALE_MS } from './vitals';
 
 /** How long before the forecast's earliest date people are told to recharge. */
 export const RECHARGE_LEAD_MS = 3 * DAY_MS;
-
-const LAID_UP_AFTER_MS = 7 * DAY_MS;
+const WELL_CHARGED_PCT = 75;
+const AGEING_HEALTH_PCT = 55;
+/** More than a solar panel loses overnight. */
+const CHARGER_OFF_FALL_PCT = 5;
 
 /** Worst first. */
 export const VERDICTS = [
@@ -23,75 +35,112 @@ export const VERDICTS = [
 ] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
+/** In the order in which findings are told. */
 export const VERDICT_OF = {
   deepDischarge: 'mayNotStart',
+  failedStart: 'mayNotStart',
   likelyDrained: 'mayNotStart',
   wornAndStrained: 'mayNotStart',
-  noCharging: 'checkCharging',
-  alternatorLow: 'checkCharging',
+  flatVoltage: 'mayNotStart',
   alternatorOver: 'checkCharging',
+  alternatorLow: 'checkCharging',
+  chargerOver: 'checkCharging',
+  noCharging: 'checkCharging',
+  chargerOff: 'rechargeSoon',
   lowCharge: 'rechargeSoon',
   draining: 'rechargeSoon',
   noSensor: 'noRecentReading',
   neverRead: 'noRecentReading',
   stale: 'noRecentReading',
+  partlyCharged: 'ready',
   worn: 'ready',
+  nearEndOfLife: 'ready',
+  ageing: 'ready',
   healthy: 'ready',
 } as const satisfies Record<string, Verdict>;
 
-/** The reason behind a verdict. */
+/** A reason behind a verdict. */
 export type Finding = keyof typeof VERDICT_OF;
-
-/** Whether what was read at `readAt` is too old to vouch for the vehicle. */
-export function isStale(readAt: number, now: number): boolean {
-  return now - readAt >= READING_STALE_MS;
-}
+const FINDINGS = Object.keys(VERDICT_OF) as Finding[];
 
 export function verdictOf(vehicle: Vehicle, now: number): Verdict {
   return VERDICT_OF[findingOf(vehicle, now)];
 }
 
-/** A measured fault stands until a reading clears it. Good news lasts only a week. */
 export function findingOf(vehicle: Vehicle, now: number): Finding {
+  return findingsOf(vehicle, now)[0]!;
+}
+
+/** Worst first. A measured fault stands until a reading clears it; good news lasts only a week. */
+export function findingsOf(vehicle: Vehicle, now: number): Finding[] {
   const reading = currentReading(vehicle.battery);
-  const chargingFault = chargingFaultOf(vehicle.battery);
-  if (!reading) return chargingFault ?? (knownSerialOf(vehicle) ? 'neverRead' : 'noSensor');
-
-  const stale = isStale(reading.takenAt, now);
-  const forecast = stale && !wasLaidUp(vehicle.battery, reading) ? null : forecastOf(vehicle);
-  const worn = reading.healthPct < WEAK_HEALTH_PCT;
-
-  if (reading.socPct < DEEP_DISCHARGE_PCT) return 'deepDischarge';
-  if (forecast?.toDeep && forecast.toDeep.likely < now) return 'likelyDrained';
-  if (worn && isStrained(vehicle, reading)) return 'wornAndStrained';
-  if (chargingFault) return chargingFault;
-  if (reading.socPct < LOW_CHARGE_PCT) return 'lowCharge';
-  if (stale) return 'stale';
-  if (forecast && (forecast.toLow?.earliest ?? 0) - RECHARGE_LEAD_MS <= now) return 'draining';
-  return worn ? 'worn' : 'healthy';
+  const faults = chargingFindings(vehicle);
+  const found = reading
+    ? [
+        chargeFinding(vehicle, reading, now),
+        startFinding(vehicle, reading, faults),
+        wearFinding(vehicle, reading),
+        isStale(reading.takenAt, now) ? 'stale' : null,
+      ]
+    : [knownSerialOf(vehicle) ? 'neverRead' : 'noSensor'];
+  const findings = FINDINGS.filter(
+    (finding) => found.includes(finding) || faults.includes(finding),
+  );
+  return findings.length > 0 ? findings : ['healthy'];
 }
 
-/** One that was in use when last read has probably been driven since, whatever its forecast says. */
-function wasLaidUp({ drain }: BatterySummary, { takenAt }: Reading): boolean {
-  const lastUsedAt = drain.samples.findLast(
-    (sample, place) =>
-      sample.afterCharge || sample.socPct > (drain.samples[place - 1]?.socPct ?? 0),
-  )?.at;
-  return takenAt - Math.max(drain.chargedAt ?? 0, lastUsedAt ?? takenAt) >= LAID_UP_AFTER_MS;
+function chargingFindings(vehicle: Vehicle): Finding[] {
+  const { noChargingAt, lastAlternator } = vehicle.battery;
+  const faults = standingFaultsOf(vehicle).map(({ type, basis }): Finding => {
+    if (basis === 'charger') return 'chargerOver';
+    return type === 'alternatorLow' ? type : 'alternatorOver';
+  });
+  const uncharged = noChargingAt !== null && noChargingAt > (lastAlternator?.at ?? 0);
+  return uncharged && !faults.includes('alternatorLow') ? [...faults, 'noCharging'] : faults;
 }
 
-function isStrained(vehicle: Vehicle, { socPct, tempC }: Reading): boolean {
-  return socPct < LOW_CHARGE_PCT || tempC <= 0 || crankTrendOf(vehicle)?.weaker === true;
+function chargeFinding(
+  vehicle: Vehicle,
+  { socPct, takenAt }: Reading,
+  now: number,
+): Finding | null {
+  const { battery } = vehicle;
+  const plan = parkingPlanAt(battery, now);
+  const stale = isStale(takenAt, now);
+  const drains =
+    activityOf(battery).state !== 'onCharger' && (!stale || plan || wasLaidUp(battery));
+  const forecast = drains ? forecastOf(vehicle) : null;
+
+  if (socPct < DEEP_DISCHARGE_PCT) return 'deepDischarge';
+  const chargerOff = plan?.lookInDays && socPct <= plan.peakPct - CHARGER_OFF_FALL_PCT;
+  const keptUp = plan?.lookInDays && !chargerOff;
+  if (!keptUp && forecast?.toDeep && forecast.toDeep.likely < now) return 'likelyDrained';
+  if (chargerOff) return 'chargerOff';
+  if (socPct < LOW_CHARGE_PCT) return 'lowCharge';
+  if (!keptUp && forecast && (forecast.toLow?.earliest ?? 0) - RECHARGE_LEAD_MS <= now) {
+    return 'draining';
+  }
+  return socPct < WELL_CHARGED_PCT && !stale ? 'partlyCharged' : null;
 }
 
-function chargingFaultOf({
-  lastAlternator,
-  noChargingAt,
-  clearedAt,
-}: BatterySummary): Finding | null {
-  const lastChargedAt =
-    lastAlternator?.status === 'over' ? lastAlternator.at : clearedAt.alternatorLow;
-  if (noChargingAt !== null && noChargingAt > (lastChargedAt ?? 0)) return 'noCharging';
-  if (lastAlternator?.status === 'low') return 'alternatorLow';
-  return lastAlternator?.status === 'over' ? 'alternatorOver' : null;
+/** A flat voltage is news only where neither the charge nor the alternator explains it. */
+function startFinding(vehicle: Vehicle, reading: Reading, faults: Finding[]): Finding | null {
+  const { failedStartAt = -1, flatSince = Infinity } = vehicle.battery;
+  if (failedStartAt >= batteryFittedAt(vehicle.battery)) return 'failedStart';
+  const staysFlat =
+    reading.voltageMv < limitsOf(vehicle).flatMv && reading.takenAt - flatSince >= FAULT_HOLD_MS;
+  const explained = reading.socPct < DEEP_DISCHARGE_PCT || faults.includes('alternatorLow');
+  return staysFlat && !explained ? 'flatVoltage' : null;
+}
+
+function wearFinding(vehicle: Vehicle, reading: Reading): Finding | null {
+  if (reading.healthPct >= WEAK_HEALTH_PCT) {
+    if (needsReplacing(vehicle)) return 'nearEndOfLife';
+    return reading.healthPct < AGEING_HEALTH_PCT ? 'ageing' : null;
+  }
+  const strained =
+    reading.socPct < LOW_CHARGE_PCT ||
+    (temperatureOf(reading) ?? Infinity) <= 0 ||
+    crankTrendOf(vehicle)?.weaker;
+  return strained ? 'wornAndStrained' : 'worn';
 }

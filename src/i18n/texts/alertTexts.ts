@@ -8,20 +8,6 @@ export const alertTexts = defineTexts({
       filter: 'Show',
       open: 'Open',
       all: 'All',
-      title: {
-        lowCharge: 'Low battery charge',
-        deepDischarge: 'Deep discharge',
-        weakBattery: 'Weak battery',
-        alternatorLow: 'Alternator low',
-        alternatorOver: 'Alternator overcharge',
-      },
-      meaning: {
-        lowCharge: 'The battery is less than half full.',
-        deepDischarge: 'The battery is nearly empty, which damages it.',
-        weakBattery: 'The battery has lost most of its strength.',
-        alternatorLow: 'The running engine does not charge the battery enough.',
-        alternatorOver: 'The charging voltage is high enough to harm the battery.',
-      },
       advice: {
         lowCharge: 'Use a charger, or take a long drive.',
         deepDischarge: 'Put it on a charger now.',
@@ -50,6 +36,7 @@ export const alertTexts = defineTexts({
     },
     writeName: {
       'alert.acknowledge': 'acknowledgement',
+      'alert.note': 'note',
     },
   },
   de: {
@@ -58,20 +45,6 @@ export const alertTexts = defineTexts({
       filter: 'Anzeigen',
       open: 'Offen',
       all: 'Alle',
-      title: {
-        lowCharge: 'Niedrige Ladung',
-        deepDischarge: 'Tiefentladung',
-        weakBattery: 'Schwache Batterie',
-        alternatorLow: 'Lichtmaschine zu schwach',
-        alternatorOver: 'Lichtmaschine überlädt',
-      },
-      meaning: {
-        lowCharge: 'Die Batterie ist weniger als halb voll.',
-        deepDischarge: 'Die Batterie ist fast leer, und das schadet ihr.',
-        weakBattery: 'Die Batterie hat den Großteil ihrer Kraft verloren.',
-        alternatorLow: 'Der laufende Motor lädt die Batterie nicht genug.',
-        alternatorOver: 'Die Ladespannung ist so hoch, dass sie der Batterie schadet.',
-      },
       advice: {
         lowCharge: 'Nutze ein Ladegerät oder fahre eine längere Strecke.',
         deepDischarge: 'Schließe jetzt ein Ladegerät an.',
@@ -100,6 +73,7 @@ export const alertTexts = defineTexts({
     },
     writeName: {
       'alert.acknowledge': 'Bestätigung',
+      'alert.note': 'Notiz',
     },
   },
   it: {
@@ -108,20 +82,6 @@ export const alertTexts = defineTexts({
       filter: 'Mostra',
       open: 'Aperti',
       all: 'Tutti',
-      title: {
-        lowCharge: 'Carica bassa',
-        deepDischarge: 'Scarica profonda',
-        weakBattery: 'Batteria debole',
-        alternatorLow: 'Alternatore debole',
-        alternatorOver: 'Alternatore in sovraccarica',
-      },
-      meaning: {
-        lowCharge: 'La batteria è sotto metà carica.',
-        deepDischarge: 'La batteria è quasi scarica, e questo la danneggia.',
-        weakBattery: 'La batteria ha perso gran parte della sua forza.',
-        alternatorLow: 'Il motore acceso non carica abbastanza la batteria.',
-        alternatorOver: 'La tensione di carica è così alta da danneggiare la batteria.',
-      },
       advice: {
         lowCharge: 'Usa un caricabatterie o fai un tragitto lungo.',
         deepDischarge: 'Mettila subito in carica.',
@@ -150,6 +110,7 @@ export const alertTexts = defineTexts({
     },
     writeName: {
       'alert.acknowledge': 'conferma',
+      'alert.note': 'nota',
     },
   },
 });

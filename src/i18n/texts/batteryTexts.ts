@@ -31,8 +31,17 @@ export const batteryTexts = defineTexts({
       needsEngine: 'Shows with the engine on',
       engineRunning: 'With the engine on',
       checking: 'Checking a change…',
-      surfaceCharge:
-        'Probably surface charge or a trickle charger. With the engine running, this voltage would be low.',
+      state: {
+        parked: 'Parked',
+        starting: 'Starting',
+        running: 'Engine running',
+        onCharger: 'On a charger',
+      },
+      engineOff: 'The engine is off',
+      smartAlternator: 'It has a smart alternator',
+      smartAlternatorHint: 'Many newer vehicles pause charging for minutes, to save fuel.',
+      replaceSoon: 'Replace soon',
+      before: (time: string) => `Before ${time}`,
       replaced: 'Battery replaced',
       replacedQuestion: 'Was the battery replaced?',
       replacedEffect:
@@ -56,6 +65,10 @@ export const batteryTexts = defineTexts({
       'alert.closeDip': 'readings',
       'battery.noCharging': 'readings',
       'battery.replace': 'battery replacement',
+      'battery.engineOff': '“The engine is off”',
+      'battery.smartAlternator': 'kind of alternator',
+      'battery.edit': 'battery record',
+      'battery.check': 'battery check',
     },
   },
   de: {
@@ -87,8 +100,18 @@ export const batteryTexts = defineTexts({
       needsEngine: 'Nur bei laufendem Motor',
       engineRunning: 'Bei laufendem Motor',
       checking: 'Änderung wird geprüft…',
-      surfaceCharge:
-        'Wohl Oberflächenladung oder ein Ladegerät. Bei laufendem Motor wäre diese Spannung zu niedrig.',
+      state: {
+        parked: 'Geparkt',
+        starting: 'Startet',
+        running: 'Motor läuft',
+        onCharger: 'Am Ladegerät',
+      },
+      engineOff: 'Der Motor ist aus',
+      smartAlternator: 'Die Lichtmaschine ist intelligent',
+      smartAlternatorHint:
+        'Viele neuere Fahrzeuge setzen das Laden minutenlang aus, um Kraftstoff zu sparen.',
+      replaceSoon: 'Bald ersetzen',
+      before: (time) => `Vor ${time}`,
       replaced: 'Batterie gewechselt',
       replacedQuestion: 'Wurde die Batterie gewechselt?',
       replacedEffect:
@@ -114,6 +137,10 @@ export const batteryTexts = defineTexts({
       'alert.closeDip': 'Messungen',
       'battery.noCharging': 'Messungen',
       'battery.replace': 'Batteriewechsel',
+      'battery.engineOff': '„Der Motor ist aus“',
+      'battery.smartAlternator': 'Art der Lichtmaschine',
+      'battery.edit': 'Batteriedaten',
+      'battery.check': 'Batterietest',
     },
   },
   it: {
@@ -145,8 +172,18 @@ export const batteryTexts = defineTexts({
       needsEngine: 'Solo a motore acceso',
       engineRunning: 'A motore acceso',
       checking: 'Verifica in corso…',
-      surfaceCharge:
-        'Probabile carica superficiale o mantenitore. A motore acceso questa tensione sarebbe bassa.',
+      state: {
+        parked: 'In sosta',
+        starting: 'In avvio',
+        running: 'Motore acceso',
+        onCharger: 'In carica',
+      },
+      engineOff: 'Il motore è spento',
+      smartAlternator: 'Ha un alternatore intelligente',
+      smartAlternatorHint:
+        'Molti veicoli recenti sospendono la ricarica per minuti, per risparmiare carburante.',
+      replaceSoon: 'Da sostituire',
+      before: (time) => `Prima di: ${time}`,
       replaced: 'Batteria sostituita',
       replacedQuestion: 'La batteria è stata sostituita?',
       replacedEffect:
@@ -172,6 +209,10 @@ export const batteryTexts = defineTexts({
       'alert.closeDip': 'letture',
       'battery.noCharging': 'letture',
       'battery.replace': 'cambio della batteria',
+      'battery.engineOff': '«Il motore è spento»',
+      'battery.smartAlternator': 'tipo di alternatore',
+      'battery.edit': 'scheda della batteria',
+      'battery.check': 'test della batteria',
     },
   },
 });

@@ -1,148 +1,148 @@
 import type { Finding } from '../../domain/verdict/verdict';
-import { defineTexts } from '../defineTexts';
+import { english, german, italian } from '../counts';
+import { defineTexts, joinTexts } from '../defineTexts';
+import { adviceTexts } from './adviceTexts';
+import { alertMeaningTexts } from './alertMeaningTexts';
+import { batteryWarningTexts } from './batteryWarningTexts';
+import { parkingTexts } from './parkingTexts';
 
 interface VerdictFacts {
   charge: string;
   health: string;
+  volts: string;
+  months: number;
+  /** Only the voltage says that the engine ran. */
+  guessed: boolean;
   readAgo: string;
   lowOn: string;
   chargeByNow: string | null;
 }
 
-export const verdictTexts = defineTexts({
-  en: {
-    verdict: {
-      title: {
-        ready: 'Ready',
-        rechargeSoon: 'Recharge soon',
-        mayNotStart: 'May not start',
-        checkCharging: 'Have the charging checked',
-        noRecentReading: 'No recent reading',
-      },
-      reason: {
-        deepDischarge: ({ charge }) => `The charge is down to ${charge}.`,
-        likelyDrained: ({ chargeByNow }) =>
-          `If it stayed parked, it is at about ${chargeByNow} by now.`,
-        wornAndStrained: ({ health }) =>
-          `The battery is worn (${health} health) and short of reserve.`,
-        noCharging: () => 'No charging seen after the start.',
-        alternatorLow: () => 'The voltage was too low with the engine running.',
-        alternatorOver: () => 'The voltage was too high with the engine running.',
-        lowCharge: ({ charge }) => `The charge is down to ${charge}.`,
-        draining: ({ lowOn }) => `Left parked, it is half empty around ${lowOn}.`,
-        noSensor: () => 'This vehicle has no sensor yet.',
-        neverRead: () => 'This battery has not been read yet.',
-        stale: ({ readAgo, chargeByNow }) =>
-          `Last read ${readAgo}.${chargeByNow ? ` If it stayed parked, it is at about ${chargeByNow} by now.` : ''}`,
-        worn: ({ health }) => `Charged, but worn: its health is ${health}.`,
-        healthy: () => 'The battery is charged and healthy.',
-      } as Record<Finding, (facts: VerdictFacts) => string>,
-      rechargeBefore: (day: string) => `If it stays parked, recharge before ${day}.`,
-      next: {
-        deepDischarge: 'Put it on a charger before the next trip.',
-        likelyDrained: 'Read it again, and have a charger ready.',
-        wornAndStrained: 'Charge it fully, and have it replaced.',
-        noCharging: 'If the engine was running, have the alternator and its belt checked.',
-        alternatorLow: 'Ask a workshop to test the alternator.',
-        alternatorOver: 'Ask a workshop to test the regulator.',
-        lowCharge: 'Use a charger, or take a long drive.',
-        draining: 'Use a charger, or take a long drive.',
-        noSensor: 'Pair one to see the battery.',
-        neverRead: 'Stand by the vehicle and take a reading.',
-        stale: 'Take a new reading before you rely on it.',
-        worn: 'Plan a replacement before the next cold spell.',
-        healthy: 'Nothing to do.',
-      },
-    },
-  },
-  de: {
-    verdict: {
-      title: {
-        ready: 'Startklar',
-        rechargeSoon: 'Bald nachladen',
-        mayNotStart: 'Startet evtl. nicht',
-        checkCharging: 'Ladesystem prüfen lassen',
-        noRecentReading: 'Ohne neue Messung',
-      },
-      reason: {
-        deepDischarge: ({ charge }) => `Die Ladung ist auf ${charge} gesunken.`,
-        likelyDrained: ({ chargeByNow }) =>
-          `Ohne Fahrt liegt die Ladung jetzt bei etwa ${chargeByNow}.`,
-        wornAndStrained: ({ health }) =>
-          `Die Batterie ist verschlissen (Zustand ${health}) und hat kaum Reserven.`,
-        noCharging: () => 'Nach dem Start wurde kein Laden erkannt.',
-        alternatorLow: () => 'Die Spannung war bei laufendem Motor zu niedrig.',
-        alternatorOver: () => 'Die Spannung war bei laufendem Motor zu hoch.',
-        lowCharge: ({ charge }) => `Die Ladung ist auf ${charge} gesunken.`,
-        draining: ({ lowOn }) => `Ohne Fahrt ist die Batterie um den ${lowOn} halb leer.`,
-        noSensor: () => 'Dieses Fahrzeug hat noch keinen Sensor.',
-        neverRead: () => 'Diese Batterie wurde noch nicht gemessen.',
-        stale: ({ readAgo, chargeByNow }) =>
-          `Zuletzt ${readAgo} gemessen.${chargeByNow ? ` Ohne Fahrt liegt die Ladung jetzt bei etwa ${chargeByNow}.` : ''}`,
-        worn: ({ health }) => `Geladen, aber verschlissen: Der Zustand liegt bei ${health}.`,
-        healthy: () => 'Die Batterie ist geladen und in Ordnung.',
-      },
-      rechargeBefore: (day) => `Bleibt es stehen, lade vor dem ${day} nach.`,
-      next: {
-        deepDischarge: 'Lade sie vor der nächsten Fahrt.',
-        likelyDrained: 'Miss erneut und halte ein Ladegerät bereit.',
-        wornAndStrained: 'Lade sie voll und lass sie ersetzen.',
-        noCharging: 'Falls der Motor lief, lass Lichtmaschine und Riemen prüfen.',
-        alternatorLow: 'Lass die Lichtmaschine in der Werkstatt prüfen.',
-        alternatorOver: 'Lass den Regler in der Werkstatt prüfen.',
-        lowCharge: 'Nutze ein Ladegerät oder fahre eine längere Strecke.',
-        draining: 'Nutze ein Ladegerät oder fahre eine längere Strecke.',
-        noSensor: 'Kopple einen, um die Batterie zu sehen.',
-        neverRead: 'Geh zum Fahrzeug und miss sie.',
-        stale: 'Miss neu, bevor du dich darauf verlässt.',
-        worn: 'Plane den Wechsel vor der nächsten Kälte.',
-        healthy: 'Nichts zu tun.',
+export const verdictTexts = joinTexts(
+  adviceTexts,
+  alertMeaningTexts,
+  batteryWarningTexts,
+  parkingTexts,
+  defineTexts({
+    en: {
+      verdict: {
+        title: {
+          ready: 'Ready',
+          rechargeSoon: 'Recharge soon',
+          mayNotStart: 'May not start',
+          checkCharging: 'Have the charging checked',
+          noRecentReading: 'No recent reading',
+        },
+        reason: {
+          deepDischarge: ({ charge }) => `The charge is down to ${charge}.`,
+          failedStart: () => 'The last start failed: the battery sagged too far.',
+          likelyDrained: ({ chargeByNow }) =>
+            `If it stayed parked, it is at about ${chargeByNow} by now.`,
+          wornAndStrained: ({ health }) =>
+            `The battery is worn (${health} health) and short of reserve.`,
+          flatVoltage: ({ volts }) => `The voltage stays down at ${volts}.`,
+          alternatorOver: ({ guessed }) =>
+            `The voltage was too high ${guessed ? 'for a running engine' : 'with the engine running'}.`,
+          alternatorLow: ({ guessed }) =>
+            `The voltage was too low ${guessed ? 'for a running engine' : 'with the engine running'}.`,
+          chargerOver: () => 'A charger drives the voltage too high.',
+          noCharging: () => 'No charging seen after the start.',
+          chargerOff: ({ charge }) =>
+            `The charger seems to be off: the charge has fallen to ${charge}.`,
+          lowCharge: ({ charge }) => `The charge is down to ${charge}.`,
+          draining: ({ lowOn }) => `Left parked, it is half empty around ${lowOn}.`,
+          noSensor: () => 'This vehicle has no sensor yet.',
+          neverRead: () => 'This battery has not been read yet.',
+          stale: ({ readAgo, chargeByNow }) =>
+            `Last read ${readAgo}.${chargeByNow ? ` If it stayed parked, it is at about ${chargeByNow} by now.` : ''}`,
+          partlyCharged: ({ charge }) => `At ${charge} it should start, with little to spare.`,
+          worn: ({ health }) => `The battery is worn: its health is ${health}.`,
+          nearEndOfLife: ({ months }) =>
+            `The battery has about ${english.counted(months, 'month', 'months')} left.`,
+          ageing: ({ health }) => `The battery is ageing: its health is ${health}.`,
+          healthy: () => 'The battery is charged and healthy.',
+        } as Record<Finding, (facts: VerdictFacts) => string>,
       },
     },
-  },
-  it: {
-    verdict: {
-      title: {
-        ready: 'Pronto',
-        rechargeSoon: 'Ricarica presto',
-        mayNotStart: 'Potrebbe non partire',
-        checkCharging: 'Fai controllare la ricarica',
-        noRecentReading: 'Senza dati recenti',
-      },
-      reason: {
-        deepDischarge: ({ charge }) => `La carica è scesa a ${charge}.`,
-        likelyDrained: ({ chargeByNow }) =>
-          `Se è rimasto fermo, ora la carica è circa ${chargeByNow}.`,
-        wornAndStrained: ({ health }) =>
-          `La batteria è usurata (salute ${health}) e ha poca riserva.`,
-        noCharging: () => 'Nessuna ricarica rilevata dopo l’avvio.',
-        alternatorLow: () => 'A motore acceso la tensione era troppo bassa.',
-        alternatorOver: () => 'A motore acceso la tensione era troppo alta.',
-        lowCharge: ({ charge }) => `La carica è scesa a ${charge}.`,
-        draining: ({ lowOn }) => `Se resta fermo scende a metà carica. Data prevista: ${lowOn}.`,
-        noSensor: () => 'Questo veicolo non ha ancora un sensore.',
-        neverRead: () => 'Questa batteria non è ancora stata letta.',
-        stale: ({ readAgo, chargeByNow }) =>
-          `Ultima lettura ${readAgo}.${chargeByNow ? ` Se è rimasto fermo, ora la carica è circa ${chargeByNow}.` : ''}`,
-        worn: ({ health }) => `Carica, ma usurata: la salute è ${health}.`,
-        healthy: () => 'La batteria è carica e in salute.',
-      },
-      rechargeBefore: (day) => `Se resta fermo, ricarica entro questa data: ${day}.`,
-      next: {
-        deepDischarge: 'Mettila in carica prima del prossimo viaggio.',
-        likelyDrained: 'Fai una nuova lettura e tieni pronto un caricabatterie.',
-        wornAndStrained: 'Caricala del tutto e falla sostituire.',
-        noCharging: 'Se il motore era acceso, fai controllare alternatore e cinghia.',
-        alternatorLow: 'Fai provare l’alternatore in officina.',
-        alternatorOver: 'Fai provare il regolatore in officina.',
-        lowCharge: 'Usa un caricabatterie o fai un tragitto lungo.',
-        draining: 'Usa un caricabatterie o fai un tragitto lungo.',
-        noSensor: 'Associane uno per vedere la batteria.',
-        neverRead: 'Avvicinati al veicolo e fai una lettura.',
-        stale: 'Fai una nuova lettura prima di contarci.',
-        worn: 'Programma il cambio prima del prossimo freddo.',
-        healthy: 'Non serve fare nulla.',
+    de: {
+      verdict: {
+        title: {
+          ready: 'Startklar',
+          rechargeSoon: 'Bald nachladen',
+          mayNotStart: 'Startet evtl. nicht',
+          checkCharging: 'Ladesystem prüfen lassen',
+          noRecentReading: 'Ohne neue Messung',
+        },
+        reason: {
+          deepDischarge: ({ charge }) => `Die Ladung ist auf ${charge} gesunken.`,
+          failedStart: () => 'Der letzte Start schlug fehl: Die Batterie brach zu stark ein.',
+          likelyDrained: ({ chargeByNow }) =>
+            `Ohne Fahrt liegt die Ladung jetzt bei etwa ${chargeByNow}.`,
+          wornAndStrained: ({ health }) =>
+            `Die Batterie ist verschlissen (Zustand ${health}) und hat kaum Reserven.`,
+          flatVoltage: ({ volts }) => `Die Spannung bleibt bei nur ${volts}.`,
+          alternatorOver: ({ guessed }) =>
+            `Die Spannung war ${guessed ? 'für einen laufenden' : 'bei laufendem'} Motor zu hoch.`,
+          alternatorLow: ({ guessed }) =>
+            `Die Spannung war ${guessed ? 'für einen laufenden' : 'bei laufendem'} Motor zu niedrig.`,
+          chargerOver: () => 'Ein Ladegerät treibt die Spannung zu hoch.',
+          noCharging: () => 'Nach dem Start wurde kein Laden erkannt.',
+          chargerOff: ({ charge }) =>
+            `Das Ladegerät scheint aus zu sein: Die Ladung ist auf ${charge} gesunken.`,
+          lowCharge: ({ charge }) => `Die Ladung ist auf ${charge} gesunken.`,
+          draining: ({ lowOn }) => `Ohne Fahrt ist die Batterie um den ${lowOn} halb leer.`,
+          noSensor: () => 'Dieses Fahrzeug hat noch keinen Sensor.',
+          neverRead: () => 'Diese Batterie wurde noch nicht gemessen.',
+          stale: ({ readAgo, chargeByNow }) =>
+            `Zuletzt ${readAgo} gemessen.${chargeByNow ? ` Ohne Fahrt liegt die Ladung jetzt bei etwa ${chargeByNow}.` : ''}`,
+          partlyCharged: ({ charge }) => `Mit ${charge} sollte es starten, aber ohne viel Reserve.`,
+          worn: ({ health }) => `Die Batterie ist verschlissen: Der Zustand liegt bei ${health}.`,
+          nearEndOfLife: ({ months }) =>
+            `Die Batterie hält noch etwa ${german.counted(months, 'Monat', 'Monate')}.`,
+          ageing: ({ health }) => `Die Batterie altert: Der Zustand liegt bei ${health}.`,
+          healthy: () => 'Die Batterie ist geladen und in Ordnung.',
+        },
       },
     },
-  },
-});
+    it: {
+      verdict: {
+        title: {
+          ready: 'Pronto',
+          rechargeSoon: 'Ricarica presto',
+          mayNotStart: 'Potrebbe non partire',
+          checkCharging: 'Fai controllare la ricarica',
+          noRecentReading: 'Senza dati recenti',
+        },
+        reason: {
+          deepDischarge: ({ charge }) => `La carica è scesa a ${charge}.`,
+          failedStart: () => 'L’ultimo avvio è fallito: la batteria ha ceduto troppo.',
+          likelyDrained: ({ chargeByNow }) =>
+            `Se è rimasto fermo, ora la carica è circa ${chargeByNow}.`,
+          wornAndStrained: ({ health }) =>
+            `La batteria è usurata (salute ${health}) e ha poca riserva.`,
+          flatVoltage: ({ volts }) => `La tensione resta a soli ${volts}.`,
+          alternatorOver: ({ guessed }) =>
+            `La tensione era troppo alta ${guessed ? 'per un' : 'a'} motore acceso.`,
+          alternatorLow: ({ guessed }) =>
+            `La tensione era troppo bassa ${guessed ? 'per un' : 'a'} motore acceso.`,
+          chargerOver: () => 'Un caricabatterie alza troppo la tensione.',
+          noCharging: () => 'Nessuna ricarica rilevata dopo l’avvio.',
+          chargerOff: ({ charge }) =>
+            `Il caricabatterie sembra spento: la carica è scesa a ${charge}.`,
+          lowCharge: ({ charge }) => `La carica è scesa a ${charge}.`,
+          draining: ({ lowOn }) => `Se resta fermo scende a metà carica. Data prevista: ${lowOn}.`,
+          noSensor: () => 'Questo veicolo non ha ancora un sensore.',
+          neverRead: () => 'Questa batteria non è ancora stata letta.',
+          stale: ({ readAgo, chargeByNow }) =>
+            `Ultima lettura ${readAgo}.${chargeByNow ? ` Se è rimasto fermo, ora la carica è circa ${chargeByNow}.` : ''}`,
+          partlyCharged: ({ charge }) => `Con ${charge} dovrebbe partire, ma con poca riserva.`,
+          worn: ({ health }) => `La batteria è usurata: la salute è ${health}.`,
+          nearEndOfLife: ({ months }) =>
+            `La batteria durerà ancora circa ${italian.counted(months, 'mese', 'mesi')}.`,
+          ageing: ({ health }) => `La batteria invecchia: la salute è ${health}.`,
+          healthy: () => 'La batteria è carica e in salute.',
+        },
+      },
+    },
+  }),
+);

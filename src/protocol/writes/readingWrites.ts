@@ -1,6 +1,6 @@
 import { LIMITS } from '../../domain/common/limits';
 import { keepReadings } from '../../domain/readings/keepReadings';
-import { readingSchema, type Reading } from '../../domain/records/reading';
+import { judgedReadingSchema, type JudgedReading } from '../../domain/records/reading';
 import { readingColumnsSchema, unpackReadings } from '../../domain/records/readingColumns';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { wasPairedAt } from '../../domain/sensor/pairing';
@@ -21,12 +21,13 @@ export const READING_WRITES = {
   /** The newest values: judged and shown, but not kept in history. */
   'readings.latest': writeRule({
     right: 'takeReadings',
-    data: () => readingSchema,
+    data: () => judgedReadingSchema,
+    needs: ({ signs }) => (signs ? 2 : 1),
     apply: (vehicle, reading, scene) => take(vehicle, [reading], { ...scene, fillSlots: false }),
   }),
 };
 
-export function shiftReadings(readings: Reading[], shiftMs: number): Reading[] {
+export function shiftReadings(readings: JudgedReading[], shiftMs: number): JudgedReading[] {
   if (shiftMs === 0) return readings;
   return readings.map((reading) => ({
     ...reading,
@@ -36,7 +37,7 @@ export function shiftReadings(readings: Reading[], shiftMs: number): Reading[] {
 
 function take(
   vehicle: Vehicle,
-  readings: Reading[],
+  readings: JudgedReading[],
   scene: WriteScene & { fillSlots: boolean },
 ): WriteOutcome {
   const own = shiftReadings(readings, scene.shiftMs).filter(({ takenAt }) =>

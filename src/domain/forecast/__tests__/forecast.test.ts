@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { STORY_START, VehicleStory } from '../../../../test/support/vehicleStory';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../common/time';
 import { crankTrendOf } from '../crankTrend';
+import { withFittedDrain } from '../drainRecord';
 import { forecastOf, parkedDrawOf } from '../forecast';
 
 /** One parked reading every third day. */
@@ -26,9 +27,12 @@ describe('the drain forecast', () => {
     }
   });
 
-  test.each([[[]], [[90]], [[90, 80]], [[90, 90, 89, 90]]])('says nothing on %j', (charges) => {
-    expect(forecastOf(parked(charges).vehicle)).toBeNull();
-  });
+  test.each([[[]], [[90]], [[90, 80]], [[90, 90, 89, 90]], [[90, 79, 88]]])(
+    'says nothing on %j',
+    (charges) => {
+      expect(forecastOf(parked(charges).vehicle)).toBeNull();
+    },
+  );
 
   test('says nothing on many readings of one afternoon', () => {
     const story = new VehicleStory();
@@ -36,6 +40,36 @@ describe('the drain forecast', () => {
       story.read(slot * 5 * MINUTE_MS, { socPct: 90 - Math.floor(slot / 10) });
     }
     expect(rateOf(story)).toBeUndefined();
+  });
+
+  test("takes a daily car's ups and downs for no drain", () => {
+    const story = new VehicleStory({ capacityAh: 70 });
+    [90, 79, 88, 78, 91, 80].forEach((socPct, day) => story.read(day * DAY_MS, { socPct }));
+    expect([forecastOf(story.vehicle), parkedDrawOf(story.vehicle)]).toEqual([null, null]);
+  });
+
+  test.each([
+    ['nights', 1, 10, 12],
+    ['weekends', 7, 60, 2],
+  ])("learns a daily car's drain from its %s", (_, everyDays, hours, perDay) => {
+    const story = new VehicleStory();
+    for (let stay = 0; stay < 5; stay++) {
+      const homeAt = stay * everyDays * DAY_MS;
+      story
+        .read(homeAt, { socPct: 99, alternator: 'ok', voltageMv: 14_200 })
+        .read(homeAt + 3 * HOUR_MS, { socPct: 95 })
+        .read(homeAt + (3 + hours) * HOUR_MS, { socPct: 90 });
+    }
+    expect(rateOf(story)! / perDay).toBeCloseTo(1, 0.5);
+  });
+
+  test('is fitted by the server, and until then by whoever asks, but never by a write', () => {
+    const { vehicle } = parked([94, 88, 82, 76]);
+    expect(vehicle.battery.drain).toMatchObject({ rate: null, fitted: false });
+    expect(withFittedDrain(vehicle).battery.drain).toMatchObject({
+      rate: forecastOf(vehicle)!.rate,
+      fitted: true,
+    });
   });
 
   test('is not spoiled by a drive that nobody saw', () => {
@@ -72,7 +106,7 @@ describe('the cranking trend', () => {
     starts
       .flatMap((start) => [start, start, start])
       .forEach(([millivolts, tempC], day) =>
-        story.read(day * DAY_MS, { crankMinMv: millivolts + day, tempC }),
+        story.start(day * DAY_MS, { crankMinMv: millivolts + day, tempC }),
       );
     return story;
   }
@@ -93,8 +127,14 @@ describe('the cranking trend', () => {
     expect(crankTrendOf(started([9250, -3], [10_500, 25], [9200, -5]).vehicle)?.weaker).toBe(false);
   });
 
+  test('leaves out starts that were only heard of later, whose temperature nobody knows', () => {
+    const story = started([10_900, 15]);
+    for (const day of [5, 6, 7]) story.read(day * DAY_MS, { crankMinMv: 9000 + day, tempC: 15 });
+    expect(crankTrendOf(story.vehicle)).toBeNull();
+  });
+
   test('takes no notice of one odd start', () => {
-    const story = started([10_000, 15], [10_000, 15]).read(9 * DAY_MS, {
+    const story = started([10_000, 15], [10_000, 15]).start(9 * DAY_MS, {
       crankMinMv: 8000,
       tempC: 15,
     });

@@ -49,8 +49,9 @@ test('the forecast moves the verdict between readings', () => {
 test('a camper laid up at 85 % in October may not start in January, and a car in use is only unread', () => {
   const story = new VehicleStory();
   for (const day of [0, 4, 8, 12]) story.read(day * DAY_MS, { socPct: 97 - day });
-  expect([30, 100].map((day) => verdictAt(story, day * DAY_MS))).toEqual([
+  expect([30, 50, 100].map((day) => verdictAt(story, day * DAY_MS))).toEqual([
     'noRecentReading',
+    'rechargeSoon',
     'mayNotStart',
   ]);
   expect(verdictAt(story.read(13 * DAY_MS, { alternator: 'ok' }), 100 * DAY_MS)).toBe(

@@ -1,0 +1,63 @@
+import { SECOND_MS } from '../common/time';
+import { activityOf } from '../readings/activity';
+import { hasSmartAlternator, type BatterySummary } from '../records/battery';
+import type { AlternatorStatus } from '../records/reading';
+import { chargingBand, type VoltageLimits } from '../records/voltageLimits';
+import { isAlternatorFault, statusIn } from './alternator';
+import type { Frame } from './frame';
+import { GLITCH_MS } from './steadyPercent';
+
+/** A sensor that goes by the voltage drops its byte in every dip, and those are over by then. */
+const LONGEST_DIP_MS = 20 * SECOND_MS;
+
+/** A frame, and what was known before it. */
+export interface FrameScene {
+  frame: Frame;
+  at: number;
+  connectedAt: number;
+  battery: BatterySummary;
+  limits: VoltageLimits;
+}
+
+/** The byte came on while the vehicle stood, so even a crank with the last one's value is new. */
+export function engineCameOn({ frame, at, connectedAt, battery }: FrameScene): boolean {
+  const { state, engineAt } = activityOf(battery);
+  if (frame.alternator === 0 || at === connectedAt) return false;
+  if (state === 'running' || state === 'starting') return false;
+  return engineAt < connectedAt || at - engineAt >= LONGEST_DIP_MS;
+}
+
+/** The sensor's byte shows a running engine. The voltage does only while nothing better is known. */
+export function engineRuns(scene: FrameScene, cranksNow: boolean): boolean {
+  const { frame, at, connectedAt, battery, limits } = scene;
+  const { engineKnown, lastAlternator, latest, cranks } = battery;
+  if (frame.alternator !== 0) return true;
+  if (engineKnown?.from === 'sensor' || frame.voltageMv <= limits.runningMv) return false;
+
+  const crankedAt = cranksNow ? at : (cranks.findLast(({ heardLater }) => !heardLater)?.at ?? 0);
+  const sawStart = crankedAt > Math.max(connectedAt, engineKnown?.at ?? 0);
+  if (engineKnown && !sawStart) return false;
+  if (frame.voltageMv >= limits.chargingMinMv || !lastAlternator) return true;
+
+  // Just above 13 V is surface charge, unless it is all that this start has brought.
+  const staysLow = latest?.alternator === 'low' && latest.takenAt >= connectedAt;
+  return staysLow || (sawStart && crankedAt > lastAlternator.at);
+}
+
+/** What one frame says of a running engine's alternator. Unknown where it cannot clear a fault. */
+export function statusWhileRunning(scene: FrameScene, faultIsProven: boolean): AlternatorStatus {
+  const { frame, at, connectedAt, battery, limits } = scene;
+  const status = statusIn(
+    chargingBand(limits, frame, hasSmartAlternator(battery)),
+    frame.voltageMv,
+  );
+  const last = battery.lastAlternator?.status;
+  if (status !== 'ok' || !faultIsProven || !isAlternatorFault(last)) return status;
+
+  // A pause looks like a dead alternator, and an overcharge climbs through the band as it starts.
+  const pauses = frame.voltageMv < limits.chargingMinMv;
+  const { state, since } = activityOf(battery);
+  const runsSince = state === 'running' ? since : at;
+  const climbs = last === 'over' && runsSince > connectedAt && at - runsSince < GLITCH_MS;
+  return pauses || climbs ? 'unknown' : 'ok';
+}

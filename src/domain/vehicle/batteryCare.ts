@@ -1,0 +1,28 @@
+import { activityOf } from '../readings/activity';
+import { SAME_VISIT_MS } from '../readings/followActivity';
+import { currentReading } from '../records/battery';
+import type { CheckFigures, ParkingChoice } from '../records/batteryCare';
+import type { Vehicle } from '../records/vehicle';
+
+export function planParking(vehicle: Vehicle, choice: ParkingChoice, at: number): Vehicle {
+  const { battery } = vehicle;
+  const drivenSince = activityOf(battery).engineAt > at + SAME_VISIT_MS;
+  if (drivenSince || at < (battery.parking?.from ?? 0)) return vehicle;
+
+  const parking = { ...choice, from: at, peakPct: currentReading(battery)?.socPct ?? 0 };
+  // With a charger on it, a high voltage must not pass for a drive.
+  const onCharger = choice.lookInDays !== null && { engineKnown: { from: 'answer' as const, at } };
+  return { ...vehicle, battery: { ...onCharger, ...battery, parking } };
+}
+
+export function endParking(vehicle: Vehicle, at: number): Vehicle {
+  const { parking, ...battery } = vehicle.battery;
+  return parking && parking.from <= at ? { ...vehicle, battery } : vehicle;
+}
+
+/** Keeps a guided check, and the one before it to compare with. */
+export function saveCheck(vehicle: Vehicle, figures: CheckFigures, at: number): Vehicle {
+  const { battery } = vehicle;
+  const checks = [...(battery.checks ?? []), { ...figures, at }].sort((a, b) => a.at - b.at);
+  return { ...vehicle, battery: { ...battery, checks: checks.slice(-2) } };
+}
