@@ -6,7 +6,12 @@ import type { Vehicle } from '../domain/records/vehicle';
 import { sensorMoved, wasPairedAt } from '../domain/sensor/pairing';
 import { acceptInvite } from '../domain/sharing/invites';
 import { createVehicle } from '../domain/vehicle/changeVehicle';
-import { correctedSpanOf, type ClockView } from './clock';
+import {
+  correctedSpanOf,
+  correctedTimeOf,
+  splitWhereClockMayDiffer,
+  type ClockView,
+} from './clock';
 import { isReadingsWrite, WRITE_RULES, type VehicleWrite } from './write';
 import type { WriteOutcome, WriteRule } from './writes/writeRule';
 
@@ -26,17 +31,34 @@ export function applyWrite(
 ): WriteOutcome {
   const { actor, storedAt = [] } = context;
   const { sensorId } = write;
-  const { from, to: at, shiftMs } = correctedSpanOf(write, context);
   if (!found && write.type === 'vehicle.create') {
-    return { vehicle: createVehicle(write.vehicleId, write.data, actor, at), kept: [] };
+    return {
+      vehicle: createVehicle(write.vehicleId, write.data, actor, correctedTimeOf(write, context)),
+      kept: [],
+    };
   }
 
   const rule: WriteRule<unknown> = WRITE_RULES[write.type];
   // Whoever changes a vehicle has accepted it.
-  const vehicle = acceptInvite(requireRight(actor, rule.right, found), actor);
-  if (!wasPairedAt(vehicle, sensorId, from)) throw sensorMoved();
-  const outcome = rule.apply(vehicle, write.data, { actor, at, shiftMs, sensorId, storedAt });
-  return 'kept' in outcome ? outcome : { vehicle: outcome, kept: [] };
+  const accepted = acceptInvite(requireRight(actor, rule.right, found), actor);
+  return splitWhereClockMayDiffer(write, context).reduce<WriteOutcome>(
+    ({ vehicle, kept }, part, place) => {
+      const { from, to: at, shiftMs } = correctedSpanOf(part, context);
+      if (place === 0 && !wasPairedAt(accepted, sensorId, from)) throw sensorMoved();
+      const scene = {
+        actor,
+        at,
+        shiftMs,
+        sensorId,
+        storedAt: storedAt.concat(kept.map(({ takenAt }) => takenAt)),
+      };
+      const outcome = rule.apply(vehicle!, part.data, scene);
+      return 'kept' in outcome
+        ? { ...outcome, kept: kept.concat(outcome.kept) }
+        : { vehicle: outcome, kept };
+    },
+    { vehicle: accepted, kept: [] },
+  );
 }
 
 /** The stretch of history whose times `storedAt` must hold for this write, if any. */
@@ -46,6 +68,10 @@ export function historyOverlapOf(
   clock: ClockView,
 ): TimeSpan | null {
   if (!isReadingsWrite(write)) return null;
-  const { from, to } = correctedSpanOf(write, clock);
-  return overlapWithHistory(vehicle, from, to);
+  const spans = splitWhereClockMayDiffer(write, clock).map((part) => correctedSpanOf(part, clock));
+  return overlapWithHistory(
+    vehicle,
+    Math.min(...spans.map(({ from }) => from)),
+    Math.max(...spans.map(({ to }) => to)),
+  );
 }

@@ -1,6 +1,9 @@
 import { CLOCK_TOLERANCE_MS, MINUTE_MS, type TimeSpan } from '../domain/common/time';
-import { lastTakenAt } from '../domain/records/readingColumns';
-import type { Write } from './write';
+import { lastTakenAt, packReadings, unpackReadings } from '../domain/records/readingColumns';
+import type { VehicleWrite, Write } from './write';
+
+/** One connection saves a reading every five minutes. */
+const SHORTEST_PAUSE_MS = 10 * MINUTE_MS;
 
 /** What to add to a phone's times. Whole minutes, so that time in transit does not count. */
 export function clockSkewOf(sentAt: string | undefined, receivedAt: number): number {
@@ -41,6 +44,23 @@ function skewAt(madeAt: number, { clock: before }: Write, { now, skewMs }: Clock
   return (
     possible.find((skew) => Math.abs(skew - seen) <= CLOCK_TOLERANCE_MS) ?? Math.max(...possible)
   );
+}
+
+/**
+ * A batch of readings can span days. If the clock was set meanwhile, that happened in one of its
+ * pauses, so each stretch between them is corrected as a write of its own.
+ */
+export function splitWhereClockMayDiffer(write: VehicleWrite, clock: ClockView): VehicleWrite[] {
+  const wasSet = write.clock !== undefined && write.clock.skewMs !== clock.skewMs;
+  if (write.type !== 'readings.add' || !wasSet) return [write];
+  const readings = unpackReadings(write.data);
+  const starts = write.data.stepMs.flatMap((step, row) =>
+    row === 0 || step >= SHORTEST_PAUSE_MS ? row : [],
+  );
+  return starts.map((start, place) => ({
+    ...write,
+    data: packReadings(readings.slice(start, starts[place + 1])),
+  }));
 }
 
 function spanOf({ type, data, updatedAt }: Write): TimeSpan {

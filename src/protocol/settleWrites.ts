@@ -2,7 +2,7 @@ import { editProfile } from '../domain/account/changeProfile';
 import { LIMITS } from '../domain/common/limits';
 import { parseOrRefuse, Refusal, statusOfRefusal } from '../domain/common/refusal';
 import { HOUR_MS } from '../domain/common/time';
-import type { Profile } from '../domain/records/profile';
+import type { Actor, Profile } from '../domain/records/profile';
 import type { Reading } from '../domain/records/reading';
 import type { Vehicle } from '../domain/records/vehicle';
 import { withManager, type Manager } from '../domain/sharing/managers';
@@ -13,7 +13,9 @@ import { writeSchema, type Write } from './write';
 
 /** What a request's writes are settled against. Settling updates it in place. */
 export interface Ledger {
-  profile: Profile;
+  actor: Actor;
+  /** Needed only if a write edits it. */
+  profile?: Profile;
   /** Null for one that was deleted, whose id is never used again. */
   vehicles: Map<string, Vehicle | null>;
   ownedCount: number;
@@ -74,7 +76,7 @@ function attempt(write: Write, ledger: Ledger, clock: ClockView): WriteResult {
 
 function enter(write: Write, ledger: Ledger, clock: ClockView): void {
   if (write.type === 'profile.edit') {
-    ledger.profile = editProfile(ledger.profile, write.data, correctedTimeOf(write, clock));
+    ledger.profile = editProfile(ledger.profile!, write.data, correctedTimeOf(write, clock));
     return;
   }
 
@@ -87,7 +89,7 @@ function enter(write: Write, ledger: Ledger, clock: ClockView): void {
   const storedAt = overlap ? stored.filter((at) => at >= overlap.from && at < overlap.to) : [];
   const { vehicle, kept } = applyWrite(found ?? null, write, {
     ...clock,
-    actor: ledger.profile,
+    actor: ledger.profile ?? ledger.actor,
     storedAt,
   });
 

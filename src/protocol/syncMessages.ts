@@ -6,7 +6,7 @@ import { DAY_MS } from '../domain/common/time';
 import { invitationSchema } from '../domain/records/member';
 import { profileSchema } from '../domain/records/profile';
 import { readingColumnsSchema } from '../domain/records/readingColumns';
-import { vehicleSchema } from '../domain/records/vehicle';
+import { sentVehicleSchema } from './vehicleParts';
 import { PROTOCOL } from './versions';
 import { protocolNeededBy, type Write } from './write';
 
@@ -15,13 +15,13 @@ export const HISTORY_WINDOW_MS = 91 * DAY_MS;
 
 export const PAGE_SCALE = { min: 1 / 16, max: 4 } as const;
 
-export type PageSizes = Record<'uploadChars' | 'vehicles' | 'ids' | 'readings', number>;
+export type PageSizes = Record<'uploadChars' | 'vehicleBytes' | 'ids' | 'readings', number>;
 
 /** What one request and its reply carry. At scale 1, 100 kbit/s brings either within the timeout. */
 export function pageSizes(scale: number): PageSizes {
   return {
     uploadChars: Math.ceil(64_000 * scale),
-    vehicles: Math.ceil(125 * scale),
+    vehicleBytes: Math.ceil(160_000 * scale),
     ids: Math.ceil(1000 * scale),
     readings: Math.ceil(10_000 * scale),
   };
@@ -38,6 +38,8 @@ const uncheckedWrite = z.looseObject({ id: z.string().max(64) });
 
 export const syncRequestSchema = z.object({
   cursor: z.string().nullish(),
+  /** The phone holds every vehicle up to the cursor, so lists that have not changed can be left out. */
+  omitUnchanged: z.boolean().optional(),
   sentAt: isoInstantSchema.optional(),
   pageScale: z.number().min(PAGE_SCALE.min).max(PAGE_SCALE.max).default(1),
   writes: z.array(uncheckedWrite).max(LIMITS.writesPerRequest).default([]),
@@ -103,6 +105,11 @@ export type RemainingVehicles = z.infer<typeof remainingSchema>;
 export const syncReplySchema = z.object({
   protocol: z.number().default(1),
   cursor: z.string(),
+  /**
+   * Given beside a long cursor, for a request with nothing else in it. A reply that returns it as its
+   * `cursor` holds nothing, and `more` says whether to ask again with the long one.
+   */
+  shortCursor: z.string().optional(),
   /** More changed vehicles wait behind this cursor. */
   more: z.boolean(),
   /** Changes when a backup is restored, after which history versions mean something else. */
@@ -112,7 +119,7 @@ export const syncReplySchema = z.object({
   clockSkewMs: z.number(),
   results: z.array(writeResultSchema),
   /** The changed vehicles, and every visible one that `results` names. */
-  vehicles: z.array(vehicleSchema),
+  vehicles: z.array(sentVehicleSchema),
   /** Sent, in pages, after the account may have lost a vehicle, or with no valid cursor. */
   remaining: remainingSchema.optional(),
   /** Sent whenever they may have changed. They also count the pending vehicles that are not listed. */
@@ -144,7 +151,7 @@ export function readSyncReply(body: unknown): SyncReply {
   }
   return {
     ...envelope,
-    vehicles: vehicles.flatMap((vehicle) => read(vehicleSchema, vehicle) ?? []),
+    vehicles: vehicles.flatMap((vehicle) => read(sentVehicleSchema, vehicle) ?? []),
     profile: profile && read(profileSchema, profile),
     unreadableIds,
   };

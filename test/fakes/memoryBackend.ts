@@ -151,6 +151,7 @@ export class MemoryBackend {
   private ledgerOf({ profile, receipts }: MemoryAccount): Ledger {
     return {
       profile,
+      actor: profile,
       receipts,
       managers: this.teams.managers.filter(({ ownerId }) => ownerId === profile.id),
       vehicles: new Map(this.vehicles),
@@ -162,7 +163,10 @@ export class MemoryBackend {
     };
   }
 
-  private close(account: MemoryAccount, { profile, vehicles, kept }: Ledger): void {
+  private close(
+    account: MemoryAccount,
+    { profile = account.profile, vehicles, kept }: Ledger,
+  ): void {
     if (profile !== account.profile) {
       Object.assign(account, { profile, profileChangedAt: ++this.changes });
     }

@@ -3,6 +3,7 @@ import { Refusal } from '../../../src/domain/common/refusal';
 import type { Invitation } from '../../../src/domain/records/member';
 import type { Manager } from '../../../src/domain/sharing/managers';
 import { rowsOf, type Queryable } from '../database/pool';
+import { logRemovedManager } from '../removals/removalLog';
 
 export function loadManagers(db: Queryable, ownerId: string): Promise<Manager[]> {
   return rowsOf(
@@ -39,10 +40,12 @@ export async function noteAcceptedManagers(
 
 /** Without an owner, from every fleet. */
 export async function dropManager(db: Queryable, email: string, ownerId?: string): Promise<void> {
-  await rowsOf(db, 'delete from managers where email = $1 and owner_id = coalesce($2, owner_id)', [
-    email,
-    ownerId,
-  ]);
+  const dropped = await rowsOf<{ id: string }>(
+    db,
+    'delete from managers where email = $1 and owner_id = coalesce($2, owner_id) returning owner_id as id',
+    [email, ownerId],
+  );
+  for (const { id } of dropped) await logRemovedManager(db, id, email);
 }
 
 /**

@@ -1,8 +1,17 @@
 import { MAX as LAST_ID } from 'uuid';
 import type { Actor } from '../../../src/domain/records/profile';
+import type { Vehicle } from '../../../src/domain/records/vehicle';
+import {
+  VEHICLE_PARTS,
+  type SentVehicle,
+  type VehiclePart,
+} from '../../../src/protocol/vehicleParts';
 import { rowsOf, type Queryable } from '../database/pool';
+import type { PartStamps } from '../vehicles/loadVehicles';
 import type { Cursor, OwnerPosition } from './cursor';
 import type { OwnerHead } from './syncHead';
+
+const SMALLEST_VEHICLE_BYTES = 800;
 
 interface ChangedPage {
   ids: string[];
@@ -16,7 +25,7 @@ export async function findChangedVehicles(
   actor: Actor,
   owners: readonly OwnerHead[],
   from: Cursor['owners'],
-  pageSize: number,
+  { roomBytes, sentIds }: { roomBytes: number; sentIds: ReadonlySet<string> },
 ): Promise<ChangedPage> {
   const page: ChangedPage = { ids: [], positions: {}, more: false };
   for (const { id: ownerId, stamp, losses } of owners) {
@@ -27,20 +36,50 @@ export async function findChangedVehicles(
       continue;
     }
 
-    const room = pageSize - page.ids.length;
-    const rows = await rowsOf<{ stamp: number; id: string }>(
+    const most = sentIds.size + Math.ceil(Math.max(0, roomBytes) / SMALLEST_VEHICLE_BYTES);
+    const rows = await rowsOf<{ stamp: number; id: string; bytes: number }>(
       db,
-      `select stamp, id from vehicles where owner_id = $1 and (stamp, id) > ($2, $3)
-         and ($1 = $4 or id in (select vehicle_id from invites where email = $5 and owner_id = $1 and listed))
+      `select stamp, id, bytes from vehicles
+       where owner_id = $1 and (stamp, id) > ($2, $3)
+         and ($1 = $4 or exists (select from invites where vehicle_id = vehicles.id and email = $5 and listed))
        order by stamp, id limit $6`,
-      [ownerId, start.stamp, start.afterId ?? LAST_ID, actor.id, actor.email, room + 1],
+      [ownerId, start.stamp, start.afterId ?? LAST_ID, actor.id, actor.email, most + 1],
     );
-    const taken = rows.slice(0, room);
-    const last = taken.at(-1);
-    const reached = last ? { stamp: last.stamp, afterId: last.id, losses } : start;
-    page.ids.push(...taken.map(({ id }) => id));
-    page.more = rows.length > room;
-    page.positions[ownerId] = page.more ? reached : { stamp, losses };
+    page.positions[ownerId] = start;
+    for (const [place, row] of rows.entries()) {
+      const isNews = !sentIds.has(row.id);
+      page.more = (isNews && roomBytes <= 0) || place === most;
+      if (page.more) break;
+      if (isNews) {
+        roomBytes -= row.bytes;
+        page.ids.push(row.id);
+      }
+      page.positions[ownerId] = {
+        stamp: row.stamp,
+        afterId: row.id,
+        wholeAt: wholeAt(start),
+        losses,
+      };
+    }
+    if (!page.more) page.positions[ownerId] = { stamp, losses };
   }
   return page;
+}
+
+function wholeAt(position: OwnerPosition | undefined): number {
+  return (position?.afterId ? position.wholeAt : position?.stamp) ?? 0;
+}
+
+/** Whoever's place among its people changed may not hold the vehicle at all, and gets all of it. */
+export function withoutUnchangedParts(
+  vehicle: Vehicle,
+  stamps: PartStamps,
+  position: OwnerPosition | undefined,
+): SentVehicle {
+  const heldAt = wholeAt(position);
+  if (stamps.people > heldAt) return vehicle;
+  const unchanged = Object.entries(VEHICLE_PARTS).flatMap(([part, lists]) =>
+    stamps[part as VehiclePart] > heldAt ? [] : lists,
+  );
+  return { ...vehicle, ...Object.fromEntries(unchanged.map((list) => [list, undefined])) };
 }

@@ -1,8 +1,15 @@
+import { hash } from 'node:crypto';
 import { z } from 'zod';
 import { idSchema } from '../../../src/domain/common/fields';
 
 /** How far a phone has come through one owner's vehicles, in the order of (stamp, id). */
-const positionSchema = z.object({ stamp: z.int(), afterId: idSchema.optional(), losses: z.int() });
+const positionSchema = z.object({
+  stamp: z.int(),
+  afterId: idSchema.optional(),
+  /** With `afterId`: the last stamp at which the phone had them all. */
+  wholeAt: z.int().optional(),
+  losses: z.int(),
+});
 export type OwnerPosition = z.infer<typeof positionSchema>;
 
 const cursorSchema = z.object({
@@ -29,3 +36,10 @@ export function decodeCursor(text: string | null | undefined, scope: string): Cu
     return null;
   }
 }
+
+/** A cursor grows with each owner whose vehicles the account sees. Its digest does not. */
+export function shortened(encoded: string): string {
+  return `=${hash('sha256', encoded, 'base64url').slice(0, 22)}`;
+}
+
+export const isShortened = (text: string | null | undefined): text is string => text?.[0] === '=';

@@ -1,12 +1,8 @@
 import type { Actor } from '../../../src/domain/records/profile';
-import type { ReadingColumns } from '../../../src/domain/records/readingColumns';
 import type { HistoryPage, HistoryRequest } from '../../../src/protocol/syncMessages';
 import { rowsOf, type Queryable } from '../database/pool';
-
-type PageRow = Omit<HistoryPage, 'columns'> &
-  Omit<ReadingColumns, 'stepMs'> & { takenAt: number[] };
-
-const column = (value: string): string => `to_json(coalesce(array_agg(${value}), '{}'))`;
+import { BLOCK_READINGS as BLOCK, decodeReadings, READING_BYTES } from '../readings/packedReadings';
+import { dayOf } from '../readings/readingRepository';
 
 /** Pages for the requests that the account may see, in order, until `budget` readings are spent. */
 export async function loadHistoryPages(
@@ -20,15 +16,15 @@ export async function loadHistoryPages(
     db,
     `select "vehicleId", "fromVersion", history_version as newest,
        case when history_version - "fromVersion" <= $5 then "fromVersion"
-         else (select coalesce(min(version) - 1, history_version) from readings
-               where vehicle_id = v.id and taken_at >= from_ms($4) and version > "fromVersion")
+         else (select greatest("fromVersion", coalesce(min(block * ${BLOCK}), history_version))
+               from reading_blocks
+               where vehicle_id = v.id and last_day >= $4 and block >= "fromVersion" / ${BLOCK})
        end as "skipTo"
-     from rows from (json_to_recordset($1) as ("vehicleId" uuid, "fromVersion" int))
-       with ordinality
+     from rows from (json_to_recordset($1) as ("vehicleId" uuid, "fromVersion" int)) with ordinality
      join vehicles v on v.id = "vehicleId"
      where owner_id = $2 or exists (select from invites where vehicle_id = v.id and email = $3)
      order by ordinality`,
-    [JSON.stringify(requests), actor.id, actor.email, since, budget],
+    [JSON.stringify(requests), actor.id, actor.email, dayOf(since), budget],
   );
 
   // Versions count readings, so a range of versions bounds a page before it is read. `skipTo`
@@ -40,23 +36,20 @@ export async function loadHistoryPages(
     return { ...request, toVersion };
   });
 
-  const rows = await rowsOf<PageRow>(
+  const rows = await rowsOf<Omit<HistoryPage, 'columns'> & { packed: Buffer }>(
     db,
-    `select * from json_to_recordset($1) as page ("vehicleId" uuid, "fromVersion" int, "toVersion" int),
-     lateral (
-       select ${column('to_ms(taken_at)')} as "takenAt", ${column('voltage_mv')} as "voltageMv",
-         ${column('soc_pct')} as "socPct", ${column('health_pct')} as "healthPct",
-         ${column('remaining_months')} as "remainingMonths", ${column('alternator')} as alternator,
-         ${column('temp_c')} as "tempC", ${column('coalesce(crank_min_mv, 0)')} as "crankMinMv"
-       from (
-         select * from readings where vehicle_id = "vehicleId" and taken_at >= from_ms($2)
-           and version > "fromVersion" and version <= "toVersion" order by taken_at
-       ) ordered
-     ) columns`,
-    [JSON.stringify(planned), since],
+    `select *, (
+       select coalesce(string_agg(substr(packed, ("fromVersion" - block * ${BLOCK}) * ${READING_BYTES} + 1,
+         greatest(0, "toVersion" - "fromVersion") * ${READING_BYTES}), ''), '')
+       from reading_blocks
+       where vehicle_id = "vehicleId" and last_day >= $2
+         and block between "fromVersion" / ${BLOCK} and ("toVersion" - 1) / ${BLOCK}
+     ) as packed
+     from json_to_recordset($1) as page ("vehicleId" uuid, "fromVersion" int, "toVersion" int)`,
+    [JSON.stringify(planned), dayOf(since)],
   );
-  return rows.map(({ vehicleId, fromVersion, toVersion, takenAt, ...values }) => {
-    const stepMs = takenAt.map((at, row) => at - (takenAt[row - 1] ?? 0));
-    return { vehicleId, fromVersion, toVersion, columns: { stepMs, ...values } };
-  });
+  return rows.map(({ packed, ...page }) => ({
+    ...page,
+    columns: decodeReadings(packed, since),
+  }));
 }

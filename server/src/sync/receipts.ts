@@ -5,11 +5,15 @@ import { rowsOf, type Queryable } from '../database/pool';
 
 const READING_RECEIPT_LIFE_MS = 7 * DAY_MS;
 
+/** The newest values come many times a minute, and applying them again changes nothing. */
+const needsReceipt = ({ type }: Write): boolean => type !== 'readings.latest';
+
 export async function loadReceipts(
   db: Queryable,
   accountId: string,
   writes: readonly Write[],
 ): Promise<Map<string, WriteResult>> {
+  if (!writes.some(needsReceipt)) return new Map();
   const rows = await rowsOf<{ result: WriteResult }>(
     db,
     `select json_strip_nulls(json_build_object(
@@ -27,11 +31,13 @@ export async function saveReceipts(
   results: ReadonlyMap<string, WriteResult>,
   now: number,
 ): Promise<void> {
-  const rows = writes.map((write) => ({
+  const rows = writes.filter(needsReceipt).map((write) => ({
     ...results.get(write.id),
     expiresAt: isReadingsWrite(write) ? now + READING_RECEIPT_LIFE_MS : null,
   }));
-  await db.query(
+  if (rows.length === 0) return;
+  await rowsOf(
+    db,
     `insert into write_receipts (account_id, write_id, status, reason, message, expires_at)
      select $1, id, status, reason, message, from_ms("expiresAt")
      from json_to_recordset($2)

@@ -10,6 +10,7 @@ import type { Handlers } from '../http/handlers';
 import { loadArchivedAlerts } from '../vehicles/children/alertTable';
 import { loadVehicles } from '../vehicles/loadVehicles';
 import { downloadChanges } from './downloadChanges';
+import { inSomeEpoch } from './syncHead';
 import { uploadWrites } from './uploadWrites';
 
 export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'olderAlerts'> {
@@ -22,7 +23,7 @@ export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'old
         submissions.length > 0
           ? await inTransaction(pool, (db) => uploadWrites(db, actor, submissions, clock))
           : [];
-      const changes = await inSnapshot(pool, (db) => downloadChanges(db, actor, body, clock.now));
+      const changes = await inSomeEpoch(pool, () => downloadChanges(pool, actor, body, clock.now));
       return { ...changes, protocol: PROTOCOL, results, clockSkewMs: clock.skewMs };
     },
 

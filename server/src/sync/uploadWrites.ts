@@ -13,11 +13,11 @@ import { vehicleIdsIn, type Write } from '../../../src/protocol/write';
 import { findProfile, saveProfile } from '../accounts/accountRepository';
 import type { Queryable } from '../database/pool';
 import { announceChanges } from '../mail/announceChanges';
+import { insertReadings, loadStoredTimes } from '../readings/readingRepository';
 import { loadManagers } from '../sharing/teamRepository';
 import { checkOutVehicles } from '../vehicles/checkOutVehicles';
 import { countOwnedVehicles, deletedAmong, vehiclesThatMention } from '../vehicles/findVehicles';
-import { insertReadings, loadStoredTimes } from '../vehicles/readingRepository';
-import { restampFleet } from '../vehicles/saveVehicles';
+import { restampPeople } from '../vehicles/saveVehicles';
 import { loadReceipts, saveReceipts } from './receipts';
 
 /** Applies a request's writes and records their results, all in the caller's transaction. */
@@ -29,7 +29,7 @@ export async function uploadWrites(
 ): Promise<WriteResult[]> {
   const writes = validWritesIn(submissions);
   const renames = writes.some(({ type, data }) => type === 'profile.edit' && 'displayName' in data);
-  const showingName = new Set(renames ? await vehiclesThatMention(db, actor) : []);
+  const showingName = renames ? await vehiclesThatMention(db, actor) : [];
   const checkedOut = await checkOutVehicles(
     db,
     [...vehicleIdsIn(writes), ...showingName],
@@ -42,14 +42,17 @@ export async function uploadWrites(
 
   const entries = [...ledger.vehicles];
   const revisions = await checkedOut.save(
-    // A copy counts as a change, which sends the new name to the vehicle's other members.
-    entries.flatMap(([id, vehicle]) =>
-      vehicle && showingName.has(id) ? { ...vehicle } : (vehicle ?? []),
-    ),
+    entries.flatMap(([, vehicle]) => vehicle ?? []),
     entries.flatMap(([id, vehicle]) => (!vehicle && opening.vehicles.get(id) !== null ? id : [])),
   );
-  if (renames) await restampFleet(db, actor.id);
-  if (ledger.profile !== opening.profile) await saveProfile(db, ledger.profile);
+  if (renames) {
+    await restampPeople(
+      db,
+      actor.id,
+      showingName.flatMap((id) => checkedOut.vehicles.get(id) ?? []),
+    );
+  }
+  if (ledger.profile && ledger.profile !== opening.profile) await saveProfile(db, ledger.profile);
   await insertReadings(
     db,
     ledger.kept.filter(({ vehicleId }) => ledger.vehicles.get(vehicleId)),
@@ -76,7 +79,10 @@ async function openLedger(
     return span ? { ...span, vehicleId: write.vehicleId } : [];
   });
   return {
-    profile: (await findProfile(db, actor.email))!,
+    actor,
+    profile: writes.some(({ type }) => type === 'profile.edit')
+      ? await findProfile(db, actor.email)
+      : undefined,
     vehicles: new Map<string, Vehicle | null>([
       ...deletedIds.map((id) => [id, null] as const),
       ...vehicles,

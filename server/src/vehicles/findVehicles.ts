@@ -44,8 +44,14 @@ export function vehiclesThatMention(db: Queryable, actor: Actor): Promise<string
   );
 }
 
+/** An id whose readings are still being erased counts too, or its next owner would inherit them. */
 export function deletedAmong(db: Queryable, ids: readonly string[]): Promise<string[]> {
-  return idsOf(db, 'select id from deleted_vehicles where id = any($1)', [ids]);
+  return idsOf(
+    db,
+    `select id from deleted_vehicles where id = any($1)
+     union select vehicle_id from erasures where vehicle_id = any($1)`,
+    [ids],
+  );
 }
 
 export async function countOwnedVehicles(db: Queryable, ownerId: string): Promise<number> {

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useWording } from '../../hooks/useWording';
+import { overrulingLines, refusalText } from '../../i18n/setbackText';
 import { account, useAccountStore } from '../../store/clientStore';
 import { toastIfFails } from '../../store/toastStore';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
-const MOST_REFUSALS_SHOWN = 5;
+const MOST_LINES = 5;
 
 /** Whatever keeps this phone and the server apart, and the writes that did not get through. */
 export function SyncBanners(): ReactElement {
@@ -14,26 +15,10 @@ export function SyncBanners(): ReactElement {
   const link = useAccountStore((state) => state.link);
   const outdated = useAccountStore((state) => state.outdated);
   const damaged = useAccountStore((state) => state.damaged.length);
-  const refused = useAccountStore(useShallow((state) => state.refused));
+  const setbacks = useAccountStore(useShallow((state) => state.refused));
+  const refused = setbacks.filter((entry) => entry.refused);
+  const overruled = setbacks.filter((entry) => entry.overruled);
 
-  const lines = [
-    ...new Set(
-      refused.map(({ write, vehicleName, refused: reason }) => {
-        const what = [vehicleName, t.writeName[write.type]].filter(Boolean).join(': ');
-        return `${what}${'title' in write.data ? ` “${write.data.title}”` : ''}. ${t.failure[reason!]}`;
-      }),
-    ),
-  ];
-  const hidden = lines.splice(MOST_REFUSALS_SHOWN).length;
-  if (hidden > 0) lines.push(t.common.andMore(hidden));
-
-  const dismiss = (
-    <Button
-      kind="secondary"
-      label={t.common.ok}
-      onPress={() => toastIfFails(account().replica.dismissRefusals(refused))}
-    />
-  );
   return (
     <>
       {(link === 'offline' || link === 'serverError') && (
@@ -45,16 +30,47 @@ export function SyncBanners(): ReactElement {
       {outdated === 'server' && (
         <Banner icon="pending" title={t.update.serverTitle} detail={t.update.server} />
       )}
-      {damaged > 0 && (
-        <Banner tone="critical" title={t.sync.damaged(damaged)} detail={t.sync.damagedHint}>
-          {dismiss}
-        </Banner>
-      )}
-      {lines.length > 0 && (
-        <Banner tone="critical" title={t.sync.refused} detail={lines.join('\n')}>
-          {dismiss}
-        </Banner>
-      )}
+      <LossBanner
+        title={t.sync.damaged(damaged)}
+        lines={damaged > 0 ? [t.sync.damagedHint] : []}
+        onSeen={() => account().replica.dismissDamaged()}
+      />
+      <LossBanner
+        title={t.sync.refused}
+        lines={refused.map((entry) => refusalText(t, entry))}
+        onSeen={() => account().replica.dismissRefusals(refused)}
+      />
+      <LossBanner
+        tone="middling"
+        title={t.sync.overruled}
+        lines={overruled.flatMap((entry) => overrulingLines(t, entry))}
+        onSeen={() => account().replica.dismissRefusals(overruled)}
+      />
     </>
+  );
+}
+
+interface LossBannerProps {
+  title: string;
+  lines: string[];
+  tone?: 'middling' | 'critical';
+  onSeen: () => Promise<void>;
+}
+
+function LossBanner({
+  title,
+  lines,
+  tone = 'critical',
+  onSeen,
+}: LossBannerProps): ReactElement | null {
+  const t = useWording();
+  if (lines.length === 0) return null;
+  const shown = [...new Set(lines)];
+  const hidden = shown.splice(MOST_LINES).length;
+  if (hidden > 0) shown.push(t.common.andMore(hidden));
+  return (
+    <Banner tone={tone} title={title} detail={shown.join('\n')}>
+      <Button kind="secondary" label={t.common.ok} onPress={() => toastIfFails(onSeen())} />
+    </Banner>
   );
 }

@@ -3,6 +3,8 @@ import { createMemoryApi } from '../../../test/fakes/memoryApi';
 import { MemoryStore, memoryTokenStore } from '../../../test/fakes/memoryStore';
 import { HeadlessPhone } from '../../../test/support/headlessPhone';
 import { steadyReadings } from '../../../test/support/samples';
+import { DAY_MS } from '../../domain/common/time';
+import { unpackReadings } from '../../domain/records/readingColumns';
 import { endStoredSession, resumeSession, storeSession } from '../session/storedSession';
 import { StorageFull } from '../storage/accountStorage';
 import { HISTORY_BUDGET_CHARS } from '../storage/historyFiles';
@@ -123,5 +125,45 @@ describe('the session', () => {
 
     expect(await resumeSession({ ...stores, storage: new MemoryStore() })).toBeNull();
     expect(await stores.tokenStore.read()).toBeNull();
+  });
+});
+
+describe('a stored history', () => {
+  async function phoneWithLongHistory() {
+    const phone = await HeadlessPhone.signIn(createMemoryApi());
+    const [vehicleId, readings] = [await phone.addVehicle(), steadyReadings(3000)];
+    await phone.addReadings(vehicleId, readings.slice(0, 2000));
+    await phone.downloadHistory(vehicleId);
+    return { phone, vehicleId, readings };
+  }
+
+  test('is not rewritten for one more reading, and reads whole however it grew', async () => {
+    const { phone, vehicleId, readings } = await phoneWithLongHistory();
+    const writes = vi.spyOn(phone.storage.values, 'set');
+    for (const [from, to] of [
+      [2000, 2001],
+      [2001, 2002],
+      [2002, 2990],
+      [2990, 3000],
+    ]) {
+      await phone.addReadings(vehicleId, readings.slice(from, to));
+      await phone.sync();
+      await phone.account.sync.fillHistory();
+      if (to === 2002) expect(writes.mock.calls.join().length).toBeLessThan(15_000);
+      const { replica } = await phone.relaunch();
+      await replica.watchHistory(vehicleId);
+      expect(unpackReadings(replica.state().histories.get(vehicleId)!.columns)).toEqual(
+        readings.slice(0, to),
+      );
+    }
+  });
+
+  test('takes no page that begins at another version, as after damage', async () => {
+    const { phone, vehicleId } = await usedPhone();
+    await phone.addReadings(vehicleId, steadyReadings(1, Date.now() - DAY_MS));
+    await phone.sync();
+    for (const key of keysOf(phone, '/history/')) phone.storage.values.set(key, '{"cut');
+    await phone.account.sync.fillHistory();
+    expect(await phone.downloadHistory(vehicleId)).toHaveLength(21);
   });
 });

@@ -1,6 +1,8 @@
+import { may } from '../../domain/access/rights';
 import { LIMITS } from '../../domain/common/limits';
 import { HISTORY_SLOT_MS } from '../../domain/readings/keepReadings';
-import { mergeReadings, packReadings, unpackReadings } from '../../domain/records/readingColumns';
+import type { Actor } from '../../domain/records/profile';
+import { packReadings } from '../../domain/records/readingColumns';
 import type { Vehicle } from '../../domain/records/vehicle';
 import {
   HISTORY_WINDOW_MS,
@@ -8,6 +10,7 @@ import {
   type HistoryRequest,
 } from '../../protocol/syncMessages';
 import type { HistoryFile, HistoryFiles } from './historyFiles';
+import { joinColumns } from './joinColumns';
 
 const NO_HISTORY: HistoryFile = { version: 0, columns: packReadings([]) };
 
@@ -44,7 +47,7 @@ export class HistoryCache {
   }
 
   /** What is on screen, then what is stored but behind, then others for as long as they fit. */
-  requestsForAll(vehicles: ReadonlyMap<string, Vehicle>): HistoryRequest[] {
+  requestsForAll(vehicles: ReadonlyMap<string, Vehicle>, profile: Actor): HistoryRequest[] {
     const behind = this.requestsForWatched(vehicles);
     if (this.diskIsFull) return behind;
 
@@ -56,7 +59,7 @@ export class HistoryCache {
       if (historyVersion <= (fromVersion ?? 0) || this.watched.has(vehicleId)) continue;
       if (fromVersion !== undefined) {
         behind.push({ vehicleId, fromVersion });
-      } else if (mostCharsOf(vehicle) <= room) {
+      } else if (mostCharsOf(vehicle) <= room && may(profile, 'readUnasked', vehicle)) {
         room -= mostCharsOf(vehicle);
         missing.push({ vehicleId, fromVersion: 0 });
       }
@@ -65,17 +68,19 @@ export class HistoryCache {
   }
 
   async merge(pages: readonly HistoryPage[], now: number): Promise<void> {
-    for (const { vehicleId, fromVersion, toVersion: version, columns: added } of pages) {
-      const held = this.watched.get(vehicleId) ?? (await this.files.read(vehicleId)) ?? NO_HISTORY;
+    for (const page of pages) {
+      const { vehicleId, fromVersion, toVersion: version, columns } = page;
+      const watched = this.watched.get(vehicleId);
+      const stored = await this.files.addToTail(page);
+      if (stored && !watched) continue;
+      const held = watched ?? (await this.files.read(vehicleId)) ?? NO_HISTORY;
       if (held.version !== fromVersion) continue;
-
-      const recent = unpackReadings(held.columns).filter(
-        ({ takenAt }) => takenAt >= now - HISTORY_WINDOW_MS,
-      );
-      const columns =
-        recent.length > 0 ? packReadings(mergeReadings(recent, unpackReadings(added))) : added;
-      if (this.watched.has(vehicleId)) this.watched.set(vehicleId, { version, columns });
-      await this.files.write(vehicleId, { version, columns }).catch(() => (this.diskIsFull = true));
+      const file = {
+        version,
+        columns: joinColumns(held.columns, columns, now - HISTORY_WINDOW_MS),
+      };
+      if (watched) this.watched.set(vehicleId, file);
+      if (!stored) await this.files.write(vehicleId, file).catch(() => (this.diskIsFull = true));
     }
     await this.files.tidy(this.watched.keys(), now);
   }

@@ -1,14 +1,21 @@
 import { z } from 'zod';
 import { readingColumnsSchema } from '../../domain/records/readingColumns';
+import type { HistoryPage } from '../../protocol/syncMessages';
 import type { AccountStorage } from './accountStorage';
+import { joinColumns } from './joinColumns';
 
 const HISTORY_FOLDER = 'history/';
+/** A long history's newest readings lie beside it, so that one more does not rewrite it all. */
+const TAIL = { suffix: '/tail', fromChars: 20_000, mostReadings: 500 };
 const INDEX_KEY = 'histories';
 
 export const HISTORY_BUDGET_CHARS = 4_000_000;
 
 const historyFileSchema = z.object({ version: z.number(), columns: readingColumnsSchema });
 export type HistoryFile = z.infer<typeof historyFileSchema>;
+
+const tailSchema = historyFileSchema.extend({ fromVersion: z.number() });
+const tailKeyOf = (vehicleId: string): string => HISTORY_FOLDER + vehicleId + TAIL.suffix;
 
 const indexEntrySchema = z.object({ version: z.number(), chars: z.number(), usedAt: z.number() });
 type IndexEntry = z.infer<typeof indexEntrySchema>;
@@ -27,7 +34,7 @@ export class HistoryFiles {
     const index = new Map<string, IndexEntry>();
     const unlisted: string[] = [];
     for (const key of allKeys.filter((candidate) => candidate.startsWith(HISTORY_FOLDER))) {
-      const id = key.slice(HISTORY_FOLDER.length);
+      const id = key.slice(HISTORY_FOLDER.length).replace(TAIL.suffix, '');
       const entry = listed.get(id);
       if (entry) index.set(id, entry);
       else unlisted.push(key);
@@ -53,14 +60,40 @@ export class HistoryFiles {
     const entry = this.index.get(vehicleId);
     if (!entry) return null;
     const file = await this.storage.read(HISTORY_FOLDER + vehicleId, historyFileSchema);
-    if (file) entry.version = file.version;
-    else await this.remove([vehicleId]);
-    return file;
+    if (!file) return this.remove([vehicleId]).then(() => null);
+    const tail = await this.storage.read(tailKeyOf(vehicleId), tailSchema);
+    const whole =
+      tail?.fromVersion === file.version
+        ? { version: tail.version, columns: joinColumns(file.columns, tail.columns) }
+        : file;
+    entry.version = whole.version;
+    return whole;
+  }
+
+  /** False if the page does not go on a tail, and the whole history must be written. */
+  async addToTail({
+    vehicleId,
+    fromVersion,
+    toVersion: version,
+    columns,
+  }: HistoryPage): Promise<boolean> {
+    const entry = this.index.get(vehicleId);
+    if (!entry || entry.chars < TAIL.fromChars) return false;
+    const tail = await this.storage.read(tailKeyOf(vehicleId), tailSchema);
+    const length = columns.stepMs.length + (tail?.columns.stepMs.length ?? 0);
+    if ((tail ?? entry).version !== fromVersion || length > TAIL.mostReadings) return false;
+    const longer = tail
+      ? { ...tail, version, columns: joinColumns(tail.columns, columns) }
+      : { fromVersion, version, columns };
+    const stored = await this.storage.writeIfRoom([[tailKeyOf(vehicleId), longer]]);
+    if (stored) entry.version = version;
+    return stored;
   }
 
   /** Rejects with StorageFull. */
   async write(vehicleId: string, file: HistoryFile): Promise<void> {
     const chars = await this.storage.write([[HISTORY_FOLDER + vehicleId, file]]);
+    if (this.index.has(vehicleId)) await this.storage.remove([tailKeyOf(vehicleId)]);
     const usedAt = this.index.get(vehicleId)?.usedAt ?? 0;
     this.index.set(vehicleId, { version: file.version, chars, usedAt });
   }
@@ -84,7 +117,7 @@ export class HistoryFiles {
   async remove(vehicleIds: readonly string[] = [...this.index.keys()]): Promise<void> {
     const stored = vehicleIds.filter((id) => this.index.has(id));
     if (stored.length === 0) return;
-    await this.storage.remove(stored.map((id) => HISTORY_FOLDER + id));
+    await this.storage.remove(stored.flatMap((id) => [tailKeyOf(id), HISTORY_FOLDER + id]));
     for (const id of stored) this.index.delete(id);
     await this.saveIndex();
   }

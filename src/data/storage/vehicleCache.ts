@@ -1,45 +1,34 @@
 import { z } from 'zod';
-import { invitationSchema } from '../../domain/records/member';
-import { profileSchema, type Profile } from '../../domain/records/profile';
+import type { Profile } from '../../domain/records/profile';
 import { vehicleSchema, type Vehicle } from '../../domain/records/vehicle';
 import type { SyncReply } from '../../protocol/syncMessages';
 import { PROTOCOL } from '../../protocol/versions';
 import type { Write } from '../../protocol/write';
 import type { AccountStorage } from './accountStorage';
+import { StoredPeople } from './storedPeople';
+import { firstPosition, positionAfter, positionSchema, type SyncPosition } from './syncPosition';
 
 const VEHICLE_FOLDER = 'vehicle/';
 const POSITION_KEY = 'position';
 
 const cachedVehicleSchema = z.object({
   vehicle: vehicleSchema,
+  /** A shared vehicle's members and invites, as their numbers in `StoredPeople`. */
+  people: z.array(z.number()).optional(),
   /** Writes that it already holds, in case the app dies before they leave the queue. */
   includes: z.array(z.string()),
 });
 type CachedVehicle = z.infer<typeof cachedVehicleSchema>;
 
-const positionSchema = z.object({
-  cursor: z.string().nullable(),
-  /** Whose vehicles the phone held at this cursor. The cursor tells of no other owner's losses. */
-  ownerIds: z.array(z.string()),
-  epoch: z.string().nullable(),
-  skewMs: z.number(),
-  /** By the server's clock. */
-  syncedAt: z.number().nullable(),
-  hasSynced: z.boolean(),
-  invitations: z.array(invitationSchema).default([]),
-  /** The protocol of the app that had to leave records out. A later one fetches them again. */
-  skippedBy: z.number().optional(),
-  profile: profileSchema,
-});
-type SyncPosition = z.infer<typeof positionSchema>;
-
 /** The server's state as this phone last heard it. */
 export class VehicleCache {
   /** What found no room on disk. The stored cursor stays behind until it does. */
   private readonly unsaved = new Map<string, CachedVehicle>();
+  private someoneMayHaveLeft = false;
 
   private constructor(
     private readonly storage: AccountStorage,
+    private readonly people: StoredPeople,
     readonly vehicles: Map<string, Vehicle>,
     public position: SyncPosition,
   ) {}
@@ -50,41 +39,38 @@ export class VehicleCache {
     profile: Profile,
   ): Promise<{ cache: VehicleCache; includedWriteIds: string[] }> {
     const keys = allKeys.filter((key) => key.startsWith(VEHICLE_FOLDER));
-    const [stored, { sound, damaged }] = await Promise.all([
+    const [stored, people, { sound, damaged }] = await Promise.all([
       storage.read(POSITION_KEY, positionSchema),
+      StoredPeople.load(storage, allKeys),
       // Compiled, since the first screen waits while every vehicle is checked.
       storage.readMany(keys, z.compile(cachedVehicleSchema)),
     ]);
-    const position = stored ?? {
-      cursor: null,
-      ownerIds: [],
-      epoch: null,
-      skewMs: 0,
-      syncedAt: null,
-      hasSynced: false,
-      invitations: [],
-      profile,
-    };
-    if (damaged.length > 0 || (position.skippedBy ?? PROTOCOL) !== PROTOCOL) {
-      // The cursor goes first: without one, the next sync brings every vehicle again.
-      await storage.remove([POSITION_KEY]);
-      await storage.remove(damaged);
-      position.cursor = null;
-      position.skippedBy = undefined;
+    const position = stored ?? firstPosition(profile);
+    const knownOwners = new Set([profile.id, ...position.ownerIds]);
+    const vehicles = new Map<string, Vehicle>();
+    const includedWriteIds: string[] = [];
+    const strays: string[] = [];
+    for (const [key, { vehicle, people: numbers, includes }] of sound) {
+      const lists = numbers && people.peopleOf(numbers);
+      if (lists === null) damaged.push(key);
+      // The app died between a new owner's vehicles and their cursor. They will be sent again.
+      else if (!knownOwners.has(vehicle.ownerId)) strays.push(key);
+      else vehicles.set(vehicle.id, Object.assign(vehicle, lists));
+      includedWriteIds.push(...includes);
     }
 
-    // The app died between a new owner's vehicles and their cursor. They will be sent again.
-    const knownOwners = new Set([profile.id, ...position.ownerIds]);
-    const strays = [...sound].filter(([, { vehicle }]) => !knownOwners.has(vehicle.ownerId));
-    await storage.remove(strays.map(([key]) => key));
-    for (const [key] of strays) sound.delete(key);
+    if (damaged.length > 0 || (position.skipped?.protocol ?? PROTOCOL) !== PROTOCOL) {
+      // The cursor goes first: without one, the next sync brings every vehicle again.
+      Object.assign(position, { cursor: null, skipped: undefined });
+      if (stored) await storage.write([[POSITION_KEY, position]]);
+    }
+    await storage.remove([...damaged, ...strays]);
+    await people.keepOnlyThoseOn(vehicles.values());
+    return { cache: new VehicleCache(storage, people, vehicles, position), includedWriteIds };
+  }
 
-    const entries = [...sound.values()];
-    const vehicles = new Map(entries.map(({ vehicle }) => [vehicle.id, vehicle]));
-    return {
-      cache: new VehicleCache(storage, vehicles, position),
-      includedWriteIds: entries.flatMap(({ includes }) => includes),
-    };
+  asView(): { profile: Profile; vehicles: Map<string, Vehicle> } {
+    return { profile: this.position.profile, vehicles: this.vehicles };
   }
 
   /** The vehicles that a reply to these writes shows the account no longer sees. */
@@ -103,13 +89,24 @@ export class VehicleCache {
     return [...suspects].filter((id) => !seen.has(id));
   }
 
+  /** The vehicles whose history has shrunk, which only a restored database explains. */
+  setBackIn({ vehicles }: SyncReply): string[] {
+    return vehicles.flatMap(({ id, historyVersion }) =>
+      historyVersion < (this.vehicles.get(id)?.historyVersion ?? 0) ? id : [],
+    );
+  }
+
   /** Saves the vehicles before the cursor that vouches for them. */
   async absorb(
     reply: SyncReply,
     { sent, lostIds }: { sent: readonly Write[]; lostIds: readonly string[] },
     makeRoom: () => Promise<void>,
   ): Promise<void> {
-    await this.replace(reply.vehicles, lostIds);
+    // A part of one that the phone never could read is of no use either.
+    const whole = reply.vehicles
+      .map((vehicle) => ({ ...this.vehicles.get(vehicle.id), ...vehicle }))
+      .filter((vehicle): vehicle is Vehicle => vehicle.members !== undefined);
+    await this.replace(whole, lostIds);
     const appliedIds = new Set(
       reply.results.flatMap(({ id, status }) => (status === 200 ? id : [])),
     );
@@ -117,22 +114,11 @@ export class VehicleCache {
       if (appliedIds.has(id)) this.unsaved.get(VEHICLE_FOLDER + vehicleId)?.includes.push(id);
     }
 
-    const { cursor, epoch, clockSkewMs: skewMs, syncedAt, profile = this.position.profile } = reply;
-    const { invitations = this.position.invitations } = reply;
-    const hasSynced = this.position.hasSynced || !reply.more;
-    const ownerIds = [...new Set(Array.from(this.vehicles.values(), ({ ownerId }) => ownerId))];
-    const skippedBy = reply.unreadableIds?.length ? PROTOCOL : this.position.skippedBy;
-    this.position = {
-      cursor,
-      ownerIds,
-      epoch,
-      skewMs,
-      syncedAt,
-      hasSynced,
-      skippedBy,
-      invitations,
-      profile,
-    };
+    const ownerIds = new Set(lostIds.length > 0 ? [] : this.position.ownerIds);
+    for (const { ownerId } of lostIds.length > 0 ? this.vehicles.values() : whole) {
+      ownerIds.add(ownerId);
+    }
+    this.position = positionAfter(this.position, reply, [...ownerIds]);
     if (await this.flush()) return;
     await makeRoom();
     await this.flush();
@@ -155,17 +141,30 @@ export class VehicleCache {
   private async replace(changed: readonly Vehicle[], lostIds: readonly string[]): Promise<void> {
     await this.storage.remove(lostIds.map((id) => VEHICLE_FOLDER + id));
     for (const vehicle of changed) {
-      this.vehicles.set(vehicle.id, vehicle);
-      this.unsaved.set(VEHICLE_FOLDER + vehicle.id, { vehicle, includes: [] });
+      const { id, invites } = vehicle;
+      this.someoneMayHaveLeft ||= (this.vehicles.get(id)?.invites ?? invites) !== invites;
+      const people = invites.length > 0 ? this.people.numbersOf(vehicle) : undefined;
+      this.vehicles.set(id, people ? { ...vehicle, ...this.people.peopleOf(people) } : vehicle);
+      this.unsaved.set(VEHICLE_FOLDER + id, {
+        vehicle: people ? { ...vehicle, members: [], invites: [] } : vehicle,
+        people,
+        includes: [],
+      });
     }
     for (const id of lostIds) {
+      this.someoneMayHaveLeft = true;
       this.vehicles.delete(id);
       this.unsaved.delete(VEHICLE_FOLDER + id);
     }
   }
 
   private async flush(): Promise<boolean> {
-    if (await this.storage.writeIfRoom([...this.unsaved])) this.unsaved.clear();
-    return this.unsaved.size === 0 && this.storage.writeIfRoom([[POSITION_KEY, this.position]]);
+    if (!(await this.people.save()) || !(await this.storage.writeIfRoom([...this.unsaved]))) {
+      return false;
+    }
+    this.unsaved.clear();
+    if (this.someoneMayHaveLeft) await this.people.keepOnlyThoseOn(this.vehicles.values());
+    this.someoneMayHaveLeft = false;
+    return this.storage.writeIfRoom([[POSITION_KEY, this.position]]);
   }
 }

@@ -15,10 +15,8 @@ export function scaleAfterRound(
 ): number {
   const unit = pageSizes(1);
   const readings = reply.history.reduce((sum, { columns }) => sum + columns.stepMs.length, 0);
-  const carried =
-    uploadChars / unit.uploadChars +
-    reply.vehicles.length / unit.vehicles +
-    readings / unit.readings;
+  const fullPages = reply.more && reply.vehicles.length > 0 ? scale : 0;
+  const carried = uploadChars / unit.uploadChars + fullPages + readings / unit.readings;
   const proved = (carried * TARGET_MS) / Math.max(1, tookMs);
   return bounded(tookMs > TARGET_MS ? proved : Math.max(scale, proved));
 }

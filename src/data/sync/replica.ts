@@ -26,11 +26,20 @@ import { AccountStorage, StorageFull } from '../storage/accountStorage';
 import { HistoryCache } from '../storage/historyCache';
 import { HistoryFiles, type HistoryFile } from '../storage/historyFiles';
 import { migrateStorage } from '../storage/migrations';
+import type { QueuedWrite } from '../storage/queuedWrite';
 import { VehicleCache } from '../storage/vehicleCache';
-import { WriteQueue, type QueuedWrite, type Upload } from '../storage/writeQueue';
+import { WriteQueue, type Upload } from '../storage/writeQueue';
 import { PhoneClock } from './phoneClock';
-import { applyToView, copyOfView, putInView, replayOnView, type QueuedView } from './queuedView';
+import {
+  applyToView,
+  copyOfView,
+  deadlineNamedBy,
+  putInView,
+  replayOnView,
+  type QueuedView,
+} from './queuedView';
 import { byPhoneClock, type SensorChange } from './sensorChange';
+import { setbacksOf } from './setbacks';
 import { lastQueuedTimes, timesOfChange } from './writeTime';
 
 export interface ReplicaState {
@@ -52,6 +61,9 @@ export interface ReplicaState {
   hasSynced: boolean;
 }
 
+/** Replies travel compressed, and requests do not. */
+const REPLY_SHRINKS_BY = 2.5;
+
 type Device = Pick<ClientServices, 'storage' | 'now' | 'steadyNow' | 'newId'>;
 
 /** One account's data on this phone: the cache, the queue, and the view that they add up to. */
@@ -70,13 +82,13 @@ export class Replica {
     private readonly queue: WriteQueue,
     private readonly history: HistoryCache,
   ) {
-    const notBefore = [...lastQueuedTimes(this.unsentWrites()).values()].reduce(
+    const notBefore = [...lastQueuedTimes(this.queue.unsentWrites()).values()].reduce(
       (a, b) => Math.max(a, b),
       cache.position.syncedAt ?? 0,
     );
     this.clock = new PhoneClock(device, cache.position, notBefore);
-    this.view = { profile: cache.position.profile, vehicles: cache.vehicles };
-    this.rebuildView(vehicleIdsIn(this.unsentWrites()));
+    this.view = cache.asView();
+    this.rebuildView(vehicleIdsIn(this.queue.unsentWrites()));
   }
 
   static async open(device: Device, profile: Profile): Promise<Replica> {
@@ -88,7 +100,8 @@ export class Replica {
       WriteQueue.load(storage, keys),
       HistoryFiles.load(storage, keys),
     ]);
-    await queue.settle(includedWriteIds.map((id) => ({ id, status: 200 })));
+    const applied = includedWriteIds.map((id) => ({ id, status: 200 }));
+    await queue.settle(setbacksOf(applied, queue.unsentWrites(), cache.asView()));
     return new Replica(device, storage, cache, queue, new HistoryCache(files));
   }
 
@@ -98,8 +111,7 @@ export class Replica {
       histories: new Map(this.history.watchedFiles()),
       historyBehind: this.missingHistory('watched').map(({ vehicleId }) => vehicleId),
       skewMs: this.clock.read().skewMs,
-      unsent: this.queue.unsent(),
-      refused: this.queue.refused(),
+      ...this.queue.lists(),
       damaged: this.queue.damaged,
       outdated: this.outdatedSide(),
       invitations: this.cache.position.invitations,
@@ -174,6 +186,10 @@ export class Replica {
     return this.inTurn(() => this.queue.dismiss(shown));
   }
 
+  dismissDamaged(): Promise<void> {
+    return this.inTurn(() => this.queue.dismissDamaged());
+  }
+
   watchHistory(vehicleId: string): Promise<void> {
     return this.inTurn(() => this.history.watch(vehicleId, this.now()));
   }
@@ -182,17 +198,25 @@ export class Replica {
     return this.inTurn(async () => this.history.unwatch(vehicleId));
   }
 
-  nextUpload(maxChars: number): Promise<Upload & { cursor: string | null }> {
+  nextUpload(
+    maxChars: number,
+  ): Promise<Upload & { cursor: string | null; serverProtocol: number }> {
     return this.whileOpen(() => ({
       cursor: this.cache.position.cursor,
-      ...this.queue.nextUpload(maxChars, this.serverProtocol),
+      serverProtocol: this.serverProtocol,
+      ...this.queue.nextUpload({
+        maxChars,
+        serverProtocol: this.serverProtocol,
+        charsOfNaming: (id) =>
+          JSON.stringify(this.view.vehicles.get(id) ?? '').length / REPLY_SHRINKS_BY,
+      }),
     }));
   }
 
   missingHistory(reach: 'watched' | 'all'): HistoryRequest[] {
     const { vehicles } = this.cache;
     return reach === 'all'
-      ? this.history.requestsForAll(vehicles)
+      ? this.history.requestsForAll(vehicles, this.view.profile)
       : this.history.requestsForWatched(vehicles);
   }
 
@@ -202,13 +226,17 @@ export class Replica {
       const { epoch } = this.cache.position;
       const { skewMs } = this.clock.read();
       const lostIds = this.cache.lostIn(reply, sent);
-      await this.history.forget(reply.epoch === epoch ? lostIds : undefined);
+      await this.history.forget(
+        reply.epoch === epoch ? [...lostIds, ...this.cache.setBackIn(reply)] : undefined,
+      );
       await this.cache.absorb(reply, { sent, lostIds }, () => this.history.giveUpRoom());
       this.clock.noteSync(this.cache.position);
       this.serverProtocol = reply.protocol;
-      await this.queue.settle(reply.results);
+      const queued = this.queue.unsentWrites(new Set(sent.map(({ vehicleId }) => vehicleId)));
+      await this.queue.settle(setbacksOf(reply.results, queued, this.cache.asView()));
 
-      const retimedIds = reply.clockSkewMs === skewMs ? [] : vehicleIdsIn(this.unsentWrites());
+      const retimedIds =
+        reply.clockSkewMs === skewMs ? [] : vehicleIdsIn(this.queue.unsentWrites());
       const staleIds = [...lostIds, ...retimedIds, ...reply.vehicles.map(({ id }) => id)];
       if (staleIds.length + sent.length > 0 || reply.profile) this.rebuildView(staleIds);
       if (reply.history.length > 0) await this.history.merge(reply.history, this.now());
@@ -221,9 +249,11 @@ export class Replica {
   }
 
   private outdatedSide(): ReplicaState['outdated'] {
-    if (this.cache.position.skippedBy !== undefined) return 'app';
+    if (this.cache.position.skipped) return 'app';
     const isTooNew = (write: Write): boolean => protocolNeededBy(write) > this.serverProtocol;
-    return this.serverProtocol < PROTOCOL && this.unsentWrites().some(isTooNew) ? 'server' : null;
+    return this.serverProtocol < PROTOCOL && this.queue.unsentWrites().some(isTooNew)
+      ? 'server'
+      : null;
   }
 
   private whileOpen<Result>(task: () => Promise<Result> | Result): Promise<Result> {
@@ -246,14 +276,17 @@ export class Replica {
   ): Promise<void> {
     const clock = this.clock.read();
     const view = copyOfView(this.view);
-    const queuedTimes = lastQueuedTimes(this.unsentWrites());
+    const queuedTimes = lastQueuedTimes(
+      this.queue.unsentWrites([undefined, ...vehicleIdsIn(changes)]),
+    );
     const entries = changes.map((change) => {
       const times = timesOfChange(change, view, queuedTimes, clock);
       const write = parseWrite({ ...change, ...times, id: this.device.newId() }, clock.now);
       const nameNow = (): string | undefined => view.vehicles.get(write.vehicleId ?? '')?.name;
       const nameBefore = nameNow();
+      const deadlineTitle = deadlineNamedBy(write, view)?.title;
       applyToView(view, write, clock);
-      return { write, vehicleName: nameBefore ?? nameNow() ?? '' };
+      return { write, vehicleName: nameBefore ?? nameNow() ?? '', deadlineTitle };
     });
     await store(entries).catch(async (error: unknown) => {
       if (!(error instanceof StorageFull)) throw error;
@@ -267,14 +300,8 @@ export class Replica {
     const stale = new Set(vehicleIds);
     const view = copyOfView({ ...this.view, profile: this.cache.position.profile });
     for (const id of stale) putInView(view, id, this.cache.vehicles.get(id));
-    const writes = this.unsentWrites().filter(
-      ({ vehicleId }) => !vehicleId || stale.has(vehicleId),
-    );
+    const writes = this.queue.unsentWrites([undefined, ...stale]);
     replayOnView(view, writes, this.clock.read());
     this.view = view;
-  }
-
-  private unsentWrites(): Write[] {
-    return this.queue.unsent().map(({ write }) => write);
   }
 }

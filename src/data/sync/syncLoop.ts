@@ -1,7 +1,7 @@
 import type { EndpointInput, EndpointReply } from '../../protocol/endpoints';
 import type { OnlineChangeName } from '../../protocol/onlineChanges';
 import { pageSizes, splitByProtocol } from '../../protocol/syncMessages';
-import { protocolNeededBy, type Change } from '../../protocol/write';
+import type { Change } from '../../protocol/write';
 import { Unreachable } from '../api/apiClient';
 import type { AccountState } from '../clientContext';
 import { failureOf } from '../failureOf';
@@ -14,6 +14,7 @@ export class SyncLoop {
   private pageScale = 1;
   private waiting: Promise<void> | null = null;
   private closed = false;
+  private shortCursor: string | undefined;
   private readonly turns = oneAtATime();
 
   constructor(private readonly context: Omit<AccountContext, 'sync'>) {}
@@ -74,12 +75,20 @@ export class SyncLoop {
   private async round(reach: 'watched' | 'all'): Promise<boolean> {
     const { api, replica, services } = this.context;
     const { pageScale } = this;
-    const { cursor, writes, chars, more } = await replica.nextUpload(
+    const { cursor, serverProtocol, writes, chars, more } = await replica.nextUpload(
       pageSizes(pageScale).uploadChars,
     );
     const history = replica.missingHistory(reach);
     const sentAt = new Date(services.now()).toISOString();
-    const body = { cursor, sentAt, pageScale, history, ...splitByProtocol(writes) };
+    const short = writes.length + history.length === 0 ? this.shortCursor : undefined;
+    const body = {
+      cursor: short ?? cursor,
+      omitUnchanged: true,
+      sentAt,
+      pageScale,
+      history,
+      ...splitByProtocol(writes),
+    };
 
     const reply = await api('sync', { body }).catch((error: unknown) => {
       if (error instanceof Unreachable && error.timedOut) {
@@ -92,15 +101,17 @@ export class SyncLoop {
     this.pageScale = scaleAfterRound(pageScale, chars, reply, services.now() - Date.parse(sentAt));
     // An older server answers only as far as it understands.
     const answered = writes.slice(0, reply.results.length);
-    await replica.absorb(reply, answered);
+    const isEcho = reply.cursor === short;
+    await replica.absorb(isEcho ? { ...reply, cursor: cursor! } : reply, answered);
+    this.shortCursor = reply.more ? undefined : isEcho ? short : reply.shortCursor;
     this.noteLink('online');
 
     // A server that has less history than the phone believes would be asked for ever.
     const stalled =
       history.length > 0 && reply.history.every((page) => page.toVersion <= page.fromVersion);
-    const passedOver = writes.some((write) => protocolNeededBy(write) > reply.protocol);
+    const otherServer = reply.protocol !== serverProtocol;
     return (
-      more || passedOver || reply.more || (!stalled && replica.missingHistory(reach).length > 0)
+      more || otherServer || reply.more || (!stalled && replica.missingHistory(reach).length > 0)
     );
   }
 

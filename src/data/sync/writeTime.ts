@@ -1,16 +1,13 @@
 import { CLOCK_TOLERANCE_MS } from '../../domain/common/time';
 import type { Change, Write } from '../../protocol/write';
 import type { PhoneTime } from './phoneClock';
-import type { QueuedView } from './queuedView';
-
-const recordOf = ({ type, vehicleId, data }: Change): string =>
-  `${type.split('.')[0]}/${vehicleId}/${'id' in data ? data.id : ''}`;
+import { editedRecordOf, recordKeyOf, type QueuedView } from './queuedView';
 
 /** For each record, the time of its last queued write, by the server's clock. */
 export function lastQueuedTimes(writes: readonly Write[]): Map<string, number> {
   return new Map(
     writes.map((write) => [
-      recordOf(write),
+      recordKeyOf(write),
       Date.parse(write.updatedAt) + (write.clock?.skewMs ?? 0),
     ]),
   );
@@ -26,25 +23,10 @@ export function timesOfChange(
   queuedTimes: ReadonlyMap<string, number>,
   { now, skewMs, syncedAt, jumpedMs }: PhoneTime,
 ): Pick<Write, 'updatedAt' | 'clock'> {
-  const afterSeen = Math.min(lastEditSeen(change, view) + 1, now + CLOCK_TOLERANCE_MS);
-  const at = Math.max(now, afterSeen, queuedTimes.get(recordOf(change)) ?? 0);
+  const { createdAt = 0, editedAt = {} } = editedRecordOf(change, view) ?? {};
+  const lastEditSeen = Math.max(createdAt, ...Object.values(editedAt));
+  const afterSeen = Math.min(lastEditSeen + 1, now + CLOCK_TOLERANCE_MS);
+  const at = Math.max(now, afterSeen, queuedTimes.get(recordKeyOf(change)) ?? 0);
   const updatedAt = new Date(at - skewMs).toISOString();
   return syncedAt === null ? { updatedAt } : { updatedAt, clock: { skewMs, syncedAt, jumpedMs } };
-}
-
-function lastEditSeen(change: Change, { profile, vehicles }: QueuedView): number {
-  const latestOf = (record?: { createdAt: number; editedAt: Record<string, number> }): number =>
-    record ? Math.max(record.createdAt, ...Object.values(record.editedAt)) : 0;
-  switch (change.type) {
-    case 'profile.edit':
-      return latestOf(profile);
-    case 'vehicle.edit':
-      return latestOf(vehicles.get(change.vehicleId));
-    case 'reminder.edit':
-      return latestOf(
-        vehicles.get(change.vehicleId)?.reminders.find(({ id }) => id === change.data.id),
-      );
-    default:
-      return 0;
-  }
 }

@@ -64,6 +64,9 @@ export const generalTexts = defineTexts({
         'The server is older than this app. They stay on this phone, and are sent once it is updated.',
     },
     sync: {
+      overruled: 'A later change on another phone stands',
+      overruledField: (what: string, theirs: string, ours: string) =>
+        `${what}: now “${theirs}”, not your “${ours}”.`,
       damaged: (count: number) =>
         `${english.counted(count, 'change', 'changes')} could not be sent`,
       damagedHint:
@@ -148,6 +151,9 @@ export const generalTexts = defineTexts({
         'Der Server ist älter als diese App. Sie bleiben auf dem Handy und werden nach seinem Update gesendet.',
     },
     sync: {
+      overruled: 'Eine spätere Änderung auf einem anderen Handy gilt',
+      overruledField: (what, theirs, ours) =>
+        `${what}: jetzt „${theirs}“ statt deiner Eingabe „${ours}“.`,
       damaged: (count) =>
         `${german.counted(count, 'Änderung ließ', 'Änderungen ließen')} sich nicht senden`,
       damagedHint:
@@ -230,6 +236,8 @@ export const generalTexts = defineTexts({
         'Il server è più vecchio di questa app. Restano sul telefono e partiranno dopo il suo aggiornamento.',
     },
     sync: {
+      overruled: 'Vale una modifica successiva fatta su un altro telefono',
+      overruledField: (what, theirs, ours) => `${what}: ora “${theirs}”, non il tuo “${ours}”.`,
       damaged: (count) => `Impossibile inviare ${italian.counted(count, 'modifica', 'modifiche')}`,
       damagedHint:
         'La memoria del telefono ha danneggiato ciò che aveva salvato. Controlla le ultime modifiche e ripeti quelle che mancano.',
