@@ -16,7 +16,8 @@ export interface FakeSensor extends NearbySensor {
   recording?: TimedFrame[];
 }
 
-export type FakeRadio = 'ready' | 'notAsked' | Exclude<SensorProblem, 'busy' | 'outOfRange'>;
+export type FakeRadio =
+  'ready' | 'notAsked' | Exclude<SensorProblem, 'busy' | 'outOfRange' | 'scanFailed'>;
 
 /** What is in the air. The link reads it afresh at every step, so it can change at any time. */
 export interface FakeAir {
