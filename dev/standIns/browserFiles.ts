@@ -1,5 +1,11 @@
 import type { FileExchange } from '../../src/services/files/fileExchange';
 
+async function saveAs(download: string, type: string, pieces: BlobPart[]): Promise<void> {
+  const href = URL.createObjectURL(new Blob(pieces, { type }));
+  Object.assign(document.createElement('a'), { href, download }).click();
+  URL.revokeObjectURL(href);
+}
+
 export const browserFiles: FileExchange = {
   pickSpreadsheet: () =>
     new Promise((resolve) => {
@@ -20,10 +26,15 @@ export const browserFiles: FileExchange = {
       input.click();
     }),
 
-  async shareCsv(download, text) {
-    const href = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
-    Object.assign(document.createElement('a'), { href, download }).click();
-    URL.revokeObjectURL(href);
+  shareCsv: (fileName, text) => saveAs(fileName, 'text/csv', [text]),
+
+  startFile(fileName, mediaType) {
+    const pieces: BlobPart[] = [];
+    return {
+      append: (bytes) => void pieces.push(new Uint8Array(bytes)),
+      share: () => saveAs(fileName, mediaType, pieces),
+      discard: () => undefined,
+    };
   },
 
   // A browser keeps no copies.

@@ -1,6 +1,5 @@
 import { rankFleet } from '../domain/fleet/fleetOrder';
 import { fleetCsv, templateCsv } from '../domain/fleetFile/exportFiles';
-import { verdictOf } from '../domain/verdict/verdict';
 import { currentWording, device, useAccountStore } from './clientStore';
 import { currentYear, useClockStore } from './clockStore';
 
@@ -13,7 +12,7 @@ export function exportFleet(): Promise<void> {
   const vehicles = rankFleet(useAccountStore.getState().vehicles.values(), now).map(
     ({ vehicle }) => vehicle,
   );
-  const { verdict } = currentWording();
-  const csv = fleetCsv(vehicles, (vehicle) => verdict.title[verdictOf(vehicle, now)]);
+
+  const csv = fleetCsv(vehicles, currentWording().verdict.title, now);
   return device().files.shareCsv(`cranklight-fleet-${today}.csv`, csv);
 }

@@ -1,3 +1,3 @@
 import type { ApiCases } from './apiCase';
 
-export const reportCases: ApiCases = {};
+export const reportCases: ApiCases = { pages: [['GET /report?readings=all', 'signedIn']] };

@@ -1,9 +1,11 @@
 import { formatISO } from 'date-fns/formatISO';
 import { isOpenAlert } from '../records/alert';
 import { currentReading } from '../records/battery';
-import type { Reading } from '../records/reading';
+import { monthsLeftOf, temperatureOf, type Reading } from '../records/reading';
 import { knownSerialOf, type Vehicle } from '../records/vehicle';
 import { writeCsv } from '../spreadsheet/csvGrid';
+import { verdictOf, type Verdict } from '../verdict/verdict';
+import { alternatorResultOf } from '../verdict/vitals';
 
 const VEHICLE_HEADINGS = [
   'Name',
@@ -17,23 +19,24 @@ const VEHICLE_HEADINGS = [
   'Sensor serial',
 ];
 
-const READING_COLUMNS: Record<string, (reading: Reading) => string | number> = {
+const READING_COLUMNS: Record<string, (reading: Reading) => string | number | null> = {
   'Read at': ({ takenAt }) => formatISO(takenAt),
   'Charge (%)': ({ socPct }) => socPct,
   // Whole millivolts, since a spreadsheet with decimal commas turns 12.6 into a date.
   'Voltage (mV)': ({ voltageMv }) => voltageMv,
   'Health (%)': ({ healthPct }) => healthPct,
-  'Months left': ({ remainingMonths }) => remainingMonths,
-  'Temperature (°C)': ({ tempC }) => tempC,
+  'Months left': monthsLeftOf,
+  'Temperature (°C)': temperatureOf,
 };
 
 const readingCells = (reading: Reading | null): (string | number | null)[] =>
   Object.values(READING_COLUMNS).map((cellOf) => reading && cellOf(reading));
 
-/** Its first columns are the import's, so the file imports back unchanged. */
+/** It imports back unchanged. New columns go last, since people's formulas refer to the others by place. */
 export function fleetCsv(
   vehicles: readonly Vehicle[],
-  verdictText: (vehicle: Vehicle) => string,
+  verdictTexts: Record<Verdict, string>,
+  now: number,
 ): string {
   const rows = vehicles.map((vehicle) => {
     const { name, type, plate, make, model, year, capacityAh, battery, alerts } = vehicle;
@@ -48,15 +51,30 @@ export function fleetCsv(
       capacityAh,
       knownSerialOf(vehicle),
     ];
+    const alternator = alternatorResultOf(vehicle, now);
     const status = [
-      verdictText(vehicle),
+      verdictTexts[verdictOf(vehicle, now)],
       alerts.filter(isOpenAlert).length,
-      battery.lastAlternator?.status ?? 'unknown',
+      alternator.status,
     ];
-    return [...imported, ...status, ...readingCells(currentReading(battery))];
+    return [
+      ...imported,
+      ...status,
+      ...readingCells(currentReading(battery)),
+      alternator.at && formatISO(alternator.at),
+      vehicle.group,
+    ];
   });
   return writeCsv(
-    [...VEHICLE_HEADINGS, 'Verdict', 'Open alerts', 'Alternator', ...Object.keys(READING_COLUMNS)],
+    [
+      ...VEHICLE_HEADINGS,
+      'Verdict',
+      'Open alerts',
+      'Alternator',
+      ...Object.keys(READING_COLUMNS),
+      'Alternator seen at',
+      'Group',
+    ],
     rows,
   );
 }
@@ -71,7 +89,7 @@ export function readingsCsv(readings: readonly Reading[]): string {
 export function templateCsv(currentYear: number): string {
   const example = ['Van 1', 'car', 'AB 123 CD', 'Ford', 'Transit', 2016, 'No', 80, null];
   return writeCsv(
-    [...VEHICLE_HEADINGS, 'Deadline', 'Due date'],
-    [[...example, 'Inspection', `${currentYear + 1}-03-31`]],
+    [...VEHICLE_HEADINGS, 'Deadline', 'Due date', 'Repeat', 'Group'],
+    [[...example, 'Inspection', `${currentYear + 1}-03-31`, 'yearly', 'North depot']],
   );
 }

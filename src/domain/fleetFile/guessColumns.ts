@@ -1,3 +1,4 @@
+import { plusDays } from '../common/calendarDate';
 import { readDates } from '../spreadsheet/dates';
 import { headingKey } from '../spreadsheet/table';
 import { COLUMN_CLUES, mayNameWhatIsDone, namesWhatIsDone } from './columnClues';
@@ -37,12 +38,10 @@ function isRuledOut(
   if (!DATE_COLUMNS.includes(role)) return false;
   const mileages = shareOf(samples, (cell) => /^\d+00$/.test(cell));
   if (namesWhatIsDone(heading) || mileages > 0.5) return true;
-  const past = shareOf(samples, (cell) => {
-    const readings = readDates(cell);
-    return readings.length > 0 && readings.every(({ date }) => date < today);
-  });
-  if (!isHeadingOf(heading, DATE_COLUMNS)) return past > 0.5;
-  return mayNameWhatIsDone(heading) && past === 1;
+  const shareFrom = (day: string): number =>
+    shareOf(samples, (cell) => readDates(cell).some(({ date }) => date >= day));
+  if (!isHeadingOf(heading, DATE_COLUMNS)) return shareFrom(plusDays(today, 1)) < 0.5;
+  return mayNameWhatIsDone(heading) && samples.every(looksLikeDate) && shareFrom(today) === 0;
 }
 
 function evidenceFor(role: FleetColumn, { heading, samples }: SampledColumn): number {

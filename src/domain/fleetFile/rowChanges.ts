@@ -1,8 +1,10 @@
 import equal from 'fast-deep-equal';
 import { daysFromTo } from '../common/calendarDate';
 import { changedFields } from '../common/fieldEdits';
-import { repeatOf } from '../deadlines/repeats';
+import { nextOccurrence, repeatOf } from '../deadlines/repeats';
+import { isSuccessor } from '../deadlines/successors';
 import {
+  isOpenDeadline,
   USUAL_LEAD_DAYS,
   type Deadline,
   type DeadlineEdit,
@@ -43,12 +45,14 @@ export function fieldsChangedBy(
 }
 
 /** A file that is imported again still has the date of a deadline that was done since. */
-function isDoneAlready(date: string, namesakes: readonly Deadline[], open?: Deadline): boolean {
-  return namesakes.some(
-    ({ doneAt, dueDate }) =>
-      doneAt !== null &&
-      (date <= dueDate || (open && daysFromTo(dueDate, date) < daysFromTo(date, open.dueDate))),
-  );
+function isDoneAlready(date: string, namesakes: readonly Deadline[]): boolean {
+  return namesakes.some((deadline) => {
+    const { dueDate, doneAt } = deadline;
+    if (doneAt !== null) return date <= dueDate;
+    // The done one may have left the phone. A date that is nearer to it than to its successor is its own.
+    const next = isSuccessor(deadline) && nextOccurrence(deadline, dueDate);
+    return next && 2 * daysFromTo(date, dueDate) > daysFromTo(dueDate, next.dueDate);
+  });
 }
 
 /** A deadline that the vehicle has under the same title is updated, never doubled. */
@@ -58,9 +62,9 @@ export function deadlineChanges(
   { titleKey, newId }: ChangeSetting,
 ): ImportChange[] {
   const namesakes = reminders.filter((deadline) => titleKey(deadline.title) === titleKey(title));
-  const open = namesakes.filter(({ doneAt }) => doneAt === null);
+  const open = namesakes.filter(isOpenDeadline);
   const held = open.find((deadline) => deadline.dueDate === dueDate) ?? open[0];
-  if (held?.dueDate !== dueDate && isDoneAlready(dueDate, namesakes, held)) return [];
+  if (held?.dueDate !== dueDate && isDoneAlready(dueDate, namesakes)) return [];
 
   if (!held) {
     const usual = {

@@ -1,6 +1,8 @@
 import { english, german, italian } from '../counts';
 import { defineTexts, joinTexts } from '../defineTexts';
 import { fileFaultTexts } from './fileFaultTexts';
+import { reportTexts } from './reportTexts';
+import { workbookTexts } from './workbookTexts';
 
 const previewTexts = defineTexts({
   en: {
@@ -167,4 +169,4 @@ const previewTexts = defineTexts({
   },
 });
 
-export const importTexts = joinTexts(previewTexts, fileFaultTexts);
+export const importTexts = joinTexts(previewTexts, fileFaultTexts, reportTexts, workbookTexts);

@@ -6,7 +6,8 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { LevelBar } from '../../components/ui/LevelBar';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
-import { useStoppableAction } from '../../hooks/useStoppableAction';
+import { useAction } from '../../hooks/useAction';
+import { useStopping } from '../../hooks/useStopping';
 import { useWording } from '../../hooks/useWording';
 import { fileFaultText } from '../../i18n/fileFaultText';
 import type { RouteProps } from '../../navigation/routes';
@@ -23,10 +24,13 @@ export function ImportScreen({ navigation }: RouteProps<'Import'>): ReactElement
   const t = useWording();
   const [file, setFile] = useState<PickedFleetFile | null>(null);
   const [progress, setProgress] = useState<FileProgress | null>(null);
-  const choose = useStoppableAction(async (signal) => {
-    const picked = await pickFleetFile(setProgress, signal).finally(() => setProgress(null));
-    if (picked) setFile(picked);
-  });
+  const { untilStopped, stop } = useStopping();
+  const choose = useAction(() =>
+    untilStopped(async (signal) => {
+      const picked = await pickFleetFile(setProgress, signal).finally(() => setProgress(null));
+      if (picked) setFile(picked);
+    }),
+  );
   const frame = {
     title: t.fleetImport.title,
     subtitle: (progress ?? file)?.name,
@@ -38,7 +42,7 @@ export function ImportScreen({ navigation }: RouteProps<'Import'>): ReactElement
     return (
       <Screen
         {...frame}
-        footer={<Button kind="secondary" label={t.common.cancel} onPress={choose.stop} />}
+        footer={<Button kind="secondary" label={t.common.cancel} onPress={stop} />}
       >
         <ScreenBody>
           <EmptyState

@@ -169,8 +169,10 @@ test("a date that was done since does not pull next year's back, and a new one m
     [{ type: 'reminder.complete', vehicleId: van.id, data: { id: van.reminders[0].id } }],
     [van],
   );
+  const archived = [{ ...done[0], reminders: done[0].reminders.filter(({ doneAt }) => !doneAt) }];
   for (const date of ['2026-05-15', '2027-05-15', '2027-05-31']) {
     expect(await outcomesOf(due(date), done, { language: 'it' })).toEqual(['unchanged']);
+    expect(await outcomesOf(due(date), archived)).toEqual(['unchanged']);
   }
   const [moved] = await previewOf(due('2028-04-30'), done);
   expect(previewRowLines(wordingFor('en'), moved)).toEqual([
