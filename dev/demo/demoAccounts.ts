@@ -11,9 +11,16 @@ interface DemoAccount {
   vehicles: DemoVehicle[];
 }
 
+/** The large fleet's people. The last driver has not accepted yet. */
+export const DEPOT = {
+  owner: 'fleet@cranklight.test',
+  deputy: 'deputy@cranklight.test',
+  drivers: [1, 2, 3, 4, 5, 6].map((number) => `driver${number}@cranklight.test`),
+};
+
 export const DEMO_ACCOUNTS: DemoAccount[] = [
   { email: 'demo@cranklight.test', vehicles: MIXED_FLEET },
-  { email: 'fleet@cranklight.test', vehicles: depotFleet(300, 1) },
+  { email: DEPOT.owner, vehicles: depotFleet(300, 1) },
 ];
 
 /** The same values at every call, so that a simulated sensor goes on where its history ends. */

@@ -29,6 +29,7 @@ export function depotFleet(size: number, seed: number): DemoVehicle[] {
         name: `${label} ${place + 1}`,
         year: random.whole(2008, 2020),
         plate: `DP ${1000 + place} X`,
+        group: place < 0.6 * size ? 'North depot' : 'South depot',
       },
       serial: `CL-${(firstSerial + place).toString(16).toUpperCase()}`,
       story: {

@@ -7,6 +7,7 @@ import { FakeSensorLink } from '../../test/fakes/fakeSensorLink';
 import { URLS } from './addresses';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles } from './browserFiles';
+import { browserPrinter } from './browserPrinter';
 import { browserStorage, browserTokenStore } from './browserStorage';
 import { fakeNotificationCenter, fakePushGateway } from './fakeNotifications';
 import { fakeScheduler } from './fakeScheduler';
@@ -44,6 +45,7 @@ export const browserServices: Services = {
   notifications: fakeNotificationCenter,
   scheduler: fakeScheduler,
   files: browserFiles,
+  printer: browserPrinter,
   DatePicker: BrowserDatePicker,
   openSettings: async () =>
     void usePhoneSystem.setState(({ settingsOpened }) => ({ settingsOpened: settingsOpened + 1 })),

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useAction } from '../../src/hooks/useAction';
 import { wordingFor } from '../../src/i18n/wording';
 import { client, useAccountStore } from '../../src/store/clientStore';
-import { DEMO_ACCOUNTS, sensorsOf } from '../demo/demoAccounts';
+import { DEMO_ACCOUNTS, DEPOT, sensorsOf } from '../demo/demoAccounts';
 import { newestCodeIn } from '../run/receivedMail';
 import { addSensors } from '../standIns/surroundings';
 import { fetchMail } from './MailPanel';
@@ -17,7 +17,8 @@ export function StartPanel({ onSignedIn }: { onSignedIn: () => void }): ReactEle
   });
 
   useEffect(() => {
-    const account = DEMO_ACCOUNTS.find((demo) => demo.email === email);
+    const owner = [DEPOT.deputy, ...DEPOT.drivers].includes(email) ? DEPOT.owner : email;
+    const account = DEMO_ACCOUNTS.find((demo) => demo.email === owner);
     if (account) addSensors(sensorsOf(account));
   }, [email]);
 

@@ -4,6 +4,7 @@ import { createContext, type ClientContext } from './clientContext';
 import { oneAtATime } from './oneAtATime';
 import { Preferences } from './preferences';
 import { Session } from './session/session';
+import { BackgroundChecks } from './watch/backgroundChecks';
 
 /** With no push vendor, this is how an open app hears of other phones' changes. */
 const POLL_EVERY_MS = 20 * SECOND_MS;
@@ -13,6 +14,7 @@ export interface Client<Services extends ClientServices = ClientServices> extend
   services: Services;
   preferences: Preferences;
   session: Session;
+  background: BackgroundChecks;
   /** Opens what the phone has stored, unless it is open. It makes no request, and never rejects. */
   open(): Promise<void>;
   /** Opens, syncs, reads what is near, and polls from then on. */
@@ -67,5 +69,15 @@ export function createClient<Services extends ClientServices>(
     await session.account?.notifier.review();
   }
 
-  return { ...context, services, preferences, session, open, enterForeground, enterBackground };
+  const background = new BackgroundChecks(context, session, open);
+  return {
+    ...context,
+    services,
+    preferences,
+    session,
+    background,
+    open,
+    enterForeground,
+    enterBackground,
+  };
 }

@@ -8,6 +8,7 @@ import { Sensors } from './sensor/sensors';
 import { YardRounds } from './sensor/yardRounds';
 import { Replica } from './sync/replica';
 import { SyncLoop } from './sync/syncLoop';
+import { DepotWatch } from './watch/depotWatch';
 
 /** What every part of a signed-in client works with. */
 export interface AccountContext extends ClientContext {
@@ -23,6 +24,7 @@ export interface OpenAccount extends AccountContext {
   yard: YardRounds;
   phoneProfile: PhoneProfile;
   notifier: Notifier;
+  depotWatch: DepotWatch;
   /** What happens each time that the app comes to the front. */
   refresh(): Promise<void>;
   close(): Promise<void>;
@@ -45,6 +47,8 @@ export async function openAccount(
   const yard = new YardRounds(context, sensors);
   const phoneProfile = new PhoneProfile(context);
   const notifier = new Notifier(context, phoneProfile);
+  const depotWatch = new DepotWatch(context, yard, phoneProfile);
+  await depotWatch.resume();
 
   return {
     ...context,
@@ -53,6 +57,7 @@ export async function openAccount(
     yard,
     phoneProfile,
     notifier,
+    depotWatch,
     async refresh() {
       const synced = sync.now();
       // Reading waits for the link only while the phone does not know its vehicles yet.
@@ -60,6 +65,7 @@ export async function openAccount(
       await Promise.all([synced.then(() => phoneProfile.describe()), yard.readNearbyQuietly()]);
     },
     async close() {
+      depotWatch.close();
       sync.close();
       live.stop();
       yard.close();

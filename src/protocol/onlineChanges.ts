@@ -28,14 +28,21 @@ export type OnlineChangeName =
 interface OnlineScene extends Authorship {
   /** At least those that the change can touch. */
   vehicles: ReadonlyMap<string, Vehicle>;
+  /** The sensor that is being paired was last on another vehicle, which only the server knows. */
+  usedElsewhere?: boolean;
 }
 
 const ONLINE_CHANGES: {
   [Name in OnlineChangeName]: (input: EndpointInput<Name>, scene: OnlineScene) => Vehicle[];
 } = {
-  pairSensor({ body }, { vehicles, actor, at }) {
+  pairSensor({ body }, { vehicles, usedElsewhere, actor, at }) {
     const holder = [...vehicles.values()].find(({ sensor }) => sensor?.id === body.serial);
-    return pairSensor({ target: vehicles.get(body.vehicleId), holder }, body, actor, at);
+    return pairSensor(
+      { target: vehicles.get(body.vehicleId), holder, usedElsewhere },
+      body,
+      actor,
+      at,
+    );
   },
   unpairSensor: ({ params }, { vehicles, actor, at }) => [
     unpairSensor(vehicles.get(params.id), actor, at),

@@ -1,7 +1,9 @@
+import { may } from '../domain/access/rights';
 import { editProfile } from '../domain/account/changeProfile';
 import { LIMITS } from '../domain/common/limits';
 import { parseOrRefuse, Refusal, statusOfRefusal } from '../domain/common/refusal';
 import { HOUR_MS } from '../domain/common/time';
+import { withFittedDrain } from '../domain/forecast/drainRecord';
 import type { Actor, Profile } from '../domain/records/profile';
 import type { Reading } from '../domain/records/reading';
 import type { Vehicle } from '../domain/records/vehicle';
@@ -56,13 +58,20 @@ export function settleWrites(
   ledger: Ledger,
   clock: ClockView,
 ): WriteResult[] {
-  return submissions.map((submission) => {
+  const results = submissions.map((submission) => {
     if ('refused' in submission) return submission.refused;
     const { write } = submission;
     const result = ledger.receipts.get(write.id) ?? attempt(write, ledger, clock);
     ledger.receipts.set(write.id, result);
     return { ...result, id: submission.id };
   });
+  // Once for all of a request's readings, so that no phone has to.
+  for (const [id, vehicle] of ledger.vehicles) {
+    if (vehicle && may(ledger.actor, 'see', vehicle)) {
+      ledger.vehicles.set(id, withFittedDrain(vehicle));
+    }
+  }
+  return results;
 }
 
 function attempt(write: Write, ledger: Ledger, clock: ClockView): WriteResult {

@@ -9,6 +9,7 @@ import { deviceLocales } from './locale/deviceLocales';
 import { deviceNetwork } from './network/deviceNetwork';
 import { createDeviceNotifications } from './notifications/deviceNotifications';
 import { devicePushGateway } from './notifications/devicePushGateway';
+import { devicePrinter } from './printer/devicePrinter';
 import { createBleSensorLink } from './sensor/bleSensorLink';
 import type { Services } from './services';
 import { secureTokenStore } from './token/secureTokenStore';
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string): Services {
     notifications: createDeviceNotifications(),
     scheduler: deviceScheduler,
     files: deviceFiles,
+    printer: devicePrinter,
     DatePicker: DeviceDatePicker,
     openSettings,
     locales: deviceLocales,

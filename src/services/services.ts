@@ -5,6 +5,7 @@ import type { FileExchange } from './files/fileExchange';
 import type { Network } from './network/network';
 import type { NotificationCenter } from './notifications/notificationCenter';
 import type { PushGateway } from './notifications/pushGateway';
+import type { Printer } from './printer/printer';
 import type { SensorLink } from './sensor/sensorLink';
 import type { KeyValueStore } from './storage/keyValueStore';
 import type { TokenStore } from './token/tokenStore';
@@ -33,6 +34,7 @@ export interface ClientServices {
 /** Everything that the app needs from the device. The entry point builds it. */
 export interface Services extends ClientServices {
   files: FileExchange;
+  printer: Printer;
   DatePicker: ComponentType<DatePickerProps>;
   /** Hands an address to the browser, the mail app or the store. */
   openLink: (url: string) => Promise<unknown>;

@@ -4,6 +4,7 @@ import { createProfile } from '../../src/domain/account/changeProfile';
 import { CODE_LIFE_MS, TRIES_PER_CODE } from '../../src/domain/account/signInCode';
 import { archiveAlerts } from '../../src/domain/alerts/archiveAlerts';
 import { Refusal } from '../../src/domain/common/refusal';
+import { withoutArchivedDeadlines } from '../../src/domain/deadlines/archiveDeadlines';
 import { newestEpisodeFirst, type Alert } from '../../src/domain/records/alert';
 import type { Profile } from '../../src/domain/records/profile';
 import type { Reading } from '../../src/domain/records/reading';
@@ -138,7 +139,7 @@ export class MemoryBackend {
       results,
       vehicles: visible
         .filter(({ id }) => this.changedAt.get(id)! > since || named.includes(id))
-        .map((vehicle) => vehicleAsSeenBy(vehicle, profile)),
+        .map((vehicle) => vehicleAsSeenBy(withoutArchivedDeadlines(vehicle), profile)),
       remaining: { after: '', upTo: LAST_ID, ids },
       invitations: invitationsIn(visible, profile),
       profile: sendsProfile ? profile : undefined,

@@ -2,6 +2,7 @@ import type { ServerContext } from '../context';
 import { inTransaction } from '../database/pool';
 import { DONE, type Handlers } from '../http/handlers';
 import { changeOnline } from '../vehicles/changeOnline';
+import { notePairing } from './lastPairings';
 import { lockSerial } from './sensorRepository';
 
 export function sensorRoutes({
@@ -12,7 +13,9 @@ export function sensorRoutes({
     pairSensor: (call) =>
       inTransaction(pool, async (db) => {
         const holderIds = await lockSerial(db, call.body.serial);
-        await changeOnline(db, 'pairSensor', call, [call.body.vehicleId, ...holderIds], now());
+        const usedElsewhere = await notePairing(db, call.body);
+        const ids = [call.body.vehicleId, ...holderIds];
+        await changeOnline(db, 'pairSensor', { ...call, usedElsewhere }, ids, now());
         return DONE;
       }),
 

@@ -16,6 +16,7 @@ import { announceChanges } from '../mail/announceChanges';
 import { insertReadings, loadStoredTimes } from '../readings/readingRepository';
 import { loadManagers } from '../sharing/teamRepository';
 import { checkOutVehicles } from '../vehicles/checkOutVehicles';
+import { recallDeadlines } from '../vehicles/children/deadlineTable';
 import { countOwnedVehicles, deletedAmong, vehiclesThatMention } from '../vehicles/findVehicles';
 import { restampPeople } from '../vehicles/saveVehicles';
 import { loadReceipts, saveReceipts } from './receipts';
@@ -36,6 +37,7 @@ export async function uploadWrites(
     actor.id,
   );
 
+  await recallDeadlines(db, checkedOut.vehicles, writes);
   const opening = await openLedger(db, actor, writes, checkedOut.vehicles, clock);
   const ledger = { ...opening, vehicles: new Map(opening.vehicles) };
   const results = settleWrites(submissions, ledger, clock);

@@ -10,13 +10,13 @@ import { checkOutVehicles } from './checkOutVehicles';
 export async function changeOnline<Name extends OnlineChangeName>(
   db: Queryable,
   name: Name,
-  call: EndpointInput<Name> & { actor: Actor },
+  call: EndpointInput<Name> & { actor: Actor; usedElsewhere?: boolean },
   ids: readonly string[],
   at: number,
 ): Promise<Vehicle[]> {
-  const { actor } = call;
+  const { actor, usedElsewhere } = call;
   const { vehicles, save } = await checkOutVehicles(db, ids, actor.id);
-  const changed = applyOnlineChange(name, call, { vehicles, actor, at });
+  const changed = applyOnlineChange(name, call, { vehicles, usedElsewhere, actor, at });
   await announceChanges(db, await save(changed), actor, at);
   return changed;
 }

@@ -1,5 +1,6 @@
 import type { Actor } from '../../../src/domain/records/profile';
 import { rowsOf, type Queryable } from '../database/pool';
+import { HAS_NOTE_BY } from './children/alertTable';
 
 async function idsOf(db: Queryable, sql: string, values: unknown[]): Promise<string[]> {
   return (await rowsOf<{ id: string }>(db, sql, values)).map(({ id }) => id);
@@ -38,6 +39,7 @@ export function vehiclesThatMention(db: Queryable, actor: Actor): Promise<string
     `select id from vehicles where owner_id <> $1 and id in (
        select vehicle_id from invites where email = $2
        union select vehicle_id from alerts where ack_by = $1
+       union select vehicle_id from alerts where ${HAS_NOTE_BY}
        union select vehicle_id from reminders where created_by = $1
      )`,
     [actor.id, actor.email],

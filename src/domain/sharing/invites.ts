@@ -1,4 +1,5 @@
 import { requireRight, roleOf } from '../access/rights';
+import { alertWithout } from '../alerts/alertNotes';
 import { derivedId } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { Refusal } from '../common/refusal';
@@ -65,9 +66,7 @@ export function removeMember(found: Vehicle | undefined, actor: Actor, userId: s
 export function forgetPerson(vehicle: Vehicle, person: Actor): Vehicle {
   return {
     ...withoutPerson(vehicle, person.email),
-    alerts: vehicle.alerts.map((alert) =>
-      alert.ackBy === person.id ? { ...alert, ackBy: null } : alert,
-    ),
+    alerts: vehicle.alerts.map((alert) => alertWithout(person.id, alert)),
     reminders: vehicle.reminders.map((deadline) =>
       deadline.createdBy === person.id ? { ...deadline, createdBy: null } : deadline,
     ),

@@ -127,6 +127,12 @@ export class BrowserPhone {
     return (await this.system())[list].map(({ title }) => title);
   }
 
+  /** All that the app has on this phone, as one text. */
+  async everythingStored(): Promise<string> {
+    const { origins } = await this.page.context().storageState({ indexedDB: true });
+    return JSON.stringify(origins.map(({ localStorage: workbench, ...app }) => app));
+  }
+
   async relaunch(): Promise<void> {
     await this.page.reload();
   }

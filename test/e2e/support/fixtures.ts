@@ -4,7 +4,7 @@ import { loadSampleCatalog } from '../../../dev/demo/seed';
 import { DAY_MS } from '../../../src/domain/common/time';
 import type { Reading } from '../../../src/domain/records/reading';
 import type { VehicleFields } from '../../../src/domain/records/vehicleFields';
-import { freshSerial } from '../../support/samples';
+import { freshSerial, sampleDeadline } from '../../support/samples';
 import { startTestBackend, type TestBackend } from '../../support/testBackend';
 import { serveWebBuild } from '../../support/webBuild';
 import { BrowserPhone, type Site } from './browserPhone';
@@ -76,6 +76,26 @@ export async function openPairedVehicle(
   await phone.signIn(paired.owner.email);
   await phone.openVehicle('Van');
   return paired;
+}
+
+/** A named owner of numbered vans, each with a sensor and a deadline that is due. */
+export async function depotOf(site: TestBackend, size: number) {
+  const owner = await site.phone();
+  await owner.submit({ type: 'profile.edit', data: { displayName: 'Depot office' } });
+  const vans = [];
+  for (let number = 1; number <= size; number++) {
+    const vehicleId = await owner.addVehicle({ name: `Van ${number}`, plate: `DP ${number}` });
+    await owner.submit({
+      type: 'reminder.create',
+      vehicleId,
+      data: sampleDeadline({ title: `Service ${number}`, dueDate: inDays(2) }),
+    });
+    const body = { vehicleId, serial: freshSerial(), kind: 'kit' } as const;
+    await owner.account.sync.changeOnServer('pairSensor', { body });
+    vans.push(body);
+  }
+  await owner.sync();
+  return { owner, vans, vehicleIds: vans.map(({ vehicleId }) => vehicleId) };
 }
 
 export const daysAgo = (days: number) => Date.now() - days * DAY_MS;

@@ -1,0 +1,37 @@
+import { HeadlessPhone } from '../../test/support/headlessPhone';
+import type { LocalBackend } from '../run/localBackend';
+import { DEPOT } from './demoAccounts';
+
+const VEHICLES_A_DRIVER = 2;
+
+/** Gives the large demo fleet its deputy and drivers, unless its owner has a name and so has had them. */
+export async function seedDepotTeam(backend: LocalBackend): Promise<void> {
+  const named = `select from accounts where email = $1 and display_name <> ''`;
+  if ((await backend.context.pool.query(named, [DEPOT.owner])).rowCount) return;
+
+  async function signIn(email: string, displayName: string): Promise<HeadlessPhone> {
+    const phone = await HeadlessPhone.signIn(backend, email);
+    await phone.submit({ type: 'profile.edit', data: { displayName } });
+    await phone.sync();
+    return phone;
+  }
+  const owner = await signIn(DEPOT.owner, 'Fleet office');
+  async function join(email: string, displayName: string): Promise<void> {
+    const phone = await signIn(email, displayName);
+    await phone.api('acceptFleet', { params: { ownerId: owner.session.profile.id } });
+    await phone.client.session.signOut();
+  }
+
+  await owner.api('nameManager', { body: { email: DEPOT.deputy } });
+  await join(DEPOT.deputy, 'Deputy');
+  const ids = [...owner.replica.state().vehicles.values()]
+    .sort((a, b) => a.plate.localeCompare(b.plate))
+    .map(({ id }) => id);
+  for (const [place, email] of DEPOT.drivers.entries()) {
+    await owner.api('inviteToMany', {
+      body: { email, vehicleIds: ids.splice(0, VEHICLES_A_DRIVER) },
+    });
+    if (email !== DEPOT.drivers.at(-1)) await join(email, `Driver ${place + 1}`);
+  }
+  await owner.client.session.signOut();
+}
