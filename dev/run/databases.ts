@@ -1,12 +1,12 @@
 import { openPool } from '../../server/src/database/pool';
 import { exitWithReason } from '../../server/src/exitWithReason';
-import { readDatabaseUrl } from '../../server/src/settings';
+import { readSetting } from '../../server/src/settings';
 
 const SERVER_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/';
 const DUPLICATE_DATABASE = '42P04';
 
 async function administer(sql: string): Promise<void> {
-  const pool = await openPool(readDatabaseUrl({ DATABASE_URL: SERVER_URL }));
+  const pool = await openPool(readSetting('DATABASE_URL', { DATABASE_URL: SERVER_URL }));
   await pool.query(sql).finally(() => pool.end());
 }
 

@@ -38,6 +38,8 @@ export async function startLocalBackend(
   };
   const skipRemovalLog = (): void => undefined;
   const server = await startServer(readServerSettings(environment), now, skipRemovalLog);
+  // Its port is known only now.
+  server.context.publicUrl ??= server.url;
   return {
     ...server,
     mailbox,

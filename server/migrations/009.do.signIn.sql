@@ -23,3 +23,7 @@ create table sessions_of_deleted_accounts (
 create table applied_removals (
   id uuid primary key
 );
+
+-- Makes are now compared without punctuation too.
+update catalog_entries
+  set make_key = regexp_replace(make_key, '[!-)+-/:-@[-`{-~\u00b7\u02bc\u2016-\u205e]', '', 'g');

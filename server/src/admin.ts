@@ -8,13 +8,15 @@ import { replaceCatalog } from './catalog/catalogRepository';
 import { openPool } from './database/pool';
 import { exitWithReason } from './exitWithReason';
 import { migrate } from './migrate';
+import { reapplyRemovals } from './removals/reapplyRemovals';
 import { releaseSensor } from './sensors/sensorRepository';
-import { readDatabaseUrl } from './settings';
+import { readSetting } from './settings';
 import { startNewEpoch } from './sync/syncHead';
 
 type Command = (pool: Pool) => Promise<string>;
 
-function commandFor([name, argument]: string[]): Command {
+function commandFor([name, ...rest]: string[]): Command {
+  const [argument] = rest;
   if (name === 'load-catalog' && argument) {
     return async (pool) => {
       const entries = readCatalogFile(await readFile(argument));
@@ -25,17 +27,21 @@ function commandFor([name, argument]: string[]): Command {
   if (name === 'release-sensor' && argument) {
     return (pool) => releaseSensor(pool, argument).then(() => `${argument} can be paired again.`);
   }
+  if (name === 'reapply-removals' && argument) {
+    const secret = readSetting('AUTH_SECRET', process.env);
+    return (pool) => reapplyRemovals(pool, secret, rest);
+  }
   if (name === 'mark-restored') {
     return (pool) => startNewEpoch(pool).then(() => 'Every phone will download its data afresh.');
   }
   throw new Error(
-    'Usage: npm run admin -- load-catalog FILE | release-sensor SERIAL | mark-restored',
+    'Usage: npm run admin -- load-catalog FILE | release-sensor SERIAL | reapply-removals LOG... | mark-restored',
   );
 }
 
 try {
   const command = commandFor(process.argv.slice(2));
-  const pool = await openPool(readDatabaseUrl(process.env));
+  const pool = await openPool(readSetting('DATABASE_URL', process.env));
   await migrate(pool);
   console.log(await command(pool));
   await pool.end();

@@ -5,6 +5,7 @@ import helmet from '@fastify/helmet';
 import fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { LIMITS } from '../../src/domain/common/limits';
+import { SECOND_MS } from '../../src/domain/common/time';
 import { accountRoutes } from './accounts/accountRoutes';
 import { serveDeletionPage } from './accounts/serveDeletionPage';
 import { authRoutes } from './auth/authRoutes';
@@ -27,17 +28,23 @@ import { sharingRoutes } from './sharing/sharingRoutes';
 import { syncRoutes } from './sync/syncRoutes';
 import { watchRoutes } from './watch/watchRoutes';
 
+const REQUEST_MS = 30 * SECOND_MS;
+
 export async function buildApp(
   context: ServerContext,
   settings: ServerSettings,
 ): Promise<FastifyInstance> {
   const { TLS_CERT_FILE: cert, TLS_KEY_FILE: key } = settings;
+  // Left to itself, Node looks for slow requests only twice a minute.
+  const timeouts = { headersTimeout: REQUEST_MS, connectionsCheckingInterval: SECOND_MS };
   const app = fastify({
     logger: loggerOptions(settings.LOG_LEVEL),
-    https: cert && key ? { cert: readFileSync(cert), key: readFileSync(key) } : null,
+    ...(cert && key
+      ? { https: { ...timeouts, cert: readFileSync(cert), key: readFileSync(key) } }
+      : { http: timeouts }),
     trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: LIMITS.bodyBytes,
-    requestTimeout: 30_000,
+    requestTimeout: REQUEST_MS,
     connectionTimeout: 90_000,
     frameworkErrors: answerError,
   });

@@ -60,7 +60,10 @@ export function readServerSettings(environment: Environment): ServerSettings {
   return read(environmentSchema, environment);
 }
 
-export function readDatabaseUrl(environment: Environment): string {
-  const { DATABASE_URL } = environmentSchema.shape;
-  return read(z.object({ DATABASE_URL }), environment).DATABASE_URL;
+/** For commands, which need less than the server does. */
+export function readSetting(
+  name: 'DATABASE_URL' | 'AUTH_SECRET',
+  environment: Environment,
+): string {
+  return read(z.object({ [name]: environmentSchema.shape[name] }), environment)[name]!;
 }

@@ -6,6 +6,7 @@ import { openPool } from './database/pool';
 import { deliverDueMail } from './mail/deliverMail';
 import { createMailer } from './mail/mailer';
 import { migrate } from './migrate';
+import { eraseReadings } from './readings/readingRepository';
 import { keepRemovalLog, type LoggedRemoval } from './removals/removalLog';
 import { repeatJob } from './repeatJob';
 import type { ServerSettings } from './settings';
@@ -42,6 +43,7 @@ export async function startServer(
 
   const stopJobs = [
     repeatJob(app.log, 2 * SECOND_MS, (signal) => deliverDueMail(context, app.log, signal)),
+    repeatJob(app.log, SECOND_MS, (signal) => eraseReadings(pool, signal)),
     repeatJob(app.log, HOUR_MS, () => deleteExpired(pool, now())),
   ];
   const stop = async (): Promise<void> => {

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
+import licences from '../../assets/licences.json';
 import {
   exportPhoneBundle,
   inScratchFolder,
@@ -8,13 +9,11 @@ import {
 } from '../support/phoneBuild';
 
 test.each(['android', 'ios'] as const)(
-  'the %s bundle has the real adapters, no stand-in, and one way out',
+  'the %s bundle has the real adapters, no stand-in, few ways out, and a licence for each package',
   (platform) =>
     inScratchFolder(async (folder) => {
       const bundle = await exportPhoneBundle(folder, platform, '--source-maps');
-      const { sources, sourcesContent }: Record<string, string[]> = JSON.parse(
-        readFileSync(`${bundle}.map`, 'utf8'),
-      );
+      const { sources, sourcesContent } = sourcesOf(bundle);
       const ownFilesWith = (pattern: RegExp) =>
         sources.filter(
           (path, place) => /^\/(?!node_modules)/.test(path) && pattern.test(sourcesContent[place]),
@@ -30,7 +29,19 @@ test.each(['android', 'ios'] as const)(
       expect(readFileSync(bundle).includes(RELEASE_API_URL)).toBe(true);
       expect(
         ownFilesWith(/\bfetch\(|XMLHttpRequest|WebSocket|openURL|getExpoPushToken/).sort(),
-      ).toEqual(['/src/data/api/apiClient.ts', '/src/services/network/deviceNetwork.ts']);
+      ).toEqual([
+        '/src/data/api/apiClient.ts',
+        '/src/services/deviceServices.ts',
+        '/src/services/network/deviceNetwork.ts',
+      ]);
+
+      const names = shippedPackages(sources).map((path) =>
+        path.replace(/.*node_modules\/|\/$/g, ''),
+      );
+      expect(
+        names.filter((name) => !(name in licences.packages)),
+        'Run `npm run licences`',
+      ).toEqual([]);
     }),
 );
 

@@ -15,6 +15,8 @@ export const accountCases: ApiCases = {
     ['signOutOthers', 'signedIn'],
     ['deleteAccount', 'signedIn'],
     ['catalog', 'signedIn', () => ({ querystring: { make: 'Fiat', model: 'Panda', year: 2010 } })],
+    ['catalogMakes', 'signedIn'],
+    ['catalogModels', 'signedIn', () => ({ querystring: { make: 'Fiat' } })],
   ],
   pages: [
     ['GET /delete-account', 'anyone'],

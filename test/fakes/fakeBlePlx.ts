@@ -1,4 +1,4 @@
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 const EVENTS = ['ScanEvent', 'ReadEvent', 'StateChangeEvent', 'DisconnectionEvent'];
 
@@ -10,6 +10,9 @@ const freshRadio = () => ({
   state: 'PoweredOn',
   /** Manufacturer data in hex, by device id. */
   advertisers: {} as Record<string, string>,
+  rssi: -61,
+  isConnectable: true as boolean | null,
+  connectsWhileScanning: 0,
   scanError: null as number | null,
   /** What the next connects end in. `never` gives no answer. */
   connectFailures: [] as (number | 'never')[],
@@ -53,7 +56,9 @@ export const fakeBlePlx = {
 
   async startDeviceScan() {
     radio.scanStarts.push(Date.now());
-    const sixthIn30s = radio.scanStarts.filter((at) => Date.now() - at < 30_000).length > 5;
+    const sixthIn30s =
+      Platform.OS === 'android' &&
+      radio.scanStarts.filter((at) => Date.now() - at < 30_000).length > 5;
     radio.scan = setInterval(() => {
       const error = sixthIn30s ? 600 : radio.scanError;
       if (error) return DeviceEventEmitter.emit('ScanEvent', [errorText(error), null]);
@@ -62,7 +67,8 @@ export const fakeBlePlx = {
           null,
           {
             id,
-            rssi: -61,
+            rssi: radio.rssi,
+            isConnectable: radio.isConnectable,
             localName: null,
             manufacturerData: Buffer.from(hex, 'hex').toString('base64'),
           },
@@ -72,6 +78,7 @@ export const fakeBlePlx = {
   },
 
   async connectToDevice(id: string) {
+    if (radio.scan) radio.connectsWhileScanning++;
     const outcome = radio.connectFailures.shift();
     if (outcome === 'never') return new Promise(() => undefined);
     if (outcome === undefined) return { id: (radio.connectedId = id) };

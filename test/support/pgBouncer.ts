@@ -4,6 +4,7 @@ import { chmodSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import getPort from 'get-port';
+import type { CertificateFiles } from './certificate';
 
 /** Debian installs it outside an ordinary user's PATH. */
 export const PGBOUNCER = ['pgbouncer', '/usr/sbin/pgbouncer'].find(
@@ -11,7 +12,7 @@ export const PGBOUNCER = ['pgbouncer', '/usr/sbin/pgbouncer'].find(
 );
 
 /** The real PgBouncer in transaction mode, with two connections to the database for all its clients. */
-export async function startPgBouncer(databaseUrl: string, folder: string) {
+export async function startPgBouncer(databaseUrl: string, folder: string, tls?: CertificateFiles) {
   const { hostname, port: databasePort, username, password } = new URL(databaseUrl);
   const port = await getPort({ host: '127.0.0.1' });
   const [users, settings] = [join(folder, 'users'), join(folder, 'pgbouncer.ini')];
@@ -30,6 +31,13 @@ export async function startPgBouncer(databaseUrl: string, folder: string) {
       'pool_mode = transaction',
       'default_pool_size = 2',
       'server_round_robin = 1',
+      ...(tls
+        ? [
+            'client_tls_sslmode = require',
+            `client_tls_cert_file = ${tls.cert}`,
+            `client_tls_key_file = ${tls.key}`,
+          ]
+        : []),
     ].join('\n'),
   );
   // It refuses to run as root.

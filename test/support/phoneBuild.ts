@@ -12,9 +12,14 @@ export const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch 
 
 export async function runExpo(
   args: string[],
-  { cwd = '.', apiUrl = RELEASE_API_URL } = {},
+  { cwd = '.', apiUrl = RELEASE_API_URL, settings = {} } = {},
 ): Promise<void> {
-  const env = { ...EXPO_ENVIRONMENT, NODE_ENV: 'production' as const, EXPO_PUBLIC_API_URL: apiUrl };
+  const env = {
+    ...EXPO_ENVIRONMENT,
+    NODE_ENV: 'production' as const,
+    EXPO_PUBLIC_API_URL: apiUrl,
+    ...settings,
+  };
   await promisify(execFile)(process.execPath, [EXPO_CLI, ...args], { cwd, env });
 }
 
@@ -44,4 +49,20 @@ export async function exportPhoneBundle(
     folder,
     JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8')).fileMetadata[platform].bundle,
   );
+}
+
+/** The paths and the texts of what went into a bundle that was exported with `--source-maps`. */
+export function sourcesOf(bundle: string): Record<'sources' | 'sourcesContent', string[]> {
+  return JSON.parse(readFileSync(`${bundle}.map`, 'utf8'));
+}
+
+/** The folders of the packages in a bundle, and of the app's dependencies, which may be native alone. */
+export function shippedPackages(sources: readonly string[]): string[] {
+  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+  const bundled = sources.flatMap(
+    (path) => /(node_modules\/(@[^/]+\/)?[^/]+\/)+/.exec(path)?.[0] ?? [],
+  );
+  return [
+    ...new Set([...bundled, ...Object.keys(dependencies).map((name) => `node_modules/${name}/`)]),
+  ];
 }

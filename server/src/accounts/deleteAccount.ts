@@ -7,7 +7,9 @@ import { forgetSignIns } from '../auth/signInCodes';
 import type { Queryable } from '../database/pool';
 import { dropMailTo } from '../mail/outbox';
 import { logRemovals } from '../removals/removalLog';
+import { dropManager } from '../sharing/teamRepository';
 import { checkOutVehicles } from '../vehicles/checkOutVehicles';
+import { forgetArchivedNotesBy } from '../vehicles/children/alertTable';
 import { vehiclesThatMention } from '../vehicles/findVehicles';
 import { deleteAccountRow } from './accountRepository';
 
@@ -19,10 +21,10 @@ export async function deleteAccount(db: Queryable, secret: string, actor: Actor)
     await forgetAllowances(db, keyedHash(secret, subject), '');
   }
   await forgetSignIns(db, keyedHash(secret, actor.email));
+  await dropManager(db, actor.email);
   await dropMailTo(db, actor.email);
   await closeSessionsForDeletion(db, actor.id);
-  // Years of a large fleet's readings take longer than any other statement may.
-  await db.query('set local statement_timeout = 0');
+  await forgetArchivedNotesBy(db, actor.id);
   await deleteAccountRow(db, actor.id);
   await logRemovals(db, 'account', [{ of: actor.id }]);
 }

@@ -1,13 +1,17 @@
+import { forgetPushTokens } from '../accounts/accountRepository';
 import { rowsOf, type Queryable } from '../database/pool';
 import { logRemovals } from '../removals/removalLog';
 import { tokenHashIn, type Session } from './sessions';
 
 async function closeWhere(db: Queryable, condition: string, values: unknown[]): Promise<void> {
-  const closed = await rowsOf<{ of: string; who: string }>(
+  const closed = await rowsOf<{ of: string; who: string; pushToken: string | null }>(
     db,
-    `delete from sessions where ${condition} returning account_id as of, encode(token_hash, 'hex') as who`,
+    `delete from sessions where ${condition}
+     returning account_id as of, encode(token_hash, 'hex') as who, push_token as "pushToken"`,
     values,
   );
+  const pushTokens = closed.flatMap(({ pushToken }) => pushToken ?? []);
+  if (pushTokens.length > 0) await forgetPushTokens(db, closed[0]!.of, pushTokens);
   await logRemovals(db, 'session', closed);
 }
 

@@ -56,9 +56,3 @@ export async function authenticate(
   }
   return { tokenHash, actor };
 }
-
-export async function countSessions(db: Queryable, accountId: string): Promise<number> {
-  const sql = 'select count(*) from sessions where account_id = $1';
-  const [row] = await rowsOf<{ count: number }>(db, sql, [accountId]);
-  return row!.count;
-}

@@ -13,6 +13,11 @@ export function catalogOfMake(db: Queryable, make: string): Promise<CatalogEntry
   );
 }
 
+export async function listedMakes(db: Queryable): Promise<string[]> {
+  const sql = 'select min(make) as make from catalog_entries group by make_key order by make_key';
+  return (await rowsOf<{ make: string }>(db, sql)).map(({ make }) => make);
+}
+
 /** Readers see the old catalog until the whole new one is in. */
 export function replaceCatalog(pool: Pool, entries: readonly CatalogEntry[]): Promise<void> {
   const rows = entries.map((entry) => ({ ...entry, makeKey: makeKeyOf(entry.make) }));

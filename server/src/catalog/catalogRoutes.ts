@@ -1,13 +1,17 @@
-import { matchesCatalogEntry } from '../../../src/domain/catalog/matchCatalog';
+import { searchCatalog } from '../../../src/domain/catalog/matchCatalog';
 import type { ServerContext } from '../context';
 import type { Handlers } from '../http/handlers';
-import { catalogOfMake } from './catalogRepository';
+import { catalogOfMake, listedMakes } from './catalogRepository';
 
-export function catalogRoutes({ pool }: ServerContext): Handlers<'catalog'> {
+export function catalogRoutes({
+  pool,
+}: ServerContext): Handlers<'catalog' | 'catalogMakes' | 'catalogModels'> {
   return {
-    async catalog({ querystring }) {
-      const entries = await catalogOfMake(pool, querystring.make);
-      return { entries: entries.filter((entry) => matchesCatalogEntry(entry, querystring)) };
-    },
+    catalog: async ({ querystring }) =>
+      searchCatalog(await catalogOfMake(pool, querystring.make), querystring),
+    catalogMakes: async () => ({ makes: await listedMakes(pool) }),
+    catalogModels: async ({ querystring }) => ({
+      entries: await catalogOfMake(pool, querystring.make),
+    }),
   };
 }

@@ -1,4 +1,3 @@
-import { PassThrough } from 'node:stream';
 import { createTransport } from 'nodemailer';
 import { MINUTE_MS, SECOND_MS } from '../../../src/domain/common/time';
 import type { ServerSettings } from '../settings';
@@ -38,9 +37,9 @@ export function createMailer({
   return {
     async send(address, letter) {
       const transport = createTransport(url, { from: MAIL_FROM, headers: SENT_BY_A_PROGRAM });
-      const body = new PassThrough();
+      let handedOver = false;
       transport.use('stream', ({ message }, next) => {
-        message.transform(body);
+        message.processFunc((body) => body.on('end', () => (handedOver = true)));
         next();
       });
       try {
@@ -48,7 +47,7 @@ export function createMailer({
         await transport.sendMail({ to: { name: '', address }, ...letter });
       } catch (error) {
         // A server that took the whole mail and then fell silent has it, and a retry would double it.
-        if (!body.readableEnded || (error as NodeJS.ErrnoException).code !== 'ETIMEDOUT') {
+        if (!handedOver || (error as NodeJS.ErrnoException).code !== 'ETIMEDOUT') {
           throw error;
         }
       }
@@ -59,7 +58,8 @@ export function createMailer({
 /** nodemailer takes its options from the address's query. */
 export function withSafeDefaults(smtpUrl: string): string {
   const url = new URL(smtpUrl);
-  url.searchParams.set(LOOPBACK.test(url.hostname) ? 'ignoreTLS' : 'requireTLS', 'true');
+  const inClear = LOOPBACK.test(url.hostname) && !url.searchParams.has('requireTLS');
+  url.searchParams.set(inClear ? 'ignoreTLS' : 'requireTLS', 'true');
   for (const [timeout, ms] of Object.entries(SMTP_TIMEOUTS_MS)) {
     if (!url.searchParams.has(timeout)) url.searchParams.set(timeout, String(ms));
   }

@@ -3,6 +3,7 @@ import { may } from '../../domain/access/rights';
 import { useWording } from '../../hooks/useWording';
 import { client, useAccountStore } from '../../store/clientStore';
 import { showToast } from '../../store/toastStore';
+import { DownloadDataRow } from '../files/DownloadDataRow';
 import { Banner } from '../ui/Banner';
 import { ConfirmRow } from '../ui/ConfirmSheet';
 import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
@@ -11,6 +12,7 @@ export function AccountCard(fold: FoldProps): ReactElement {
   const email = useAccountStore(({ profile }) => profile.email);
   return (
     <FoldingCard {...fold} icon="key" title={useWording().settings.account} summary={email}>
+      <DownloadDataRow />
       <AccountRows />
     </FoldingCard>
   );

@@ -42,6 +42,18 @@ test('a sign-out while offline forgets the token, and ends the session at a late
   expect(await tokenStatus()).toBe(401);
 });
 
+test("a sign-out takes that phone's push token off the profile", async () => {
+  const { phone, session } = await phoneOnLink();
+  const tokens = () =>
+    backend.rows('select unnest(push_tokens) from accounts where email = $1', [phone.email]);
+  phone.client.services.push.register = async () => 'this-phones-token';
+  await phone.account.refresh();
+  await phone.sync();
+  expect(await tokens()).toHaveLength(1);
+  await session.signOut();
+  await expect.poll(tokens).toEqual([]);
+});
+
 test('a sign-out also reaches a server of the first release', async () => {
   const { link, session, tokenStatus } = await phoneOnLink();
   link.fetch = async (url, init) =>

@@ -1,7 +1,7 @@
 import type { RefusalReason } from './refusal';
 
 export type SensorProblem =
-  'denied' | 'off' | 'locationOff' | 'unsupported' | 'busy' | 'outOfRange';
+  'denied' | 'off' | 'locationOff' | 'unsupported' | 'scanFailed' | 'busy' | 'outOfRange';
 
 /** Every way in which something that a user asked for can fail. Each has its own words. */
 export type Failure =

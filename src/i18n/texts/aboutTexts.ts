@@ -13,6 +13,8 @@ export const aboutTexts = defineTexts({
       licences: 'Open-source licences',
       licencesIntro:
         'Cranklight is built with this open-source software. Tap a name to read its licence.',
+      noNotice: (licence: string) =>
+        `Published under the ${licence} licence, with no notice of its own.`,
     },
   },
   de: {
@@ -27,6 +29,7 @@ export const aboutTexts = defineTexts({
       licences: 'Open-Source-Lizenzen',
       licencesIntro:
         'Cranklight nutzt diese Open-Source-Software. Tippe auf einen Namen, um die Lizenz zu lesen.',
+      noNotice: (licence) => `Unter der Lizenz ${licence} veröffentlicht, ohne eigenen Lizenztext.`,
     },
   },
   it: {
@@ -41,6 +44,7 @@ export const aboutTexts = defineTexts({
       licences: 'Licenze open source',
       licencesIntro:
         'Cranklight usa questo software open source. Tocca un nome per leggerne la licenza.',
+      noNotice: (licence) => `Pubblicato con licenza ${licence}, senza un testo proprio.`,
     },
   },
 });

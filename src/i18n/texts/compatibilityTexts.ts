@@ -8,6 +8,9 @@ export const compatibilityTexts = defineTexts({
       check: 'Check',
       notCompatible: 'Not compatible',
       noMatch: 'No listed battery; the universal kit fits standard batteries',
+      otherName:
+        'These models are listed for that year. If yours is one of them by another name, its answer counts instead.',
+      suggestions: 'Suggestions',
       batteryWithSensor: 'Battery with built-in sensor',
       kitFits: 'The kit fits',
       kitDoesNotFit: 'The kit does not fit',
@@ -20,6 +23,9 @@ export const compatibilityTexts = defineTexts({
       check: 'Prüfen',
       notCompatible: 'Nicht kompatibel',
       noMatch: 'Keine Batterie gelistet; das Universal-Kit passt auf Standardbatterien',
+      otherName:
+        'Diese Modelle sind für das Baujahr gelistet. Ist deines unter anderem Namen dabei, gilt dessen Ergebnis.',
+      suggestions: 'Vorschläge',
       batteryWithSensor: 'Batterie mit eingebautem Sensor',
       kitFits: 'Das Kit passt',
       kitDoesNotFit: 'Kit passt nicht',
@@ -32,6 +38,9 @@ export const compatibilityTexts = defineTexts({
       check: 'Verifica',
       notCompatible: 'Non compatibile',
       noMatch: 'Nessuna batteria in elenco; il kit universale è adatto alle batterie standard',
+      otherName:
+        'Per quell’anno sono in elenco questi modelli. Se il tuo è tra questi con un altro nome, vale il suo risultato.',
+      suggestions: 'Suggerimenti',
       batteryWithSensor: 'Batteria con sensore integrato',
       kitFits: 'Kit adatto',
       kitDoesNotFit: 'Kit non adatto',

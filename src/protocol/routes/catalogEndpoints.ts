@@ -4,16 +4,32 @@ import { catalogEntrySchema } from '../../domain/records/catalogEntry';
 import { FIRST_MODEL_YEAR } from '../../domain/records/vehicleFields';
 import type { EndpointTable } from './endpoint';
 
+const make = textSchema(1, 60);
+const entries = z.array(catalogEntrySchema);
+
 export const CATALOG_ENDPOINTS = {
   catalog: {
     method: 'GET',
     url: '/catalog',
     summary: 'The batteries listed for a vehicle',
     querystring: z.object({
-      make: textSchema(1, 60),
+      make,
       model: textSchema(1, 60),
       year: z.coerce.number<number>().int().min(FIRST_MODEL_YEAR).max(9999),
     }),
-    reply: z.object({ entries: z.array(catalogEntrySchema) }),
+    reply: z.object({ entries, sameMake: entries.optional() }),
+  },
+  catalogMakes: {
+    method: 'GET',
+    url: '/catalog/makes',
+    summary: 'The makes that the catalog lists',
+    reply: z.object({ makes: z.array(z.string()) }),
+  },
+  catalogModels: {
+    method: 'GET',
+    url: '/catalog/models',
+    summary: 'All that the catalog lists for a make',
+    querystring: z.object({ make }),
+    reply: z.object({ entries }),
   },
 } as const satisfies EndpointTable;

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { AboutCard } from '../../components/settings/AboutCard';
 import { AccountCard } from '../../components/settings/AccountCard';
+import { BackgroundCard } from '../../components/settings/BackgroundCard';
 import { LanguageCard, UnitsAndThemeCard } from '../../components/settings/DisplayCards';
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import { TogglesCard } from '../../components/settings/TogglesCard';
@@ -44,6 +45,7 @@ export function SettingsScreen(): ReactElement {
           topics={WARNING_TOPICS}
           labelOf={(type) => t.settings.warning[type]}
         />
+        <BackgroundCard {...fold('background')} />
         <UnitsAndThemeCard {...fold('display')} />
         <LanguageCard {...fold('language')} />
         <AccountCard {...fold('account')} />

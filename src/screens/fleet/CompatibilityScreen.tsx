@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
+import { CatalogSuggestions } from '../../components/compatibility/CatalogSuggestions';
+import { CompatibilityResult } from '../../components/compatibility/CompatibilityResult';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { typedNumber } from '../../components/form/typedNumber';
-import { CompatibilityResult } from '../../components/sensor/CompatibilityResult';
 import { Columns } from '../../components/ui/Layout';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
@@ -13,7 +14,7 @@ import {
   StartStopField,
   YearField,
 } from '../../components/vehicle/ModelFields';
-import type { CatalogEntry } from '../../domain/records/catalogEntry';
+import type { CatalogAnswer } from '../../domain/catalog/matchCatalog';
 import { modelYearSchema } from '../../domain/records/vehicleFields';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
@@ -30,14 +31,13 @@ export function CompatibilityScreen({
   const { vehicleId = '' } = route.params;
   const t = useWording();
   const vehicle = useAccountStore(({ vehicles }) => vehicles.get(vehicleId));
-  const [answer, setAnswer] = useState<{ query: string; entries: CatalogEntry[] }>();
+  const [answer, setAnswer] = useState<CatalogAnswer & { query: string }>();
 
   const schema = ENDPOINTS.catalog.querystring.extend({
     year: typedNumber(modelYearSchema(currentYear())),
     startStop: z.boolean(),
   });
   const form = useDraftForm({
-    draft: `compatibility/${vehicleId}`,
     schema,
     initial: {
       make: vehicle?.make ?? '',
@@ -50,27 +50,38 @@ export function CompatibilityScreen({
       Keyboard.dismiss();
       setAnswer(undefined);
       if (!startStop) {
-        setAnswer({ query: JSON.stringify(values), entries: await lookUpBatteries(query) });
+        setAnswer({ query: JSON.stringify(values), ...(await lookUpBatteries(query)) });
       }
     },
   });
 
   // An answer shows only beside the values that it was given for.
   const typed = useWatch({ control: form.control });
-  const entries =
-    answer?.query === JSON.stringify(schema.safeParse(typed).data) ? answer?.entries : undefined;
+  const isCurrent = answer?.query === JSON.stringify(schema.safeParse(typed).data);
+
+  const make = useController({ control: form.control, name: 'make' }).field;
+  const model = useController({ control: form.control, name: 'model' }).field;
+  function checkModel(name: string): void {
+    model.onChange(name);
+    void form.submit.run();
+  }
 
   return (
     <Screen title={t.compatibility.title} subtitle={vehicle?.name} onBack={navigation.goBack}>
       <ScreenBody>
         <Text tone="second">{t.compatibility.intro}</Text>
         <MakeAndModelFields form={form} />
+        <CatalogSuggestions make={make} model={model} />
         <Columns>
           <YearField form={form} />
           <StartStopField form={form} />
         </Columns>
         <SubmitFooter label={t.compatibility.check} action={form.submit} />
-        <CompatibilityResult startStop={typed.startStop === true} entries={entries} />
+        <CompatibilityResult
+          startStop={typed.startStop === true}
+          answer={isCurrent ? answer : undefined}
+          onPickModel={checkModel}
+        />
       </ScreenBody>
     </Screen>
   );

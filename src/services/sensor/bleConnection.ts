@@ -5,7 +5,7 @@ import {
   type BleManager,
   type Subscription,
 } from 'react-native-ble-plx';
-import { FRAME_CHARACTERISTIC_UUID, SERVICE_UUID } from './advertisement';
+import { FRAME_CHARACTERISTIC_UUID, SERVICE_UUID, type Advertiser } from './advertisement';
 import { asSensorError } from './bluetoothAccess';
 import { SensorError } from './sensorLink';
 import type { SharedScan } from './sharedScan';
@@ -14,6 +14,7 @@ const FIND_TIMEOUT_MS = 6000;
 /** Without a limit, iOS waits for ever. */
 const STEP_TIMEOUT_MS = 6000;
 const RETRY_PAUSE_MS = 500;
+const RECHECK_MS = 2000;
 
 interface ConnectionEvents {
   frame(bytes: Uint8Array): void;
@@ -32,21 +33,30 @@ export class BleConnection {
   ) {}
 
   async open(serial: string, scan: SharedScan): Promise<void> {
-    await scan.listen(FIND_TIMEOUT_MS, this.closing.signal, (sensor) => {
-      if (sensor.serial === serial) this.deviceId = sensor.deviceId;
-      return sensor.serial === serial;
-    });
-    const { deviceId, manager } = this;
-    if (!deviceId) throw new SensorError('outOfRange');
+    const recent = scan.takeRecent(serial);
+    const sensor =
+      recent && recent.connectable !== false
+        ? recent
+        : await this.listenFor(serial, scan, FIND_TIMEOUT_MS);
+    if (!sensor) throw new SensorError('outOfRange');
+    if (sensor.connectable === false) throw new SensorError('busy');
 
+    const deviceId = (this.deviceId = sensor.deviceId);
     try {
-      await this.connect(deviceId);
-      await this.step(() => manager.discoverAllServicesAndCharacteristicsForDevice(deviceId));
-      await this.step(async () => this.subscribe(deviceId));
+      await scan.whilePaused(async () => {
+        await this.connect(deviceId);
+        await this.step(() =>
+          this.manager.discoverAllServicesAndCharacteristicsForDevice(deviceId),
+        );
+        await this.step(async () => this.subscribe(deviceId));
+      });
     } catch (error) {
-      await this.close();
-      // Busy and absent look alike to the radio. This one was heard a moment ago.
-      throw asSensorError(error, 'busy');
+      if (!this.closing.signal.aborted) await this.release();
+      const failure = asSensorError(error, 'outOfRange');
+      if (failure.problem !== 'outOfRange') throw failure;
+      // Another phone may have been quicker. A sensor that still invites connections is too far off.
+      const since = await this.listenFor(serial, scan, RECHECK_MS);
+      throw since && !since.connectable ? new SensorError('busy') : failure;
     }
   }
 
@@ -55,6 +65,20 @@ export class BleConnection {
     this.closing.abort();
     for (const subscription of this.subscriptions) subscription.remove();
     await this.release();
+  }
+
+  /** Waits for the sensor to be free, and gives the last that it heard of it. */
+  private async listenFor(
+    serial: string,
+    scan: SharedScan,
+    ms: number,
+  ): Promise<Advertiser | undefined> {
+    let last: Advertiser | undefined;
+    await scan.listen(ms, this.closing.signal, (sensor) => {
+      if (sensor.serial === serial) last = sensor;
+      return sensor === last && sensor.connectable !== false;
+    });
+    return last;
   }
 
   private async connect(deviceId: string): Promise<void> {
@@ -76,7 +100,7 @@ export class BleConnection {
     const { signal } = this.closing;
     let timer: ReturnType<typeof setTimeout>;
     return new Promise((resolve, reject) => {
-      const giveUp = (): void => reject(new SensorError('busy'));
+      const giveUp = (): void => reject(new SensorError('outOfRange'));
       if (signal.aborted) return giveUp();
       timer = setTimeout(giveUp, STEP_TIMEOUT_MS);
       signal.addEventListener('abort', giveUp);

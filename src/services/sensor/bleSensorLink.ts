@@ -1,15 +1,18 @@
 import { Platform } from 'react-native';
-import { BleManager } from 'react-native-ble-plx';
+import { BleManager, State } from 'react-native-ble-plx';
 import type { NearbySensor } from '../../domain/records/sensor';
 import { createListeners } from '../../lib/listeners';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import { BleConnection } from './bleConnection';
-import { hasAndroidPermission, requireBluetooth } from './bluetoothAccess';
+import { hasAndroidPermission, isSettled, requireBluetooth } from './bluetoothAccess';
 import type { SensorLink } from './sensorLink';
 import { SharedScan } from './sharedScan';
 
-/** iOS cannot be asked about permission without prompting, so the first success is remembered. */
-const ONCE_PERMITTED_KEY = 'v1/bluetoothPermitted';
+/**
+ * iOS tells nothing of Bluetooth without a manager, and creating one prompts, or raises an alert if
+ * Bluetooth is off. So this key remembers that it was allowed and on when last seen.
+ */
+const LAST_SEEN_ON_KEY = 'v1/bluetoothPermitted';
 
 export function createBleSensorLink(storage: KeyValueStore): SensorLink {
   const frames = createListeners<Uint8Array>();
@@ -21,25 +24,30 @@ export function createBleSensorLink(storage: KeyValueStore): SensorLink {
   function radio(): NonNullable<typeof opened> {
     if (opened) return opened;
     const manager = new BleManager();
+    if (Platform.OS === 'ios') manager.onStateChange(remember, true);
     return (opened = { manager, scan: new SharedScan(manager) });
   }
 
-  async function switchOn(): Promise<void> {
-    await requireBluetooth(radio().manager);
+  function remember(state: State): void {
+    if (!isSettled(state)) return;
+    const stored =
+      state === State.PoweredOn
+        ? storage.setItem(LAST_SEEN_ON_KEY, 'true')
+        : storage.multiRemove([LAST_SEEN_ON_KEY]);
     // A full disk costs only the automatic reading at launch.
-    await storage.setItem(ONCE_PERMITTED_KEY, 'true').catch(() => undefined);
+    stored.catch(() => undefined);
   }
 
   return {
     async isPermitted() {
       if (Platform.OS === 'android') return hasAndroidPermission();
-      return (await storage.getItem(ONCE_PERMITTED_KEY)) !== null;
+      return (await storage.getItem(LAST_SEEN_ON_KEY)) !== null;
     },
 
     async scan(durationMs, { onFound, signal } = {}) {
-      await switchOn();
+      await requireBluetooth(radio().manager);
       const heard = new Map<string, NearbySensor>();
-      await radio().scan.listen(durationMs, signal, ({ deviceId, ...sensor }) => {
+      await radio().scan.listen(durationMs, signal, ({ deviceId, connectable, ...sensor }) => {
         const isNew = !heard.has(sensor.serial);
         heard.set(sensor.serial, sensor);
         if (isNew) onFound?.(sensor);
@@ -55,7 +63,7 @@ export function createBleSensorLink(storage: KeyValueStore): SensorLink {
         drop: drops.emit,
       }));
       await previous?.close();
-      await switchOn();
+      await requireBluetooth(radio().manager);
       await next.open(serial, radio().scan);
     },
 

@@ -38,6 +38,10 @@ export async function hasAndroidPermission(): Promise<boolean> {
   return granted.every(Boolean);
 }
 
+/** iOS reports Unknown for as long as its own permission prompt is up. */
+export const isSettled = (state: State): boolean =>
+  state !== State.Unknown && state !== State.Resetting;
+
 /** Asks for permission where that is still open, and waits until the radio's state is known. */
 export async function requireBluetooth(manager: BleManager): Promise<void> {
   if (Platform.OS === 'android') {
@@ -46,10 +50,9 @@ export async function requireBluetooth(manager: BleManager): Promise<void> {
       throw new SensorError('denied');
     }
   }
-  // iOS reports Unknown for as long as its own permission prompt is up.
   const state = await new Promise<State>((resolve) => {
     const subscription = manager.onStateChange((next) => {
-      if (next === State.Unknown || next === State.Resetting) return;
+      if (!isSettled(next)) return;
       subscription.remove();
       resolve(next);
     }, true);

@@ -18,7 +18,7 @@ export interface ScanOptions {
 
 /** One connection at a time. `scan` and `connect` ask for permission, and reject with SensorError. */
 export interface SensorLink {
-  /** Whether Bluetooth may be used already. Never shows a prompt. */
+  /** Whether Bluetooth can be used without asking the user. It never shows a prompt or an alert. */
   isPermitted(): Promise<boolean>;
   scan(durationMs: number, options?: ScanOptions): Promise<NearbySensor[]>;
   connect(serial: string): Promise<void>;

@@ -1,15 +1,15 @@
 import { AppState } from 'react-native';
-import { ScanMode, type BleManager, type Device } from 'react-native-ble-plx';
-import type { NearbySensor } from '../../domain/records/sensor';
-import { identityIn, SERVICE_UUID } from './advertisement';
+import type { BleManager, Device } from 'react-native-ble-plx';
+import { MINUTE_MS } from '../../domain/common/time';
+import { advertiserOf, type Advertiser } from './advertisement';
 import { asSensorError } from './bluetoothAccess';
+import { NativeScan } from './nativeScan';
 
-/** Android fails the sixth scan in 30 s. A scan that lingers this long never comes to that. */
+/** Android rations starts, so the scan stays on a little for whoever listens next. */
 const LINGER_MS = 7000;
 
-export interface Advertiser extends NearbySensor {
-  deviceId: string;
-}
+/** A sensor that was heard this lately is worth a try without a new scan. */
+const STILL_NEAR_MS = 2 * MINUTE_MS;
 
 interface Ear {
   hear(sensor: Advertiser): void;
@@ -19,11 +19,17 @@ interface Ear {
 /** One native scan for all who listen. */
 export class SharedScan {
   private readonly ears = new Set<Ear>();
-  private running = false;
+  private readonly heard = new Map<string, Advertiser & { at: number }>();
+  private readonly scan: NativeScan;
+  private pauses = 0;
   private linger?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly manager: BleManager) {
-    AppState.addEventListener('change', () => this.windDown());
+  constructor(manager: BleManager) {
+    this.scan = new NativeScan(manager, {
+      hear: (device) => this.report(device),
+      fail: (error) => [...this.ears].forEach((ear) => ear.fail(error)),
+    });
+    AppState.addEventListener('change', () => this.adjust());
   }
 
   /** Reports each advertisement until the time is up, `signal` aborts, or `isEnough` says so. */
@@ -38,59 +44,55 @@ export class SharedScan {
         clearTimeout(timer);
         signal?.removeEventListener('abort', end);
         this.ears.delete(ear);
-        this.windDown();
+        this.adjust();
         resolve();
       };
       const ear: Ear = {
         hear: (sensor) => isEnough(sensor) && end(),
         fail(error) {
-          reject(asSensorError(error, 'outOfRange'));
+          reject(asSensorError(error, 'scanFailed'));
           end();
         },
       };
-      const timer = setTimeout(end, durationMs);
+      const timer = setTimeout(end, this.scan.delayMs + durationMs);
       signal?.addEventListener('abort', end);
       this.ears.add(ear);
-      this.start();
+      this.adjust();
     });
   }
 
-  private start(): void {
+  /** The sensor's last advertisement, if it is recent. Each is handed out once. */
+  takeRecent(serial: string): Advertiser | undefined {
+    const last = this.heard.get(serial);
+    this.heard.delete(serial);
+    return last && Math.abs(Date.now() - last.at) < STILL_NEAR_MS ? last : undefined;
+  }
+
+  /** Many radios cannot connect reliably while they scan. */
+  async whilePaused(work: () => Promise<void>): Promise<void> {
+    this.pauses++;
+    this.adjust();
+    try {
+      await work();
+    } finally {
+      this.pauses--;
+      this.adjust();
+    }
+  }
+
+  private report(device: Device): void {
+    const sensor = advertiserOf(device);
+    if (!sensor) return;
+    this.heard.set(sensor.serial, { ...sensor, at: Date.now() });
+    for (const ear of [...this.ears]) ear.hear(sensor);
+  }
+
+  private adjust(): void {
     clearTimeout(this.linger);
-    if (this.running) return;
-    this.running = true;
-    // Without duplicates iOS reports a sensor once a scan, and a later listener would miss it.
-    const options = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
-    this.manager
-      .startDeviceScan([SERVICE_UUID], options, (error, device) =>
-        device ? this.report(device) : this.fail(error),
-      )
-      .catch((error: unknown) => this.fail(error));
-  }
-
-  private report({ id: deviceId, rssi, manufacturerData }: Device): void {
-    const identity = identityIn(manufacturerData);
-    if (!identity) return;
-    for (const ear of [...this.ears]) ear.hear({ ...identity, deviceId, rssiDbm: rssi ?? -100 });
-  }
-
-  private fail(error: unknown): void {
-    this.stop();
-    for (const ear of [...this.ears]) ear.fail(error);
-  }
-
-  /** In the background Android holds timers back, so there the scan cannot linger. */
-  private windDown(): void {
-    if (this.ears.size > 0) return;
-    clearTimeout(this.linger);
-    if (AppState.currentState === 'background') this.stop();
-    else this.linger = setTimeout(() => this.stop(), LINGER_MS);
-  }
-
-  private stop(): void {
-    if (!this.running) return;
-    this.running = false;
-    // It fails only when the radio has gone, and the scan with it.
-    this.manager.stopDeviceScan().catch(() => undefined);
+    if (this.pauses > 0) this.scan.stop();
+    else if (this.ears.size > 0) this.scan.start();
+    // In the background Android holds timers back, so there the scan cannot linger.
+    else if (AppState.currentState === 'background') this.scan.stop();
+    else this.linger = setTimeout(() => this.scan.stop(), LINGER_MS);
   }
 }

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { matchesCatalogEntry } from '../../../src/domain/catalog/matchCatalog';
+import { isOfMake, searchCatalog } from '../../../src/domain/catalog/matchCatalog';
 import type { CatalogEntry } from '../../../src/domain/records/catalogEntry';
 import type { ACCOUNT_ENDPOINTS } from '../../../src/protocol/routes/accountEndpoints';
 import type { CATALOG_ENDPOINTS } from '../../../src/protocol/routes/catalogEndpoints';
@@ -23,8 +23,10 @@ export function accountRoutes(
     },
     signOutOthers: (_input, account, token) => data.endSessions(account, token),
     deleteAccount: (_input, account) => data.deleteAccount(account),
-    catalog: ({ querystring }) => ({
-      entries: catalog.filter((entry) => matchesCatalogEntry(entry, querystring)),
+    catalog: ({ querystring }) => searchCatalog(catalog, querystring),
+    catalogMakes: () => ({ makes: [...new Set(catalog.map(({ make }) => make))].sort() }),
+    catalogModels: ({ querystring }) => ({
+      entries: catalog.filter((entry) => isOfMake(entry, querystring.make)),
     }),
   };
 }
