@@ -62,6 +62,15 @@ export function fillOf(tone: Tone): string {
   return dark[tone];
 }
 
+/** The ground and edge of a row, tile, pill or second button. */
+export function controlSurface({ control, outline }: Palette): {
+  backgroundColor: string;
+  borderColor: string;
+  borderWidth: number;
+} {
+  return { backgroundColor: control, borderColor: outline, borderWidth: 1 };
+}
+
 export const FONTS = {
   regular: 'Inter-400',
   semibold: 'Inter-600',

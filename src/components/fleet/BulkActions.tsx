@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { may } from '../../domain/access/rights';
+import { may, type Right } from '../../domain/access/rights';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/clientStore';
@@ -7,20 +7,21 @@ import { showToast } from '../../store/toastStore';
 import { AddDeadlineSheet } from '../deadlines/DeadlineSheets';
 import { InviteSheet } from '../sharing/InviteSheet';
 import { RemoveViewerSheet } from '../sharing/RemoveViewerSheet';
-import { Button } from '../ui/Button';
-import { Columns } from '../ui/Layout';
+import { ActionBar } from '../ui/ActionBar';
 import type { SheetControl } from '../ui/Sheet';
+import { GroupSheet } from './GroupSheet';
 
-type BulkAction = 'invite' | 'remove' | 'deadline';
+const RIGHT_FOR = {
+  invite: 'share',
+  remove: 'share',
+  deadline: 'addDeadlines',
+  group: 'editVehicle',
+} as const satisfies Record<string, Right>;
 
-interface BulkActionsProps {
-  chosen: readonly Vehicle[];
-  /** What the filters leave in the list. */
-  listed: readonly Vehicle[];
-  onChoose: (ids: ReadonlySet<string>) => void;
-}
+type BulkAction = keyof typeof RIGHT_FOR;
 
-export function BulkActions({ chosen, listed, onChoose }: BulkActionsProps): ReactElement {
+/** Each action applies to those of the chosen vehicles that the user has the right for. */
+export function BulkActions({ chosen }: { chosen: readonly Vehicle[] }): ReactElement {
   const t = useWording();
   const profile = useAccountStore((state) => state.profile);
   const [action, setAction] = useState<BulkAction | null>(null);
@@ -28,32 +29,29 @@ export function BulkActions({ chosen, listed, onChoose }: BulkActionsProps): Rea
     open: action === name,
     onClose: () => setAction(null),
   });
+  const vehiclesFor = (name: BulkAction): Vehicle[] =>
+    chosen.filter((vehicle) => may(profile, RIGHT_FOR[name], vehicle));
+  const idsFor = (name: BulkAction): string[] => vehiclesFor(name).map(({ id }) => id);
 
-  const owned = chosen.filter((vehicle) => may(profile, 'share', vehicle));
-  const idsOf = (vehicles: readonly Vehicle[]): string[] => vehicles.map(({ id }) => id);
-  const withListed = new Set(idsOf([...chosen, ...listed]));
-  const allChosen = withListed.size === chosen.length;
-
-  function begin(name: BulkAction): void {
+  const begin = (name: BulkAction) => () => {
     if (chosen.length === 0) showToast(t.fleet.selectFirst);
-    else if (name !== 'deadline' && owned.length === 0) showToast(t.fleet.selectOwnFirst);
+    else if (vehiclesFor(name).length === 0) showToast(t.fleet.selectOwnFirst);
     else setAction(name);
-  }
+  };
   return (
     <>
-      <Columns gap="tight">
-        <Button
-          kind="secondary"
-          label={allChosen ? t.fleet.selectNone : t.fleet.selectAll(listed.length)}
-          onPress={() => onChoose(allChosen ? new Set() : withListed)}
-        />
-        <Button kind="secondary" label={t.sharing.removeMember} onPress={() => begin('remove')} />
-        <Button label={t.sharing.invite} onPress={() => begin('invite')} />
-        <Button label={t.deadlines.add} onPress={() => begin('deadline')} />
-      </Columns>
-      <InviteSheet vehicleIds={idsOf(owned)} {...sheetOf('invite')} />
-      <RemoveViewerSheet vehicles={owned} {...sheetOf('remove')} />
-      <AddDeadlineSheet vehicleIds={idsOf(chosen)} {...sheetOf('deadline')} />
+      <ActionBar
+        actions={[
+          { icon: 'calendar', label: t.deadlines.add, onPress: begin('deadline') },
+          { icon: 'group', label: t.groups.set, onPress: begin('group') },
+          { icon: 'invite', label: t.sharing.invite, onPress: begin('invite') },
+          { icon: 'uninvite', label: t.sharing.removeMember, onPress: begin('remove') },
+        ]}
+      />
+      <AddDeadlineSheet vehicleIds={idsFor('deadline')} {...sheetOf('deadline')} />
+      <GroupSheet vehicles={vehiclesFor('group')} {...sheetOf('group')} />
+      <InviteSheet vehicleIds={idsFor('invite')} {...sheetOf('invite')} />
+      <RemoveViewerSheet vehicles={vehiclesFor('remove')} {...sheetOf('remove')} />
     </>
   );
 }

@@ -1,34 +1,48 @@
-import type { ReactElement } from 'react';
-import {
-  countStandings,
-  STANDINGS,
-  type FleetFilter,
-  type RankedVehicle,
-} from '../../domain/fleet/fleetOrder';
-import { VEHICLE_TYPES } from '../../domain/records/vehicleFields';
+import type { ReactElement, ReactNode } from 'react';
+import { STANDINGS } from '../../domain/fleet/fleetFilter';
+import type { FleetList } from '../../hooks/useFleetList';
+import { useSheet } from '../../hooks/useSheet';
 import { useWording } from '../../hooks/useWording';
-import { SearchInput } from '../ui/Input';
-import { Columns, Stack } from '../ui/Layout';
-import { Segments } from '../ui/Segments';
-import { FilterTile } from '../ui/Tile';
+import { IconButton } from '../ui/Button';
+import { Inline, Stack } from '../ui/Layout';
+import { Pill } from '../ui/Pill';
+import { FilterTile, Tiles } from '../ui/Tile';
+import { SortSheet } from './SortSheet';
+import { VehicleSearchField } from './VehicleSearch';
 
 const STANDING_TONES = { attention: 'low', ready: 'good', noRecentReading: 'third' } as const;
 
-interface FleetFiltersProps {
-  fleet: readonly RankedVehicle[];
-  filter: FleetFilter;
-  onChange: (filter: FleetFilter) => void;
-}
-
-export function FleetFilters({ fleet, filter, onChange }: FleetFiltersProps): ReactElement {
+/** The totals, the search, and a pill for each choice in force. `children` are further pills. */
+export function FleetFilters({
+  list,
+  children,
+}: {
+  list: FleetList;
+  children: ReactNode;
+}): ReactElement {
   const t = useWording();
-  const totals = countStandings(fleet);
-  const types = VEHICLE_TYPES.filter(
-    (type) => type === filter.type || fleet.some(({ vehicle }) => vehicle.type === type),
+  const { filter, changeFilter, totals, order, setOrder } = list;
+  const [sheet, openSheet] = useSheet();
+  const pill = (key: string, label: string, clear: () => void): ReactElement => (
+    <Pill
+      key={key}
+      chosen
+      icon="close"
+      label={label}
+      aria-label={t.common.clear(label)}
+      onPress={clear}
+    />
   );
+  const pills = [
+    filter.type && pill('type', t.vehicleType[filter.type], () => changeFilter({ type: null })),
+    filter.group !== null &&
+      pill('group', filter.group || t.groups.none, () => changeFilter({ group: null })),
+    order !== 'urgency' && pill('order', t.fleet.order[order], () => setOrder('urgency')),
+  ].filter(Boolean);
+
   return (
     <Stack gap="tight">
-      <Columns gap="tight" minWidth={80}>
+      <Tiles>
         {STANDINGS.map((standing) => (
           <FilterTile
             key={standing}
@@ -37,26 +51,27 @@ export function FleetFilters({ fleet, filter, onChange }: FleetFiltersProps): Re
             tone={STANDING_TONES[standing]}
             chosen={filter.standing === standing}
             onPress={() =>
-              onChange({ ...filter, standing: filter.standing === standing ? null : standing })
+              changeFilter({ standing: filter.standing === standing ? null : standing })
             }
           />
         ))}
-      </Columns>
-      <SearchInput
-        aria-label={t.fleet.search}
-        placeholder={t.fleet.searchHint}
-        value={filter.search}
-        onChangeText={(search) => onChange({ ...filter, search })}
-      />
-      {types.length > 1 && (
-        <Segments
-          label={t.field.type}
-          options={[null, ...types]}
-          textOf={(type) => (type ? t.vehicleType[type] : t.fleet.allTypes)}
-          value={filter.type}
-          onChange={(type) => onChange({ ...filter, type })}
-        />
+      </Tiles>
+      <Inline gap="tight">
+        <Stack fill>
+          <VehicleSearchField
+            search={filter.search}
+            onChange={(search) => changeFilter({ search })}
+          />
+        </Stack>
+        <IconButton icon="filter" label={t.fleet.sortAndFilter} onPress={openSheet} />
+      </Inline>
+      {(pills.length > 0 || children) && (
+        <Inline wrap>
+          {children}
+          {pills}
+        </Inline>
       )}
+      <SortSheet {...sheet} list={list} />
     </Stack>
   );
 }

@@ -13,10 +13,8 @@ const MOST_OFFERED = 6;
 /** Offers the groups in use, so that one depot does not end up under two names. */
 export function GroupField<Typed extends { group: string }>({
   form,
-  hint,
 }: {
   form: DraftForm<Typed>;
-  hint?: string;
 }): ReactElement {
   const t = useWording();
   const name = 'group' as Path<Typed>;
@@ -32,7 +30,7 @@ export function GroupField<Typed extends { group: string }>({
         name={name}
         label={t.field.group}
         rule={t.rule.group}
-        hint={hint}
+
         placeholder={t.example.group}
       />
       {offered.length > 0 && (

@@ -25,17 +25,24 @@ export function VehicleLink({ vehicleId, tab }: VehicleLinkProps): ReactElement 
       onPress={() => navigation.navigate('Vehicle', { vehicleId, screen: tab })}
     >
       <Inline gap="hair">
-        <Inline wrap style={styles.words}>
-          <Text variant="button">{name}</Text>
-          {plate ? (
-            <Text variant="label" tone="second">
-              {plate}
-            </Text>
-          ) : null}
-        </Inline>
+        <VehicleName name={name} plate={plate} />
         <Icon name="right" tone="middling" size={16} />
       </Inline>
     </Touchable>
+  );
+}
+
+/** With the plate, since vehicles of one model often share a name. */
+export function VehicleName({ name, plate }: { name?: string; plate?: string }): ReactElement {
+  return (
+    <Inline wrap style={styles.words}>
+      <Text variant="button">{name}</Text>
+      {plate ? (
+        <Text variant="caption" tone="third">
+          {plate}
+        </Text>
+      ) : null}
+    </Inline>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWording } from '../../hooks/useWording';
-import { Stack } from '../ui/Layout';
+import { Inline, Stack } from '../ui/Layout';
+import { Pill } from '../ui/Pill';
 import { Segments, type SegmentsProps } from '../ui/Segments';
 import { Text } from '../ui/Text';
 
@@ -53,6 +54,32 @@ export function LabelledSegments<Value>({
   return (
     <Labelled label={segments.label} hint={hint} problem={problem}>
       <Segments {...segments} />
+    </Labelled>
+  );
+}
+
+/** One choice among more than a row of segments can hold. */
+export function LabelledPills<Value>({
+  label,
+  options,
+  textOf,
+  value,
+  onChange,
+}: SegmentsProps<Value>): ReactElement {
+  return (
+    <Labelled label={label}>
+      <Inline wrap role="radiogroup" aria-label={label}>
+        {options.map((option) => (
+          <Pill
+            key={JSON.stringify(option)}
+            role="radio"
+            aria-checked={option === value}
+            chosen={option === value}
+            label={textOf(option)}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </Inline>
     </Labelled>
   );
 }

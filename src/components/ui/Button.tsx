@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { stylesFromPalette, usePalette } from '../../hooks/usePalette';
-import { RADII, SPACE, TOUCH_SIZE, type Tone } from '../../lib/theme';
+import { controlSurface, RADII, SPACE, TOUCH_SIZE, type Tone } from '../../lib/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -90,7 +90,7 @@ const useStyles = stylesFromPalette((palette) => ({
   },
   round: { width: TOUCH_SIZE, borderRadius: TOUCH_SIZE / 2, alignItems: 'center' },
   primary: { backgroundColor: palette.accent },
-  secondary: { backgroundColor: palette.control, borderWidth: 1, borderColor: palette.outline },
+  secondary: controlSurface(palette),
   quiet: {},
   danger: { borderWidth: 1, borderColor: palette.critical },
 }));

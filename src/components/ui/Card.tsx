@@ -7,9 +7,17 @@ import { IconWell, type IconName } from './Icon';
 import { Inline } from './Layout';
 import { Text } from './Text';
 
-export function Card({ chosen, style, ...rest }: ViewProps & { chosen?: boolean }): ReactElement {
+interface CardProps extends ViewProps {
+  chosen?: boolean;
+  /** For a list of hundreds. */
+  dense?: boolean;
+}
+
+export function Card({ chosen, dense, style, ...rest }: CardProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.card, chosen && styles.chosen, style]} {...rest} />;
+  return (
+    <View style={[styles.card, dense && styles.dense, chosen && styles.chosen, style]} {...rest} />
+  );
 }
 
 interface CardHeadProps {
@@ -50,5 +58,6 @@ const useStyles = stylesFromPalette((palette) => ({
     borderColor: palette.outline,
     backgroundColor: palette.card,
   },
+  dense: { paddingHorizontal: 10, paddingVertical: SPACE.tight, gap: 6 },
   chosen: { borderColor: palette.accent },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { stylesFromPalette } from '../../hooks/usePalette';
-import { SPACE, TOUCH_SIZE } from '../../lib/theme';
+import { controlSurface, SPACE, TOUCH_SIZE } from '../../lib/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -34,9 +34,7 @@ const useStyles = stylesFromPalette((palette) => ({
     gap: SPACE.snug,
     paddingHorizontal: SPACE.card,
     borderRadius: TOUCH_SIZE / 2,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.control,
+    ...controlSurface(palette),
   },
   chosen: { borderColor: palette.accent, backgroundColor: palette.accent },
 }));

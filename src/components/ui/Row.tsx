@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { stylesFromPalette } from '../../hooks/usePalette';
-import { RADII, SPACE, type Tone } from '../../lib/theme';
+import { controlSurface, RADII, SPACE, type Tone } from '../../lib/theme';
 import { Captioned } from './Captioned';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -69,9 +69,7 @@ const useStyles = stylesFromPalette((palette) => ({
     gap: SPACE.gap,
     paddingHorizontal: SPACE.card,
     borderRadius: RADII.button,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.control,
+    ...controlSurface(palette),
   },
   words: { paddingVertical: SPACE.tight },
 }));

@@ -47,14 +47,14 @@ export function Screen({
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, frame]}>
       <Haze tone={haze} />
       {title !== undefined && (
-        <Inline gap="tight" style={styles.header}>
+        <Inline wrap={!onBack} gap="tight" style={styles.header}>
           {onBack && <IconButton icon="left" label={t.common.back} onPress={onBack} />}
-          <Captioned caption={subtitle} style={onBack && styles.besideBack}>
+          <Captioned caption={subtitle} style={onBack ? styles.besideBack : styles.unbroken}>
             <Text role="heading" variant={onBack ? 'heading' : 'title'}>
               {title}
             </Text>
           </Captioned>
-          {actions}
+          {actions && <Inline gap="snug">{actions}</Inline>}
         </Inline>
       )}
       <View style={[styles.fill, !inTabs && { paddingBottom: bottom }]}>
@@ -77,7 +77,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.margin,
     paddingVertical: SPACE.tight,
   },
-  besideBack: { marginLeft: 4 },
+  besideBack: { marginLeft: SPACE.snug },
+  // The buttons move below a large title before they squeeze it.
+  unbroken: { flexBasis: 'auto' },
   body: { ...COLUMN, flexGrow: 1, paddingHorizontal: SPACE.margin, paddingBottom: SPACE.margin },
   spaced: { gap: SPACE.gap },
   footer: { ...COLUMN, paddingHorizontal: SPACE.margin, paddingVertical: SPACE.gap },

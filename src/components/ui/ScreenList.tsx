@@ -21,7 +21,7 @@ export function ScreenList<Item>({
     <FlatList
       {...BODY_PROPS}
       // These rows are always drawn. The rest rely on measurements, which go stale under another screen.
-      initialNumToRender={Math.ceil(height / (rowHeight + SPACE.gap))}
+      initialNumToRender={Math.ceil(height / (rowHeight + SPACE.tight))}
       maxToRenderPerBatch={4}
       windowSize={5}
       // Android closes a row's sheet when it clips the row, as it would for the keyboard.
@@ -45,6 +45,6 @@ function RowGap(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  gap: { height: SPACE.gap },
+  gap: { height: SPACE.tight },
   footer: { marginTop: SPACE.gap },
 });

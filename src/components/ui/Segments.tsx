@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { stylesFromPalette } from '../../hooks/usePalette';
-import { RADII, SPACE } from '../../lib/theme';
+import { controlSurface, RADII, SPACE } from '../../lib/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -57,9 +57,7 @@ const useStyles = stylesFromPalette((palette) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: RADII.button,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.control,
+    ...controlSurface(palette),
   },
   segment: { flexGrow: 1, paddingHorizontal: SPACE.snug, borderRadius: RADII.button - 1 },
   chosen: { backgroundColor: palette.accent },

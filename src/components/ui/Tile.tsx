@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { stylesFromPalette } from '../../hooks/usePalette';
-import { fillOf, RADII, SPACE, type Tone } from '../../lib/theme';
+import { controlSurface, fillOf, RADII, SPACE, type Tone } from '../../lib/theme';
 import { Columns } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -73,9 +73,7 @@ const useStyles = stylesFromPalette((palette) => ({
     paddingVertical: SPACE.tight - 2,
     borderTopWidth: 3,
     borderRadius: RADII.button,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.control,
+    ...controlSurface(palette),
   },
   chosen: { backgroundColor: palette.accent },
   stretched: { flexGrow: 1 },

@@ -57,6 +57,7 @@ import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
@@ -107,6 +108,7 @@ export const GLYPHS = {
   engine: Gauge,
   eye: Eye,
   falling: TrendingDown,
+  filter: SlidersHorizontal,
   fits: BadgeCheck,
   group: Warehouse,
   health: HeartPulse,

@@ -30,23 +30,3 @@ export function comingDeadlinesAcross(vehicles: Iterable<Vehicle>): VehicleDeadl
       (a, b) => soonestFirst(a.deadline, b.deadline) || (a.vehicle.name < b.vehicle.name ? -1 : 1),
     );
 }
-
-export interface FleetViewer {
-  email: string;
-  displayName: string;
-  vehicleIds: string[];
-}
-
-/** Everyone who is invited to any of these vehicles, whether or not they have accepted. */
-export function viewersAcross(vehicles: Iterable<Vehicle>): FleetViewer[] {
-  const viewers = new Map<string, FleetViewer>();
-  for (const { id, invites, members } of vehicles) {
-    for (const { email } of invites) {
-      const viewer = viewers.get(email) ?? { email, displayName: '', vehicleIds: [] };
-      viewer.displayName ||= members.find((member) => member.email === email)?.displayName ?? '';
-      viewer.vehicleIds.push(id);
-      viewers.set(email, viewer);
-    }
-  }
-  return [...viewers.values()];
-}

@@ -1,64 +1,46 @@
 import { isOpenAlert } from '../records/alert';
+import { currentReading } from '../records/battery';
 import type { Vehicle } from '../records/vehicle';
-import type { VehicleType } from '../records/vehicleFields';
 import { verdictOf, VERDICTS, type Verdict } from '../verdict/verdict';
-import { vehicleMatcher } from './vehicleSearch';
+import { compareKeys, nameKeyOf } from './nameOrder';
 
 /** From this many vehicles on, the list gets totals, search and fleet actions. */
 export const FLEET_CONTROLS_FROM = 5;
 
-export const STANDINGS = ['attention', 'ready', 'noRecentReading'] as const;
-export type Standing = (typeof STANDINGS)[number];
+export const FLEET_ORDERS = ['urgency', 'name', 'charge', 'life', 'lastReading'] as const;
+export type FleetOrder = (typeof FLEET_ORDERS)[number];
 
 export interface RankedVehicle {
   vehicle: Vehicle;
-  standing: Standing;
+  verdict: Verdict;
 }
 
-export interface FleetFilter {
-  search: string;
-  standing: Standing | null;
-  type: VehicleType | null;
-}
+/** The lowest comes first, so each order starts with the vehicles that need a look. */
+const RANK_IN: Record<FleetOrder, (vehicle: Vehicle, verdict: Verdict) => number> = {
+  // By verdict, then those with open alerts, then by charge.
+  urgency: ({ alerts, battery }, verdict) =>
+    1000 * VERDICTS.indexOf(verdict) +
+    (alerts.some(isOpenAlert) ? 0 : 500) +
+    (currentReading(battery)?.socPct ?? 101),
+  name: () => 0,
+  charge: ({ battery }) => currentReading(battery)?.socPct ?? Infinity,
+  life: ({ battery }) => currentReading(battery)?.healthPct ?? Infinity,
+  lastReading: ({ battery }) => currentReading(battery)?.takenAt ?? 0,
+};
 
-export const NO_FILTER: FleetFilter = { search: '', standing: null, type: null };
-
-function standingOf(verdict: Verdict): Standing {
-  return verdict === 'ready' || verdict === 'noRecentReading' ? verdict : 'attention';
-}
-
-/** Puts Van 2 before Van 10. */
-const padded = (digits: string): string => digits.padStart(6, '0');
-
-/** Worst first: by verdict, then those with open alerts, then the lowest charge, then by name. */
-export function rankFleet(vehicles: Iterable<Vehicle>, now: number): RankedVehicle[] {
+/** Like ones stand by name. */
+export function rankFleet(
+  vehicles: Iterable<Vehicle>,
+  now: number,
+  order: FleetOrder = 'urgency',
+): RankedVehicle[] {
   return Array.from(vehicles, (vehicle) => {
     const verdict = verdictOf(vehicle, now);
     return {
       vehicle,
-      standing: standingOf(verdict),
-      rank: 2 * VERDICTS.indexOf(verdict) + (vehicle.alerts.some(isOpenAlert) ? 0 : 1),
-      socPct: vehicle.battery.latest?.socPct ?? 101,
-      name: vehicle.name.toLowerCase().replace(/\d+/g, padded),
+      verdict,
+      rank: RANK_IN[order](vehicle, verdict),
+      name: nameKeyOf(vehicle.name),
     };
-  }).sort((a, b) => a.rank - b.rank || a.socPct - b.socPct || (a.name < b.name ? -1 : 1));
-}
-
-export function countStandings(ranked: readonly RankedVehicle[]): Record<Standing, number> {
-  const totals = { attention: 0, ready: 0, noRecentReading: 0 };
-  for (const { standing } of ranked) totals[standing]++;
-  return totals;
-}
-
-export function filterFleet(
-  ranked: readonly RankedVehicle[],
-  filter: FleetFilter,
-): RankedVehicle[] {
-  const isFound = vehicleMatcher(filter.search);
-  return ranked.filter(
-    ({ vehicle, standing }) =>
-      (filter.standing ?? standing) === standing &&
-      (filter.type ?? vehicle.type) === vehicle.type &&
-      isFound(vehicle),
-  );
+  }).sort((a, b) => compareKeys(a.rank, b.rank) || compareKeys(a.name, b.name));
 }

@@ -1,4 +1,4 @@
-import { italian } from '../counts';
+import { english, german, italian } from '../counts';
 import { defineTexts } from '../defineTexts';
 
 export const fleetTexts = defineTexts({
@@ -13,8 +13,18 @@ export const fleetTexts = defineTexts({
       add: 'Add vehicle',
       more: 'More',
       search: 'Search',
-      searchHint: 'Name, plate or serial',
-      allTypes: 'All',
+      searchHint: 'Name, plate, group or serial',
+      sortAndFilter: 'Sort and filter',
+      sortBy: 'Sort by',
+      order: {
+        urgency: 'Urgency',
+        name: 'Name',
+        charge: 'Lowest charge',
+        life: 'Least life left',
+        lastReading: 'Oldest reading',
+      },
+      show: (count: number) => `Show ${english.vehicles(count)}`,
+      allTypes: 'All types',
       standing: {
         attention: 'Needs attention',
         ready: 'Ready',
@@ -30,7 +40,16 @@ export const fleetTexts = defineTexts({
       selectNone: 'Select none',
       selected: (count: number) => `${count} selected`,
       selectFirst: 'Select at least one vehicle first',
-      selectOwnFirst: 'Select at least one vehicle that you own',
+      selectOwnFirst: 'Select at least one vehicle that you own or manage',
+    },
+    groups: {
+      all: 'All groups',
+      none: 'No group',
+      set: 'Set group',
+      takeOut: 'Remove from group',
+      moved: (count: number, group: string) => `${english.vehicles(count)} moved to ${group}`,
+      takenOut: (count: number) => `Group removed from ${english.vehicles(count)}`,
+      unchanged: 'Nothing to change',
     },
   },
   de: {
@@ -48,8 +67,18 @@ export const fleetTexts = defineTexts({
       add: 'Fahrzeug anlegen',
       more: 'Mehr',
       search: 'Suchen',
-      searchHint: 'Name, Kennzeichen, Sensor',
-      allTypes: 'Alle',
+      searchHint: 'Name, Kennzeichen, Gruppe',
+      sortAndFilter: 'Sortieren und filtern',
+      sortBy: 'Sortierung',
+      order: {
+        urgency: 'Dringlichkeit',
+        name: 'Name',
+        charge: 'Niedrigste Ladung',
+        life: 'Kürzeste Lebensdauer',
+        lastReading: 'Älteste Messung',
+      },
+      show: (count) => `${german.vehicles(count)} zeigen`,
+      allTypes: 'Alle Typen',
       standing: {
         attention: 'Bitte prüfen',
         ready: 'Startklar',
@@ -65,7 +94,16 @@ export const fleetTexts = defineTexts({
       selectNone: 'Keins wählen',
       selected: (count) => `${count} gewählt`,
       selectFirst: 'Wähle zuerst mindestens ein Fahrzeug',
-      selectOwnFirst: 'Wähle mindestens ein eigenes Fahrzeug',
+      selectOwnFirst: 'Wähle mindestens ein Fahrzeug, das du verwaltest',
+    },
+    groups: {
+      all: 'Alle Gruppen',
+      none: 'Ohne Gruppe',
+      set: 'Gruppe wählen',
+      takeOut: 'Gruppe entfernen',
+      moved: (count, group) => `${german.vehicles(count)} jetzt in ${group}`,
+      takenOut: (count) => `Gruppe bei ${german.vehiclesDative(count)} entfernt`,
+      unchanged: 'Nichts zu ändern',
     },
   },
   it: {
@@ -79,8 +117,18 @@ export const fleetTexts = defineTexts({
       add: 'Aggiungi veicolo',
       more: 'Altro',
       search: 'Cerca',
-      searchHint: 'Nome, targa o seriale',
-      allTypes: 'Tutti',
+      searchHint: 'Nome, targa, gruppo, seriale',
+      sortAndFilter: 'Ordina e filtra',
+      sortBy: 'Ordina per',
+      order: {
+        urgency: 'Urgenza',
+        name: 'Nome',
+        charge: 'Carica più bassa',
+        life: 'Vita più breve',
+        lastReading: 'Lettura più vecchia',
+      },
+      show: (count) => `Mostra ${italian.vehicles(count)}`,
+      allTypes: 'Tutti i tipi',
       standing: {
         attention: 'Da controllare',
         ready: 'Pronti',
@@ -96,7 +144,16 @@ export const fleetTexts = defineTexts({
       selectNone: 'Deseleziona',
       selected: (count) => italian.counted(count, 'scelto', 'scelti'),
       selectFirst: 'Prima seleziona almeno un veicolo',
-      selectOwnFirst: 'Seleziona almeno un veicolo tuo',
+      selectOwnFirst: 'Seleziona almeno un veicolo che gestisci',
+    },
+    groups: {
+      all: 'Tutti i gruppi',
+      none: 'Senza gruppo',
+      set: 'Scegli gruppo',
+      takeOut: 'Togli dal gruppo',
+      moved: (count, group) => `${italian.vehicles(count)} ora in ${group}`,
+      takenOut: (count) => `Gruppo tolto da ${italian.vehicles(count)}`,
+      unchanged: 'Niente da cambiare',
     },
   },
 });

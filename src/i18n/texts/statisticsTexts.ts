@@ -26,7 +26,7 @@ export const statisticsTexts = defineTexts({
       chartOfAll: 'Chart of the whole history',
       plotSummary: (topic: string, lowest: string, highest: string, last: string) =>
         `${topic} from ${lowest} to ${highest}, last ${last}.`,
-      oneReading: 'One reading so far. The next one starts the line.',
+      oneReading: 'One reading in this period. The next one starts the line.',
       olderMissing: 'History older than 90 days is missing',
       exportedSince: (date: string) =>
         `The file holds the readings since ${date}. Older ones need the server.`,
@@ -80,7 +80,7 @@ export const statisticsTexts = defineTexts({
       chartOfAll: 'Diagramm des ganzen Verlaufs',
       plotSummary: (topic, lowest, highest, last) =>
         `${topic} von ${lowest} bis ${highest}, zuletzt ${last}.`,
-      oneReading: 'Bisher eine Messung. Mit der nächsten beginnt die Linie.',
+      oneReading: 'Eine Messung in diesem Zeitraum. Mit der nächsten beginnt die Linie.',
       olderMissing: 'Der Verlauf vor den letzten 90 Tagen fehlt',
       exportedSince: (date) =>
         `Die Datei enthält die Messungen seit ${date}. Ältere brauchen den Server.`,
@@ -134,7 +134,7 @@ export const statisticsTexts = defineTexts({
       chartOfAll: 'Grafico di tutto lo storico',
       plotSummary: (topic, lowest, highest, last) =>
         `${topic} da ${lowest} a ${highest}, ultimo valore ${last}.`,
-      oneReading: 'Finora una sola lettura. Con la prossima inizia la linea.',
+      oneReading: 'Una sola lettura nel periodo. Con la prossima inizia la linea.',
       olderMissing: 'Manca lo storico oltre i 90 giorni',
       exportedSince: (date) =>
         `Il file contiene le letture dal giorno ${date}. Per le altre serve il server.`,

@@ -1,19 +1,22 @@
 import { useMemo, type ReactElement } from 'react';
 import { AlertCard } from '../../components/alerts/AlertCard';
-import { SyncedList } from '../../components/sync/SyncedList';
+import { VehicleSearchList } from '../../components/fleet/VehicleSearch';
+import { LeftOutBanner } from '../../components/sharing/LeftOutBanner';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Screen } from '../../components/ui/Screen';
 import { openAlertsAcross } from '../../domain/fleet/acrossFleet';
-import { useFleetSnapshot } from '../../hooks/useFleetSnapshot';
+import { useCountedVehicles } from '../../hooks/useCountedVehicles';
 import { useWording } from '../../hooks/useWording';
 
 export function FleetAlertsScreen(): ReactElement {
   const t = useWording();
-  const { vehicles } = useFleetSnapshot();
-  const open = useMemo(() => openAlertsAcross(vehicles.values()), [vehicles]);
+  const { counted } = useCountedVehicles();
+  const open = useMemo(() => openAlertsAcross(counted), [counted]);
   return (
     <Screen title={t.alerts.tab} haze={open.length > 0 ? 'low' : 'good'} inTabs>
-      <SyncedList
+      <VehicleSearchList
+        header={<LeftOutBanner what="warnings" />}
+        rowHeight={90}
         data={open}
         keyExtractor={({ alert }) => alert.id}
         renderItem={({ item: { vehicle, alert } }) => (

@@ -1,63 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { BulkActions } from '../../components/fleet/BulkActions';
 import { FleetFilters } from '../../components/fleet/FleetFilters';
-import { FleetFooter } from '../../components/fleet/FleetFooter';
 import { FleetMenu } from '../../components/fleet/FleetMenu';
+import { GaugeCard } from '../../components/fleet/GaugeCard';
 import { NoVehicles } from '../../components/fleet/NoVehicles';
-import { VehicleCard } from '../../components/fleet/VehicleCard';
+import { ReadShortcut } from '../../components/fleet/ReadShortcut';
+import { SelectAllPill } from '../../components/fleet/SelectAllPill';
+import { VEHICLE_CARD_HEIGHT, VehicleCard } from '../../components/fleet/VehicleCard';
+import { NoMatch } from '../../components/fleet/VehicleSearch';
+import { InvitationCards } from '../../components/sharing/InvitationCards';
 import { SyncButton } from '../../components/sync/SyncButton';
 import { SyncedList } from '../../components/sync/SyncedList';
-import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
+import { Button, IconButton } from '../../components/ui/Button';
 import { Screen, type ScreenProps } from '../../components/ui/Screen';
-import {
-  filterFleet,
-  FLEET_CONTROLS_FROM,
-  NO_FILTER,
-  rankFleet,
-} from '../../domain/fleet/fleetOrder';
-import { verdictOf } from '../../domain/verdict/verdict';
+import { NO_FILTER } from '../../domain/fleet/fleetFilter';
+import type { Vehicle } from '../../domain/records/vehicle';
 import { useFingerHold } from '../../hooks/useFingerHold';
-import { useFleetSnapshot } from '../../hooks/useFleetSnapshot';
+import { useFleetList } from '../../hooks/useFleetList';
+import { useSelection } from '../../hooks/useSelection';
 import { useWording } from '../../hooks/useWording';
 import { VERDICT_TONES } from '../../lib/tones';
 
+/** Up to this many vehicles each get a gauge. */
+const MOST_GAUGES = 2;
+
 export function FleetScreen(): ReactElement {
   const t = useWording();
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
   const { held, listProps } = useFingerHold();
-  const { vehicles, now } = useFleetSnapshot(held);
-  const isFleet = vehicles.size >= FLEET_CONTROLS_FROM;
+  const list = useFleetList(held);
+  const { counted, pending, listed, isFleet, worst } = list;
+  const selection = useSelection();
+  const selected = selection.ids;
+  const open = useCallback((vehicleId: string) => navigate('Vehicle', { vehicleId }), [navigate]);
 
-  const [filter, setFilter] = useState(NO_FILTER);
-  const applied = useDeferredValue(isFleet ? filter : NO_FILTER);
-  const ranked = useMemo(() => rankFleet(vehicles.values(), now), [vehicles, now]);
-  const listed = useMemo(
-    () => filterFleet(ranked, applied).map(({ vehicle }) => vehicle),
-    [ranked, applied],
-  );
+  const hasGauges = counted.length <= MOST_GAUGES;
+  const cardOf = (vehicle: Vehicle): ReactElement =>
+    hasGauges && counted.includes(vehicle) ? (
+      <GaugeCard vehicle={vehicle} alone={counted.length === 1} onPress={open} />
+    ) : (
+      <VehicleCard
+        vehicle={vehicle}
+        roomy={!isFleet && !hasGauges}
+        selected={selected?.has(vehicle.id)}
+        onPress={selected ? selection.toggle : open}
+      />
+    );
 
-  const [selection, setSelection] = useState<ReadonlySet<string> | null>(null);
-  const open = useCallback(
-    (vehicleId: string) => navigation.navigate('Vehicle', { vehicleId }),
-    [navigation],
-  );
-  const toggle = useCallback(
-    (vehicleId: string) => setSelection((ids) => toggled(ids, vehicleId)),
-    [],
-  );
-
-  const frame: Partial<ScreenProps> = selection
+  const frame: Partial<ScreenProps> = selected
     ? {
-        title: t.fleet.selected(selection.size),
-        actions: <Button kind="quiet" label={t.common.done} onPress={() => setSelection(null)} />,
+        title: t.fleet.selected(selected.size),
+        actions: <Button kind="quiet" label={t.common.done} onPress={() => selection.set(null)} />,
         footer: (
-          <BulkActions
-            chosen={[...selection].flatMap((id) => vehicles.get(id) ?? [])}
-            listed={listed}
-            onChoose={setSelection}
-          />
+          <BulkActions chosen={[...counted, ...pending].filter(({ id }) => selected.has(id))} />
         ),
       }
     : {
@@ -65,49 +61,51 @@ export function FleetScreen(): ReactElement {
         actions: (
           <>
             <SyncButton />
-            {vehicles.size > 0 && (
-              <FleetMenu fleetSize={vehicles.size} onSelect={() => setSelection(new Set())} />
+            {counted.length > 0 && (
+              <>
+                <IconButton
+                  icon="plus"
+                  label={t.fleet.add}
+                  onPress={() => navigate('AddVehicle')}
+                />
+                <FleetMenu isFleet={isFleet} onSelect={() => selection.set([])} />
+              </>
             )}
           </>
         ),
-        footer: vehicles.size > 0 && <FleetFooter isFleet={isFleet} />,
+        footer: hasGauges ? (
+          counted.length === 1 && <ReadShortcut vehicle={counted[0]!} />
+        ) : (
+          <Button icon="radar" label={t.yard.title} onPress={() => navigate('Yard')} />
+        ),
       };
 
   return (
-    <Screen {...frame} inTabs haze={ranked[0] && VERDICT_TONES[verdictOf(ranked[0].vehicle, now)]}>
+    <Screen {...frame} inTabs haze={worst && VERDICT_TONES[worst]}>
       <SyncedList
         {...listProps}
-        header={isFleet && <FleetFilters fleet={ranked} filter={filter} onChange={setFilter} />}
+        header={
+          <>
+            <InvitationCards />
+            {isFleet && (
+              <FleetFilters list={list}>
+                {selected && <SelectAllPill selection={selection} listed={listed} />}
+              </FleetFilters>
+            )}
+          </>
+        }
         data={listed}
-        rowHeight={160}
+        rowHeight={VEHICLE_CARD_HEIGHT}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <VehicleCard
-            vehicle={item}
-            selected={selection?.has(item.id)}
-            onPress={selection ? toggle : open}
-          />
-        )}
+        renderItem={({ item }) => cardOf(item)}
         ListEmptyComponent={
-          vehicles.size === 0 ? (
+          counted.length === 0 ? (
             <NoVehicles />
           ) : (
-            <EmptyState icon="search" title={t.fleet.noMatch} hint={t.fleet.noMatchHint}>
-              <Button
-                kind="secondary"
-                label={t.fleet.showAll}
-                onPress={() => setFilter(NO_FILTER)}
-              />
-            </EmptyState>
+            <NoMatch onShowAll={() => list.changeFilter(NO_FILTER)} />
           )
         }
       />
     </Screen>
   );
-}
-
-function toggled(ids: ReadonlySet<string> | null, id: string): ReadonlySet<string> {
-  const next = new Set(ids);
-  if (!next.delete(id)) next.add(id);
-  return next;
 }

@@ -1,13 +1,23 @@
+import { MIXED_FLEET } from '../../../dev/demo/mixedFleet';
+import { seedAccount } from '../../../dev/demo/seed';
+import { freshAddress } from '../../support/headlessPhone';
+import { withFreshSerials } from '../support/fixtures';
+import { statisticsTours } from './statisticsTours';
 import { LONGEST_NAME, signInToDemo, type Tour } from './tour';
 
 export const fleetTours: Record<string, Tour> = {
+  ...statisticsTours,
+
   async 'the first vehicle'(phone, _site, stop) {
     const { t } = phone;
 
     await phone.signIn();
     await phone.tap(t.fleet.add);
+    await stop('vehicle-form', t.vehicleForm.startStopHint);
     await phone.tap(t.common.yes, 'radio');
     await phone.fill(t.field.year, '12');
+    await phone.tap(t.common.back);
+    await phone.tap(t.fleet.add);
     await phone.tap(t.common.save);
     await stop('vehicle-form-wrong', t.rule.name);
     await phone.fill(t.field.name, LONGEST_NAME);
@@ -24,23 +34,26 @@ export const fleetTours: Record<string, Tour> = {
     await phone.tap(t.common.back);
     await phone.sees(t.statistics.empty);
     await phone.tap(t.common.back);
-    await stop('fleet-one-offline', t.fleet.add);
+    await stop('home-unpaired', t.sensor.pair);
   },
 
-  async statistics(phone, site, stop) {
-    const { t } = phone;
-    await signInToDemo(phone, site);
-    await phone.openVehicle('Holiday camper');
-    await phone.openTab(t.statistics.title);
-    await stop('statistics-7', t.statistics.average);
-    await phone.tap(t.statistics.days(90), 'radio');
-    await stop('statistics-90', t.statistics.showMore);
+  async 'a home of one to three'(phone, site, stop) {
+    const email = freshAddress();
+    for (const [place, name] of ['Family car', 'Holiday camper', 'Old pickup'].entries()) {
+      await seedAccount(
+        site,
+        email,
+        withFreshSerials(MIXED_FLEET.filter(({ fields }) => fields.name === name)),
+      );
+      await (place === 0 ? phone.signIn(email) : phone.tap(phone.t.sync.now));
+      await stop(`home-${place + 1}`, name);
+    }
   },
 
   async 'the fleet list'(phone, site, stop) {
     const { t } = phone;
     await signInToDemo(phone, site);
-    await stop('fleet', 'Holiday camper');
+    await stop('fleet', 'Old pickup');
     await phone.fill(t.fleet.search, 'zzz');
     await stop('fleet-no-match', t.fleet.noMatch);
     await phone.tap(t.fleet.showAll);
@@ -49,5 +62,16 @@ export const fleetTours: Record<string, Tour> = {
     await phone.tap(t.fleet.select);
     await phone.tap(/^Old pickup/, 'checkbox');
     await stop('fleet-selecting', t.fleet.selected(1));
+    await phone.tap(t.groups.set);
+    await phone.fill(t.field.group, 'North depot');
+    await stop('fleet-group', t.field.group);
+    await phone.tap(t.common.save);
+    await phone.tap(t.common.done);
+    await phone.tap(t.fleet.sortAndFilter);
+    await phone.tap('North depot', 'radio');
+    await phone.tap(t.fleet.order.life, 'radio');
+    await stop('fleet-sort', t.fleet.sortBy);
+    await phone.tap(t.fleet.show(1));
+    await stop('fleet-filtered', 'Old pickup');
   },
 };

@@ -1,33 +1,56 @@
 import { expect, test } from 'vitest';
 import { STORY_START, VehicleStory } from '../../../../test/support/vehicleStory';
-import { countStandings, filterFleet, NO_FILTER, rankFleet, type FleetFilter } from '../fleetOrder';
+import { filterFleet, NO_FILTER, type FleetFilter } from '../fleetFilter';
+import { rankFleet, type FleetOrder } from '../fleetOrder';
+import { groupsOf } from '../groups';
 
-const stories = [
-  new VehicleStory({ name: 'Van 10' }).read(0),
-  new VehicleStory({ name: 'Van 2', plate: 'M-AB 123' }).read(0),
+const vehicles = [
+  new VehicleStory({ name: 'Van 10', group: 'North depot' }).read(0),
+  new VehicleStory({ name: 'Van 2', plate: 'M-AB 123', group: 'Harbour' }).read(0),
   new VehicleStory({ name: 'Unread', type: 'bus' }),
-  new VehicleStory({ name: 'Low' }).read(0, { socPct: 40 }),
-  new VehicleStory({ name: 'Kühler' }).read(0, { alternator: 'low' }),
-  new VehicleStory({ name: 'Flat' }).read(0, { socPct: 10 }),
-];
-const ranked = rankFleet(
-  stories.map(({ vehicle }) => vehicle),
-  STORY_START,
-);
-const listed = (filter: Partial<FleetFilter>) =>
-  filterFleet(ranked, { ...NO_FILTER, ...filter }).map(({ vehicle }) => vehicle.name);
+  new VehicleStory({ name: 'low', group: 'north-depot' }).read(-1, { socPct: 40, healthPct: 50 }),
+  new VehicleStory({ name: 'Ölwagen' }).read(-2, { alternator: 'low', socPct: 99, healthPct: 60 }),
+  new VehicleStory({ name: 'Flat' }).read(0, { socPct: 10, healthPct: 99 }),
+].map(({ vehicle }) => vehicle);
 
-test('the worst come first, and like ones by name and number', () => {
-  expect(listed({})).toEqual(['Flat', 'Kühler', 'Low', 'Unread', 'Van 2', 'Van 10']);
-  expect(countStandings(ranked)).toEqual({ attention: 3, ready: 2, noRecentReading: 1 });
+const filtered = (filter: Partial<FleetFilter>, order?: FleetOrder) =>
+  filterFleet(rankFleet(vehicles, STORY_START, order), { ...NO_FILTER, ...filter });
+const listed = (...choice: Parameters<typeof filtered>) =>
+  filtered(...choice).listed.map(({ name }) => name);
+
+test.each([
+  ['urgency', ['Flat', 'Ölwagen', 'low', 'Unread', 'Van 2', 'Van 10']],
+  ['name', ['Flat', 'low', 'Ölwagen', 'Unread', 'Van 2', 'Van 10']],
+  ['charge', ['Flat', 'low', 'Van 2', 'Van 10', 'Ölwagen', 'Unread']],
+  ['life', ['low', 'Ölwagen', 'Van 2', 'Van 10', 'Flat', 'Unread']],
+  ['lastReading', ['Unread', 'Ölwagen', 'low', 'Flat', 'Van 2', 'Van 10']],
+] as const)('by %s the order is %j', (order, names) => {
+  expect(listed({}, order)).toEqual(names);
 });
 
 test.each([
-  [{ search: 'KUHL' }, ['Kühler']],
+  [{ search: 'OLW' }, ['Ölwagen']],
   [{ search: 'mab123' }, ['Van 2']],
-  [{ search: stories[3].vehicle.sensor!.id.toLowerCase() }, ['Low']],
+  [{ search: vehicles[3].sensor!.id.toLowerCase() }, ['low']],
+  [{ search: 'harb' }, ['Van 2']],
   [{ type: 'bus' }, ['Unread']],
+  [{ group: 'North depot' }, ['low', 'Van 10']],
+  [{ group: '' }, ['Flat', 'Ölwagen', 'Unread']],
   [{ standing: 'ready', search: 'van 1' }, ['Van 10']],
 ] as const)('%o lists %j', (filter, names) => {
   expect(listed(filter)).toEqual(names);
+});
+
+test.each([
+  [{}, [3, 2, 1]],
+  [{ standing: 'ready' }, [3, 2, 1]],
+  [{ search: 'van' }, [0, 2, 0]],
+  [{ type: 'bus' }, [0, 0, 1]],
+  [{ group: 'North depot' }, [1, 1, 0]],
+] as const)('with %o the totals are %j', (filter, totals) => {
+  expect(Object.values(filtered(filter).totals)).toEqual(totals);
+});
+
+test('a group that was typed in two ways is offered once', () => {
+  expect(groupsOf(vehicles)).toEqual(['Harbour', 'North depot']);
 });

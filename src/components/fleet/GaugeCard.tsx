@@ -1,0 +1,81 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Vehicle } from '../../domain/records/vehicle';
+import { useWording } from '../../hooks/useWording';
+import { nextStepText, outlookText } from '../../i18n/findingText';
+import { detailLine } from '../../i18n/formats';
+import { Card, CardHead } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Inline, Stack } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { BatteryGauge } from '../vehicle/BatteryGauge';
+import { NextDeadlineRow } from './NextDeadline';
+import { ReadShortcut } from './ReadShortcut';
+import { StatusChips } from './StatusChips';
+import { useGlance } from './useGlance';
+
+interface GaugeCardProps {
+  vehicle: Vehicle;
+  /** It has the screen to itself, whose footer then holds Read now. */
+  alone: boolean;
+  onPress: (vehicleId: string) => void;
+}
+
+/** One of one or two vehicles: its gauge, the next thing to do, and its next deadline. */
+export const GaugeCard = memo(function GaugeCard({
+  vehicle,
+  alone,
+  onPress,
+}: GaugeCardProps): ReactElement {
+  const t = useWording();
+  const { now, reading, finding, verdict, charge, readAgo, shared } = useGlance(vehicle);
+  return (
+    <Card>
+      <Touchable onPress={() => onPress(vehicle.id)}>
+        <Stack gap={alone ? 'gap' : 'tight'}>
+          <CardHead
+            icon={vehicle.type}
+            title={vehicle.name}
+            detail={detailLine([vehicle.plate, shared, readAgo])}
+          >
+            <Icon name="right" tone="third" />
+          </CardHead>
+          <Inline wrap style={alone ? styles.column : styles.row}>
+            <View style={alone ? styles.largeGauge : styles.smallGauge}>
+              <BatteryGauge socPct={reading?.socPct ?? 0} tone={charge.tone} />
+            </View>
+            {reading && (
+              <View>
+                <Text variant="gauge" tone={charge.figureTone} centered tabular>
+                  {t.format.percent(reading.socPct)}
+                </Text>
+                <Text variant="row" tone="second" centered tabular>
+                  {t.format.volts(reading.voltageMv)}
+                </Text>
+              </View>
+            )}
+          </Inline>
+          <Stack gap="hair">
+            <Text variant={alone ? 'figure' : 'heading'} tone={verdict.tone}>
+              {verdict.title}
+            </Text>
+            {alone && <Text>{outlookText(t, finding, vehicle, now)}</Text>}
+            <Text tone="second">{nextStepText(t, finding, vehicle, now)}</Text>
+          </Stack>
+          <StatusChips vehicle={vehicle} />
+        </Stack>
+      </Touchable>
+
+      <NextDeadlineRow vehicle={vehicle} />
+      {!alone && <ReadShortcut vehicle={vehicle} />}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  column: { flexDirection: 'column', flexWrap: 'nowrap', gap: 0 },
+  row: { justifyContent: 'space-evenly' },
+  largeGauge: { width: '100%' },
+  smallGauge: { width: 140 },
+});

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Vehicle } from '../../domain/records/vehicle';
+import { useRight } from '../../hooks/useVehicle';
+import { useWording } from '../../hooks/useWording';
+import { account } from '../../store/clientStore';
+import { Button } from '../ui/Button';
+
+/** Opens the vehicle with its reading under way, or its pairing if it has no sensor yet. */
+export function ReadShortcut({ vehicle }: { vehicle: Vehicle }): ReactElement | null {
+  const t = useWording();
+  const navigation = useNavigation();
+  const vehicleId = vehicle.id;
+  const mayPair = useRight('pairSensor', vehicleId);
+  const readable = vehicle.sensor !== null || (mayPair && vehicle.expectedSerial !== null);
+  if (!readable && !mayPair) return null;
+
+  function begin(): void {
+    navigation.navigate('Vehicle', { vehicleId });
+    if (readable) void account().live.start(vehicleId);
+    else navigation.navigate('PairSensor', { vehicleId });
+  }
+  return (
+    <Button icon="bluetooth" label={readable ? t.battery.readNow : t.sensor.pair} onPress={begin} />
+  );
+}

@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+import { countedVehiclesOf, type CountedVehicles } from '../domain/fleet/countedVehicles';
+import { useAccountStore } from '../store/clientStore';
+import { useFleetSnapshot } from './useFleetSnapshot';
+
+export function useCountedVehicles(held = false): CountedVehicles & { now: number } {
+  const { vehicles, now } = useFleetSnapshot(held);
+  const profile = useAccountStore((state) => state.profile);
+  return {
+    ...useMemo(() => countedVehiclesOf(vehicles.values(), profile), [vehicles, profile]),
+    now,
+  };
+}
