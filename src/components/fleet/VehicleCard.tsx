@@ -5,7 +5,6 @@ import { useWording } from '../../hooks/useWording';
 import { outlookText } from '../../i18n/findingText';
 import { detailLine } from '../../i18n/formats';
 import { Card } from '../ui/Card';
-import { Chip } from '../ui/Chip';
 import { IconWell } from '../ui/Icon';
 import { Inline, Stack } from '../ui/Layout';
 import { LevelBar } from '../ui/LevelBar';
@@ -53,7 +52,7 @@ export const VehicleCard = memo(function VehicleCard({
             </View>
           )}
           <Stack fill gap="hair">
-            <VehicleName name={vehicle.name} plate={vehicle.plate} />
+            <VehicleName name={vehicle.name} detail={detailLine([vehicle.plate, vehicle.group])} />
             <Text variant="caption" tone="second">
               <Text variant="label" tone={verdict.tone}>
                 {verdict.title}
@@ -73,7 +72,6 @@ export const VehicleCard = memo(function VehicleCard({
         {roomy && <Text tone="second">{outlookText(t, finding, vehicle, now)}</Text>}
         <StatusChips vehicle={vehicle}>
           <DueDeadlineChip vehicle={vehicle} />
-          {vehicle.group !== '' && <Chip icon="group" label={vehicle.group} />}
         </StatusChips>
       </Card>
     </Touchable>

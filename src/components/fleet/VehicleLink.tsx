@@ -25,21 +25,21 @@ export function VehicleLink({ vehicleId, tab }: VehicleLinkProps): ReactElement 
       onPress={() => navigation.navigate('Vehicle', { vehicleId, screen: tab })}
     >
       <Inline gap="hair">
-        <VehicleName name={name} plate={plate} />
+        <VehicleName name={name} detail={plate} />
         <Icon name="right" tone="middling" size={16} />
       </Inline>
     </Touchable>
   );
 }
 
-/** With the plate, since vehicles of one model often share a name. */
-export function VehicleName({ name, plate }: { name?: string; plate?: string }): ReactElement {
+/** Vehicles of one model often share a name, so a detail such as the plate stands beside it. */
+export function VehicleName({ name, detail }: { name?: string; detail?: string }): ReactElement {
   return (
     <Inline wrap style={styles.words}>
       <Text variant="button">{name}</Text>
-      {plate ? (
+      {detail ? (
         <Text variant="caption" tone="third">
-          {plate}
+          {detail}
         </Text>
       ) : null}
     </Inline>

@@ -53,6 +53,7 @@ export const PlotCanvas = memo(function PlotCanvas({
         />
       )}
       <Path {...ROUND} d={geometry.bridges} stroke={color} strokeWidth={2} opacity={0.38} />
+      <Path {...ROUND} d={geometry.level} stroke={color} strokeWidth={2} strokeDasharray="1 5" />
       <Path {...ROUND} d={geometry.line} stroke={color} strokeWidth={2} />
       <Path {...ROUND} d={geometry.dots} stroke={color} strokeWidth={5} />
       {geometry.marks.map(({ kind, path }) => (

@@ -12,7 +12,6 @@ import { Text } from '../ui/Text';
 import { PlotCanvas } from './PlotCanvas';
 import type { PlotGridProps } from './PlotGrid';
 import { PlotLegend } from './PlotLegend';
-import { PLOT_TONES } from './plotTones';
 
 interface PlotViewProps extends Omit<PlotGridProps, 'y'> {
   width: number;
@@ -35,7 +34,7 @@ export function PlotView({ cursor, ...canvas }: PlotViewProps): ReactElement {
         <Text variant="heading">{t.statistics.topic[plot.topic]}</Text>
         {change && (
           <Text variant="caption" tone="second">
-            <Text variant="button" tone={PLOT_TONES[plot.topic]} tabular>
+            <Text variant="button" tabular>
               {plotChangeText(t, plot, change.by)}
             </Text>
             {` ${t.statistics.since(nearDayText(t, change.since, span.to))}`}

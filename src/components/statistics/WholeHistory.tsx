@@ -72,10 +72,11 @@ function LifeCard({
           ])}`
         }
       />
-      <FigureTiles charge={figures} />
-      <Text variant="caption" tone="second" centered>
+
+      <Text variant="caption" tone="second">
         {statistics.lifeTotals(days.length, statistics.starts(starts))}
       </Text>
+      <FigureTiles charge={figures} />
     </Card>
   );
 }

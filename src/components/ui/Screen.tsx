@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
   header: {
     ...COLUMN,
     minHeight: 68,
+    alignContent: 'center',
     paddingHorizontal: SPACE.margin,
     paddingVertical: SPACE.tight,
   },

@@ -14,8 +14,8 @@ const FORECAST_SHARE = 1 / 4;
 const FORECAST_STEPS = 24;
 /** Of an axis in two parts, the share of the lower one. */
 const LOWER_SHARE = 0.58;
-/** Up to this many points each get a dot. */
-const MOST_DOTS = 28;
+/** A point gets a dot if no other is nearer than this. */
+const DOT_ROOM = 7;
 const END_LABEL_WIDTH = 52;
 
 export type Scale = ScaleLinear<number, number>;
@@ -26,6 +26,8 @@ export interface PlotGeometry {
   line: string;
   /** The line's way across pauses in the readings. */
   bridges: string;
+  /** From the axis to a point that has no other to be joined to. */
+  level: string;
   area: string;
   /** From each stretch's lowest value to its highest. */
   range: string;
@@ -58,12 +60,17 @@ export function plotGeometry(plot: Plot, x: Scale, height: number): PlotGeometry
   const runs = splitAtPauses(plot.line, to - from);
   const bridges = runs.map((run, place) => [...(runs[place - 1] ?? entry).slice(-1), run[0]!]);
   const isJoined = (run: Point[]): boolean => run.length > 1;
-  const dotted =
-    plot.line.length <= MOST_DOTS ? plot.line : runs.filter((run) => !isJoined(run)).flat();
+  const dotted = plot.line.filter((point, place, all) =>
+    [all[place - 1], all[place + 1]].every(
+      (other) => !other || Math.abs(xOf(other) - xOf(point)) >= DOT_ROOM,
+    ),
+  );
+  const lone = plot.line.length + entry.length === 1 ? plot.line[0] : undefined;
   return {
     y,
     line: each(stroke, runs.filter(isJoined)),
     bridges: each(stroke, bridges.filter(isJoined)),
+    level: lone ? stroke([{ ...lone, at: from }, lone])! : '',
     area: area(xOf, bottom, yOf('value')).digits(1)([...entry, ...plot.line])!,
     range: each(spread, runs),
     dots: each(
@@ -82,7 +89,7 @@ export function plotGeometry(plot: Plot, x: Scale, height: number): PlotGeometry
 /** Runs of points without a pause that is long for this vehicle, and for the time shown. */
 function splitAtPauses(points: readonly Point[], shownMs: number): Point[][] {
   const steps = points.slice(1).map((point, place) => point.at - points[place]!.at);
-  const pauseMs = Math.max(1.5 * DAY_MS, shownMs / 20, Math.min(3 * medianOf(steps), 8 * DAY_MS));
+  const pauseMs = Math.max(1.5 * DAY_MS, shownMs / 20, Math.min(3 * medianOf(steps), 21 * DAY_MS));
   const runs: Point[][] = [];
   points.forEach((point, place) => {
     if (place === 0 || steps[place - 1]! > pauseMs) runs.push([]);

@@ -40,6 +40,9 @@ const MARK_OF: Record<AlternatorStatus, MarkKind> = {
   over: 'faulty',
 };
 
+/** More would run together. */
+const MOST_MARKS = 30;
+
 const chargeOf = (reading: Reading): number => reading.socPct;
 const voltageOf = (reading: Reading): number => reading.voltageMv;
 
@@ -70,7 +73,9 @@ export function recentCharts(
 
   const stretchMs = stretchFor(span);
   const marksOf = (kind: MarkKind): Point[] =>
-    inStretches(sorted[kind], stretchMs).map((stretch) => pointOf(stretch, voltageOf));
+    inStretches(sorted[kind], Math.ceil((span.to - span.from) / MOST_MARKS)).map((stretch) =>
+      pointOf(stretch, voltageOf),
+    );
   const before = history[first - 1];
   const rests = sorted.resting.length > 0;
   const lined = rests ? sorted.resting : readings;

@@ -21,7 +21,7 @@ export const statisticsTexts = defineTexts({
       since: (day: string) => `since ${day}`,
       starts: (count: number) => english.counted(count, 'start', 'starts'),
       lifeTotals: (days: number, starts: string) =>
-        `Charge on the ${english.days(days)} with a reading · ${starts} seen`,
+        `${starts} seen. Charge over the ${english.days(days)} with a reading:`,
       chartOf: (period: string) => `Chart of ${period}`,
       chartOfAll: 'Chart of the whole history',
       plotSummary: (topic: string, lowest: string, highest: string, last: string) =>
@@ -75,7 +75,7 @@ export const statisticsTexts = defineTexts({
       since: (day) => `seit ${day}`,
       starts: (count) => german.counted(count, 'Start', 'Starts'),
       lifeTotals: (days, starts) =>
-        `Ladung an ${german.daysDative(days)} mit Messung · ${starts} erkannt`,
+        `${starts} erkannt. Ladung an ${german.daysDative(days)} mit Messung:`,
       chartOf: (period) => `Diagramm über ${period}`,
       chartOfAll: 'Diagramm des ganzen Verlaufs',
       plotSummary: (topic, lowest, highest, last) =>
@@ -129,7 +129,7 @@ export const statisticsTexts = defineTexts({
       since: (day) => `dal ${day}`,
       starts: (count) => italian.counted(count, 'avvio', 'avvii'),
       lifeTotals: (days, starts) =>
-        `Carica in ${italian.days(days)} con letture · ${starts} in tutto`,
+        `${starts} in tutto. Carica in ${italian.days(days)} con letture:`,
       chartOf: (period) => `Grafico di ${period}`,
       chartOfAll: 'Grafico di tutto lo storico',
       plotSummary: (topic, lowest, highest, last) =>
