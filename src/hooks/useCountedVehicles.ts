@@ -5,9 +5,11 @@ import { useFleetSnapshot } from './useFleetSnapshot';
 
 export function useCountedVehicles(held = false): CountedVehicles & { now: number } {
   const { vehicles, now } = useFleetSnapshot(held);
-  const profile = useAccountStore((state) => state.profile);
   return {
-    ...useMemo(() => countedVehiclesOf(vehicles.values(), profile), [vehicles, profile]),
+    ...useMemo(
+      () => countedVehiclesOf(vehicles.values(), useAccountStore.getState().profile),
+      [vehicles],
+    ),
     now,
   };
 }

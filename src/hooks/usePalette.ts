@@ -4,7 +4,8 @@ import { usePreferenceStore } from '../store/clientStore';
 
 export function usePalette(): Palette {
   return usePreferenceStore(
-    ({ theme, phoneScheme }) => PALETTES[theme === 'phone' ? phoneScheme : theme],
+    ({ theme, phoneScheme, dimmed }) =>
+      PALETTES[dimmed ? 'dark' : theme === 'phone' ? phoneScheme : theme],
   );
 }
 

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { useWording } from '../../hooks/useWording';
-import { nextStepText, outlookText } from '../../i18n/findingText';
+import { adviceText, outlookText } from '../../i18n/findingText';
 import { detailLine } from '../../i18n/formats';
 import { Card, CardHead } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -12,7 +12,7 @@ import { Touchable } from '../ui/Touchable';
 import { BatteryGauge } from '../vehicle/BatteryGauge';
 import { NextDeadlineRow } from './NextDeadline';
 import { ReadShortcut } from './ReadShortcut';
-import { StatusChips } from './StatusChips';
+import { ParkedChip, StatusChips } from './StatusChips';
 import { useGlance } from './useGlance';
 
 interface GaugeCardProps {
@@ -61,14 +61,16 @@ export const GaugeCard = memo(function GaugeCard({
               {verdict.title}
             </Text>
             {alone && <Text>{outlookText(t, finding, vehicle, now)}</Text>}
-            <Text tone="second">{nextStepText(t, finding, vehicle, now)}</Text>
+            <Text tone="second">{adviceText(t, vehicle, now)}</Text>
           </Stack>
-          <StatusChips vehicle={vehicle} />
+          <StatusChips vehicle={vehicle}>
+            {!alone && <ParkedChip vehicle={vehicle} now={now} />}
+          </StatusChips>
         </Stack>
       </Touchable>
 
       <NextDeadlineRow vehicle={vehicle} />
-      {!alone && <ReadShortcut vehicle={vehicle} />}
+      {!alone && <ReadShortcut vehicleId={vehicle.id} />}
     </Card>
   );
 });

@@ -5,14 +5,14 @@ import { useRight } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { account } from '../../store/clientStore';
 import { Button } from '../ui/Button';
+import { useReadable } from '../vehicle/ReadControl';
 
 /** Opens the vehicle with its reading under way, or its pairing if it has no sensor yet. */
-export function ReadShortcut({ vehicle }: { vehicle: Vehicle }): ReactElement | null {
+export function ReadShortcut({ vehicleId }: { vehicleId: string }): ReactElement | null {
   const t = useWording();
   const navigation = useNavigation();
-  const vehicleId = vehicle.id;
   const mayPair = useRight('pairSensor', vehicleId);
-  const readable = vehicle.sensor !== null || (mayPair && vehicle.expectedSerial !== null);
+  const readable = useReadable(vehicleId);
   if (!readable && !mayPair) return null;
 
   function begin(): void {

@@ -1,15 +1,20 @@
 import type { ReactElement, ReactNode } from 'react';
 import { WEAK_HEALTH_PCT } from '../../domain/alerts/alertRules';
+import { parkingPlanAt } from '../../domain/forecast/parked';
 import { isOpenAlert } from '../../domain/records/alert';
 import { currentReading } from '../../domain/records/battery';
 import type { Vehicle } from '../../domain/records/vehicle';
-import { isStale } from '../../domain/verdict/verdict';
+import { alternatorResultOf } from '../../domain/verdict/vitals';
 import { useWording } from '../../hooks/useWording';
+import { parkingPlanText } from '../../i18n/findingText';
+import { detailLine } from '../../i18n/formats';
+import { nearDayText } from '../../i18n/timeText';
 import { ALTERNATOR_TONES, toneOfHealth } from '../../lib/tones';
 import { useClockStore } from '../../store/clockStore';
 import { PendingChip } from '../sync/PendingChip';
 import { Chip } from '../ui/Chip';
 import { Inline } from '../ui/Layout';
+import { ReplaceSoonChip } from '../vehicle/ReplaceSoonChip';
 
 /** They follow the readings, so acknowledging an alert cannot hide its fault. */
 export function StatusChips({
@@ -22,8 +27,7 @@ export function StatusChips({
   const t = useWording();
   const now = useClockStore((clock) => clock.now);
   const healthPct = currentReading(vehicle.battery)?.healthPct;
-  const { status, at } = vehicle.battery.lastAlternator ?? { status: 'unknown', at: now };
-  const alternator = status === 'ok' && isStale(at, now) ? 'unknown' : status;
+  const alternator = alternatorResultOf(vehicle, now);
   const open = vehicle.alerts.filter(isOpenAlert);
   const critical = open.some(
     ({ severity, recoveredAt }) => severity === 'critical' && recoveredAt === null,
@@ -38,7 +42,13 @@ export function StatusChips({
           )}
         />
       )}
-      <Chip tone={ALTERNATOR_TONES[alternator]} label={t.battery.statusChip[alternator]} />
+      <Chip
+        tone={alternator.old ? 'third' : ALTERNATOR_TONES[alternator.status]}
+        label={detailLine([
+          t.battery.statusChip[alternator.status],
+          alternator.old && nearDayText(t, alternator.at!, now),
+        ])}
+      />
       {open.length > 0 && (
         <Chip
           icon="bell"
@@ -47,8 +57,21 @@ export function StatusChips({
           spoken={t.alerts.count(open.length)}
         />
       )}
+      <ReplaceSoonChip vehicle={vehicle} />
       {children}
       <PendingChip vehicleId={vehicle.id} />
     </Inline>
   );
+}
+
+export function ParkedChip({
+  vehicle,
+  now,
+}: {
+  vehicle: Vehicle;
+  now: number;
+}): ReactElement | null {
+  const t = useWording();
+  const plan = parkingPlanAt(vehicle.battery, now);
+  return plan ? <Chip icon="parked" label={parkingPlanText(t, plan, now)} /> : null;
 }

@@ -12,7 +12,7 @@ import { ChoiceMark } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { DueDeadlineChip } from './NextDeadline';
-import { StatusChips } from './StatusChips';
+import { ParkedChip, StatusChips } from './StatusChips';
 import { useGlance } from './useGlance';
 import { VehicleName } from './VehicleLink';
 
@@ -72,6 +72,7 @@ export const VehicleCard = memo(function VehicleCard({
         {roomy && <Text tone="second">{outlookText(t, finding, vehicle, now)}</Text>}
         <StatusChips vehicle={vehicle}>
           <DueDeadlineChip vehicle={vehicle} />
+          {!roomy && <ParkedChip vehicle={vehicle} now={now} />}
         </StatusChips>
       </Card>
     </Touchable>

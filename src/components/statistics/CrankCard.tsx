@@ -1,9 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import type { RecentCharts } from '../../domain/charts/recentCharts';
 import { crankTrendOf } from '../../domain/forecast/crankTrend';
+import { startsIn } from '../../domain/readings/cranks';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { plotChangeText } from '../../i18n/plotText';
+import { startTimeText } from '../../i18n/timeText';
 import { useAccountStore } from '../../store/clientStore';
 import { Button } from '../ui/Button';
 import { Card, CardHead } from '../ui/Card';
@@ -19,7 +21,7 @@ const MORE_SHOWN = 25;
 
 export function CrankCard({
   vehicleId,
-  charts: { starts, cranks: plot, span },
+  charts: { readings, cranks: plot, span },
 }: {
   vehicleId: string;
   charts: RecentCharts;
@@ -28,6 +30,8 @@ export function CrankCard({
   const { statistics, format } = t;
   const unit = useAccountStore(({ profile }) => profile.temperatureUnit);
   const trend = useVehicle(vehicleId, crankTrendOf);
+  const battery = useAccountStore(({ vehicles }) => vehicles.get(vehicleId)?.battery);
+  const starts = useMemo(() => (battery ? startsIn(readings, battery) : []), [readings, battery]);
   const [shown, setShown] = useState(FIRST_SHOWN);
   const change = trend && plotChangeText(t, { unit: 'millivolts' }, trend.changeMv);
 
@@ -55,15 +59,17 @@ export function CrankCard({
         {starts
           .slice(-shown)
           .reverse()
-          .map(({ takenAt, tempC, crankMinMv }) => (
+          .map((start) => (
             <Row
-              key={takenAt}
-              label={statistics.lowest(format.volts(crankMinMv!))}
-              detail={format.dayAndTime(takenAt)}
+              key={start.at}
+              label={statistics.lowest(format.volts(start.minMv))}
+              detail={startTimeText(t, start)}
             >
-              <Text variant="label" tone="second">
-                {format.temperature(tempC, unit)}
-              </Text>
+              {start.tempC !== null && (
+                <Text variant="label" tone="second">
+                  {format.temperature(start.tempC, unit)}
+                </Text>
+              )}
             </Row>
           ))}
         {starts.length > shown && (

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { spanOf, type ChartDays } from '../../domain/charts/periods';
 import { recentCharts } from '../../domain/charts/recentCharts';
 import { forecastOf } from '../../domain/forecast/forecast';
-import { systemVoltsOf, voltageLimits } from '../../domain/records/voltageLimits';
+import { limitsOf } from '../../domain/records/voltageLimits';
 import type { History } from '../../hooks/useHistory';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
@@ -30,11 +30,11 @@ export function RecentHistory({
   now,
 }: RecentHistoryProps): ReactElement {
   const { statistics, format } = useWording();
-  const systemVolts = useVehicle(vehicleId, systemVoltsOf);
+  const limits = useVehicle(vehicleId, limitsOf);
   const drain = useVehicle(vehicleId, (vehicle) => forecastOf(vehicle)?.rate);
   const charts = useMemo(
-    () => recentCharts(readings, spanOf(readings, days, now), voltageLimits(systemVolts), drain),
-    [readings, days, now, systemVolts, drain],
+    () => recentCharts(readings, spanOf(readings, days, now), limits, drain),
+    [readings, days, now, limits, drain],
   );
   if (!charts) return <NoHistory complete={complete} />;
 

@@ -65,7 +65,7 @@ export function crankPlot(
   );
 }
 
-/** Tenths of a volt matter at rest, so below `runningMv` the scale is larger than above it. */
+/** Tenths of a volt matter at rest, so that part of the axis has the larger scale. */
 export function withCharging(
   plot: Plot,
   marks: Record<MarkKind, Point[]>,
@@ -75,7 +75,14 @@ export function withCharging(
   const band: Plot['band'] = [limits.chargingMinMv, limits.chargingMaxMv];
   const bottom = Math.min(halfVoltBelow(minimum), limits.runningMv - 2 * HALF_VOLT);
   const top = halfVoltAbove(Math.max(maximum, limits.chargingMaxMv));
-  return { ...plot, axis: [bottom, limits.runningMv, top], ticks: [bottom, ...band], band, marks };
+  const highestRest = plot.topic === 'restingVoltage' ? extremesOf(plot.line).maximum : 0;
+  return {
+    ...plot,
+    axis: [bottom, Math.max(limits.runningMv, highestRest), top],
+    ticks: [bottom, ...band],
+    band,
+    marks,
+  };
 }
 
 /** From the line's first point since `since` to its last. Null if that is one and the same. */

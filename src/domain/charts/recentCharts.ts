@@ -28,7 +28,6 @@ export interface RecentCharts {
   charge: Plot;
   voltage: Plot;
   figures: Record<'charge' | 'voltage', SeriesFigures>;
-  starts: readonly Reading[];
   cranks: Plot | null;
 }
 
@@ -58,7 +57,7 @@ export function recentCharts(
   if (readings.length === 0) return null;
 
   const isAtRest = ({ alternator, voltageMv }: Reading): boolean =>
-    alternator === 'unknown' && voltageMv <= limits.runningMv;
+    alternator === 'unknown' && voltageMv <= limits.restingMaxMv;
   const sorted: Record<MarkKind | 'resting', Reading[]> = {
     resting: [],
     charger: [],
@@ -101,7 +100,6 @@ export function recentCharts(
     voltage:
       sorted.resting.length < readings.length ? withCharging(voltage, marks, limits) : voltage,
     figures: { charge: figuresOf(readings, chargeOf), voltage: figuresOf(lined, voltageOf) },
-    starts,
     cranks: crankPlot(starts, stretchMs),
   };
 }

@@ -1,4 +1,3 @@
-import { soonestFirst } from '../deadlines/deadlineDates';
 import { isOpenAlert, newestEpisodeFirst, type Alert } from '../records/alert';
 import type { Deadline } from '../records/deadline';
 import type { Vehicle } from '../records/vehicle';
@@ -20,13 +19,4 @@ export function openAlertsAcross(vehicles: Iterable<Vehicle>): VehicleAlert[] {
   return [...vehicles]
     .flatMap((vehicle) => vehicle.alerts.filter(isOpenAlert).map((alert) => ({ vehicle, alert })))
     .sort((a, b) => calmOf(a.alert) - calmOf(b.alert) || newestEpisodeFirst(a.alert, b.alert));
-}
-
-export function comingDeadlinesAcross(vehicles: Iterable<Vehicle>): VehicleDeadline[] {
-  return [...vehicles]
-    .flatMap((vehicle) => vehicle.reminders.map((deadline) => ({ vehicle, deadline })))
-    .filter(({ deadline }) => deadline.doneAt === null)
-    .sort(
-      (a, b) => soonestFirst(a.deadline, b.deadline) || (a.vehicle.name < b.vehicle.name ? -1 : 1),
-    );
 }

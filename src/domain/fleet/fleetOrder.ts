@@ -3,6 +3,7 @@ import { currentReading } from '../records/battery';
 import type { Vehicle } from '../records/vehicle';
 import { verdictOf, VERDICTS, type Verdict } from '../verdict/verdict';
 import { compareKeys, nameKeyOf } from './nameOrder';
+import { monthsToReplace } from './replacements';
 
 /** From this many vehicles on, the list gets totals, search and fleet actions. */
 export const FLEET_CONTROLS_FROM = 5;
@@ -16,7 +17,7 @@ export interface RankedVehicle {
 }
 
 /** The lowest comes first, so each order starts with the vehicles that need a look. */
-const RANK_IN: Record<FleetOrder, (vehicle: Vehicle, verdict: Verdict) => number> = {
+const RANK_IN: Record<FleetOrder, (vehicle: Vehicle, verdict: Verdict, now: number) => number> = {
   // By verdict, then those with open alerts, then by charge.
   urgency: ({ alerts, battery }, verdict) =>
     1000 * VERDICTS.indexOf(verdict) +
@@ -24,7 +25,8 @@ const RANK_IN: Record<FleetOrder, (vehicle: Vehicle, verdict: Verdict) => number
     (currentReading(battery)?.socPct ?? 101),
   name: () => 0,
   charge: ({ battery }) => currentReading(battery)?.socPct ?? Infinity,
-  life: ({ battery }) => currentReading(battery)?.healthPct ?? Infinity,
+  life: (vehicle, _, now) =>
+    1000 * monthsToReplace(vehicle, now) + (currentReading(vehicle.battery)?.healthPct ?? 0),
   lastReading: ({ battery }) => currentReading(battery)?.takenAt ?? 0,
 };
 
@@ -39,7 +41,7 @@ export function rankFleet(
     return {
       vehicle,
       verdict,
-      rank: RANK_IN[order](vehicle, verdict),
+      rank: RANK_IN[order](vehicle, verdict, now),
       name: nameKeyOf(vehicle.name),
     };
   }).sort((a, b) => compareKeys(a.rank, b.rank) || compareKeys(a.name, b.name));

@@ -1,7 +1,8 @@
 import { english, german, italian } from '../counts';
-import { defineTexts } from '../defineTexts';
+import { defineTexts, joinTexts } from '../defineTexts';
+import { replacementTexts } from './replacementTexts';
 
-export const fleetTexts = defineTexts({
+const listTexts = defineTexts({
   en: {
     common: { undo: 'Undo', notSet: 'Not set', clear: (what: string) => `Clear: ${what}` },
     fleet: {
@@ -157,3 +158,5 @@ export const fleetTexts = defineTexts({
     },
   },
 });
+
+export const fleetTexts = joinTexts(listTexts, replacementTexts);

@@ -74,7 +74,7 @@ export function FleetScreen(): ReactElement {
           </>
         ),
         footer: hasGauges ? (
-          counted.length === 1 && <ReadShortcut vehicle={counted[0]!} />
+          counted.length === 1 && <ReadShortcut vehicleId={counted[0]!.id} />
         ) : (
           <Button icon="radar" label={t.yard.title} onPress={() => navigate('Yard')} />
         ),

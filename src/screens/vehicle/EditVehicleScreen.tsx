@@ -7,7 +7,7 @@ import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { useVehicleForm, VehicleForm } from '../../components/vehicle/VehicleForm';
 import { storedFieldsSchema } from '../../domain/records/vehicleFields';
 import { useSheet } from '../../hooks/useSheet';
-import { useVehicle } from '../../hooks/useVehicle';
+import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import type { RouteProps } from '../../navigation/routes';
 import { changeVehicle, deleteVehicle } from '../../store/vehicleActions';
@@ -19,13 +19,21 @@ export function EditVehicleScreen({ route, navigation }: RouteProps<'EditVehicle
   const form = useVehicleForm(`vehicle/${vehicleId}`, fields, (_, edited) =>
     changeVehicle(vehicleId, edited).then(() => navigation.goBack()),
   );
+  const mayDelete = useRight('deleteVehicle', vehicleId);
   const [sheet, askToDelete] = useSheet();
   return (
     <Screen
       title={t.vehicleForm.edit}
       onBack={navigation.goBack}
       actions={
-        <IconButton kind="danger" icon="trash" label={t.vehicleForm.delete} onPress={askToDelete} />
+        mayDelete && (
+          <IconButton
+            kind="danger"
+            icon="trash"
+            label={t.vehicleForm.delete}
+            onPress={askToDelete}
+          />
+        )
       }
       footer={<SubmitFooter label={t.common.save} action={form.submit} />}
     >

@@ -1,3 +1,4 @@
+import { depotFleet } from '../../../dev/demo/depotFleet';
 import { MIXED_FLEET } from '../../../dev/demo/mixedFleet';
 import { seedAccount } from '../../../dev/demo/seed';
 import { freshAddress } from '../../support/headlessPhone';
@@ -73,5 +74,21 @@ export const fleetTours: Record<string, Tour> = {
     await stop('fleet-sort', t.fleet.sortBy);
     await phone.tap(t.fleet.show(1));
     await stop('fleet-filtered', 'Old pickup');
+  },
+
+  async 'a depot, and its worn batteries'(phone, site, stop) {
+    const { t } = phone;
+    const fleet = withFreshSerials(depotFleet(40, 3)).map((vehicle, place) =>
+      place < 7 ? { ...vehicle, story: { ...vehicle.story, healthPct: 36 + 2 * place } } : vehicle,
+    );
+    await phone.signIn((await seedAccount(site, freshAddress(), fleet)).email);
+    await stop('depot', t.yard.title);
+    await phone.openTab(t.alerts.tab);
+    await stop('depot-alerts', t.alerts.title.weakBattery);
+    await phone.openTab(t.fleet.title);
+    await phone.tap(t.fleet.more);
+    await phone.tap(t.battery.replaceSoon);
+    await phone.tap(t.replacements.months(12), 'radio');
+    await stop('replace-soon', t.replacements.share);
   },
 };
