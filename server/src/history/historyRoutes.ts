@@ -8,8 +8,9 @@ import {
 import type { ServerContext } from '../context';
 import { inSnapshot, type Queryable } from '../database/pool';
 import type { Handlers } from '../http/handlers';
+import { loadReadingsFrom } from '../readings/readingRepository';
 import { loadVehicles } from '../vehicles/loadVehicles';
-import { loadDayFigures, loadReadingsFrom } from './historyRepository';
+import { loadDayFigures } from './historyRepository';
 
 export function historyRoutes({ pool }: ServerContext): Handlers<keyof typeof HISTORY_ENDPOINTS> {
   const ifVisible = <Result>(

@@ -49,6 +49,7 @@ export function FleetMenu({
             {entry('download', t.fleetImport.title, () => navigate('Import'))}
             <ActionRow icon="upload" label={t.fleet.export} onPress={share.run} />
             <FailureBanner failure={share.failure} />
+            {entry('report', t.report.title, () => navigate('Report'))}
             {entry('fits', t.compatibility.title, () => navigate('Compatibility', {}))}
           </Stack>
         </SheetBody>

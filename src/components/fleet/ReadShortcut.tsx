@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Vehicle } from '../../domain/records/vehicle';
 import { useRight } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { account } from '../../store/clientStore';

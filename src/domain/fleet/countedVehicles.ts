@@ -16,7 +16,8 @@ export function countedVehiclesOf(
 ): CountedVehicles {
   const accepted: Vehicle[] = [];
   const pending: Vehicle[] = [];
-  for (const vehicle of vehicles)
+  for (const vehicle of vehicles) {
     (roleOf(vehicle, person) === 'invited' ? pending : accepted).push(vehicle);
+  }
   return accepted.length > 0 ? { counted: accepted, pending } : { counted: pending, pending: [] };
 }
