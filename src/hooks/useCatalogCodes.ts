@@ -17,7 +17,9 @@ export interface CatalogCodes {
 const keyOf = (vehicle: Vehicle): string => JSON.stringify(catalogQueryOf(vehicle));
 
 async function lookUpCode(key: string): Promise<[key: string, code: string]> {
-  const codes = (await lookUpBatteries(JSON.parse(key))).map(({ batteryCode }) => batteryCode);
+  const codes = (await lookUpBatteries(JSON.parse(key))).entries.map(
+    ({ batteryCode }) => batteryCode,
+  );
   return [key, [...new Set(codes)].sort().join(' / ')];
 }
 

@@ -89,10 +89,13 @@ export const TYPE_SCALE = {
   body: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: FONTS.semibold, fontSize: 12 },
   caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
+  tab: { fontFamily: FONTS.semibold, fontSize: 11 },
 } as const;
 
 /** Body text doubles. Larger text grows only to that same size, or by 30 % if that is more. */
 export function maxTextScaleOf(fontSize: number): number {
+  // Four tabs share one row, and cannot wrap.
+  if (fontSize === TYPE_SCALE.tab.fontSize) return 1.4;
   return Math.min(2, Math.max(1.3, (2 * TYPE_SCALE.body.fontSize) / fontSize));
 }
 

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { useWording } from '../../hooks/useWording';
 import { adviceText, outlookText } from '../../i18n/findingText';
@@ -29,46 +29,61 @@ export const GaugeCard = memo(function GaugeCard({
   onPress,
 }: GaugeCardProps): ReactElement {
   const t = useWording();
+  const { fontScale } = useWindowDimensions();
   const { now, reading, finding, verdict, charge, readAgo, shared } = useGlance(vehicle);
+  const gauge = <BatteryGauge socPct={reading?.socPct ?? 0} tone={charge.tone} />;
+  const figure = reading && (
+    <View>
+      <Text variant={alone ? 'gauge' : 'title'} tone={charge.figureTone} centered tabular>
+        {t.format.percent(reading.socPct)}
+      </Text>
+      {alone && (
+        <Text variant="row" tone="second" centered tabular>
+          {t.format.volts(reading.voltageMv)}
+        </Text>
+      )}
+    </View>
+  );
+  const words = (
+    <Stack gap="hair" style={!alone && [styles.beside, { flexBasis: 150 * fontScale }]}>
+      <Text variant={alone ? 'figure' : 'heading'} tone={verdict.tone}>
+        {verdict.title}
+      </Text>
+      {alone && <Text>{outlookText(t, finding, vehicle, now)}</Text>}
+      <Text tone="second">{adviceText(t, vehicle, now)}</Text>
+    </Stack>
+  );
+
   return (
     <Card>
       <Touchable onPress={() => onPress(vehicle.id)}>
-        <Stack gap={alone ? 'gap' : 'tight'}>
+        <Stack gap={alone ? 'margin' : 'tight'}>
           <CardHead
             icon={vehicle.type}
             title={vehicle.name}
             detail={detailLine([vehicle.plate, shared, readAgo])}
           >
-            <Icon name="right" tone="third" />
+            {alone ? <Icon name="right" tone="third" /> : figure}
           </CardHead>
-          <Inline wrap style={alone ? styles.column : styles.row}>
-            <View style={alone ? styles.largeGauge : styles.smallGauge}>
-              <BatteryGauge socPct={reading?.socPct ?? 0} tone={charge.tone} />
-            </View>
-            {reading && (
+          {alone ? (
+            <>
               <View>
-                <Text variant="gauge" tone={charge.figureTone} centered tabular>
-                  {t.format.percent(reading.socPct)}
-                </Text>
-                <Text variant="row" tone="second" centered tabular>
-                  {t.format.volts(reading.voltageMv)}
-                </Text>
+                {gauge}
+                {figure}
               </View>
-            )}
-          </Inline>
-          <Stack gap="hair">
-            <Text variant={alone ? 'figure' : 'heading'} tone={verdict.tone}>
-              {verdict.title}
-            </Text>
-            {alone && <Text>{outlookText(t, finding, vehicle, now)}</Text>}
-            <Text tone="second">{adviceText(t, vehicle, now)}</Text>
-          </Stack>
+              {words}
+            </>
+          ) : (
+            <Inline wrap gap="gap">
+              <View style={styles.smallGauge}>{gauge}</View>
+              {words}
+            </Inline>
+          )}
           <StatusChips vehicle={vehicle}>
             {!alone && <ParkedChip vehicle={vehicle} now={now} />}
           </StatusChips>
         </Stack>
       </Touchable>
-
       <NextDeadlineRow vehicle={vehicle} />
       {!alone && <ReadShortcut vehicleId={vehicle.id} />}
     </Card>
@@ -76,8 +91,6 @@ export const GaugeCard = memo(function GaugeCard({
 });
 
 const styles = StyleSheet.create({
-  column: { flexDirection: 'column', flexWrap: 'nowrap', gap: 0 },
-  row: { justifyContent: 'space-evenly' },
-  largeGauge: { width: '100%' },
-  smallGauge: { width: 140 },
+  smallGauge: { width: 132 },
+  beside: { flexGrow: 1, flexShrink: 1 },
 });

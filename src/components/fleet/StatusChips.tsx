@@ -4,7 +4,7 @@ import { parkingPlanAt } from '../../domain/forecast/parked';
 import { isOpenAlert } from '../../domain/records/alert';
 import { currentReading } from '../../domain/records/battery';
 import type { Vehicle } from '../../domain/records/vehicle';
-import { alternatorResultOf } from '../../domain/verdict/vitals';
+import { alternatorResultOf, needsReplacing } from '../../domain/verdict/vitals';
 import { useWording } from '../../hooks/useWording';
 import { parkingPlanText } from '../../i18n/findingText';
 import { detailLine } from '../../i18n/formats';
@@ -16,17 +16,17 @@ import { Chip } from '../ui/Chip';
 import { Inline } from '../ui/Layout';
 import { ReplaceSoonChip } from '../vehicle/ReplaceSoonChip';
 
-/** They follow the readings, so acknowledging an alert cannot hide its fault. */
-export function StatusChips({
-  vehicle,
-  children,
-}: {
+interface StatusChipsProps {
   vehicle: Vehicle;
+  /** Health and "Replace soon" share one chip. */
+  dense?: boolean;
   children?: ReactNode;
-}): ReactElement {
+}
+
+/** They follow the readings, so acknowledging an alert cannot hide its fault. */
+export function StatusChips({ vehicle, dense, children }: StatusChipsProps): ReactElement {
   const t = useWording();
   const now = useClockStore((clock) => clock.now);
-  const healthPct = currentReading(vehicle.battery)?.healthPct;
   const alternator = alternatorResultOf(vehicle, now);
   const open = vehicle.alerts.filter(isOpenAlert);
   const critical = open.some(
@@ -34,14 +34,7 @@ export function StatusChips({
   );
   return (
     <Inline wrap gap="snug">
-      {healthPct !== undefined && (
-        <Chip
-          tone={toneOfHealth(healthPct)}
-          label={t.battery[healthPct < WEAK_HEALTH_PCT ? 'wornChip' : 'healthChip'](
-            t.format.percent(healthPct),
-          )}
-        />
-      )}
+      <HealthChip vehicle={vehicle} dense={dense} />
       <Chip
         tone={alternator.old ? 'third' : ALTERNATOR_TONES[alternator.status]}
         label={detailLine([
@@ -57,10 +50,27 @@ export function StatusChips({
           spoken={t.alerts.count(open.length)}
         />
       )}
-      <ReplaceSoonChip vehicle={vehicle} />
+      {!dense && <ReplaceSoonChip vehicle={vehicle} />}
       {children}
       <PendingChip vehicleId={vehicle.id} />
     </Inline>
+  );
+}
+
+function HealthChip({ vehicle, dense }: StatusChipsProps): ReactElement | null {
+  const { battery, format } = useWording();
+  const healthPct = currentReading(vehicle.battery)?.healthPct;
+  if (healthPct === undefined) return null;
+  const percent = format.percent(healthPct);
+  const health = (healthPct < WEAK_HEALTH_PCT ? battery.wornChip : battery.healthChip)(percent);
+  return dense && needsReplacing(vehicle) ? (
+    <Chip
+      tone="low"
+      label={`${battery.replaceSoon} · ${percent}`}
+      spoken={`${battery.replaceSoon}, ${health}`}
+    />
+  ) : (
+    <Chip tone={toneOfHealth(healthPct)} label={health} />
   );
 }
 

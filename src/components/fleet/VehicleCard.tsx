@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { useWording } from '../../hooks/useWording';
 import { outlookText } from '../../i18n/findingText';
 import { detailLine } from '../../i18n/formats';
 import { Card } from '../ui/Card';
-import { IconWell } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Inline, Stack } from '../ui/Layout';
 import { LevelBar } from '../ui/LevelBar';
 import { ChoiceMark } from '../ui/Row';
@@ -45,11 +44,9 @@ export const VehicleCard = memo(function VehicleCard({
       <Card chosen={selected} dense={!roomy}>
         <Inline gap="tight">
           {selected === undefined ? (
-            <IconWell name={vehicle.type} />
+            <Icon name={vehicle.type} size={24} />
           ) : (
-            <View style={styles.mark}>
-              <ChoiceMark chosen={selected} />
-            </View>
+            <ChoiceMark chosen={selected} />
           )}
           <Stack fill gap="hair">
             <VehicleName name={vehicle.name} detail={detailLine([vehicle.plate, vehicle.group])} />
@@ -70,15 +67,11 @@ export const VehicleCard = memo(function VehicleCard({
           )}
         </Inline>
         {roomy && <Text tone="second">{outlookText(t, finding, vehicle, now)}</Text>}
-        <StatusChips vehicle={vehicle}>
+        <StatusChips vehicle={vehicle} dense={!roomy}>
           <DueDeadlineChip vehicle={vehicle} />
           {!roomy && <ParkedChip vehicle={vehicle} now={now} />}
         </StatusChips>
       </Card>
     </Touchable>
   );
-});
-
-const styles = StyleSheet.create({
-  mark: { width: 36, alignItems: 'center' },
 });

@@ -58,7 +58,7 @@ export function RecentHistory({
           }
         />
         <FigureTiles {...charts.figures} />
-        {readings.length === 1 && (
+        {charts.readings.length === 1 && !charts.charge.leadIn && (
           <Text tone="second" centered>
             {statistics.oneReading}
           </Text>

@@ -35,7 +35,7 @@ export function WholeHistory({ history, ...card }: WholeHistoryProps): ReactElem
         <Banner
           icon="offline"
           tone="third"
-          title={t.statistics.olderMissing}
+          title={t.statistics[shown.length > 0 ? 'olderMissing' : 'notDownloaded']}
           detail={t.failure[failure]}
         >
           <Button kind="secondary" label={t.common.retry} onPress={retry} />

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.snug,
-    paddingHorizontal: SPACE.tight,
+    paddingHorizontal: 7,
     paddingVertical: SPACE.snug,
     borderRadius: RADII.input,
   },

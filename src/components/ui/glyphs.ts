@@ -5,6 +5,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import BatteryPlus from 'lucide-react-native/icons/battery-plus';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import Bell from 'lucide-react-native/icons/bell';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
@@ -51,7 +52,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Radar from 'lucide-react-native/icons/radar';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Repeat from 'lucide-react-native/icons/repeat';
-import Replace from 'lucide-react-native/icons/replace';
 import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
@@ -136,7 +136,7 @@ export const GLYPHS = {
   radar: Radar,
   ready: CircleCheck,
   repeat: Repeat,
-  replace: Replace,
+  replace: BatteryPlus,
   report: FileText,
   right: ChevronRight,
   rising: TrendingUp,

@@ -40,7 +40,7 @@ const MARK_OF: Record<AlternatorStatus, MarkKind> = {
 };
 
 /** More would run together. */
-const MOST_MARKS = 30;
+const MOST_MARKS = 24;
 
 const chargeOf = (reading: Reading): number => reading.socPct;
 const voltageOf = (reading: Reading): number => reading.voltageMv;

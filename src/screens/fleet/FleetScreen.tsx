@@ -89,7 +89,12 @@ export function FleetScreen(): ReactElement {
             <InvitationCards />
             {isFleet && (
               <FleetFilters list={list}>
-                {selected && <SelectAllPill selection={selection} listed={listed} />}
+                {selected && (
+                  <SelectAllPill
+                    selection={selection}
+                    listed={listed.filter((vehicle) => !pending.includes(vehicle))}
+                  />
+                )}
               </FleetFilters>
             )}
           </>

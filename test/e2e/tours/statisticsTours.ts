@@ -41,7 +41,7 @@ export const statisticsTours: Record<string, Tour> = {
     await phone.openTab(t.statistics.title);
     await stop('statistics-not-downloaded', t.statistics.notDownloaded);
     await phone.tap(t.statistics.all, 'radio');
-    await stop('statistics-all-offline', t.statistics.olderMissing);
+    await stop('statistics-all-offline', t.common.retry);
 
     await page.unrouteAll();
     await phone.setSystem({ online: false });
