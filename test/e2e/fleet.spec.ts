@@ -69,7 +69,9 @@ test('Fleet day: import 300, read the yard, find the worst, share 20 and set a d
   expect(await site.rows('select from invites where email = $1', [driver])).toHaveLength(20);
   const mailsToDriver = () =>
     site.mailbox.mails.filter(({ to }) => to === driver).map(({ subject }) => subject);
-  await expect.poll(mailsToDriver).toEqual(['20 vehicles shared with you on Cranklight']);
+  await expect
+    .poll(mailsToDriver)
+    .toEqual(['Harbour office shared 20 vehicles with you on Cranklight']);
   expect(await phone.card('Van').count()).toBeLessThan(40);
 });
 
@@ -102,7 +104,7 @@ test('the demo fleet shows every verdict, and its alerts and deadlines in one pl
   await phone.openTab('Deadlines');
   await expect(phone.role('group').first()).toContainText(/Old pickup.*Oil change.*Overdue/);
   await phone.openTab('Alerts');
-  await phone.tap('Delivery van');
+  await phone.tap(/^Delivery van/);
   await expect(phone.role('group')).toHaveText([/^Alternator low/]);
 });
 

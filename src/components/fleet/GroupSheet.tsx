@@ -48,6 +48,7 @@ function GroupForm({ vehicles, onClose }: GroupSheetProps): ReactElement {
   return (
     <ActionSheetBody
       action={form.submit}
+      danger={takesOut}
       label={takesOut ? t.groups.takeOut : t.common.save}
       onCancel={onClose}
     >

@@ -5,6 +5,7 @@ import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
 import { plotValueText } from '../../i18n/plotText';
 import { fillOf, FONTS } from '../../lib/theme';
+import { toneOfCharge } from '../../lib/tones';
 import { PlotGrid, PlotLabel, type PlotGridProps } from './PlotGrid';
 import { MARK_TONES, PLOT_TONES } from './plotTones';
 
@@ -63,7 +64,7 @@ export const PlotCanvas = memo(function PlotCanvas({
         cx={x(last.at)}
         cy={y(last.value)}
         r={5}
-        fill={color}
+        fill={plot.topic === 'charge' ? palette[toneOfCharge(last.value)] : color}
         stroke={palette.card}
         strokeWidth={2}
       />

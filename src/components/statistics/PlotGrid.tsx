@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { G, Path, Rect, Text as SvgText, type TextProps } from 'react-native-svg';
-import type { Scale } from '../../domain/charts/plotGeometry';
-import type { Plot } from '../../domain/charts/plots';
+import type { Plot, Scale } from '../../domain/charts/plots';
 import { DAY_MS, type TimeSpan } from '../../domain/common/time';
 import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';

@@ -1,9 +1,10 @@
-import { scaleLinear, type ScaleLinear } from 'd3-scale';
+import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
 import { medianOf } from '../common/lists';
 import { DAY_MS, type TimeSpan } from '../common/time';
 import { chargeForecastAt, type DrainCourse } from '../forecast/forecast';
-import { MARK_KINDS, type MarkKind, type Plot } from './plots';
+import { endLabelsOf, type EndLabel } from './endLabels';
+import { MARK_KINDS, type MarkKind, type Plot, type Scale } from './plots';
 import type { Point } from './series';
 
 /** The room around a plot for its labels. */
@@ -16,9 +17,6 @@ const FORECAST_STEPS = 24;
 const LOWER_SHARE = 0.58;
 /** A point gets a dot if no other is nearer than this. */
 const DOT_ROOM = 7;
-const END_LABEL_WIDTH = 52;
-
-export type Scale = ScaleLinear<number, number>;
 
 /** Scales, and SVG paths that are only left to be coloured. */
 export interface PlotGeometry {
@@ -34,8 +32,7 @@ export interface PlotGeometry {
   /** Strokes with little or no length, which a round cap draws as dots. */
   dots: string;
   marks: { kind: MarkKind; path: string }[];
-  /** The line's last point and, if there is room, its first, each with a clear place for its label. */
-  ends: { point: Point; x: number; y: number }[];
+  ends: EndLabel[];
   forecast?: { line: string; range: string };
 }
 
@@ -81,7 +78,7 @@ export function plotGeometry(plot: Plot, x: Scale, height: number): PlotGeometry
       kind,
       path: each(spread, plot.marks?.[kind].map((point) => [point]) ?? []),
     })).filter(({ path }) => path !== ''),
-    ends: endsOf(plot.line, x, y),
+    ends: endLabelsOf(plot, x, y),
     forecast: plot.forecast && drawForecast(plot.forecast, x, y),
   };
 }
@@ -101,19 +98,6 @@ function splitAtPauses(points: readonly Point[], shownMs: number): Point[][] {
 function pointBetween(earlier: Point, later: Point, at: number): Point {
   const value = scaleLinear([earlier.at, later.at], [earlier.value, later.value])(at);
   return { at, value, low: value, high: value };
-}
-
-function endsOf(points: readonly Point[], x: Scale, y: Scale): PlotGeometry['ends'] {
-  const [left, right] = x.range() as [number, number];
-  const half = END_LABEL_WIDTH / 2;
-  const [last, first] = [points.at(-1)!, points[0]!].map((point) => {
-    const middle = Math.min(Math.max(x(point.at), left + half), right + PLOT_MARGIN.right - half);
-    const below = points.filter(
-      (other) => other === point || Math.abs(x(other.at) - middle) <= half,
-    );
-    return { point, x: middle, y: y(Math.max(...below.map(({ value }) => value))) - 9 };
-  });
-  return last!.x - first!.x > END_LABEL_WIDTH ? [last!, first!] : [last!];
 }
 
 function drawForecast(forecast: DrainCourse, x: Scale, y: Scale): PlotGeometry['forecast'] {

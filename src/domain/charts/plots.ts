@@ -1,8 +1,11 @@
+import type { ScaleLinear } from 'd3-scale';
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT, WEAK_HEALTH_PCT } from '../alerts/alertRules';
 import type { DrainCourse } from '../forecast/forecast';
 import type { Reading } from '../records/reading';
 import type { VoltageLimits } from '../records/voltageLimits';
 import { extremesOf, lineOf, type Point } from './series';
+
+export type Scale = ScaleLinear<number, number>;
 
 export const MARK_KINDS = ['charger', 'healthy', 'faulty'] as const;
 export type MarkKind = (typeof MARK_KINDS)[number];
@@ -85,8 +88,12 @@ export function withCharging(
   };
 }
 
-/** From the line's first point since `since` to its last. Null if that is one and the same. */
-export function changeOf({ line }: Plot, since: number): { by: number; since: number } | null {
+/** From the line's first point to its last, or null for one point. Wear counts from `fittedAt`. */
+export function changeOf(
+  { line, topic }: Plot,
+  fittedAt: number,
+): { by: number; since: number } | null {
+  const since = topic === 'health' || topic === 'crankVoltage' ? fittedAt : 0;
   const first = line.find(({ at }) => at >= since);
   const last = line.at(-1)!;
   return first && first !== last ? { by: last.value - first.value, since: first.at } : null;
