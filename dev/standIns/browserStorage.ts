@@ -33,3 +33,6 @@ export const browserTokenStore: TokenStore = {
   save: async (token) => localStorage.setItem(TOKEN_KEY, token),
   clear: async () => localStorage.removeItem(TOKEN_KEY),
 };
+
+// The benchmark fills a phone's queue through this.
+Object.assign(globalThis, { phoneStorage: browserStorage });

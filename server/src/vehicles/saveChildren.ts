@@ -10,7 +10,7 @@ export const CHILD_TABLES = [SENSOR_TABLE, INVITE_TABLE, DEADLINE_TABLE, ALERT_T
 
 /** Writes the rows that changed, in two statements a table however many vehicles there are. */
 export async function saveChildren(db: Queryable, revisions: readonly Revision[]): Promise<void> {
-  for (const { rowsIn, clear, remove, insert } of CHILD_TABLES) {
+  for (const { rowsIn, remove, insert } of CHILD_TABLES) {
     const outdated: { id?: string; vehicleId: string }[] = [];
     const fresh: typeof outdated = [];
     for (const { before, after } of revisions) {
@@ -20,7 +20,6 @@ export async function saveChildren(db: Queryable, revisions: readonly Revision[]
         rows
           .filter(
             (row) =>
-              !remove ||
               !isDeepStrictEqual(
                 row,
                 others.find(({ id }) => id === row.id),
@@ -32,11 +31,7 @@ export async function saveChildren(db: Queryable, revisions: readonly Revision[]
     }
     const vehicleIds = outdated.map(({ vehicleId }) => vehicleId);
     if (outdated.length > 0) {
-      await rowsOf(
-        db,
-        remove ?? clear!,
-        remove ? [vehicleIds, outdated.map(({ id }) => id)] : [vehicleIds],
-      );
+      await rowsOf(db, remove, [vehicleIds, outdated.map(({ id }) => id)]);
     }
     if (fresh.length > 0) await rowsOf(db, insert, [JSON.stringify(fresh)]);
   }

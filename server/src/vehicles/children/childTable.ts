@@ -10,9 +10,9 @@ export interface ChildTable {
   /** Its columns in a query on `vehicles v`. */
   select: string;
   rowsIn: (vehicle: Vehicle) => readonly { id?: string }[];
-  clear?: string;
+
   /** Deletes single rows, given their vehicles' ids and their own. */
-  remove?: string;
+  remove: string;
   insert: string;
 }
 
