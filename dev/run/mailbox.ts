@@ -30,7 +30,6 @@ export async function startMailbox(
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    ...smtpOptions,
     onRcptTo: (_address, _session, done) =>
       done(mailbox.refusal && Object.assign(new Error(), mailbox.refusal)),
     async onData(stream, { envelope }, done) {
@@ -42,6 +41,7 @@ export async function startMailbox(
       await mailbox.acknowledgeAfter;
       done();
     },
+    ...smtpOptions,
   });
   // A sender that dies mid-mail is its own problem.
   smtp.on('error', () => undefined);

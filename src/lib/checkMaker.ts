@@ -10,13 +10,12 @@ const makerSchema = z.object({
   serialPrefix: z.string('up to 24 capitals, digits or hyphens').regex(/^[A-Z0-9-]{0,24}$/),
   links: z.object(
     {
-      help: webPage,
       support: z.url({ protocol: /^(https|mailto)$/, error: 'an HTTPS or mailto: address' }),
       privacy: webPage,
       appStore: webPage,
       playStore: webPage,
     },
-    'the help, support, privacy, appStore and playStore addresses',
+    'the support, privacy, appStore and playStore addresses',
   ),
 });
 

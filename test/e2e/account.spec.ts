@@ -1,4 +1,8 @@
+import maker from '../../maker.json' with { type: 'json' };
 import { HOUR_MS } from '../../src/domain/common/time';
+import { wordingFor } from '../../src/i18n/wording';
+import { APP_VERSION } from '../../src/protocol/versions';
+import { guessCodesOf } from '../support/guessCodes';
 import { freshAddress } from '../support/headlessPhone';
 import { sampleReading } from '../support/samples';
 import type { BrowserPhone } from './support/browserPhone';
@@ -45,6 +49,25 @@ test('signing in needs a connection, a sound address and the right code', async 
   await phone.sees('No vehicles yet');
 });
 
+test('the code screen is back after a restart, and waits for all 12 digits of a long code', async ({
+  phone,
+  site,
+}) => {
+  const email = freshAddress();
+  await guessCodesOf(site, email);
+  await phone.fill('E-mail address', email);
+  await phone.tap('Sign in');
+  await phone.sees('Check your mail');
+  await phone.relaunch();
+  await phone.sees(`We sent a 12-digit code to ${email}. It is valid for 10 minutes.`);
+
+  const tried = phone.page.waitForRequest(`${site.url}/auth/verify`);
+  const code = await site.codeFor(email);
+  await phone.role('textbox', 'Sign-in code').pressSequentially(code);
+  expect((await tried).postDataJSON()).toEqual({ email, code });
+  await phone.sees('No vehicles yet');
+});
+
 test('a 401 shows Welcome, and the queue is sent after the next sign-in', async ({
   phone,
   site,
@@ -83,7 +106,7 @@ test('sign-out warns of unsent writes, and leaves nothing on the phone', async (
   await expect(phone.text(/will be lost/)).toBeHidden();
   await phone.tap('Sign out');
   await phone.sees('Know before you turn the key.');
-  expect(await storedKeys(phone)).toEqual([]);
+  await expect.poll(() => storedKeys(phone)).toEqual([]);
   expect(await phone.titlesIn('scheduled')).toEqual([]);
   await expect
     .poll(() => site.rows('select from sessions where account_id = $1', [owner.session.profile.id]))
@@ -111,6 +134,7 @@ test('settings hold across a relaunch, and a toggle silences a notification but 
   await phone.openTab('Settings');
   await phone.sees('Depot office', '4 of 5 on', '°F · Light');
   await expect(phone.role('heading', 'Settings')).toHaveCSS('color', 'rgb(20, 20, 43)');
+  await expect(phone.page.locator('html')).toHaveCSS('color-scheme', 'light');
   await phone.openTab('Vehicles');
   await phone.openVehicle('Van');
   await phone.hearOne(serial, { socPct: 40, healthPct: 30, tempC: -10 });
@@ -136,7 +160,42 @@ test('other phones can be signed out, and the account deleted', async ({ phone, 
   await phone.tap('Delete account');
   await phone.sees('Know before you turn the key.');
   expect(await site.rows('select from vehicles where id = $1', [vehicleId])).toEqual([]);
+  await expect.poll(() => storedKeys(phone)).toEqual([]);
+});
+
+test("an account deleted on the server's page leaves a phone that had not yet synced", async ({
+  phone,
+  site,
+  context,
+}) => {
+  const { owner } = await pairedVehicle(site);
+  await phone.page.route(`${site.url}/sync`, (route) => route.abort());
+  await phone.signIn(owner.email);
+  await openSettingsCard(phone, 'Account');
+  await phone.tap('Delete account');
+  await phone.sees(/the vehicles that you own, with all/);
+
+  const page = await context.newPage();
+  await page.goto(`${site.url}/delete-account`);
+  await page.getByLabel('E-mail address').fill(owner.email);
+  await page.getByRole('button', { name: 'Mail me a code' }).click();
+  await page.getByLabel('Code').waitFor();
+  await page.getByLabel('Code').fill(await site.codeFor(owner.email));
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await expect(page.getByRole('heading')).toHaveText('The account was deleted');
+
+  await phone.page.unrouteAll();
+  await phone.relaunch();
+  await phone.sees('The account was deleted');
   expect(await storedKeys(phone)).toEqual([]);
+});
+
+test("About gives the version, and opens the maker's links", async ({ phone }) => {
+  await phone.signIn();
+  await phone.page.evaluate('window.open = (address) => void (window.opened = address)');
+  await openSettingsCard(phone, `About Version ${APP_VERSION}`);
+  await phone.tap('Privacy policy', 'link');
+  await expect.poll(() => phone.page.evaluate('window.opened')).toBe(maker.links.privacy);
 });
 
 test('the app talks to no host but its own server', async ({ phone, site, context }) => {
@@ -154,6 +213,21 @@ test('the app talks to no host but its own server', async ({ phone, site, contex
 
 test.describe('on a German phone', () => {
   test.use({ locale: 'de-DE' });
+
+  test('a small screen shows the whole warning of a sign-out without scrolling', async ({
+    phone,
+  }) => {
+    await phone.page.setViewportSize({ width: 320, height: 568 });
+    phone.t = wordingFor('de');
+    await phone.signIn();
+    await phone.openTab('Einstellungen');
+    await phone.setSystem({ online: false });
+    await phone.tap(/^Einheiten/);
+    await phone.tap('°F', 'radio');
+    await phone.tap(/^Konto/);
+    await phone.tap('Abmelden');
+    await expect(phone.text(/geht beim Abmelden verloren/)).toBeInViewport({ ratio: 1 });
+  });
 
   test('screens, figures, mail and notifications follow the language', async ({ phone, site }) => {
     const { owner } = await pairedVehicle(site, [sampleReading(Date.now() - 49 * HOUR_MS)]);

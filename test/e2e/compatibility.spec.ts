@@ -24,3 +24,30 @@ test('compatibility is prefilled from a vehicle, and a failed request shows no r
   await phone.tap('Yes', 'radio');
   await phone.sees('Not compatible');
 });
+
+test("a model by another name leads to the catalog's, and abandoned input is gone next time", async ({
+  phone,
+}) => {
+  await phone.signIn();
+  await phone.tap('Compatibility check');
+  await phone.fill('Make', 'bm');
+  await phone.tap('BMW');
+  await phone.fill('Model', '320d');
+  await expect(phone.role('group', 'Suggestions')).toHaveText('3 Series');
+  await phone.fill('Year', '2004');
+  await phone.tap('Check');
+  await phone.sees('No listed battery; the universal kit fits standard batteries');
+  await phone.tap('3 Series The kit does not fit');
+  await phone.sees('SAMPLE-L3-72');
+
+  await phone.fill('Make', 'MAN');
+  await phone.fill('Model', 'Lion’s City');
+  await phone.tap('Check');
+  await phone.sees('SAMPLE-C-225');
+
+  await phone.tap('Yes', 'radio');
+  await phone.tap('Back');
+  await phone.tap('Compatibility check');
+  await expect(phone.role('textbox', 'Make')).toBeEmpty();
+  await expect(phone.text('Not compatible')).toBeHidden();
+});

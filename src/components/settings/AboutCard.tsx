@@ -7,9 +7,9 @@ import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
 import { Icon } from '../ui/Icon';
 import { ActionRow, Row } from '../ui/Row';
 import { Touchable } from '../ui/Touchable';
+import { HelpRow } from './HelpRow';
 
 const LINK_ROWS = [
-  { link: 'help', icon: 'help' },
   { link: 'support', icon: 'mail' },
   { link: 'privacy', icon: 'shield' },
   { link: 'store', icon: 'download' },
@@ -20,6 +20,7 @@ export function AboutCard(fold: FoldProps): ReactElement {
   const navigation = useNavigation();
   return (
     <FoldingCard {...fold} icon="info" title={about.title} summary={about.version(APP_VERSION)}>
+      <HelpRow />
       {LINK_ROWS.map(({ link, icon }) => (
         <Touchable key={link} role="link" onPress={() => openMakerLink(link)}>
           <Row icon={icon} label={about[link]}>

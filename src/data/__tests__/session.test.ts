@@ -48,6 +48,7 @@ test("a sign-out takes that phone's push token off the profile", async () => {
     backend.rows('select unnest(push_tokens) from accounts where email = $1', [phone.email]);
   phone.client.services.push.register = async () => 'this-phones-token';
   await phone.account.refresh();
+  await phone.account.notifier.review();
   await phone.sync();
   expect(await tokens()).toHaveLength(1);
   await session.signOut();

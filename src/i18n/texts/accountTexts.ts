@@ -2,6 +2,7 @@ import { english, german, italian } from '../counts';
 import { defineTexts, joinTexts } from '../defineTexts';
 import { aboutTexts } from './aboutTexts';
 import { deletionTexts } from './deletionTexts';
+import { helpTexts } from './helpTexts';
 import { signInTexts } from './signInTexts';
 
 const inBrackets = (count: number | null): string => (count === null ? '' : ` (${count})`);
@@ -146,4 +147,10 @@ const settingsTexts = defineTexts({
   },
 });
 
-export const accountTexts = joinTexts(settingsTexts, signInTexts, deletionTexts, aboutTexts);
+export const accountTexts = joinTexts(
+  settingsTexts,
+  signInTexts,
+  deletionTexts,
+  aboutTexts,
+  helpTexts,
+);

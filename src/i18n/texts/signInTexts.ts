@@ -23,6 +23,7 @@ export const signInTexts = defineTexts({
         `Too many tries. Try again in ${english.counted(count, 'minute', 'minutes')}.`,
       waitHours: (count: number) =>
         `Too many tries. Try again in ${count} hours, or on another network.`,
+      lastCodeWorks: 'A code from the last 10 minutes still works.',
       verify: 'Continue',
       resend: 'Send a new code',
       resent: 'A new code is on its way',
@@ -59,6 +60,7 @@ export const signInTexts = defineTexts({
         `Zu viele Versuche. Versuche es in ${german.counted(count, 'Minute', 'Minuten')} erneut.`,
       waitHours: (count) =>
         `Zu viele Versuche. Versuche es in ${count} Stunden oder in einem anderen Netz erneut.`,
+      lastCodeWorks: 'Ein Code der letzten 10 Minuten gilt noch.',
       verify: 'Weiter',
       resend: 'Neuen Code senden',
       resent: 'Ein neuer Code ist unterwegs',
@@ -93,6 +95,7 @@ export const signInTexts = defineTexts({
       waitMinutes: (count) =>
         `Troppi tentativi. Riprova tra ${italian.counted(count, 'minuto', 'minuti')}.`,
       waitHours: (count) => `Troppi tentativi. Riprova tra ${count} ore o da un’altra rete.`,
+      lastCodeWorks: 'Un codice degli ultimi 10 minuti vale ancora.',
       verify: 'Continua',
       resend: 'Invia un nuovo codice',
       resent: 'Un nuovo codice è in arrivo',

@@ -11,7 +11,7 @@ import { CODE_DIGITS, typedCodeSchema } from '../../domain/account/signInCode';
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
-import { TYPE_SCALE } from '../../lib/theme';
+import { FONTS, TYPE_SCALE } from '../../lib/theme';
 import type { RouteProps } from '../../navigation/routes';
 import { client } from '../../store/clientStore';
 import { useSignInStore } from '../../store/signInStore';
@@ -41,7 +41,7 @@ export function EnterCodeScreen({ route, navigation }: RouteProps<'EnterCode'>):
         {awaited?.longCode && <Text tone="second">{t.welcome.whyLong}</Text>}
         {/* A new code gets an empty field, without the last one's error. */}
         <CodeForm key={awaited?.askedAt} email={email} digits={digits} />
-        <SignInFailure failure={resend.failure} />
+        <SignInFailure asking failure={resend.failure} />
         <Button kind="quiet" label={t.welcome.resend} busy={resend.busy} onPress={resend.run} />
       </ScreenBody>
     </Screen>
@@ -81,7 +81,11 @@ function CodeForm({ email, digits }: { email: string; digits: number | null }): 
         autoComplete="one-time-code"
         maxFontSizeMultiplier={1.2}
         onSubmitEditing={run}
-        style={[styles.code, digits === CODE_DIGITS.short && styles.spread]}
+        style={[
+          styles.code,
+          digits === CODE_DIGITS.short && styles.spread,
+          !typed && styles.example,
+        ]}
       />
       <SignInFailure failure={failure} />
       <Button label={t.welcome.verify} busy={busy} onPress={run} />
@@ -91,5 +95,6 @@ function CodeForm({ email, digits }: { email: string; digits: number | null }): 
 
 const styles = StyleSheet.create({
   code: { ...TYPE_SCALE.title, textAlign: 'center' },
+  example: { fontFamily: FONTS.regular },
   spread: { letterSpacing: 10 },
 });

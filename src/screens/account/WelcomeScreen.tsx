@@ -66,7 +66,7 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactEleme
         />
       ) : (
         failure !== 'offline' && (
-          <SignInFailure failure={failure ?? (expired ? 'signedOut' : null)} />
+          <SignInFailure asking failure={failure ?? (expired ? 'signedOut' : null)} />
         )
       )}
       <EmailField form={form} />
