@@ -8,6 +8,7 @@ import { plotTickText } from '../../i18n/plotText';
 import { fillOf, FONTS } from '../../lib/theme';
 
 const WITH_YEAR_FROM_MS = 180 * DAY_MS;
+const THREE_FULL_DATES_WIDTH = 260;
 
 export interface PlotGridProps {
   plot: Plot;
@@ -32,10 +33,13 @@ export function PlotGrid({
   const [bottom, top] = [y.range()[0]!, y.range().at(-1)!];
   const rules = (values: number[] = []): string =>
     values.map((value) => `M${left} ${y(value)}H${right}`).join('');
-  const dateText = to - from < WITH_YEAR_FROM_MS ? t.format.day : t.format.date;
+  const withYear = to - from >= WITH_YEAR_FROM_MS;
+  const dateText = withYear ? t.format.date : t.format.day;
   const dates = [
     [from, 'start'],
-    [(from + to) / 2, 'middle'],
+    ...(withYear && right - left < THREE_FULL_DATES_WIDTH
+      ? []
+      : [[(from + to) / 2, 'middle'] as const]),
     [to, x(to) < right - 1 ? 'middle' : 'end'],
   ] as const;
   const { band, axis } = plot;

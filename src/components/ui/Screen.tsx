@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -94,9 +94,15 @@ export const BODY_PROPS = {
   tabIndex: 0,
 } satisfies ScrollViewProps;
 
-export function ScreenBody({ children }: { children: ReactNode }): ReactElement {
+export function ScreenBody({
+  children,
+  ref,
+}: {
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+}): ReactElement {
   return (
-    <ScrollView {...BODY_PROPS} contentContainerStyle={[styles.body, styles.spaced]}>
+    <ScrollView ref={ref} {...BODY_PROPS} contentContainerStyle={[styles.body, styles.spaced]}>
       {children}
     </ScrollView>
   );
