@@ -29,7 +29,7 @@ export const GaugeCard = memo(function GaugeCard({
   onPress,
 }: GaugeCardProps): ReactElement {
   const t = useWording();
-  const { fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { now, reading, finding, verdict, charge, readAgo, shared } = useGlance(vehicle);
   const gauge = <BatteryGauge socPct={reading?.socPct ?? 0} tone={charge.tone} />;
   const figure = reading && (
@@ -45,7 +45,7 @@ export const GaugeCard = memo(function GaugeCard({
     </View>
   );
   const words = (
-    <Stack gap="hair" style={!alone && [styles.beside, { flexBasis: 150 * fontScale }]}>
+    <Stack gap="hair" style={!alone && [styles.beside, { flexBasis: 130 * fontScale }]}>
       <Text variant={alone ? 'figure' : 'heading'} tone={verdict.tone}>
         {verdict.title}
       </Text>
@@ -68,7 +68,10 @@ export const GaugeCard = memo(function GaugeCard({
           {alone ? (
             <>
               <View>
-                {gauge}
+                {/* On a small phone the gauge gives way, so that the verdict stays in view. */}
+                <View style={[styles.largeGauge, { maxWidth: Math.max(140, (height - 300) / 2) }]}>
+                  {gauge}
+                </View>
                 {figure}
               </View>
               {words}
@@ -91,6 +94,7 @@ export const GaugeCard = memo(function GaugeCard({
 });
 
 const styles = StyleSheet.create({
-  smallGauge: { width: 132 },
+  smallGauge: { width: '40%', maxWidth: 150 },
+  largeGauge: { width: '100%', alignSelf: 'center' },
   beside: { flexGrow: 1, flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ScrollViewProps,
 } from 'react-native';
@@ -15,6 +16,8 @@ import { Captioned } from './Captioned';
 import { Haze } from './Haze';
 import { Inline, Stack } from './Layout';
 import { Text } from './Text';
+
+const CRAMPED_WIDTH = 300;
 
 export interface ScreenProps {
   title?: string;
@@ -42,15 +45,19 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const t = useWording();
   const { top, bottom } = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
   const frame = { backgroundColor: usePalette().page, paddingTop: top };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, frame]}>
       <Haze tone={haze} />
       {title !== undefined && (
-        <Inline wrap={!onBack} gap="tight" style={styles.header}>
+        <Inline wrap={!onBack} gap="snug" style={styles.header}>
           {onBack && <IconButton icon="left" label={t.common.back} onPress={onBack} />}
           <Captioned caption={subtitle} style={onBack ? styles.besideBack : styles.unbroken}>
-            <Text role="heading" variant={onBack ? 'heading' : 'title'}>
+            <Text
+              role="heading"
+              variant={onBack ? 'heading' : width / fontScale < CRAMPED_WIDTH ? 'figure' : 'title'}
+            >
               {title}
             </Text>
           </Captioned>
@@ -78,7 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.margin,
     paddingVertical: SPACE.tight,
   },
-  besideBack: { marginLeft: SPACE.snug },
+  besideBack: { marginLeft: SPACE.tight },
   // The buttons move below a large title before they squeeze it.
   unbroken: { flexBasis: 'auto' },
   body: { ...COLUMN, flexGrow: 1, paddingHorizontal: SPACE.margin, paddingBottom: SPACE.margin },

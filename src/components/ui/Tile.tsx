@@ -35,14 +35,11 @@ export function Tile({ label, figure, detail, tone, chosen }: TileProps): ReactE
   );
 }
 
-/** Room for "100 %", or for a word of eleven letters. */
-const NARROWEST_TILE = 85;
-
-/** Tiles at equal widths: three across, or pairs where there are four or the text is large. */
+/** Tiles at equal widths: three across at most, and four as two pairs, so that no word breaks. */
 export function Tiles({ children }: { children: ReactNode }): ReactElement {
-  const inPairs = Children.toArray(children).length === 4;
+  const count = Children.toArray(children).length;
   return (
-    <Columns gap="tight" minWidth={inPairs ? undefined : NARROWEST_TILE}>
+    <Columns gap="tight" minWidth={count < 4 ? 78 : count === 4 ? 130 : 96}>
       {children}
     </Columns>
   );
