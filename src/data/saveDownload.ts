@@ -24,7 +24,7 @@ export async function saveDownload(
   } catch (cause) {
     file.discard();
     if (cause instanceof Unreachable) throw cause;
-    await reader.cancel();
+    await Promise.allSettled([reader.cancel()]);
     throw new StorageFull({ cause });
   }
 }

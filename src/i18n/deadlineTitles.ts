@@ -1,6 +1,6 @@
 import { USUAL_DEADLINES, type DeadlineTitles } from '../domain/fleetFile/fleetColumns';
+import { comparableName } from '../domain/fleetFile/matching/vehicleMarks';
 import type { ImportContext } from '../domain/fleetFile/previewImport';
-import { comparableName } from '../domain/fleetFile/vehicleMarks';
 import { DICTIONARIES, type Dictionary } from './dictionaries';
 
 function titlesIn({

@@ -90,6 +90,8 @@ test('Own list: a file with unknown headings gives 50 right vehicles in at most 
   await phone.chooseFile('Choose a file', 'ours.csv', ownList(OWN_FLEET));
   await phone.sees('What is “Gritter”?', 'Import 38 vehicles');
   await phone.tap('Truck', 'radio');
+  await phone.tap(/^Known as/);
+  await phone.tap('Name', 'radio');
   await phone.tap('Kept at Harbour · Hillside Not imported');
   await phone.tap('Group', 'radio');
   await phone.tap('Import 50 vehicles');

@@ -1,7 +1,7 @@
 import { may, vehicleAsSeenBy } from '../../../src/domain/access/rights';
 import { inChunks } from '../../../src/domain/common/lists';
 import type { TimeSpan } from '../../../src/domain/common/time';
-import { indexBy } from '../../../src/domain/fleetFile/vehicleMarks';
+import { indexBy } from '../../../src/domain/fleetFile/matching/vehicleMarks';
 import type { Alert } from '../../../src/domain/records/alert';
 import type { Deadline } from '../../../src/domain/records/deadline';
 import type { Actor } from '../../../src/domain/records/profile';
@@ -16,7 +16,7 @@ import { visibleVehicleIds } from '../vehicles/findVehicles';
 import { loadVehicles } from '../vehicles/loadVehicles';
 
 const VEHICLES_AT_ONCE = 100;
-const READINGS_AT_ONCE = 2000;
+const READINGS_AT_ONCE = 500;
 
 export async function vehicleIdsByName(
   db: Queryable,

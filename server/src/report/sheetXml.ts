@@ -97,8 +97,8 @@ export function rowXml(cells: readonly Cell[], row: number, content = contentOf)
 /** Up to the end of the header row, which stays in view. */
 export function sheetStart(columns: readonly Column[]): string {
   const widths = columns.map(({ heading, width }, place) => {
-    // The filter's button takes about three letters.
-    const needed = Math.max(width, ...heading.split(' ').map((word) => word.length + 4));
+    // A heading is bold, and its filter button takes about three letters.
+    const needed = Math.max(width, Math.ceil(1.2 * heading.length) + 3);
     return `<col min="${place + 1}" max="${place + 1}" width="${needed}" customWidth="1"/>`;
   });
   const header = rowXml(

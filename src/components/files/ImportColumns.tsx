@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import type { FleetColumn } from '../../domain/fleetFile/fleetColumns';
+import { FLEET_COLUMNS, type FleetColumn } from '../../domain/fleetFile/fleetColumns';
 import { isImported, rolesOf, type FleetTable } from '../../domain/fleetFile/fleetTables';
-import { rolesByLikelihood, withRole } from '../../domain/fleetFile/guessColumns';
+import { withRole } from '../../domain/fleetFile/guessing/guessColumns';
 import { withAnswer } from '../../domain/fleetFile/importChoices';
 import { titleFromHeading } from '../../domain/fleetFile/rowDeadlines';
 import { useSheet } from '../../hooks/useSheet';
@@ -12,9 +12,10 @@ import { Button } from '../ui/Button';
 import { Columns, Stack } from '../ui/Layout';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Heading, Text } from '../ui/Text';
-import { AnswerSheet } from './AnswerSheet';
+import { Answers } from './Answers';
 import type { Choosing } from './choosing';
 import { ColumnCard } from './ColumnCard';
+import { QuestionSheet } from './QuestionSheet';
 
 /** A table with more columns than this shows those that are not imported only on request. */
 const ALWAYS_SHOWN = 10;
@@ -41,6 +42,11 @@ export function ImportColumns({
   const shown = filled.filter(({ role, place }) => unfolded || role || table.guessedRoles[place]);
   const asked = columns[askedPlace]!;
   const ownTitle = titleFromHeading(table.columns[askedPlace]!.heading) || t.field.title;
+
+  function giveRole(role: FleetColumn | null): void {
+    onChoose({ roles: withAnswer(choices.roles, table.layout, withRole(roles, askedPlace, role)) });
+    sheet.onClose();
+  }
 
   const sheetSwitch = table.sheet !== '' && (
     <SwitchRow
@@ -75,21 +81,21 @@ export function ImportColumns({
           onPress={() => setUnfolded(true)}
         />
       )}
-      <AnswerSheet<FleetColumn | null>
+      <QuestionSheet
         {...sheet}
         title={t.fleetImport.importAs}
         subject={`${asked.heading}: ${detailLine(asked.samples)}`}
-        options={[null, ...rolesByLikelihood(table.columns[askedPlace]!)].map((role) => ({
-          value: role,
-          label: role === 'deadline' ? t.fleetImport.deadlineCalled(ownTitle) : columnName(t, role),
-        }))}
-        value={asked.role}
-        onAnswer={(role) =>
-          onChoose({
-            roles: withAnswer(choices.roles, table.layout, withRole(roles, askedPlace, role)),
-          })
-        }
-      />
+      >
+        <Answers
+          label={t.fleetImport.importAs}
+          options={[null, ...FLEET_COLUMNS]}
+          textOf={(role) =>
+            role === 'deadline' ? t.fleetImport.deadlineCalled(ownTitle) : columnName(t, role)
+          }
+          value={asked.role}
+          onChange={giveRole}
+        />
+      </QuestionSheet>
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { withAnswer, type TypeAnswer } from '../../domain/fleetFile/importChoices';
+import { TYPE_ANSWERS, withAnswer, type TypeAnswer } from '../../domain/fleetFile/importChoices';
 import { questionsAbout } from '../../domain/fleetFile/importQuestions';
 import type { PreviewRow } from '../../domain/fleetFile/previewImport';
 import { VEHICLE_TYPES } from '../../domain/records/vehicleFields';
@@ -7,8 +7,9 @@ import { useWording } from '../../hooks/useWording';
 import { shortened } from '../../i18n/fileFaultText';
 import { Button } from '../ui/Button';
 import { Card, CardHead } from '../ui/Card';
-import { Columns, Stack } from '../ui/Layout';
+import { Columns } from '../ui/Layout';
 import { Segments } from '../ui/Segments';
+import { Answers } from './Answers';
 import type { Choosing } from './choosing';
 
 /** More come as these are answered, so that a wrongly chosen column does not ask hundreds. */
@@ -28,8 +29,8 @@ export function ImportQuestions({
   );
   const assumed = rows.filter(({ typeAssumed, status }) => typeAssumed && status === 'new').length;
   const unmatched = rows.filter(({ faults }) => faults[0]?.code === 'unclearMatch');
-  const answerText = (answer?: TypeAnswer): string =>
-    !answer || answer === 'leaveOut' ? words.leaveOut : vehicleType[answer];
+  const answerText = (answer: TypeAnswer): string =>
+    answer === 'leaveOut' ? words.leaveOut : vehicleType[answer];
 
   return (
     <>
@@ -61,33 +62,33 @@ export function ImportQuestions({
       )}
       {[...typeWords]
         .filter(([key]) => !later.has(key))
-        .map(([key, word]) => {
-          const question = {
-            label: words.whatIs(shortened(word)),
-            textOf: answerText,
-            value: choices.typeWords.get(key),
-            onChange: (answer?: TypeAnswer) =>
-              onChoose({ typeWords: withAnswer(choices.typeWords, key, answer!) }),
-          };
-          return (
-            <Card key={key} chosen={!question.value}>
-              <CardHead icon="truck" title={question.label} detail={words.whatIsHint} />
-              <Stack gap="tight">
-                <Segments {...question} options={VEHICLE_TYPES} />
-                <Segments {...question} options={['leaveOut']} />
-              </Stack>
-            </Card>
-          );
-        })}
+        .map(([key, word]) => (
+          <Card key={key} chosen={!choices.typeWords.has(key)}>
+            <CardHead
+              icon="truck"
+              title={words.whatIs(shortened(word))}
+              detail={words.whatIsHint}
+            />
+            <Answers
+              label={words.whatIs(shortened(word))}
+              options={TYPE_ANSWERS}
+              textOf={answerText}
+              value={choices.typeWords.get(key)}
+              onChange={(answer) =>
+                onChoose({ typeWords: withAnswer(choices.typeWords, key, answer) })
+              }
+            />
+          </Card>
+        ))}
       {date && (
         <Card chosen={!choices.dateOrder}>
           <CardHead icon="calendar" title={words.whichDay(date.cell)} detail={words.whichDayHint} />
-          <Segments
+          <Answers
             label={words.whichDay(date.cell)}
             options={date.readings}
-            textOf={(reading) => format.date(reading!.date)}
+            textOf={(reading) => format.date(reading.date)}
             value={date.readings.find(({ order }) => order === choices.dateOrder)}
-            onChange={(reading) => onChoose({ dateOrder: reading?.order })}
+            onChange={(reading) => onChoose({ dateOrder: reading.order })}
           />
         </Card>
       )}

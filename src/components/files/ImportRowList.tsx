@@ -1,23 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import { withAnswer } from '../../domain/fleetFile/importChoices';
 import {
   ROW_STATUSES,
   type PreviewRow,
   type RowStatus,
 } from '../../domain/fleetFile/previewImport';
-import { knownSerialOf } from '../../domain/records/vehicle';
 import { useSheet } from '../../hooks/useSheet';
 import { useWording } from '../../hooks/useWording';
-import { rowPlaceText } from '../../i18n/fileFaultText';
-import { detailLine } from '../../i18n/formats';
 import { ScreenList } from '../ui/ScreenList';
 import { Heading } from '../ui/Text';
 import { FilterTile, Tiles } from '../ui/Tile';
-import { AnswerSheet } from './AnswerSheet';
 import type { Choosing } from './choosing';
 import { ImportColumns } from './ImportColumns';
 import { ImportQuestions } from './ImportQuestions';
 import { ImportRow, ROW_TONES } from './ImportRow';
+import { MatchSheet } from './MatchSheet';
 
 /** The counts, the questions and the columns, and then each row, those that need a look first. */
 export function ImportRowList({
@@ -25,7 +21,6 @@ export function ImportRowList({
   ...choosing
 }: Choosing & { rows: PreviewRow[] }): ReactElement {
   const t = useWording();
-  const { file, onChoose } = choosing;
   const [filter, setFilter] = useState<RowStatus | null>(null);
   const [askedKey, setAskedKey] = useState<string>();
   const [sheet, openSheet] = useSheet();
@@ -59,7 +54,9 @@ export function ImportRowList({
         />
       )}
       {!only &&
-        file.tables.map((table) => <ImportColumns key={table.sheet} table={table} {...choosing} />)}
+        choosing.file.tables.map((table) => (
+          <ImportColumns key={table.sheet} table={table} {...choosing} />
+        ))}
       <Heading>{t.fleetImport.rows}</Heading>
     </>
   );
@@ -79,29 +76,7 @@ export function ImportRowList({
           />
         )}
       />
-      {asked && (
-        <AnswerSheet<string | null>
-          {...sheet}
-          title={t.fleetImport.whichVehicle}
-          subject={detailLine([
-            rowPlaceText(t, asked),
-            asked.label,
-            asked.fields.plate,
-            asked.serial,
-          ])}
-          options={[
-            ...(asked.candidates ?? []).map((vehicle) => ({
-              value: vehicle.id,
-              label: vehicle.name,
-              detail: detailLine([vehicle.plate, knownSerialOf(vehicle), vehicle.year]),
-              icon: vehicle.type,
-            })),
-            { value: null, label: t.fleetImport.newVehicle, icon: 'plus' },
-          ]}
-          value={file.choices.matches.get(asked.key)}
-          onAnswer={(id) => onChoose({ matches: withAnswer(file.choices.matches, asked.key, id) })}
-        />
-      )}
+      {asked && <MatchSheet row={asked} {...sheet} {...choosing} />}
     </>
   );
 }

@@ -3,16 +3,17 @@ import { medianOf } from '../common/lists';
 import { readSheets } from '../spreadsheet/readSheets';
 import type { Sheet } from '../spreadsheet/readWorkbook';
 import {
+  filledCellsOf,
   HEADER_SEARCH_ROWS,
   rowsBelow,
   UnreadableFile,
-  type GridRow,
   type TableRow,
 } from '../spreadsheet/table';
 import type { OnProgress } from '../spreadsheet/workbookParts';
-import { isCommonMake, isPlaceholder, looksLikeDate, looksLikePlate, readType } from './fleetCells';
+import { isPlaceholder } from './fleetCells';
 import type { ColumnRoles, FleetColumn } from './fleetColumns';
-import { guessColumns, isHeadingOf, type SampledColumn } from './guessColumns';
+import { findHeader } from './guessing/findHeader';
+import { guessColumns, isHeadingOf, type SampledColumn } from './guessing/guessColumns';
 import type { ImportChoices } from './importChoices';
 
 const MOST_ROWS = 10_000;
@@ -64,8 +65,6 @@ export async function readFleetTables(
 
 type GuessedTable = Omit<FleetTable, 'holdsVehicles'>;
 
-export const filledCellsOf = ({ cells }: GridRow): string[] => cells.filter(Boolean);
-
 function tableOf({ name, grid }: Sheet, today: string): GuessedTable {
   const width = grid.reduce(
     (most, { cells }) => Math.max(most, cells.findLastIndex(Boolean) + 1),
@@ -74,7 +73,7 @@ function tableOf({ name, grid }: Sheet, today: string): GuessedTable {
   const usualFill = medianOf(
     grid.slice(0, 4 * HEADER_SEARCH_ROWS).map((row) => filledCellsOf(row).length),
   );
-  const header = headerOf(grid.slice(0, HEADER_SEARCH_ROWS), usualFill);
+  const header = findHeader(grid.slice(0, HEADER_SEARCH_ROWS), usualFill);
   // Only text can be shifted by a separator. In a workbook, such a cell is a column without a heading.
   const canShift = header !== undefined && name === '';
   const rows = rowsBelow(grid, header ?? { row: 0, cells: [] }).map((row) =>
@@ -100,26 +99,6 @@ function samplesOf(rows: readonly TableRow[], place: number): string[] {
     if (cell && !overflows && !isPlaceholder(cell) && samples.push(cell) === SAMPLE_SIZE) break;
   }
   return samples;
-}
-
-const looksLikeValue = (cell: string): boolean =>
-  /^[\d\s.,]+$/.test(cell) ||
-  [looksLikeDate, looksLikePlate, isCommonMake, readType].some((test) => test(cell));
-
-/** The row with the most known headings, or else the first full one, unless that is a vehicle already. */
-function headerOf(top: readonly GridRow[], usualFill: number): GridRow | undefined {
-  const scores = top.map((row) =>
-    filledCellsOf(row).reduce(
-      (sum, cell) =>
-        sum + (isHeadingOf(cell) && !/\d/.test(cell) ? 1 : -Number(looksLikeValue(cell)) / 2),
-      0,
-    ),
-  );
-  const best = Math.max(...scores);
-  // One known word alone is likelier a title, such as "Vehicle".
-  if (best > 1) return top[scores.indexOf(best)];
-  const first = top.findIndex((row) => filledCellsOf(row).length > usualFill * 0.6);
-  return scores[first]! >= Math.min(0, (scores[first + 1] ?? 0) / 3) ? top[first] : undefined;
 }
 
 /** Leaves out sheets of other things, such as drivers, and logs about vehicles that are listed before. */

@@ -11,7 +11,9 @@ import { readType } from './fleetCells';
 import type { DeadlineTitles, RowFault } from './fleetColumns';
 import { isImported, type FleetTable } from './fleetTables';
 import type { ImportChoices } from './importChoices';
-import { matchRows, type RowMatch } from './matchRows';
+import { matchRows } from './matching/matchRows';
+import type { RowMatch } from './matching/seekers';
+import { serialClashes } from './matching/serialClashes';
 import { readFleetRows, type FleetRow } from './readFleetRows';
 import {
   deadlineChanges,
@@ -19,7 +21,6 @@ import {
   type ChangeSetting,
   type ImportChange,
 } from './rowChanges';
-import { serialClashes } from './serialClashes';
 
 /** In the order in which a preview lists them. */
 export const ROW_STATUSES = ['unclear', 'wrong', 'changed', 'new', 'unchanged', 'leftOut'] as const;

@@ -5,11 +5,11 @@ import {
   type VehicleType,
 } from '../records/vehicleFields';
 import { readYesNo } from '../spreadsheet/cells';
-import type { TableRow } from '../spreadsheet/table';
+import { filledCellsOf, type TableRow } from '../spreadsheet/table';
 import { CellReader, onceForEachCell } from './cellReader';
 import { looksLikePlate, readCapacity, readType, readYear } from './fleetCells';
 import type { RowFault } from './fleetColumns';
-import { filledCellsOf, rolesOf, type FleetTable } from './fleetTables';
+import { rolesOf, type FleetTable } from './fleetTables';
 import type { ImportChoices } from './importChoices';
 import { deadlineReaderFor, type DeadlineSetting, type RowDeadline } from './rowDeadlines';
 

@@ -3,10 +3,10 @@ import { customRepeatSchema, deadlineFieldsSchema, type DeadlineFields } from '.
 import { readWholeNumber } from '../spreadsheet/cells';
 import type { DateOrder } from '../spreadsheet/dates';
 import { dateReaderFor, type CellReader } from './cellReader';
-import { mayNameWhatIsDone } from './columnClues';
 import { readRepeat } from './fleetCells';
 import { DATE_COLUMNS, type ColumnRoles, type DeadlineTitles } from './fleetColumns';
 import type { FleetTable } from './fleetTables';
+import { mayNameWhatIsDone } from './guessing/columnClues';
 
 export type RowDeadline = Pick<DeadlineFields, 'title' | 'dueDate'> & Partial<DeadlineFields>;
 

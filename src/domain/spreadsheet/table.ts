@@ -44,6 +44,8 @@ export const tidyCell = (cell: string): string =>
     ? cell.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim().normalize('NFC')
     : cell;
 
+export const filledCellsOf = ({ cells }: GridRow): string[] => cells.filter(Boolean);
+
 /** A heading without its case, accents and punctuation. */
 export const headingKey = (heading: string): string => looseText(heading).replace(/[^a-z0-9]/g, '');
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { Answers } from '../../components/files/Answers';
 import { DateField } from '../../components/form/Fields';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { Button } from '../../components/ui/Button';
 import { Card, CardHead } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { Inline } from '../../components/ui/Layout';
-import { Pill } from '../../components/ui/Pill';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Heading } from '../../components/ui/Text';
 import {
@@ -64,21 +64,15 @@ export function ReportScreen({ navigation }: RouteProps<'Report'>): ReactElement
           </Inline>
         </Card>
         <Heading>{t.report.period}</Heading>
-        <Inline wrap role="radiogroup" aria-label={t.report.period}>
-          {USUAL_PERIODS.map((name) => {
-            const chosen = usual[name].from === from.value && usual[name].to === to.value;
-            return (
-              <Pill
-                key={name}
-                role="radio"
-                aria-checked={chosen}
-                chosen={chosen}
-                label={t.report.usual[name]}
-                onPress={() => choose(usual[name])}
-              />
-            );
-          })}
-        </Inline>
+        <Answers
+          label={t.report.period}
+          options={USUAL_PERIODS}
+          textOf={(name) => t.report.usual[name]}
+          value={USUAL_PERIODS.find(
+            (name) => usual[name].from === from.value && usual[name].to === to.value,
+          )}
+          onChange={(name) => choose(usual[name])}
+        />
         <DateField form={form} name="from" label={t.report.from} rule={t.rule.dueDate} />
         <DateField form={form} name="to" label={t.report.to} rule={t.report.endsEarly} />
       </ScreenBody>

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { withRole } from '../guessColumns';
+import { withRole } from '../guessing/guessColumns';
 import { NO_CHOICES } from '../importChoices';
 import { questionsAbout } from '../importQuestions';
 import { imported, outcomesOf, previewOf, tablesOf } from './previewOf';
@@ -27,6 +27,11 @@ test.each([
 ])('%s is read as %s', async (file, roles) => {
   const [{ guessedRoles }] = await tablesOf(file.replaceAll('|', '\n'));
   expect(guessedRoles.join()).toBe(roles);
+});
+
+test('a vehicle whose cells sound like headings is not taken for the header', async () => {
+  const file = 'Ref,Sort,Where,State\nA1,Van,Harbour,Ready\nA2,Truck,North depot,Maintenance';
+  expect(await imported(file)).toMatchObject([{ name: 'A1' }, { name: 'A2', type: 'truck' }]);
 });
 
 test('a vehicle without a name gets its number, its plate, or its make and model', async () => {

@@ -1,14 +1,20 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { requireNativeModule } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { failureOf } from '../../../data/failureOf';
 import { saveDownload } from '../../../data/saveDownload';
 import { deviceFiles, exportsFolder } from '../deviceFiles';
 
 // The libraries' own JavaScript runs. Below it is the in-memory disk that expo-file-system ships.
-const picker = jest.spyOn(requireNativeModule('ExpoDocumentPicker'), 'getDocumentAsync');
-const shareSheet = jest.spyOn(requireNativeModule('ExpoSharing'), 'shareAsync');
-const sharedFile = () => new File(shareSheet.mock.lastCall![0] as string);
+const mockPicker = jest.fn<(options: object) => Promise<object>>();
+const mockShareSheet = jest.fn();
+jest.mock('expo-document-picker/build/ExpoDocumentPicker', () => ({
+  getDocumentAsync: (options: object) => mockPicker(options),
+}));
+jest.mock('expo-sharing/build/SharingNativeModule', () => ({
+  shareAsync: (...given: unknown[]) => mockShareSheet(...given),
+}));
+
+const sharedFile = () => new File(mockShareSheet.mock.lastCall![0] as string);
 
 beforeEach(() => deviceFiles.forgetCopies());
 
@@ -16,7 +22,7 @@ function pickCopyOf(name: string, text: string) {
   const copy = new File(Paths.cache, 'DocumentPicker', 'copy.csv');
   copy.create({ intermediates: true });
   copy.write(text);
-  picker.mockResolvedValueOnce({ canceled: false, assets: [{ name, uri: copy.uri }] });
+  mockPicker.mockResolvedValueOnce({ canceled: false, assets: [{ name, uri: copy.uri }] });
   return copy;
 }
 
@@ -39,11 +45,11 @@ test('a picked file tells its name and size, and gives its bytes', async () => {
     4,
     [66, 195, 188, 115],
   ]);
-  expect(picker.mock.lastCall).toMatchObject([{ type: ['*/*'], copyToCacheDirectory: true }]);
+  expect(mockPicker.mock.lastCall).toMatchObject([{ type: ['*/*'], copyToCacheDirectory: true }]);
 });
 
 test('a cancelled picker gives no file', async () => {
-  picker.mockResolvedValueOnce({ canceled: true, assets: null });
+  mockPicker.mockResolvedValueOnce({ canceled: true, assets: null });
   expect(await deviceFiles.pickSpreadsheet()).toBeNull();
 });
 
@@ -51,7 +57,7 @@ test('a second export of the day replaces the first', async () => {
   await deviceFiles.shareCsv('fleet.csv', 'a longer first one');
   await deviceFiles.shareCsv('fleet.csv', 'Büs');
   expect(await sharedFile().text()).toBe('Büs');
-  expect(shareSheet.mock.lastCall![1]).toMatchObject({ mimeType: 'text/csv' });
+  expect(mockShareSheet.mock.lastCall![1]).toMatchObject({ mimeType: 'text/csv' });
 });
 
 test('a download reaches the disk piece by piece, and is shared whole', async () => {

@@ -1,7 +1,7 @@
-import { serialSchema } from '../common/fields';
-import { FIRST_MODEL_YEAR, storedFieldsSchema } from '../records/vehicleFields';
-import { readWholeNumber, readYesNo } from '../spreadsheet/cells';
-import { headingKey } from '../spreadsheet/table';
+import { serialSchema } from '../../common/fields';
+import { FIRST_MODEL_YEAR, storedFieldsSchema } from '../../records/vehicleFields';
+import { readWholeNumber, readYesNo } from '../../spreadsheet/cells';
+import { headingKey } from '../../spreadsheet/table';
 import {
   isCommonMake,
   looksLikeDate,
@@ -10,8 +10,8 @@ import {
   readRepeat,
   readType,
   readYear,
-} from './fleetCells';
-import type { FleetColumn } from './fleetColumns';
+} from '../fleetCells';
+import type { FleetColumn } from '../fleetColumns';
 
 /** How to recognise a column. The patterns are tried on a heading's `headingKey`. */
 export interface ColumnClues {

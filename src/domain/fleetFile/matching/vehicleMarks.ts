@@ -1,5 +1,5 @@
-import type { VehicleFields } from '../records/vehicleFields';
-import { tidyCell } from '../spreadsheet/table';
+import type { VehicleFields } from '../../records/vehicleFields';
+import { tidyCell } from '../../spreadsheet/table';
 
 /** What a row or a vehicle is recognised by, in a form that can be compared. Empty for unknown. */
 export interface Marks {

@@ -1,9 +1,9 @@
-import { plusDays } from '../common/calendarDate';
-import { readDates } from '../spreadsheet/dates';
-import { headingKey } from '../spreadsheet/table';
+import { plusDays } from '../../common/calendarDate';
+import { readDates } from '../../spreadsheet/dates';
+import { headingKey } from '../../spreadsheet/table';
+import { looksLikeDate, readType } from '../fleetCells';
+import { DATE_COLUMNS, FLEET_COLUMNS, type ColumnRoles, type FleetColumn } from '../fleetColumns';
 import { COLUMN_CLUES, mayNameWhatIsDone, namesWhatIsDone } from './columnClues';
-import { looksLikeDate, readType } from './fleetCells';
-import { DATE_COLUMNS, FLEET_COLUMNS, type ColumnRoles, type FleetColumn } from './fleetColumns';
 
 export interface SampledColumn {
   /** Empty if it has none. */
@@ -97,13 +97,6 @@ export function guessColumns(columns: readonly SampledColumn[], today: string): 
     if (place === 0 || (place > 0 && !roles.includes('model'))) roles[place] = 'unit';
   }
   return roles;
-}
-
-/** Every role, but for a column of dates the deadlines first, so that the right one needs no scrolling. */
-export function rolesByLikelihood({ samples }: SampledColumn): readonly FleetColumn[] {
-  return shareOf(samples, looksLikeDate) > 0.5
-    ? [...new Set([...DATE_COLUMNS, ...FLEET_COLUMNS])]
-    : FLEET_COLUMNS;
 }
 
 /** The roles after the user has given one to a column, which takes it from any other. */

@@ -1,4 +1,4 @@
-import { knownSerialOf, type Vehicle } from '../records/vehicle';
+import { knownSerialOf, type Vehicle } from '../../records/vehicle';
 
 interface SerialClaim {
   label: string;
