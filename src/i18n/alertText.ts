@@ -1,5 +1,5 @@
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT, WEAK_HEALTH_PCT } from '../domain/alerts/alertRules';
-import { worstOf, type Alert } from '../domain/records/alert';
+import { isWithdrawn, worstOf, type Alert } from '../domain/records/alert';
 import { hasSmartAlternator } from '../domain/records/battery';
 import type { Vehicle } from '../domain/records/vehicle';
 import { chargingBand, limitsOf } from '../domain/records/voltageLimits';
@@ -34,6 +34,12 @@ export function alertLimitText(
 
 export function worstValueText({ format }: Wording, alert: Alert): string {
   return format.alertValue({ type: alert.type, value: worstOf(alert) });
+}
+
+/** Empty while its cause stands. */
+export function alertEndingText({ alerts }: Wording, alert: Alert): string {
+  if (isWithdrawn(alert)) return alerts.withdrawn;
+  return alert.recoveredAt === null ? '' : alerts.recovered;
 }
 
 /** What an alert means. One that is over is told in the past tense. */

@@ -12,7 +12,7 @@ export interface Formats {
   volts(millivolts: number, decimals?: 0 | 1 | 2): string;
   voltRange(band: VoltageBand): string;
   percentRange(low: number, high: number): string;
-  temperature(celsius: number, unit: Profile['temperatureUnit']): string;
+  temperature(celsius: number | null, unit: Profile['temperatureUnit']): string;
   oneDecimal(value: number): string;
   alertValue(alert: Pick<Alert, 'type' | 'value'>): string;
   day(moment: Moment): string;
@@ -49,10 +49,14 @@ export function createFormats(locale: string): Formats {
     volts: (millivolts, decimals = 2) => withUnit(figure(millivolts / 1000, decimals), 'V'),
     voltRange: ({ minMv, maxMv }) => `${figure(minMv / 1000, 1)}–${formats.volts(maxMv, 1)}`,
     percentRange: (low, high) => (low === high ? '' : `${figure(low, 0)}–`) + formats.percent(high),
-    temperature: (celsius, unit) =>
-      unit === 'celsius'
-        ? withUnit(figure(celsius, 0), '°C')
-        : withUnit(figure(Math.round(celsius * 1.8) + 32, 0), '°F'),
+    temperature(celsius, unit) {
+      const sign = unit === 'celsius' ? '°C' : '°F';
+      if (celsius === null) return withUnit('–', sign);
+      return withUnit(
+        figure(unit === 'celsius' ? celsius : Math.round(celsius * 1.8) + 32, 0),
+        sign,
+      );
+    },
     oneDecimal: (value) => figure(value, 1),
     alertValue: (alert) =>
       isAlternatorAlert(alert) ? formats.volts(alert.value) : formats.percent(alert.value),

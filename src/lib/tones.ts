@@ -1,4 +1,6 @@
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT, WEAK_HEALTH_PCT } from '../domain/alerts/alertRules';
+import type { Conclusion, StepGrade } from '../domain/check/checkResult';
+import { isOpenAlert, type Alert } from '../domain/records/alert';
 import type { AlternatorStatus } from '../domain/records/reading';
 import type { Verdict } from '../domain/verdict/verdict';
 import type { StatusTone } from './theme';
@@ -26,3 +28,24 @@ export const VERDICT_TONES: Record<Verdict, StatusTone> = {
   mayNotStart: 'critical',
   noRecentReading: 'third',
 };
+
+export const GRADE_TONES: Record<StepGrade, StatusTone> = {
+  ok: 'good',
+  started: 'good',
+  partly: 'middling',
+  low: 'critical',
+  over: 'critical',
+  noStart: 'critical',
+  skipped: 'third',
+};
+
+export function toneOfConclusion(conclusion: Conclusion): StatusTone {
+  if (conclusion === 'sound' || conclusion === 'incomplete') return 'good';
+  return ['worn', 'needsCharge', 'paused'].includes(conclusion) ? 'middling' : 'critical';
+}
+
+/** One that is over or acknowledged is grey. */
+export function toneOfAlert(alert: Alert): StatusTone {
+  if (!isOpenAlert(alert) || alert.recoveredAt !== null) return 'third';
+  return alert.severity === 'critical' ? 'critical' : 'middling';
+}

@@ -20,6 +20,7 @@ export const SOUND_CHECK: CheckFigures = {
   smartAlternator: false,
   socPct: 85,
   healthPct: 90,
+  remainingMonths: 36,
   tempC: 20,
   restMv: 12_600,
   crankMv: 10_100,

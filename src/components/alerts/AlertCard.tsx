@@ -1,45 +1,57 @@
 import * as Haptics from 'expo-haptics';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { isOpenAlert, type Alert } from '../../domain/records/alert';
 import { useAction } from '../../hooks/useAction';
+import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { createTapGuard } from '../../lib/tapGuard';
+import { alertMeaning, alertTitle } from '../../i18n/alertText';
 import { fillOf, RADII, SPACE } from '../../lib/theme';
 import { acknowledgeAlert } from '../../store/batteryActions';
-import { VehicleLink } from '../fleet/VehicleLink';
-import { PendingChip } from '../sync/PendingChip';
+import { showToast } from '../../store/toastStore';
 import { FailureBanner } from '../ui/Banner';
-import { Button } from '../ui/Button';
-import { Card, CardHead } from '../ui/Card';
-import { Chip } from '../ui/Chip';
+import { IconButton } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Inline } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { AlertClosure } from './AlertClosure';
-
-const oneTapOnly = createTapGuard();
+import { Touchable } from '../ui/Touchable';
+import { AnswerButton, answerFor } from '../vehicle/AlternatorAnswers';
+import { AlertDetails } from './AlertDetails';
+import { AlertHead } from './AlertHead';
+import { openNoteSheet } from './AlertNoteSheet';
+import { AlertRemarks } from './AlertRemarks';
 
 interface AlertCardProps {
   vehicleId: string;
   alert: Alert;
-  /** Given in a list across the fleet. */
+  /** For a list across the fleet. */
+  showVehicle?: boolean;
   vehicleName?: string;
 }
 
-export function AlertCard({ vehicleId, alert, vehicleName }: AlertCardProps): ReactElement {
+export function AlertCard({
+  vehicleId,
+  alert,
+  vehicleName,
+  showVehicle = vehicleName !== undefined,
+}: AlertCardProps): ReactElement {
   const t = useWording();
   const swipeable = useRef<SwipeableMethods>(null);
+  const [unfolded, setUnfolded] = useState(false);
+  const mayEdit = useRight('editVehicle', vehicleId);
+  const answer = useVehicle(vehicleId, (vehicle) => answerFor(vehicle, alert, mayEdit));
+  const open = isOpenAlert(alert);
+
   const acknowledge = useAction(async () => {
     await acknowledgeAlert(vehicleId, alert).finally(() => swipeable.current?.close());
+    showToast(t.alerts.acknowledged, {
+      label: t.alertNote.add,
+      run: async () => openNoteSheet(vehicleId, alert),
+    });
     await Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
   });
-
-  const open = isOpenAlert(alert);
-  const severityTone = alert.severity === 'critical' ? 'critical' : 'middling';
-  const tone = open && alert.recoveredAt === null ? severityTone : 'second';
-  const title = t.alerts.title[alert.type];
 
   return (
     <Swipeable
@@ -49,46 +61,29 @@ export function AlertCard({ vehicleId, alert, vehicleName }: AlertCardProps): Re
       renderRightActions={() => <SwipeTarget />}
       onSwipeableWillOpen={acknowledge.run}
     >
-      <Card role="group" aria-label={title}>
-        {vehicleName !== undefined && (
-          <VehicleLink vehicleId={vehicleId} name={vehicleName} tab="alerts" />
-        )}
-        <CardHead
-          icon={alert.severity}
-          iconTone={tone}
-          title={title}
-          detail={t.format.dayAndTime(alert.episodeAt)}
-        >
-          <Text variant="heading" tone={tone} tabular>
-            {t.format.alertValue(alert)}
-          </Text>
-        </CardHead>
-        <Inline wrap>
-          <Chip tone={tone} label={t.alerts.severity[alert.severity]} />
-          {alert.recoveredAt !== null && (
-            <Chip
-              icon="check"
-              tone="good"
-              label={alert.briefDip ? t.alerts.briefDip : t.alerts.recovered}
+      <Card role="group" aria-label={alertTitle(t, alert)} style={styles.card}>
+        <Inline gap="tight">
+          <Touchable
+            aria-expanded={unfolded}
+            onPress={() => setUnfolded(!unfolded)}
+            style={styles.head}
+          >
+            <AlertHead
+              vehicleId={vehicleId}
+              alert={alert}
+              showVehicle={showVehicle}
+              unfolded={unfolded}
             />
+          </Touchable>
+          {open && (
+            <IconButton icon="check" label={t.alerts.acknowledge} onPress={acknowledge.run} />
           )}
-          <PendingChip
-            vehicleId={vehicleId}
-            about={({ type, data }) => type === 'alert.acknowledge' && data.type === alert.type}
-          />
         </Inline>
-        <Text tone="second">{`${t.alerts.meaning[alert.type]} ${t.alerts.advice[alert.type]}`}</Text>
+        {(unfolded || (open && answer)) && <Text tone="second">{alertMeaning(t, alert)}</Text>}
+        {open && answer && <AnswerButton vehicleId={vehicleId} answer={answer} />}
+        {unfolded && <AlertDetails vehicleId={vehicleId} alert={alert} showVehicle={showVehicle} />}
         <FailureBanner failure={acknowledge.failure} />
-        {open ? (
-          <Button
-            kind="secondary"
-            icon="check"
-            label={t.alerts.acknowledge}
-            onPress={oneTapOnly(acknowledge.run)}
-          />
-        ) : (
-          <AlertClosure vehicleId={vehicleId} alert={alert} />
-        )}
+        <AlertRemarks vehicleId={vehicleId} alert={alert} />
       </Card>
     </Swipeable>
   );
@@ -103,6 +98,8 @@ function SwipeTarget(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACE.tight, paddingVertical: SPACE.gap },
+  head: { flex: 1 },
   target: {
     width: 120,
     margin: SPACE.hair,

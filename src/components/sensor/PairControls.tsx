@@ -26,6 +26,7 @@ export function PairControls({ vehicleId, sensor, onPaired }: PairControlsProps)
     await account().sensors.pair(vehicleId, sensor, kind, move);
     showToast(t.sensor.paired);
     onPaired();
+    toastIfFails(account().sensors.readOnce(vehicleId, sensor.serial));
     toastIfFails(account().phoneProfile.askForNotifications());
   }
   const pairOrAsk = useAction(() =>

@@ -1,14 +1,21 @@
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { NearbySensor } from '../../domain/records/sensor';
+import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
 import { useAccountStore } from '../../store/clientStore';
-import { Stack } from '../ui/Layout';
-import { ChoiceRow } from '../ui/Row';
+import { Inline, Stack } from '../ui/Layout';
+import { ChoiceMark, Row } from '../ui/Row';
+import { Touchable } from '../ui/Touchable';
+
+const STRONG_DBM = -65;
+const FAIR_DBM = -80;
+const BARS_FROM_DBM = [-Infinity, -90, FAIR_DBM, STRONG_DBM];
 
 function signalOf(rssiDbm: number): 'strong' | 'fair' | 'weak' {
-  if (rssiDbm >= -65) return 'strong';
-  return rssiDbm >= -80 ? 'fair' : 'weak';
+  if (rssiDbm >= STRONG_DBM) return 'strong';
+  return rssiDbm >= FAIR_DBM ? 'fair' : 'weak';
 }
 
 /** The names of the account's vehicles, by the serial of their sensor. */
@@ -43,17 +50,46 @@ export function SensorChoices({
           `${rssiDbm}\u00a0dBm`,
           holder && t.sensor.pairedWith(holder),
         ];
+        const chosen = serial === chosenSerial;
         return (
-          <ChoiceRow
+          <Touchable
             key={serial}
-            icon="bluetooth"
-            label={serial}
-            detail={detailLine(detail)}
-            chosen={serial === chosenSerial}
+            role="radio"
+            aria-checked={chosen}
             onPress={() => onChoose(sensor)}
-          />
+          >
+            <Row label={serial} detail={detailLine(detail)}>
+              <SignalBars rssiDbm={rssiDbm} />
+              <ChoiceMark chosen={chosen} />
+            </Row>
+          </Touchable>
         );
       })}
     </Stack>
   );
 }
+
+function SignalBars({ rssiDbm }: { rssiDbm: number }): ReactElement {
+  const { good, third } = usePalette();
+  return (
+    <Inline aria-hidden gap="hair" style={styles.bars}>
+      {BARS_FROM_DBM.map((fromDbm, place) => (
+        <View
+          key={fromDbm}
+          style={[
+            styles.bar,
+            { height: 6 + 4 * place },
+            rssiDbm >= fromDbm
+              ? { backgroundColor: good }
+              : { backgroundColor: third, opacity: 0.35 },
+          ]}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  bars: { alignItems: 'flex-end' },
+  bar: { width: 4, borderRadius: 1.5 },
+});

@@ -1,36 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { needsNewChip } from '../../domain/verdict/vitals';
 import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { account, client, useLiveStore } from '../../store/clientStore';
+import { account, useLiveStore } from '../../store/clientStore';
 import { Banner, FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
 /** Whether this person can read it now. An expected sensor pairs as it is read. */
 export function useReadable(vehicleId: string): boolean {
   const mayPair = useRight('pairSensor', vehicleId);
-  return useVehicle(
-    vehicleId,
-    ({ sensor, expectedSerial }) => sensor !== null || (mayPair && expectedSerial !== null),
+  return useVehicle(vehicleId, (vehicle) =>
+    vehicle.sensor ? !needsNewChip(vehicle) : mayPair && vehicle.expectedSerial !== null,
   );
 }
 
-/** The screen's main action, and whatever stands in its way. */
+/** The screen's main action, under whatever stands in its way. */
 export function ReadControl({ vehicleId }: { vehicleId: string }): ReactElement | null {
   const t = useWording();
   const navigation = useNavigation();
   const mayPair = useRight('pairSensor', vehicleId);
   const readable = useReadable(vehicleId);
+  const pairLabel = useVehicle(vehicleId, needsNewChip) ? t.record.pairChip : t.sensor.pair;
   const phase = useLiveStore((live) => live.phase);
-  const failure = useLiveStore((live) => live.failure);
 
   if (!readable) {
     const pair = (): void => navigation.navigate('PairSensor', { vehicleId });
-    return mayPair ? <Button icon="bluetooth" label={t.sensor.pair} onPress={pair} /> : null;
+    return mayPair ? <Button icon="bluetooth" label={pairLabel} onPress={pair} /> : null;
   }
+
   const connecting = phase === 'connecting';
   return (
     <>
+      <LiveProblems />
       {phase === 'idle' ? (
         <Button
           icon="bluetooth"
@@ -42,11 +44,16 @@ export function ReadControl({ vehicleId }: { vehicleId: string }): ReactElement 
           kind="secondary"
           busy={connecting}
           label={connecting ? t.battery.connecting : t.battery.stop}
-          onPress={() => client().session.account?.live.stop()}
+          onPress={() => account().live.stop()}
         />
       )}
-      <FailureBanner failure={failure} />
-      {phase === 'unreadable' && <Banner title={t.battery.unreadable} />}
     </>
   );
+}
+
+export function LiveProblems(): ReactElement {
+  const t = useWording();
+  const failure = useLiveStore((live) => live.failure);
+  const unreadable = useLiveStore(({ phase }) => phase === 'unreadable');
+  return unreadable ? <Banner title={t.battery.unreadable} /> : <FailureBanner failure={failure} />;
 }

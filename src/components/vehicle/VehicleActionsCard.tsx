@@ -1,64 +1,37 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { hasSmartAlternator } from '../../domain/records/battery';
 import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/formats';
-import { markBatteryReplaced } from '../../store/batteryActions';
-import { account } from '../../store/clientStore';
-import { Card, CardHead } from '../ui/Card';
-import { ConfirmRow } from '../ui/ConfirmSheet';
+import { setSmartAlternator } from '../../store/batteryActions';
+import { Card } from '../ui/Card';
 import { Stack } from '../ui/Layout';
 import { ActionRow } from '../ui/Row';
+import { SwitchRow } from '../ui/SwitchRow';
 
-/** The vehicle's sensor, and what can be done with the vehicle besides reading it. */
+/** What concerns the vehicle, and not its battery or its sensor. */
 export function VehicleActionsCard({ vehicleId }: { vehicleId: string }): ReactElement {
   const t = useWording();
   const navigation = useNavigation();
   const mayEdit = useRight('editVehicle', vehicleId);
-  const mayPair = useRight('pairSensor', vehicleId);
-  const { serial, detail, paired, wasRead } = useVehicle(
-    vehicleId,
-    ({ sensor, expectedSerial, battery }) => ({
-      serial: sensor?.id ?? expectedSerial,
-      detail: sensor
-        ? detailLine([
-            t.sensor.title,
-            t.sensor.kind[sensor.kind],
-            sensor.firmware && t.sensor.firmware(sensor.firmware),
-          ])
-        : t.sensor.expected,
-      paired: sensor !== null,
-      wasRead: battery.latest !== null,
-    }),
-  );
-  const open = (screen: 'Sharing' | 'Compatibility' | 'PairSensor') => () =>
+  const { wasRead, smart } = useVehicle(vehicleId, ({ battery }) => ({
+    wasRead: battery.latest !== null,
+    smart: hasSmartAlternator(battery),
+  }));
+  const open = (screen: 'Sharing' | 'Compatibility') => () =>
     navigation.navigate(screen, { vehicleId });
 
   return (
     <Card>
-      {serial !== null && <CardHead icon="bluetooth" title={serial} detail={detail} />}
       <Stack gap="tight">
         <ActionRow icon="people" label={t.sharing.title} onPress={open('Sharing')} />
         <ActionRow icon="fits" label={t.compatibility.title} onPress={open('Compatibility')} />
         {mayEdit && wasRead && (
-          <ConfirmRow
-            icon="replace"
-            label={t.battery.replaced}
-            title={t.battery.replacedQuestion}
-            effect={t.battery.replacedEffect}
-            onConfirm={() => markBatteryReplaced(vehicleId)}
+          <SwitchRow
+            label={t.battery.smartSwitch}
+            value={smart}
+            save={(fitted) => setSmartAlternator(vehicleId, fitted)}
           />
-        )}
-        {mayPair && paired && (
-          <ConfirmRow
-            icon="unlink"
-            label={t.sensor.unpair}
-            effect={t.sensor.unpairEffect}
-            onConfirm={() => account().sensors.unpair(vehicleId)}
-          />
-        )}
-        {mayPair && !paired && serial !== null && (
-          <ActionRow icon="bluetooth" label={t.sensor.pair} onPress={open('PairSensor')} />
         )}
       </Stack>
     </Card>

@@ -9,6 +9,7 @@ import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Inline, Stack } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { VerdictAction } from './VerdictAction';
 
 const VERDICT_ICONS: Record<Verdict, IconName> = {
   ready: 'ready',
@@ -42,6 +43,7 @@ export function VerdictCard({ vehicleId }: { vehicleId: string }): ReactElement 
           {finding === 'noSensor' && !mayPair ? t.sensor.askOwner : nextStep}
         </Text>
       </Stack>
+      <VerdictAction vehicleId={vehicleId} />
     </Card>
   );
 }

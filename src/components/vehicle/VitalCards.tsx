@@ -1,86 +1,135 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { monthsLeftOf } from '../../domain/records/reading';
+import { stateAt } from '../../domain/verdict/presentState';
+import { alternatorResultOf, isCheckDue, isNearItsEnd } from '../../domain/verdict/vitals';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
-import { SPACE, type Tone } from '../../lib/theme';
+import { nearDayText } from '../../i18n/timeText';
+import { SPACE } from '../../lib/theme';
 import { ALTERNATOR_TONES, toneOfHealth } from '../../lib/tones';
 import { useLiveStore } from '../../store/clientStore';
+import { useClockStore } from '../../store/clockStore';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Columns, Inline } from '../ui/Layout';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { useReadable } from './ReadControl';
 import { useShownReading } from './useShownReading';
 
 export function VitalCards({ vehicleId }: { vehicleId: string }): ReactElement {
-  const t = useWording();
-  const checking = useLiveStore((live) => live.checking);
-  const { values, greyed } = useShownReading(
-    vehicleId,
-    ({ healthPct, remainingMonths, alternator }) => ({
-      healthPct,
-      remainingMonths,
-      alternator,
-    }),
-  );
-  const status = values?.alternator ?? 'unknown';
-  const lastKnown = useVehicle(vehicleId, ({ battery: { lastAlternator: last } }) =>
-    last
-      ? t.battery.lastKnown(t.battery.status[last.status], t.format.day(last.at))
-      : t.battery.needsEngine,
-  );
-  const statusDetail = status === 'unknown' ? lastKnown : t.battery.engineRunning;
-
   return (
     <Columns>
-      <VitalCard
-        icon="health"
-        label={t.battery.remainingLife}
-        figure={values ? t.format.percent(values.healthPct) : '–'}
-        unit={t.battery.health}
-        tone={values && !greyed ? toneOfHealth(values.healthPct) : 'third'}
-        detail={values ? t.battery.monthsLeft(values.remainingMonths) : t.common.noData}
-      />
-      <VitalCard
-        icon="bolt"
-        label={t.battery.alternator}
-        figure={t.battery.status[status]}
-        tone={greyed ? 'third' : ALTERNATOR_TONES[status]}
-        detail={checking ? t.battery.checking : statusDetail}
-      />
+      <LifeCard vehicleId={vehicleId} />
+      <AlternatorCard vehicleId={vehicleId} />
     </Columns>
   );
 }
 
-interface VitalCardProps {
-  icon: IconName;
-  label: string;
-  figure: string;
-  unit?: string;
-  tone: Tone;
-  detail: string;
+function LifeCard({ vehicleId }: { vehicleId: string }): ReactElement {
+  const t = useWording();
+  const { values, greyed } = useShownReading(vehicleId, (reading) => ({
+    healthPct: reading.healthPct,
+    months: monthsLeftOf(reading),
+    replaceSoon: isNearItsEnd(reading),
+  }));
+  const months = values?.months ?? null;
+
+  return (
+    <VitalCard icon="health" label={t.battery.remainingLife}>
+      <Text
+        variant="figure"
+        tone={values && !greyed ? toneOfHealth(values.healthPct) : 'third'}
+        tabular
+      >
+        {values ? t.format.percent(values.healthPct) : '–'}
+        <Text variant="caption" tone="second">{` ${t.battery.health}`}</Text>
+      </Text>
+      <Text variant="caption" tone="second">
+        {months === null ? t.battery.monthsUnknown : t.battery.monthsLeft(months)}
+      </Text>
+      {values?.replaceSoon && (
+        <Text variant="label" tone="low" style={styles.foot}>
+          {t.battery.replaceSoon}
+        </Text>
+      )}
+    </VitalCard>
+  );
 }
 
-function VitalCard({ icon, label, figure, unit, tone, detail }: VitalCardProps): ReactElement {
+function AlternatorCard({ vehicleId }: { vehicleId: string }): ReactElement {
+  const t = useWording();
+  const navigation = useNavigation();
+  const now = useClockStore((clock) => clock.now);
+  const checking = useLiveStore((live) => live.checking);
+  const readable = useReadable(vehicleId);
+  const { status, old, detail, due } = useVehicle(vehicleId, (vehicle) => {
+    const { at, ...result } = alternatorResultOf(vehicle, now);
+    const isNow = stateAt(vehicle, now) === 'running' && at === vehicle.battery.latest?.takenAt;
+    const lastSeen =
+      at === null
+        ? t.battery.needsEngine
+        : `${t.battery.seenOn(nearDayText(t, at, now))}\n${t.battery.unknownNow}`;
+    return {
+      ...result,
+      detail: isNow ? t.battery.engineRunning : lastSeen,
+      due: isCheckDue(vehicle, now),
+    };
+  });
+
+  const card = (
+    <VitalCard icon="bolt" label={t.battery.alternator}>
+      <Text variant="figure" tone={old ? 'third' : ALTERNATOR_TONES[status]}>
+        {t.battery.status[status]}
+      </Text>
+      <Text variant="caption" tone="second">
+        {checking ? t.battery.checking : detail}
+      </Text>
+      {readable && (
+        <Inline gap="hair" style={styles.foot}>
+          <Text variant="label" tone={due ? 'middling' : 'second'}>
+            {due ? t.battery.checkDue : t.battery.checkIt}
+          </Text>
+          <Icon name="right" tone={due ? 'middling' : 'second'} size={14} />
+        </Inline>
+      )}
+    </VitalCard>
+  );
+  if (!readable) return card;
   return (
-    <Card role="group" aria-label={label} style={styles.card}>
+    <Touchable style={styles.grows} onPress={() => navigation.navigate('Check', { vehicleId })}>
+      {card}
+    </Touchable>
+  );
+}
+
+function VitalCard({
+  icon,
+  label,
+  children,
+}: {
+  icon: IconName;
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Card role="group" aria-label={label} style={[styles.grows, styles.card]}>
       <Inline style={styles.label}>
         <Icon name={icon} size={14} />
         <Text variant="label" tone="second">
           {label}
         </Text>
       </Inline>
-      <Text variant="figure" tone={tone} tabular>
-        {figure}
-        {unit && <Text variant="caption" tone="second">{` ${unit}`}</Text>}
-      </Text>
-      <Text variant="caption" tone="second">
-        {detail}
-      </Text>
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 4, paddingRight: SPACE.hair },
+  grows: { flexGrow: 1 },
+  card: { gap: SPACE.snug, paddingRight: SPACE.hair },
   label: { gap: 6 },
+  foot: { marginTop: 'auto' },
 });

@@ -1,6 +1,6 @@
 import { currentReading } from '../../domain/records/battery';
 import type { Reading, ReadingSource } from '../../domain/records/reading';
-import { isStale } from '../../domain/verdict/verdict';
+import { isStale } from '../../domain/verdict/vitals';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useLiveStore } from '../../store/clientStore';
 import { useClockStore } from '../../store/clockStore';

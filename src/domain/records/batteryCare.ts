@@ -31,7 +31,7 @@ export const parkingPlanSchema = parkingChoiceSchema.extend({
 });
 export type ParkingPlan = z.infer<typeof parkingPlanSchema>;
 
-const { voltageMv, socPct, healthPct, tempC, crankMinMv } = readingSchema.shape;
+const { voltageMv, socPct, healthPct, remainingMonths, tempC, crankMinMv } = readingSchema.shape;
 
 /** What a guided check measured. A step that could not be measured is null. */
 export const checkFiguresSchema = z.object({
@@ -39,6 +39,7 @@ export const checkFiguresSchema = z.object({
   smartAlternator: z.boolean(),
   socPct,
   healthPct,
+  remainingMonths,
   tempC,
   restMv: voltageMv.nullable(),
   crankMv: crankMinMv,

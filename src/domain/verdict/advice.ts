@@ -5,6 +5,7 @@ import { parkingPlanAt } from '../forecast/parked';
 import type { Vehicle } from '../records/vehicle';
 import { stateAt } from './presentState';
 import { findingsOf, type Finding } from './verdict';
+import { needsNewChip } from './vitals';
 
 export type Advice =
   | 'testAlternator'
@@ -23,9 +24,10 @@ export type Advice =
   | 'testBattery'
   | 'replace'
   | 'planReplacement'
-  | 'testBeforeWinter'
+  | 'testAtService'
   | 'traceDrain'
   | 'pair'
+  | 'pairChip'
   | 'readFirst'
   | 'readAgain'
   | 'nothing';
@@ -60,7 +62,7 @@ function chargingAdvice(vehicle: Vehicle, has: Has): Advice | null {
 
 function chargeAdvice(vehicle: Vehicle, has: Has, now: number): Advice | null {
   if (has('noSensor')) return 'pair';
-  if (has('neverRead')) return 'readFirst';
+  if (has('neverRead')) return needsNewChip(vehicle) ? 'pairChip' : 'readFirst';
   if (has('likelyDrained')) return 'readWithCharger';
   if (has('chargerOver')) return null;
 
@@ -86,5 +88,5 @@ function wearAdvice(has: Has): Advice | null {
   if (has('wornAndStrained')) return 'replace';
   if (has('worn', 'nearEndOfLife')) return 'planReplacement';
   if (has('failedStart', 'flatVoltage')) return 'testBattery';
-  return has('ageing') ? 'testBeforeWinter' : null;
+  return has('ageing') ? 'testAtService' : null;
 }

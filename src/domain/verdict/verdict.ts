@@ -20,7 +20,7 @@ export { isStale, READING_STALE_MS } from './vitals';
 
 /** How long before the forecast's earliest date people are told to recharge. */
 export const RECHARGE_LEAD_MS = 3 * DAY_MS;
-const WELL_CHARGED_PCT = 75;
+export const WELL_CHARGED_PCT = 75;
 const AGEING_HEALTH_PCT = 55;
 /** More than a solar panel loses overnight. */
 const CHARGER_OFF_FALL_PCT = 5;

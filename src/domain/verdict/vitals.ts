@@ -1,7 +1,7 @@
 import { WEAK_HEALTH_PCT } from '../alerts/alertRules';
 import { DAY_MS } from '../common/time';
-import { currentReading } from '../records/battery';
-import { monthsLeftOf, type AlternatorStatus } from '../records/reading';
+import { batteryFittedAt, currentReading } from '../records/battery';
+import { monthsLeftOf, type AlternatorStatus, type Reading } from '../records/reading';
 import type { Vehicle } from '../records/vehicle';
 
 export const READING_STALE_MS = 7 * DAY_MS;
@@ -37,7 +37,21 @@ export function isCheckDue({ battery }: Pick<Vehicle, 'battery'>, now: number): 
 
 export function needsReplacing({ battery }: Pick<Vehicle, 'battery'>): boolean {
   const reading = currentReading(battery);
-  if (!reading) return false;
+  return reading !== null && isNearItsEnd(reading);
+}
+
+export function isNearItsEnd(reading: Pick<Reading, 'healthPct' | 'remainingMonths'>): boolean {
   const monthsLeft = monthsLeftOf(reading) ?? Infinity;
   return reading.healthPct < WEAK_HEALTH_PCT || monthsLeft <= REPLACE_WITHIN_MONTHS;
+}
+
+/** The paired chip left with the old battery, unless the sensor was changed that same day. */
+export function needsNewChip({ sensor, battery }: Vehicle): boolean {
+  const fittedAt = batteryFittedAt(battery);
+  return (
+    sensor?.kind === 'integrated' &&
+    sensor.pairedAt < fittedAt &&
+    fittedAt - (battery.sensorLeftAt ?? 0) > DAY_MS &&
+    currentReading(battery) === null
+  );
 }

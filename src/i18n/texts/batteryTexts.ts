@@ -19,6 +19,7 @@ export const batteryTexts = defineTexts({
       wornChip: (percent: string) => `Worn ${percent}`,
       remainingLife: 'Remaining life',
       monthsLeft: (count: number) => `About ${english.counted(count, 'month', 'months')}`,
+      monthsUnknown: 'Months unknown',
       alternator: 'Alternator',
       status: { unknown: 'Unknown', ok: 'OK', low: 'Low charge', over: 'Overcharge' },
       statusChip: {
@@ -27,7 +28,12 @@ export const batteryTexts = defineTexts({
         low: 'Alternator low',
         over: 'Overcharge',
       },
-      lastKnown: (status: string, day: string) => `Last known: ${status}, ${day}`,
+      seenOn: (day: string) => `Last seen ${day}`,
+      unknownNow: 'Now: Unknown',
+      checkIt: 'Check it',
+      checkDue: 'Check is due',
+      checkCharging: 'Find out with a check',
+      trace: (range: string) => `Healthy with the engine running: ${range}`,
       needsEngine: 'Shows with the engine on',
       engineRunning: 'With the engine on',
       checking: 'Checking a change…',
@@ -40,6 +46,7 @@ export const batteryTexts = defineTexts({
       engineOff: 'The engine is off',
       smartAlternator: 'It has a smart alternator',
       smartAlternatorHint: 'Many newer vehicles pause charging for minutes, to save fuel.',
+      smartSwitch: 'Smart alternator',
       replaceSoon: 'Replace soon',
       before: (time: string) => `Before ${time}`,
       replaced: 'Battery replaced',
@@ -47,17 +54,6 @@ export const batteryTexts = defineTexts({
       replacedEffect:
         'The forecast and the cranking trend start afresh. The history stays, with a mark on the chart.',
       exportReadings: 'Export readings',
-    },
-    forecast: {
-      title: 'If left parked',
-      perDay: (points: string) => `−${points}\u00a0% a day`,
-      draw: (milliamps: string) => `about ${milliamps}\u00a0mA`,
-      reaches: (level: string, dates: string) => `Down to ${level}: ${dates}`,
-      highDrain: 'High drain',
-      highDrainAdvice: 'Something draws power while parked. Unplug accessories, or have it traced.',
-      tooLittle: 'Too little data for a forecast. It takes a few parked readings, days apart.',
-      explanation:
-        'The forecast comes from this vehicle’s own parked readings, leaving out drives and charges. Each date is a range, and holds only while the vehicle stays parked. With the battery’s capacity, a drain above about 50 mA is flagged.',
     },
     writeName: {
       'readings.add': 'readings',
@@ -88,6 +84,7 @@ export const batteryTexts = defineTexts({
       wornChip: (percent) => `Schwach ${percent}`,
       remainingLife: 'Lebensdauer',
       monthsLeft: (count) => `Noch etwa ${german.counted(count, 'Monat', 'Monate')}`,
+      monthsUnknown: 'Monate unbekannt',
       alternator: 'Lichtmaschine',
       status: { unknown: 'Unbekannt', ok: 'OK', low: 'Lädt zu wenig', over: 'Überlädt' },
       statusChip: {
@@ -96,7 +93,12 @@ export const batteryTexts = defineTexts({
         low: 'Lädt zu wenig',
         over: 'Überlädt',
       },
-      lastKnown: (status, day) => `Zuletzt: ${status}, ${day}`,
+      seenOn: (day) => `Zuletzt am ${day}`,
+      unknownNow: 'Jetzt: Unbekannt',
+      checkIt: 'Prüfen',
+      checkDue: 'Test fällig',
+      checkCharging: 'Mit einem Test klären',
+      trace: (range) => `Normal bei laufendem Motor: ${range}`,
       needsEngine: 'Nur bei laufendem Motor',
       engineRunning: 'Bei laufendem Motor',
       checking: 'Änderung wird geprüft…',
@@ -110,6 +112,7 @@ export const batteryTexts = defineTexts({
       smartAlternator: 'Die Lichtmaschine ist intelligent',
       smartAlternatorHint:
         'Viele neuere Fahrzeuge setzen das Laden minutenlang aus, um Kraftstoff zu sparen.',
+      smartSwitch: 'Intelligente Lichtmaschine',
       replaceSoon: 'Bald ersetzen',
       before: (time) => `Vor ${time}`,
       replaced: 'Batterie gewechselt',
@@ -117,19 +120,6 @@ export const batteryTexts = defineTexts({
       replacedEffect:
         'Prognose und Starttrend beginnen neu. Der Verlauf bleibt, mit einer Marke im Diagramm.',
       exportReadings: 'Messungen exportieren',
-    },
-    forecast: {
-      title: 'Wenn es steht',
-      perDay: (points) => `−${points}\u00a0% pro Tag`,
-      draw: (milliamps) => `etwa ${milliamps}\u00a0mA`,
-      reaches: (level, dates) => `Sinkt auf ${level}: ${dates}`,
-      highDrain: 'Hoher Ruhestrom',
-      highDrainAdvice:
-        'Etwas zieht im Stand Strom. Stecke Zubehör aus oder lass die Ursache suchen.',
-      tooLittle:
-        'Zu wenig Daten für eine Prognose. Sie braucht einige Messungen im Stand, mit Tagen Abstand.',
-      explanation:
-        'Die Prognose beruht auf den Messungen dieses Fahrzeugs im Stand, ohne Fahrten und Ladevorgänge. Jedes Datum ist ein Zeitraum und gilt nur, solange das Fahrzeug steht. Ist die Kapazität bekannt, wird ein Ruhestrom über etwa 50 mA gemeldet.',
     },
     writeName: {
       'readings.add': 'Messungen',
@@ -160,6 +150,7 @@ export const batteryTexts = defineTexts({
       wornChip: (percent) => `Debole ${percent}`,
       remainingLife: 'Vita residua',
       monthsLeft: (count) => `Circa ${italian.counted(count, 'mese', 'mesi')}`,
+      monthsUnknown: 'Mesi non noti',
       alternator: 'Alternatore',
       status: { unknown: 'Non noto', ok: 'OK', low: 'Carica poco', over: 'Carica troppo' },
       statusChip: {
@@ -168,7 +159,12 @@ export const batteryTexts = defineTexts({
         low: 'Alternatore debole',
         over: 'Sovraccarica',
       },
-      lastKnown: (status, day) => `Ultimo stato: ${status}, ${day}`,
+      seenOn: (day) => `Visto: ${day}`,
+      unknownNow: 'Ora: Non noto',
+      checkIt: 'Verifica',
+      checkDue: 'Test da fare',
+      checkCharging: 'Scoprilo con un test',
+      trace: (range) => `Normale a motore acceso: ${range}`,
       needsEngine: 'Solo a motore acceso',
       engineRunning: 'A motore acceso',
       checking: 'Verifica in corso…',
@@ -182,6 +178,7 @@ export const batteryTexts = defineTexts({
       smartAlternator: 'Ha un alternatore intelligente',
       smartAlternatorHint:
         'Molti veicoli recenti sospendono la ricarica per minuti, per risparmiare carburante.',
+      smartSwitch: 'Alternatore intelligente',
       replaceSoon: 'Da sostituire',
       before: (time) => `Prima di: ${time}`,
       replaced: 'Batteria sostituita',
@@ -189,19 +186,6 @@ export const batteryTexts = defineTexts({
       replacedEffect:
         'Previsione e andamento degli avvii ripartono da zero. Lo storico resta, con un segno sul grafico.',
       exportReadings: 'Esporta le letture',
-    },
-    forecast: {
-      title: 'Se resta fermo',
-      perDay: (points) => `−${points}\u00a0% al giorno`,
-      draw: (milliamps) => `circa ${milliamps}\u00a0mA`,
-      reaches: (level, dates) => `Scende a ${level}: ${dates}`,
-      highDrain: 'Consumo alto',
-      highDrainAdvice:
-        'Qualcosa assorbe corrente da fermo. Scollega gli accessori o fai cercare la causa.',
-      tooLittle:
-        'Pochi dati per una previsione. Servono alcune letture da fermo, a giorni di distanza.',
-      explanation:
-        'La previsione nasce dalle letture di questo veicolo da fermo, esclusi viaggi e ricariche. Ogni data è un intervallo e vale solo finché il veicolo resta fermo. Se la capacità è nota, un consumo oltre circa 50 mA viene segnalato.',
     },
     writeName: {
       'readings.add': 'letture',

@@ -3,8 +3,13 @@ import { english, german, italian } from '../counts';
 import { defineTexts, joinTexts } from '../defineTexts';
 import { adviceTexts } from './adviceTexts';
 import { alertMeaningTexts } from './alertMeaningTexts';
+import { alertNoteTexts } from './alertNoteTexts';
+import { batteryReportTexts } from './batteryReportTexts';
 import { batteryWarningTexts } from './batteryWarningTexts';
+import { checkTexts } from './checkTexts';
+import { forecastTexts } from './forecastTexts';
 import { parkingTexts } from './parkingTexts';
+import { recordTexts } from './recordTexts';
 
 interface VerdictFacts {
   charge: string;
@@ -23,6 +28,11 @@ export const verdictTexts = joinTexts(
   alertMeaningTexts,
   batteryWarningTexts,
   parkingTexts,
+  alertNoteTexts,
+  checkTexts,
+  recordTexts,
+  batteryReportTexts,
+  forecastTexts,
   defineTexts({
     en: {
       verdict: {

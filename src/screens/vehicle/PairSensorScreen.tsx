@@ -17,7 +17,7 @@ export function PairSensorScreen({ route, navigation }: RouteProps<'PairSensor'>
   const t = useWording();
   const name = useVehicle(vehicleId, (vehicle) => vehicle.name);
   const { sensors, scanning, failure, scanAgain } = useSensorScan();
-  const [chosen, setChosen] = useState<NearbySensor>();
+  const [tapped, setTapped] = useState<NearbySensor>();
   const retry = <Button label={t.common.retry} onPress={scanAgain} />;
 
   function scanState(): ReactElement {
@@ -33,18 +33,18 @@ export function PairSensorScreen({ route, navigation }: RouteProps<'PairSensor'>
     );
   }
 
-  const stillHeard = sensors.find(({ serial }) => serial === chosen?.serial);
+  const chosen = sensors.find(({ serial }) => serial === tapped?.serial || sensors.length === 1);
   return (
     <Screen
       title={t.sensor.pair}
       subtitle={name}
       onBack={navigation.goBack}
       footer={
-        stillHeard && (
+        chosen && (
           <PairControls
-            key={stillHeard.serial}
+            key={chosen.serial}
             vehicleId={vehicleId}
-            sensor={stillHeard}
+            sensor={chosen}
             onPaired={navigation.goBack}
           />
         )
@@ -55,7 +55,7 @@ export function PairSensorScreen({ route, navigation }: RouteProps<'PairSensor'>
         {sensors.length > 0 && (
           <Card>
             <CardHead icon="radar" title={t.sensor.nearby} detail={t.sensor.scanHint} />
-            <SensorChoices sensors={sensors} chosenSerial={chosen?.serial} onChoose={setChosen} />
+            <SensorChoices sensors={sensors} chosenSerial={chosen?.serial} onChoose={setTapped} />
           </Card>
         )}
         {scanState()}

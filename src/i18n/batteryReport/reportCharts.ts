@@ -1,0 +1,61 @@
+import { spanOf } from '../../domain/charts/periods';
+import { plotGeometry, timeScale } from '../../domain/charts/plotGeometry';
+import type { MarkKind, Plot } from '../../domain/charts/plots';
+import { recentCharts } from '../../domain/charts/recentCharts';
+import type { TimeSpan } from '../../domain/common/time';
+import { limitsOf } from '../../domain/records/voltageLimits';
+import { PALETTES } from '../../lib/theme';
+import { Html, html } from '../html';
+import { plotTickText } from '../plotText';
+import type { Wording } from '../wording';
+import { sectionOf, type ReportFacts } from './reportSections';
+
+const SIZE = { width: 330, height: 170 };
+const { good, voltage, critical, third, outline } = PALETTES.light;
+const MARK_COLORS: Record<MarkKind, string> = { healthy: good, faulty: critical, charger: third };
+
+/** The last 90 days, as the Statistics screen draws them. */
+export function chartsSection({ t, vehicle, history, now }: ReportFacts): Html | null {
+  const charts = recentCharts(history, spanOf(history, 90, now), limitsOf(vehicle));
+  if (!charts) return null;
+  const sections = [charts.charge, charts.voltage].map((plot) =>
+    sectionOf(t.statistics.topic[plot.topic], chartOf(t, plot, charts.span)),
+  );
+  return html`<div class="pair">${sections}</div>`;
+}
+
+function chartOf(t: Wording, plot: Plot, span: TimeSpan): Html {
+  const x = timeScale(span, SIZE.width);
+  const { y, line, bridges, dots, marks } = plotGeometry(plot, x, SIZE.height);
+  const [left, right] = [x(span.from), x(span.to)];
+  const [bandBottom, bandTop] = (plot.band ?? [0, 0]).map((value) => y(value)) as [number, number];
+
+  const stroke = (path: string, color: string, style = ''): Html =>
+    html`<path d="${path}" stroke="${color}" style="${style}" />`;
+  const label = (text: string, across: number, down: number, anchor = 'end'): Html =>
+    html`<text x="${across}" y="${down}" text-anchor="${anchor}">${text}</text>`;
+
+  const parts = [
+    html`<rect
+      x="${left}"
+      y="${bandTop}"
+      width="${right - left}"
+      height="${bandBottom - bandTop}"
+      fill="${good}"
+      opacity=".12"
+    />`,
+    stroke(
+      [...plot.ticks, plot.axis[0]!].map((tick) => `M${left} ${y(tick)}H${right}`).join(''),
+      outline,
+      'stroke-width: 1',
+    ),
+    plot.ticks.map((tick) => label(plotTickText(t, plot, tick), left - 6, y(tick) + 3)),
+    label(t.format.day(span.from), left, SIZE.height - 5, 'start'),
+    label(t.format.day(span.to), right, SIZE.height - 5),
+    stroke(bridges, voltage, 'opacity: .4'),
+    stroke(line, voltage),
+    stroke(dots, voltage, 'stroke-width: 4'),
+    marks.map(({ kind, path }) => stroke(path, MARK_COLORS[kind], 'stroke-width: 3')),
+  ];
+  return html`<svg viewBox="0 0 ${SIZE.width} ${SIZE.height}">${parts}</svg>`;
+}
