@@ -1,8 +1,14 @@
+import { calendarDateOf, plusDays } from '../../src/domain/common/calendarDate';
+import { wordingFor } from '../../src/i18n/wording';
+import { SOUND_CHECK } from '../../test/support/vehicleStory';
 import type { DemoVehicle } from './demoVehicle';
 
 const daily = { days: 90, systemVolts: 12, drainPctPerDay: 0.8, drivenEveryDays: 1 } as const;
 
-/** Between them, these show every verdict. */
+const inDays = (days: number): string => plusDays(calendarDateOf(Date.now()), days);
+const { warrantyTitle } = wordingFor('en').record;
+
+/** Between them, these show every verdict, a check, a parking plan, a charger and a record. */
 export const MIXED_FLEET: DemoVehicle[] = [
   {
     fields: {
@@ -15,6 +21,19 @@ export const MIXED_FLEET: DemoVehicle[] = [
       plate: 'EK 482 LM',
     },
     serial: 'CL-1A2B3C01',
+    doings: [
+      [80, 'battery.check', SOUND_CHECK],
+      [
+        12,
+        'battery.check',
+        { ...SOUND_CHECK, restMv: 12_670, crankMv: 9870, idleMv: 14_310, loadMv: 14_020 },
+      ],
+      [
+        0,
+        'battery.edit',
+        { fittedOn: inDays(-900), model: 'L2 540 A', warrantyUntil: inDays(-170), warrantyTitle },
+      ],
+    ],
     story: { ...daily, healthPct: 88 },
     deadlines: [
       { title: 'Inspection', inDays: 5, repeat: 'yearly' },
@@ -33,6 +52,7 @@ export const MIXED_FLEET: DemoVehicle[] = [
       plate: 'FC 107 RT',
     },
     serial: 'CL-1A2B3C02',
+    doings: [[0, 'battery.park', { until: inDays(28), lookInDays: null }]],
     story: { ...daily, healthPct: 76, drainPctPerDay: 1.3, drivenEveryDays: 6, parkedDays: 20 },
     deadlines: [{ title: 'Gas system test', inDays: 96, repeat: 'none' }],
   },
@@ -47,6 +67,9 @@ export const MIXED_FLEET: DemoVehicle[] = [
       plate: 'DA 930 PX',
     },
     serial: 'CL-1A2B3C03',
+    doings: [
+      [0, 'alert.note', { type: 'weakBattery', seenAt: Date.now(), text: 'New battery ordered' }],
+    ],
     story: { ...daily, healthPct: 38, drainPctPerDay: 3.3, drivenEveryDays: 2, parkedDays: 22 },
     deadlines: [{ title: 'Oil change', inDays: -4, repeat: 'none' }],
   },
@@ -61,6 +84,10 @@ export const MIXED_FLEET: DemoVehicle[] = [
       plate: 'ES 215 GH',
     },
     serial: 'CL-1A2B3C04',
+    doings: [
+      [60, 'battery.check', SOUND_CHECK],
+      [1, 'battery.check', { ...SOUND_CHECK, crankMv: 9540, idleMv: 12_860, loadMv: 12_410 }],
+    ],
     story: { ...daily, healthPct: 71, failingDays: 3 },
     deadlines: [],
   },
@@ -104,7 +131,22 @@ export const MIXED_FLEET: DemoVehicle[] = [
       plate: 'DV 771 KS',
     },
     serial: 'CL-1A2B3C07',
-    story: { ...daily, healthPct: 98, drivenEveryDays: 14, parkedDays: 9, replacedDaysAgo: 52 },
+    doings: [
+      [52, 'battery.replace', {}],
+      [
+        0,
+        'battery.edit',
+        { fittedOn: inDays(-52), model: 'B24 400 A', warrantyUntil: inDays(678), warrantyTitle },
+      ],
+    ],
+    story: {
+      ...daily,
+      healthPct: 98,
+      drivenEveryDays: 14,
+      parkedDays: 30,
+      replacedDaysAgo: 52,
+      onCharger: true,
+    },
     deadlines: [],
   },
 ];

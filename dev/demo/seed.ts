@@ -49,9 +49,11 @@ export async function seedAccount(
   await phone.replica.submit(
     fleet.flatMap((vehicle) => changesForDemoVehicle(vehicle.vehicleId, vehicle)),
   );
-  for (const { vehicleId, story } of fleet) {
-    daysAgo = story.replacedDaysAgo ?? 0;
-    if (daysAgo > 0) await phone.submit({ type: 'battery.replace', vehicleId, data: {} });
+  for (const { vehicleId, doings = [] } of fleet) {
+    for (const [when, type, data] of doings) {
+      daysAgo = when;
+      await phone.submit({ type, vehicleId, data } as Change);
+    }
   }
   daysAgo = 0;
   await phone.sync();
@@ -76,9 +78,19 @@ export function changesForDemoVehicle(vehicleId: string, vehicle: DemoVehicle): 
     };
     return { type: 'reminder.create', vehicleId, data };
   });
+  const history = demoHistoryOf(vehicle);
+  const firstDrive = history.findIndex(({ alternator }) => alternator !== 'unknown');
+  const [before, since] = [history.slice(0, firstDrive), history.slice(firstDrive)];
+  // As a phone does, it tells the server once that this sensor reports the engine.
+  const engineReported: Change[] =
+    firstDrive < 0
+      ? []
+      : [{ type: 'readings.latest', vehicleId, data: { ...since[0]!, signs: ['engineByte'] } }];
   return [
     { type: 'vehicle.create', vehicleId, data: vehicle.fields },
     ...deadlines,
-    ...readingBatches(vehicleId, demoHistoryOf(vehicle)),
+    ...readingBatches(vehicleId, before),
+    ...engineReported,
+    ...readingBatches(vehicleId, since),
   ];
 }

@@ -1,44 +1,35 @@
 import { useState, type ReactElement } from 'react';
 import { knownSerialOf } from '../../src/domain/records/vehicle';
-import type { Frame } from '../../src/domain/sensor/frame';
+import { detailLine } from '../../src/i18n/formats';
 import { useAccountStore } from '../../src/store/clientStore';
-import { fakeSensor, type FakeSensor } from '../../test/fakes/fakeSensorLink';
-import { parseFrameFile } from '../../test/fakes/frames';
-import { addSensors, changeSensor, spareSensor, useAir } from '../standIns/surroundings';
+import { fakeSensor } from '../../test/fakes/fakeSensorLink';
+import { addSensors, spareSensor, useAir } from '../standIns/surroundings';
 import { Choice } from './Choice';
-
-const VALUE_LABELS = {
-  voltageMv: 'Millivolts',
-  socPct: 'Charge %',
-  healthPct: 'Health %',
-  remainingMonths: 'Months left',
-  tempC: 'Degrees C',
-};
-const ALTERNATOR_BYTES: Record<string, string> = {
-  0: '0: unknown',
-  1: '1: ok',
-  2: '2: low',
-  3: '3: over',
-};
-const FAULT_TEXTS = {
-  none: 'None',
-  badChecksum: 'Bad checksum',
-  busy: 'Busy',
-  outOfRange: 'Out of range',
-};
+import { FrameFileControl } from './FrameFileControl';
+import { SensorControls } from './SensorControls';
 
 /** Follows the vehicle that is open on the phone, until another sensor is chosen. */
 export function SensorPanel(): ReactElement {
-  const openSerial = useAccountStore(({ histories, vehicles }) => {
-    const open = vehicles.get([...histories.keys()][0] ?? '');
-    return open && knownSerialOf(open);
-  });
-  return <SensorChooser key={openSerial} firstSerial={openSerial} />;
+  const vehicles = useAccountStore((state) => state.vehicles);
+  const openId = useAccountStore(({ histories }) => [...histories.keys()].at(-1));
+  const open = vehicles.get(openId ?? '');
+  const openSerial = open && knownSerialOf(open);
+  const names = new Map(
+    [...vehicles.values()].map((vehicle) => [knownSerialOf(vehicle), vehicle.name]),
+  );
+  return <SensorChooser key={`${openId}/${openSerial}`} firstSerial={openSerial} names={names} />;
 }
 
-function SensorChooser({ firstSerial }: { firstSerial?: string | null }): ReactElement {
+interface SensorChooserProps {
+  firstSerial?: string | null;
+  /** The account's vehicles, by serial. */
+  names: ReadonlyMap<string | null, string>;
+}
+
+function SensorChooser({ firstSerial, names }: SensorChooserProps): ReactElement {
   const { sensors } = useAir();
-  const [serial, setSerial] = useState(firstSerial ?? sensors[0]?.serial ?? '');
+  const spare = sensors.find((candidate) => !names.has(candidate.serial));
+  const [serial, setSerial] = useState(firstSerial ?? (spare ?? sensors[0])?.serial ?? '');
   const sensor = sensors.find((candidate) => candidate.serial === serial);
 
   function add(): void {
@@ -46,12 +37,16 @@ function SensorChooser({ firstSerial }: { firstSerial?: string | null }): ReactE
     addSensors([added]);
     setSerial(added.serial);
   }
+
   const serials = Object.fromEntries(
-    [serial, ...sensors.map((other) => other.serial)].map((text) => [text, text]),
+    [serial, ...sensors.map((other) => other.serial)].map((each) => [
+      each,
+      detailLine([names.get(each), each]),
+    ]),
   );
   return (
     <section>
-      <h2>Simulated sensor</h2>
+      <h2>{detailLine(['Simulated sensor', names.get(serial)])}</h2>
       <div className="fields">
         <Choice label="Serial" texts={serials} value={serial} onChange={setSerial} />
         <button onClick={add}>{sensor ? 'Add a sensor' : 'Simulate it'}</button>
@@ -59,100 +54,5 @@ function SensorChooser({ firstSerial }: { firstSerial?: string | null }): ReactE
       {sensor && <SensorControls sensor={sensor} />}
       {sensor && <FrameFileControl sensor={sensor} />}
     </section>
-  );
-}
-
-function SensorControls({
-  sensor: { serial, values, fault },
-}: {
-  sensor: FakeSensor;
-}): ReactElement {
-  const set = (change: Partial<Frame>): void =>
-    changeSensor(serial, { values: { ...values, ...change } });
-  const batteries = values.voltageMv > 18_000 ? 2 : 1;
-  const crank = (): Partial<Frame> => ({
-    crankMinMv: batteries * (9600 + Math.round(Math.random() * 500)),
-  });
-  return (
-    <>
-      <div className="fields">
-        {Object.entries(VALUE_LABELS).map(([name, label]) => (
-          <label key={name}>
-            {label}
-            <NumberInput
-              value={values[name as keyof Frame]}
-              onChange={(value) => set({ [name]: value })}
-            />
-          </label>
-        ))}
-        <Choice
-          label="Alternator byte"
-          texts={ALTERNATOR_BYTES}
-          value={String(values.alternator)}
-          onChange={(byte) => set({ alternator: Number(byte) })}
-        />
-        <Choice
-          label="Fault"
-          texts={FAULT_TEXTS}
-          value={fault}
-          onChange={(next) => changeSensor(serial, { fault: next })}
-        />
-      </div>
-      <div className="buttons">
-        <button onClick={() => set({ ...crank(), voltageMv: batteries * 14_200, alternator: 1 })}>
-          Start the engine
-        </button>
-        <button onClick={() => set({ voltageMv: batteries * 12_600, alternator: 0 })}>
-          Stop the engine
-        </button>
-        <button onClick={() => set(crank())}>Crank only</button>
-      </div>
-    </>
-  );
-}
-
-/** Takes effect on Enter or on leaving, so that typing 85 never sends a charge of 8. */
-function NumberInput({
-  value,
-  onChange,
-}: {
-  value: number;
-  onChange: (value: number) => void;
-}): ReactElement {
-  return (
-    <input
-      key={value}
-      type="number"
-      defaultValue={value}
-      onBlur={({ target }) => onChange(Number(target.value))}
-      onKeyDown={({ key, currentTarget }) => key === 'Enter' && currentTarget.blur()}
-    />
-  );
-}
-
-function FrameFileControl({ sensor: { serial, recording } }: { sensor: FakeSensor }): ReactElement {
-  const [problem, setProblem] = useState('');
-  async function load(file: File | undefined): Promise<void> {
-    try {
-      setProblem('');
-      changeSensor(serial, { recording: file && parseFrameFile(await file.text()) });
-    } catch (error) {
-      setProblem((error as Error).message);
-    }
-  }
-  if (recording) {
-    return (
-      <p>
-        The next connection plays {recording.length} frames.{' '}
-        <button onClick={() => load(undefined)}>Eject</button>
-      </p>
-    );
-  }
-  return (
-    <label>
-      Play a frame file
-      <input type="file" onChange={({ target }) => load(target.files?.[0])} />
-      {problem && <span role="alert">{problem}</span>}
-    </label>
   );
 }

@@ -7,11 +7,14 @@ import {
   type ScanOptions,
   type SensorLink,
 } from '../../src/services/sensor/sensorLink';
+import { frameNow, type BenchVehicle } from './benchVehicle';
 import { encodeFrame, RESTING_FRAME, withBadChecksum, type TimedFrame } from './frames';
 
 export interface FakeSensor extends NearbySensor {
   values: Frame;
   fault: 'none' | 'badChecksum' | 'busy' | 'outOfRange';
+  /** Takes the place of `values` once someone has touched it on the workbench. */
+  bench?: BenchVehicle;
   /** Replayed in place of `values` from the start of each connection. */
   recording?: TimedFrame[];
 }
@@ -124,7 +127,8 @@ export class FakeSensorLink implements SensorLink {
         this.connection = null;
         return this.drops.emit();
       }
-      const bytes = recorded?.bytes ?? encodeFrame({ ...sensor.values, seq });
+      const values = sensor.bench ? frameNow(sensor.bench) : sensor.values;
+      const bytes = recorded?.bytes ?? encodeFrame({ ...values, seq });
       this.frames.emit(sensor.fault === 'badChecksum' ? withBadChecksum(bytes) : bytes);
     }
   }

@@ -2,7 +2,7 @@ import { FAULT_HOLD_MS } from '../../domain/alerts/alertRules';
 import { SECOND_MS } from '../../domain/common/time';
 import { knownSerialOf, type Vehicle } from '../../domain/records/vehicle';
 import { decodeFrame } from '../../domain/sensor/frame';
-import type { Judgement } from '../../domain/sensor/judgeFrame';
+import { needsMoreFrames, type Judgement } from '../../domain/sensor/judgeFrame';
 import { sensorMoved } from '../../domain/sensor/pairing';
 import { GLITCH_MS } from '../../domain/sensor/steadyPercent';
 import { SensorError } from '../../services/sensor/sensorLink';
@@ -90,9 +90,9 @@ export class SensorConnection {
     let dipWatch: ReturnType<typeof setTimeout> | undefined;
     const stop = (): void => this.end();
     await this.stream(signal, {
-      onReading({ firstFault, otherSystemSince }) {
+      onReading(judgement) {
         outcome = 'read';
-        if (firstFault || otherSystemSince) {
+        if (needsMoreFrames(judgement)) {
           dipWatch ??= setTimeout(stop, FAULT_HOLD_MS + GLITCH_MS);
         } else stop();
       },

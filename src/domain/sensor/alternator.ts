@@ -61,6 +61,6 @@ function goesOn(
   at: number,
 ): boolean {
   const pauseMs = at - spell.lastAt;
-  if (before === 'ok') return side !== spell.side && pauseMs <= GLITCH_MS;
-  return before !== 'unknown' || (side === 'over' && pauseMs <= FAULT_HOLD_MS);
+  if (isAlternatorFault(before) || (side !== spell.side && pauseMs <= GLITCH_MS)) return true;
+  return before === 'unknown' && side === 'over' && pauseMs <= FAULT_HOLD_MS;
 }

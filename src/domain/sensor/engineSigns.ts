@@ -1,9 +1,10 @@
 import { SECOND_MS } from '../common/time';
 import { activityOf } from '../readings/activity';
+import type { AlertType } from '../records/alert';
 import { hasSmartAlternator, type BatterySummary } from '../records/battery';
 import type { AlternatorStatus } from '../records/reading';
 import { chargingBand, type VoltageLimits } from '../records/voltageLimits';
-import { isAlternatorFault, statusIn } from './alternator';
+import { statusIn } from './alternator';
 import type { Frame } from './frame';
 import { GLITCH_MS } from './steadyPercent';
 
@@ -45,19 +46,25 @@ export function engineRuns(scene: FrameScene, cranksNow: boolean): boolean {
 }
 
 /** What one frame says of a running engine's alternator. Unknown where it cannot clear a fault. */
-export function statusWhileRunning(scene: FrameScene, faultIsProven: boolean): AlternatorStatus {
-  const { frame, at, connectedAt, battery, limits } = scene;
+export function statusWhileRunning(
+  { frame, at, connectedAt, battery, limits }: FrameScene,
+  cranked: boolean,
+  provenFaults: readonly AlertType[],
+): AlternatorStatus {
   const status = statusIn(
     chargingBand(limits, frame, hasSmartAlternator(battery)),
     frame.voltageMv,
   );
-  const last = battery.lastAlternator?.status;
-  if (status !== 'ok' || !faultIsProven || !isAlternatorFault(last)) return status;
+  if (status !== 'ok' || provenFaults.length === 0) return status;
+  // A smart alternator's pause looks like a dead one.
+  if (frame.voltageMv < limits.chargingMinMv) return 'unknown';
+  if (!provenFaults.includes('alternatorOver')) return 'ok';
 
-  // A pause looks like a dead alternator, and an overcharge climbs through the band as it starts.
-  const pauses = frame.voltageMv < limits.chargingMinMv;
+  // A bad regulator passes through the band as the engine starts, and between its swings.
   const { state, since } = activityOf(battery);
-  const runsSince = state === 'running' ? since : at;
-  const climbs = last === 'over' && runsSince > connectedAt && at - runsSince < GLITCH_MS;
-  return pauses || climbs ? 'unknown' : 'ok';
+  const runsSince = state === 'running' && !cranked ? since : at;
+  const sawItBegin = cranked || runsSince > connectedAt || runsSince === battery.cranks.at(-1)?.at;
+  const climbs = sawItBegin && at - runsSince < GLITCH_MS;
+  const swings = provenFaults.length > 1 && at - (battery.lastAlternator?.at ?? 0) < GLITCH_MS;
+  return climbs || swings ? 'unknown' : 'ok';
 }

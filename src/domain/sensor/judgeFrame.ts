@@ -1,8 +1,10 @@
-import { FAULT_HOLD_MS } from '../alerts/alertRules';
+import { ALERT_OF_FAULT, FAULT_HOLD_MS } from '../alerts/alertRules';
+import { standingFaultsOf } from '../alerts/alternatorFaults';
 import { reviewOldAlerts } from '../alerts/reviewAlerts';
 import { beginsVisit, isCrank, isNewCrank } from '../readings/cranks';
-import { isSystemStated } from '../readings/systemVolts';
+import type { AlertType } from '../records/alert';
 import {
+  hasSign,
   READING_SIGNS,
   type AlternatorFault,
   type JudgedReading,
@@ -18,6 +20,7 @@ import {
 import { holdStatus, isAlternatorFault, type HeldStatus } from './alternator';
 import { engineCameOn, engineRuns, statusWhileRunning } from './engineSigns';
 import type { Frame } from './frame';
+import { otherSystemSince } from './otherSystem';
 import { steadyPercent, type SteadyPercent } from './steadyPercent';
 
 /** A fault that only a connection's first frame vouches for. If ok follows soon, it was a dip. */
@@ -44,6 +47,12 @@ export function isChecking({ alternator, otherSystemSince }: Judgement): boolean
   return alternator.shown !== alternator.status || otherSystemSince !== null;
 }
 
+/** Letting go now could leave a false alert standing, or a running engine unjudged. */
+export function needsMoreFrames({ firstFault, otherSystemSince, reading }: Judgement): boolean {
+  const unjudged = reading.alternator === 'unknown' && hasSign(reading, 'engineByte');
+  return firstFault !== null || otherSystemSince !== null || unjudged;
+}
+
 /**
  * Turns a connection's next good frame into a reading, telling a glitch from a fault. What the
  * vehicle is doing comes from its summary, which has taken every frame before this one. `previous`
@@ -56,7 +65,8 @@ export function judgeFrame(
   at: number,
   earlierFault: FirstFault | null = null,
 ): Judgement {
-  const { battery } = reviewOldAlerts(vehicle);
+  const reviewed = reviewOldAlerts(vehicle);
+  const { battery } = reviewed;
   const connectedAt = previous?.connectedAt ?? at;
   const otherSince = otherSystemSince(previous, frame, vehicle, at);
   const otherSystem = otherSince !== null && at - otherSince >= FAULT_HOLD_MS;
@@ -76,7 +86,10 @@ export function judgeFrame(
   const unproven = previous ? previous.firstFault : earlierFault;
   const pending = unproven && at - unproven.at <= FAULT_HOLD_MS ? unproven : null;
   const tooHigh = frame.voltageMv > chargingBand(limits, frame).maxMv;
-  const shown = running ? statusWhileRunning(scene, !pending) : tooHigh ? 'over' : 'unknown';
+  const withEngineOff = tooHigh ? 'over' : 'unknown';
+  const shown = running
+    ? statusWhileRunning(scene, cranked, provenFaultsOf(reviewed, pending))
+    : withEngineOff;
   const alternator = holdStatus(previous?.alternator ?? null, inDoubt ? 'unknown' : shown, at);
   const status = running ? alternator.status : 'unknown';
   const opens = !previous && isAlternatorFault(status) && status !== battery.lastAlternator?.status;
@@ -116,18 +129,9 @@ export function judgeFrame(
   };
 }
 
-/** Since when the frames have shown 24 V on a 12 V vehicle, or the reverse. */
-function otherSystemSince(
-  previous: Judgement | null,
-  frame: Frame,
-  vehicle: Vehicle,
-  at: number,
-): number | null {
-  const { type, systemVolts, battery } = vehicle;
-  const shown = systemShownBy(frame);
-  if (!shown || !systemVolts || shown === systemVolts || isSystemStated(vehicle)) return null;
-  if (previous) return previous.otherSystemSince ?? at;
-  // An unusual system that the last reading did not bear out either needs no further proof.
-  const borneOut = !battery.latest || systemShownBy(battery.latest) === systemVolts;
-  return borneOut || shown !== systemVoltsOf({ type, systemVolts: null }) ? at : at - FAULT_HOLD_MS;
+function provenFaultsOf(vehicle: Vehicle, pending: FirstFault | null): AlertType[] {
+  const unproven = pending && ALERT_OF_FAULT[pending.fault];
+  return standingFaultsOf(vehicle).flatMap(({ type, basis }) =>
+    basis === 'charger' || type === unproven ? [] : type,
+  );
 }

@@ -5,7 +5,7 @@ import { recentCharts } from '../../domain/charts/recentCharts';
 import type { TimeSpan } from '../../domain/common/time';
 import { limitsOf } from '../../domain/records/voltageLimits';
 import { PALETTES } from '../../lib/theme';
-import { Html, html } from '../html';
+import { html, type Html } from '../html';
 import { plotTickText } from '../plotText';
 import type { Wording } from '../wording';
 import { sectionOf, type ReportFacts } from './reportSections';

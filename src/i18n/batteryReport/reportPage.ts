@@ -4,6 +4,7 @@ import { verdictOf } from '../../domain/verdict/verdict';
 import { VERDICT_TONES } from '../../lib/tones';
 import { adviceText, reasonText } from '../findingText';
 import { detailLine } from '../formats';
+import { html } from '../html';
 import { batteryRecordLines } from '../recordText';
 import { chartsSection } from './reportCharts';
 import {

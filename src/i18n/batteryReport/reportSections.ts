@@ -11,7 +11,7 @@ import { GRADE_TONES, toneOfAlert, toneOfConclusion } from '../../lib/tones';
 import { alertEndingText, alertLimitText, alertTitle, worstValueText } from '../alertText';
 import { checkLines } from '../checkText';
 import { detailLine } from '../formats';
-import { Html, html } from '../html';
+import { html, type Html } from '../html';
 import { startTimeText } from '../timeText';
 import type { Wording } from '../wording';
 
