@@ -28,6 +28,7 @@ test('compatibility is prefilled from a vehicle, and a failed request shows no r
 test("a model by another name leads to the catalog's, and abandoned input is gone next time", async ({
   phone,
 }) => {
+  await phone.page.setViewportSize({ width: 320, height: 568 });
   await phone.signIn();
   await phone.tap('Compatibility check');
   await phone.fill('Make', 'bm');
@@ -36,7 +37,7 @@ test("a model by another name leads to the catalog's, and abandoned input is gon
   await expect(phone.role('group', 'Suggestions')).toHaveText('3 Series');
   await phone.fill('Year', '2004');
   await phone.tap('Check');
-  await phone.sees('No listed battery; the universal kit fits standard batteries');
+  await expect(phone.text(/^No listed battery; the universal kit/)).toBeInViewport({ ratio: 1 });
   await phone.tap('3 Series The kit does not fit');
   await phone.sees('SAMPLE-L3-72');
 

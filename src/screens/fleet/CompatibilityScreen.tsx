@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { z } from 'zod';
 import { CatalogSuggestions } from '../../components/compatibility/CatalogSuggestions';
 import { CompatibilityResult } from '../../components/compatibility/CompatibilityResult';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { typedNumber } from '../../components/form/typedNumber';
-import { Columns } from '../../components/ui/Layout';
+import { Columns, Stack } from '../../components/ui/Layout';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import {
@@ -57,7 +57,8 @@ export function CompatibilityScreen({
 
   // An answer shows only beside the values that it was given for.
   const typed = useWatch({ control: form.control });
-  const isCurrent = answer?.query === JSON.stringify(schema.safeParse(typed).data);
+  const shown = answer?.query === JSON.stringify(schema.safeParse(typed).data) ? answer : undefined;
+  const body = useRef<ScrollView>(null);
 
   const make = useController({ control: form.control, name: 'make' }).field;
   const model = useController({ control: form.control, name: 'model' }).field;
@@ -68,7 +69,7 @@ export function CompatibilityScreen({
 
   return (
     <Screen title={t.compatibility.title} subtitle={vehicle?.name} onBack={navigation.goBack}>
-      <ScreenBody>
+      <ScreenBody ref={body}>
         <Text tone="second">{t.compatibility.intro}</Text>
         <MakeAndModelFields form={form} />
         <CatalogSuggestions make={make} model={model} />
@@ -77,11 +78,18 @@ export function CompatibilityScreen({
           <StartStopField form={form} />
         </Columns>
         <SubmitFooter label={t.compatibility.check} action={form.submit} />
-        <CompatibilityResult
-          startStop={typed.startStop === true}
-          answer={isCurrent ? answer : undefined}
-          onPickModel={checkModel}
-        />
+        {(shown || typed.startStop) && (
+          // On a small phone the form fills the screen, and the answer would appear out of sight.
+          <Stack
+            onLayout={({ nativeEvent }) => body.current?.scrollTo({ y: nativeEvent.layout.y })}
+          >
+            <CompatibilityResult
+              startStop={typed.startStop === true}
+              answer={shown}
+              onPickModel={checkModel}
+            />
+          </Stack>
+        )}
       </ScreenBody>
     </Screen>
   );
