@@ -13,6 +13,8 @@ import { protocolNeededBy, type Write } from './write';
 /** How far back a phone's history reaches: the longest chart, and a day for clocks that differ. */
 export const HISTORY_WINDOW_MS = 91 * DAY_MS;
 
+export const SMALLEST_VEHICLE_BYTES = 800;
+
 export const PAGE_SCALE = { min: 1 / 16, max: 4 } as const;
 
 export type PageSizes = Record<'uploadChars' | 'vehicleBytes' | 'ids' | 'readings', number>;

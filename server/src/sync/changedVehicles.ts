@@ -1,6 +1,7 @@
 import { MAX as LAST_ID } from 'uuid';
 import type { Actor } from '../../../src/domain/records/profile';
 import type { Vehicle } from '../../../src/domain/records/vehicle';
+import { SMALLEST_VEHICLE_BYTES } from '../../../src/protocol/syncMessages';
 import {
   VEHICLE_PARTS,
   type SentVehicle,
@@ -10,8 +11,6 @@ import { rowsOf, type Queryable } from '../database/pool';
 import type { PartStamps } from '../vehicles/loadVehicles';
 import type { Cursor, OwnerPosition } from './cursor';
 import type { OwnerHead } from './syncHead';
-
-const SMALLEST_VEHICLE_BYTES = 800;
 
 interface ChangedPage {
   ids: string[];

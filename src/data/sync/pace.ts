@@ -1,4 +1,9 @@
-import { PAGE_SCALE, pageSizes, type SyncReply } from '../../protocol/syncMessages';
+import {
+  PAGE_SCALE,
+  pageSizes,
+  SMALLEST_VEHICLE_BYTES,
+  type SyncReply,
+} from '../../protocol/syncMessages';
 import { REQUEST_TIMEOUT_MS } from '../api/apiClient';
 
 const TARGET_MS = 0.4 * REQUEST_TIMEOUT_MS;
@@ -15,8 +20,11 @@ export function scaleAfterRound(
 ): number {
   const unit = pageSizes(1);
   const readings = reply.history.reduce((sum, { columns }) => sum + columns.stepMs.length, 0);
-  const fullPages = reply.more && reply.vehicles.length > 0 ? scale : 0;
-  const carried = uploadChars / unit.uploadChars + fullPages + readings / unit.readings;
+  const vehicles =
+    reply.more && reply.vehicles.length > 0
+      ? scale
+      : (reply.vehicles.length * SMALLEST_VEHICLE_BYTES) / unit.vehicleBytes;
+  const carried = uploadChars / unit.uploadChars + vehicles + readings / unit.readings;
   const proved = (carried * TARGET_MS) / Math.max(1, tookMs);
   return bounded(tookMs > TARGET_MS ? proved : Math.max(scale, proved));
 }

@@ -23,6 +23,12 @@ export const teamTexts = defineTexts({
         members: 'The other members show once you accept',
       },
     },
+    sale: {
+      title: 'Bought this vehicle or sensor?',
+      advice:
+        'Ask the seller to open the vehicle in Cranklight and tap “Unpair sensor”, or delete it. If you cannot reach them, support can release the sensor: give them its serial.',
+      contact: 'Contact support',
+    },
     people: {
       title: 'People',
       none: 'Nobody else has access',
@@ -77,6 +83,12 @@ export const teamTexts = defineTexts({
         members: 'Die anderen Mitglieder siehst du nach dem Annehmen',
       },
     },
+    sale: {
+      title: 'Fahrzeug oder Sensor gekauft?',
+      advice:
+        'Bitte den Verkäufer, das Fahrzeug in Cranklight zu öffnen und „Sensor entkoppeln“ zu tippen oder es zu löschen. Erreichst du ihn nicht, gibt der Support den Sensor frei: Nenne dazu die Seriennummer.',
+      contact: 'Support kontaktieren',
+    },
     people: {
       title: 'Personen',
       none: 'Niemand sonst hat Zugriff',
@@ -129,6 +141,12 @@ export const teamTexts = defineTexts({
         warnings: 'Riceverai gli avvisi dopo aver accettato',
         members: 'Vedrai gli altri membri dopo aver accettato',
       },
+    },
+    sale: {
+      title: 'Hai comprato il veicolo o il sensore?',
+      advice:
+        'Chiedi al venditore di aprire il veicolo in Cranklight e toccare “Dissocia sensore”, o di eliminarlo. Se non riesci a contattarlo, l’assistenza può liberare il sensore: indica il seriale.',
+      contact: 'Contatta l’assistenza',
     },
     people: {
       title: 'Persone',

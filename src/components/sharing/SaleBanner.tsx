@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import maker from '../../../maker.json';
+import { useWording } from '../../hooks/useWording';
+import { device } from '../../store/clientStore';
+import { toastIfFails } from '../../store/toastStore';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+
+/** The way on from a sensor that is registered to another account. */
+export function SaleBanner(): ReactElement {
+  const { sale } = useWording();
+  return (
+    <Banner icon="help" tone="third" title={sale.title} detail={sale.advice}>
+      <Button
+        kind="secondary"
+        label={sale.contact}
+        onPress={() => toastIfFails(device().openLink(maker.links.support))}
+      />
+    </Banner>
+  );
+}
