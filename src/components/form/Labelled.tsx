@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useWording } from '../../hooks/useWording';
-import { Inline, Stack } from '../ui/Layout';
-import { Pill } from '../ui/Pill';
+import { Stack } from '../ui/Layout';
+import { Pills } from '../ui/Pill';
 import { Segments, type SegmentsProps } from '../ui/Segments';
 import { Text } from '../ui/Text';
 
@@ -58,28 +58,10 @@ export function LabelledSegments<Value>({
   );
 }
 
-/** One choice among more than a row of segments can hold. */
-export function LabelledPills<Value>({
-  label,
-  options,
-  textOf,
-  value,
-  onChange,
-}: SegmentsProps<Value>): ReactElement {
+export function LabelledPills<Value>(pills: SegmentsProps<Value>): ReactElement {
   return (
-    <Labelled label={label}>
-      <Inline wrap role="radiogroup" aria-label={label}>
-        {options.map((option) => (
-          <Pill
-            key={JSON.stringify(option)}
-            role="radio"
-            aria-checked={option === value}
-            chosen={option === value}
-            label={textOf(option)}
-            onPress={() => onChange(option)}
-          />
-        ))}
-      </Inline>
+    <Labelled label={pills.label}>
+      <Pills {...pills} />
     </Labelled>
   );
 }

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { stylesFromPalette } from '../../hooks/usePalette';
 import { controlSurface, SPACE, TOUCH_SIZE } from '../../lib/theme';
 import { Icon, type IconName } from './Icon';
+import { Inline } from './Layout';
+import type { SegmentsProps } from './Segments';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -23,6 +25,30 @@ export function Pill({ label, icon, chosen, ...touchable }: PillProps): ReactEle
       </Text>
       {icon && <Icon name={icon} tone={tone} size={15} />}
     </Touchable>
+  );
+}
+
+/** One choice among more than a row of segments can hold. */
+export function Pills<Value>({
+  label,
+  options,
+  textOf,
+  value,
+  onChange,
+}: Omit<SegmentsProps<Value>, 'value'> & { value: Value | undefined }): ReactElement {
+  return (
+    <Inline wrap role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Pill
+          key={JSON.stringify(option)}
+          role="radio"
+          aria-checked={option === value}
+          chosen={option === value}
+          label={textOf(option)}
+          onPress={() => onChange(option)}
+        />
+      ))}
+    </Inline>
   );
 }
 
