@@ -8,10 +8,15 @@ import { usePhoneSystem } from './standIns/surroundings';
 import { applyTextScale } from './standIns/textSize';
 import { Workbench } from './workbench/Workbench';
 
-const { textScale } = usePhoneSystem.getState();
+const { textScale, appClosed } = usePhoneSystem.getState();
 if (textScale !== 1) applyTextScale(textScale);
 
-registerRootComponent(appFor(createClient(browserServices)));
+const client = createClient(browserServices);
+const App = appFor(client);
+browserServices.scheduler.define((expired) => client.background.run(expired));
+// The workbench shows the account's sensors while the app is closed, too.
+if (appClosed) void client.open();
+else registerRootComponent(App);
 
 createRoot(document.body.appendChild(document.createElement('div'))).render(
   createElement(Workbench),

@@ -73,5 +73,11 @@ export const usePhoneSystem = create(
   ),
 );
 
+/** Starts the page anew, as the system would start the app's process. */
+export function restartWith(change: Partial<PhoneSystem>): void {
+  usePhoneSystem.setState(change);
+  location.reload();
+}
+
 // The browser tests arrange their scenes through these.
 Object.assign(globalThis, { surroundings: { air: useAir, system: usePhoneSystem } });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ScheduledNotification } from '../../src/services/notifications/notificationCenter';
-import { usePhoneSystem } from '../standIns/surroundings';
+import { restartWith, usePhoneSystem } from '../standIns/surroundings';
 
 export function NotificationPanel(): ReactElement {
   const { tray, scheduled } = usePhoneSystem();
@@ -11,6 +11,11 @@ export function NotificationPanel(): ReactElement {
       <NotificationList heading="Scheduled" notifications={scheduled} />
     </section>
   );
+}
+
+function tap(tapped: ScheduledNotification['target']): void {
+  if (usePhoneSystem.getState().appClosed) restartWith({ tapped, appClosed: false });
+  else usePhoneSystem.setState({ tapped });
 }
 
 interface NotificationListProps {
@@ -26,11 +31,7 @@ function NotificationList({ heading, notifications, open }: NotificationListProp
         {heading} ({notifications.length})
       </summary>
       {notifications.map(({ id, at, title, body, target }) => (
-        <button
-          key={id + at}
-          className="notification"
-          onClick={() => usePhoneSystem.setState({ tapped: target })}
-        >
+        <button key={id + at} className="notification" onClick={() => tap(target)}>
           <b>{title}</b> {body} <small>{new Date(at).toLocaleString()}</small>
         </button>
       ))}

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { PHONE_NUMBER } from '../standIns/addresses';
-import { usePhoneSystem } from '../standIns/surroundings';
+import { fakeScheduler } from '../standIns/fakeScheduler';
+import { restartWith, usePhoneSystem } from '../standIns/surroundings';
 import { Choice } from './Choice';
 
 const RADIO_TEXTS = {
@@ -47,12 +48,10 @@ export function PhonePanel(): ReactElement {
           label="Text size"
           texts={{ 1: 'Normal', 1.3: 'Large' }}
           value={String(system.textScale)}
-          onChange={(scale) => {
-            setState({ textScale: Number(scale) });
-            location.reload();
-          }}
+          onChange={(scale) => restartWith({ textScale: Number(scale) })}
         />
       </div>
+      <AppControls />
       {system.settingsOpened > 0 && (
         <p>The app has opened the system settings. Here, they are the choices above.</p>
       )}
@@ -60,5 +59,28 @@ export function PhonePanel(): ReactElement {
         Open another phone
       </a>
     </section>
+  );
+}
+
+function AppControls(): ReactElement {
+  const { appClosed, taskScheduled } = usePhoneSystem();
+  const [news, setNews] = useState(appClosed ? 'The app is closed.' : '');
+
+  async function runTask(): Promise<void> {
+    if (!taskScheduled) return setNews('The app has not scheduled its background task.');
+    if (!appClosed) return setNews('Close the app first: a phone runs the task only then.');
+    setNews('The background task is running.');
+    setNews(`The background task ${(await fakeScheduler.wake()) ? 'succeeded' : 'failed'}.`);
+  }
+  return (
+    <>
+      <div className="buttons">
+        <button onClick={() => restartWith({ appClosed: !appClosed })}>
+          {appClosed ? 'Open the app' : 'Close the app'}
+        </button>
+        <button onClick={() => void runTask()}>Run the background task</button>
+      </div>
+      {news && <p>{news}</p>}
+    </>
   );
 }

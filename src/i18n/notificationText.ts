@@ -1,12 +1,11 @@
-import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT } from '../domain/alerts/alertRules';
 import { findDeadline } from '../domain/deadlines/successors';
 import type { VehicleAlert } from '../domain/fleet/acrossFleet';
-import { forecastOf } from '../domain/forecast/forecast';
 import type { AgendaItem } from '../domain/notifications/agenda';
 import type { NotificationTarget } from '../domain/notifications/notificationTarget';
 import type { PlannedNotification } from '../domain/notifications/planNotifications';
 import type { Vehicle } from '../domain/records/vehicle';
-import { dateRangeText } from './timeText';
+import { alertSummary, alertTitle } from './alertText';
+import { batteryWarningText } from './batteryWarningText';
 import type { Wording } from './wording';
 
 interface NotificationMessage {
@@ -47,7 +46,7 @@ export function alertMessages(
   news: readonly VehicleAlert[],
   { summarise }: { summarise: boolean },
 ): NotificationMessage[] {
-  const { alerts, format } = wording;
+  const { alerts } = wording;
   const about = news
     .slice(0, MOST_SUBJECTS)
     .map(({ vehicle, alert: { type, episodeAt } }) => ({ vehicleId: vehicle.id, type, episodeAt }));
@@ -58,8 +57,8 @@ export function alertMessages(
     ];
   }
   return news.map(({ vehicle, alert }, place) => ({
-    title: `${vehicle.name}: ${alerts.title[alert.type]}`,
-    body: `${format.alertValue(alert)}. ${alerts.advice[alert.type]}`,
+    title: `${vehicle.name}: ${alertTitle(wording, alert)}`,
+    body: alertSummary(wording, alert, vehicle),
     target: { vehicleId: vehicle.id, tab: 'alerts', about: [about[place]!] },
   }));
 }
@@ -69,7 +68,7 @@ export function plannedMessage(
   { items }: PlannedNotification,
   fleet: ReadonlyMap<string, Vehicle>,
 ): NotificationMessage {
-  const { notifications } = wording;
+  const { batteryWarning, notifications } = wording;
   const [{ kind, vehicleId, deadlineId }] = items;
   const vehicles = items.map((item) => fleet.get(item.vehicleId)!);
   const target: NotificationTarget = {
@@ -79,14 +78,10 @@ export function plannedMessage(
       .map((item) => ({ vehicleId: item.vehicleId, key: item.key })),
   };
   if (items.length > 1) {
-    const titleOf = {
-      deadline: notifications.deadlinesDue,
-      drainForecast: notifications.rechargeMany,
-      noRecentReading: notifications.unreadMany,
-    };
+    const titleOf = { deadline: notifications.deadlinesDue, ...batteryWarning.several };
     return aboutSeveral(wording, titleOf[kind](items.length), vehicles, target);
   }
-  const [subject, body] = aboutOne(wording, items[0], vehicles[0]!);
+  const { subject, body } = aboutOne(wording, items[0], vehicles[0]!);
   return {
     title: `${vehicles[0]!.name}: ${subject}`,
     body,
@@ -98,15 +93,8 @@ function aboutOne(
   wording: Wording,
   { kind, deadlineId = '', at }: AgendaItem,
   vehicle: Vehicle,
-): [string, string] {
-  const { deadlines, format, notifications, verdict } = wording;
-  const deadline = findDeadline(vehicle, deadlineId);
-  if (deadline) return [deadline.title, deadlines.dueOn(format.date(deadline.dueDate))];
-  if (kind === 'noRecentReading') return [verdict.title.noRecentReading, notifications.unread];
-  const { toLow, toDeep } = forecastOf(vehicle)!;
-  const level = format.percent(toLow ? LOW_CHARGE_PCT : DEEP_DISCHARGE_PCT);
-  return [
-    verdict.title.rechargeSoon,
-    notifications.reaches(level, dateRangeText(wording, (toLow ?? toDeep)!, at)),
-  ];
+): { subject: string; body: string } {
+  if (kind !== 'deadline') return batteryWarningText(wording, kind, vehicle, at);
+  const { title, dueDate } = findDeadline(vehicle, deadlineId)!;
+  return { subject: title, body: wording.deadlines.dueOn(wording.format.date(dueDate)) };
 }

@@ -23,10 +23,18 @@ function countOpenAlerts({ vehicles, profile }: AccountState): number {
   return count;
 }
 
+/** A notification about two vehicles needs a list across them to land on. */
+function isNotifiedOfSeveral({ vehicles, profile }: AccountState): boolean {
+  let count = 0;
+  for (const vehicle of vehicles.values()) {
+    if (may(profile, 'beNotified', vehicle) && ++count > 1) return true;
+  }
+  return false;
+}
+
 export function HomeTabs(): ReactElement {
   const t = useWording();
-  // A notification about two vehicles needs a list across them to land on.
-  const hasSeveral = useAccountStore(({ vehicles }) => vehicles.size > 1);
+  const hasSeveral = useAccountStore(isNotifiedOfSeveral);
   const openAlerts = useAccountStore(countOpenAlerts);
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>

@@ -15,14 +15,16 @@ import { AddVehicleScreen } from '../screens/fleet/AddVehicleScreen';
 import { CompatibilityScreen } from '../screens/fleet/CompatibilityScreen';
 import { DepotWatchScreen } from '../screens/fleet/DepotWatchScreen';
 import { ImportScreen } from '../screens/fleet/ImportScreen';
+import { OnWatchScreen } from '../screens/fleet/OnWatchScreen';
 import { PeopleScreen } from '../screens/fleet/PeopleScreen';
 import { ReplacementsScreen } from '../screens/fleet/ReplacementsScreen';
+import { ReportScreen } from '../screens/fleet/ReportScreen';
 import { YardScreen } from '../screens/fleet/YardScreen';
 import { CheckScreen } from '../screens/vehicle/CheckScreen';
 import { EditVehicleScreen } from '../screens/vehicle/EditVehicleScreen';
 import { PairSensorScreen } from '../screens/vehicle/PairSensorScreen';
 import { SharingScreen } from '../screens/vehicle/SharingScreen';
-import { device } from '../store/clientStore';
+import { device, useWatchStore } from '../store/clientStore';
 import { tickClock } from '../store/clockStore';
 import { HomeTabs } from './HomeTabs';
 import type { RootRoutes } from './routes';
@@ -43,6 +45,11 @@ function guarded({
 }
 
 export function RootNavigator({ signedIn }: { signedIn: boolean }): ReactElement {
+  const onWatch = useWatchStore(({ depot }) => depot !== null);
+  return signedIn && onWatch ? <OnWatchScreen /> : <Screens signedIn={signedIn} />;
+}
+
+function Screens({ signedIn }: { signedIn: boolean }): ReactElement {
   const { scheme, page } = usePalette();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const [ready, setReady] = useState(false);
@@ -74,6 +81,7 @@ export function RootNavigator({ signedIn }: { signedIn: boolean }): ReactElement
             <Root.Screen name="Check" component={CheckScreen} layout={guarded} />
             <Root.Screen name="DepotWatch" component={DepotWatchScreen} />
             <Root.Screen name="Replacements" component={ReplacementsScreen} />
+            <Root.Screen name="Report" component={ReportScreen} />
             <Root.Screen name="People" component={PeopleScreen} />
             <Root.Screen name="Licences" component={LicencesScreen} />
             <Root.Screen name="Vehicle" component={VehicleTabs} layout={guarded} />

@@ -43,22 +43,11 @@ export function TabBar({
               onPress={() => navigation.navigate(name)}
             >
               {tabBarIcon?.({ focused, color: '', size: 24 })}
-              <Text
-                variant="label"
-                tone={focused ? 'middling' : 'third'}
-                maxFontSizeMultiplier={1.15}
-                centered
-              >
+              <Text variant="tab" tone={focused ? 'middling' : 'third'} centered>
                 {title}
               </Text>
               {tabBarBadge !== undefined && (
-                <Text
-                  variant="label"
-                  tone="ink"
-                  maxFontSizeMultiplier={1.15}
-                  centered
-                  style={styles.badge}
-                >
+                <Text variant="tab" tone="ink" centered style={styles.badge}>
                   {tabBarBadge}
                 </Text>
               )}

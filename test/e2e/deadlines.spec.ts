@@ -1,4 +1,6 @@
+import { MINUTE_MS } from '../../src/domain/common/time';
 import { sampleDeadline, sampleReading } from '../support/samples';
+import { openDeadlines, vehicleWithDeadlines } from './deadlineScenes';
 import { daysAgo, expect, inDays, pairedVehicle, test } from './support/fixtures';
 
 test('a deadline can be edited and deleted, and its notification follows', async ({
@@ -58,4 +60,52 @@ test('a tapped notification opens its vehicle and tab, from a cold start too', a
   );
   await phone.relaunch();
   await phone.sees('Van', 'No deadlines yet');
+});
+
+test('a tapped notification shows its deadline first, or the deadlines of both cars', async ({
+  phone,
+  site,
+}) => {
+  const earlier = [1, 2, 3, 4, 5].map((day) => ({ title: `Job ${day}`, dueDate: inDays(day) }));
+  const { owner } = await vehicleWithDeadlines(site, [...earlier, { dueDate: inDays(20) }]);
+  const vehicleId = await owner.addVehicle({ name: 'Golf' });
+  await owner.submit({
+    type: 'reminder.create',
+    vehicleId,
+    data: sampleDeadline({ title: 'Tax', dueDate: inDays(0) }),
+  });
+  await owner.sync();
+  await phone.setSystem({ permission: 'granted' });
+  await phone.signIn(owner.email);
+  await expect
+    .poll(() => phone.titlesIn('tray'), { timeout: 20_000 })
+    .toEqual(['6 deadlines are due']);
+  const { tray, scheduled } = await phone.system();
+
+  await phone.setSystem({ tapped: scheduled[0]!.target });
+  await phone.sees('From your notification');
+  await expect(phone.role('group', 'Inspection')).toBeInViewport({ ratio: 1 });
+  await phone.setSystem({ tapped: tray[0]!.target });
+  await phone.sees('Golf', 'Tax', 'Van', 'Job 1');
+});
+
+test('with notifications denied, Deadlines says so and the mail comes', async ({ phone, site }) => {
+  await phone.setSystem({ permission: 'denied' });
+  const { owner } = await openDeadlines(phone, site, []);
+  await owner.api('signOut', {});
+  await phone.tap('Add deadline');
+  await phone.tap('Insurance');
+  await phone.pickDate(inDays(2));
+  await phone.tap('Save');
+  await phone.sees(
+    'Notifications are not allowed on this phone.',
+    'You are reminded by mail instead.',
+  );
+  await expect
+    .poll(() => site.rows('select from outbox where recipient = $1', [owner.email]))
+    .toHaveLength(1);
+  site.travel(3 * MINUTE_MS);
+  await expect
+    .poll(() => site.mailbox.mails.find(({ to }) => to === owner.email)?.subject)
+    .toMatch(/^Van: Insurance/);
 });

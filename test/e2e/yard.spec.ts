@@ -39,3 +39,20 @@ test('a yard is read offline, can be cancelled, and retries only the rest', asyn
       );
   await expect.poll(charges).toEqual([61, 61, 61, 61, 62, 62]);
 });
+
+test('the results count a worn battery as work, and vehicles with no sensor', async ({
+  phone,
+  site,
+}) => {
+  const fleet = withFreshSerials(depotFleet(5, 2));
+  const owner = await site.phone();
+  for (const { name, serial } of fleet) await owner.addVehicle({ name, expectedSerial: serial });
+  await owner.addVehicle({ name: 'Trailer tug' });
+  await owner.sync();
+  await phone.signIn(owner.email);
+  const findings = [{ healthPct: 30 }, { socPct: 35 }];
+  await phone.hear(fleet.map(({ serial }, place) => fakeSensor(serial, findings[place])));
+  await phone.tap('Read all nearby');
+  await phone.sees('2 vehicles need work', /^Worn battery, 30.% health/);
+  await expect(phone.app).toContainText('5Read0Busy0Out of range1No sensor');
+});

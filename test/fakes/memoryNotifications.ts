@@ -24,6 +24,13 @@ export class MemoryNotifications implements NotificationCenter, PushGateway {
   onTap: NotificationCenter['onTap'] = () => () => undefined;
   register: PushGateway['register'] = async () => null;
 
+  /** Shows what has come due by then, as the system would. */
+  deliverUntil(now: number): void {
+    for (const { id, at, title, body, target } of this.pending.values()) {
+      if (at <= now && this.pending.delete(id)) void this.send(null, title, body, target);
+    }
+  }
+
   dismiss: NotificationCenter['dismiss'] = async (matches) => {
     this.tray = this.tray.filter(({ target }) => !matches(target));
   };

@@ -1,5 +1,5 @@
 import { ALERT_REST_MS } from '../../../src/domain/notifications/alertNews';
-import { isOpenAlert, type Alert } from '../../../src/domain/records/alert';
+import { isOpenAlert, isWithdrawn, type Alert } from '../../../src/domain/records/alert';
 import { rowsOf, type Queryable } from '../database/pool';
 import type { Revision } from '../vehicles/children/childTable';
 
@@ -8,7 +8,7 @@ export const topicOfAlert = (alert: Alert): string => `${alert.id}/${alert.episo
 /** Whether the episode that a topic names still stands, or has been followed by another. */
 export function isStillAbout(topic: string, alert: Alert): boolean {
   const [id, episodeAt] = topic.split('/');
-  return alert.id === id && alert.episodeAt >= Number(episodeAt) && !alert.briefDip;
+  return alert.id === id && alert.episodeAt >= Number(episodeAt) && !isWithdrawn(alert);
 }
 
 /**

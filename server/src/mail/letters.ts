@@ -2,6 +2,7 @@ import type { VehicleAlert, VehicleDeadline } from '../../../src/domain/fleet/ac
 import type { Member } from '../../../src/domain/records/member';
 import type { LanguageCode } from '../../../src/domain/records/profile';
 import type { Vehicle } from '../../../src/domain/records/vehicle';
+import { alertSummary, alertTitle } from '../../../src/i18n/alertText';
 import { detailLine } from '../../../src/i18n/formats';
 import { wordingFor } from '../../../src/i18n/wording';
 import type { Letter } from './mailer';
@@ -43,19 +44,19 @@ export function inviteLetter(
 }
 
 const lineAbout = ({ name, plate }: Vehicle, text: string): string =>
-  plate ? `${name}: ${text} (${plate})` : `${name}: ${text}`;
+  plate ? `${name} (${plate}): ${text}` : `${name}: ${text}`;
 
 export function alertLetter(language: LanguageCode, items: readonly VehicleAlert[]): Letter {
-  const { mail, alerts, format } = wordingFor(language);
-  const lines = items.map(({ vehicle, alert }) => {
-    const text = `${alerts.title[alert.type]}, ${format.alertValue(alert)}`;
-    return lineAbout(vehicle, alert.recoveredAt === null ? text : `${text} (${alerts.recovered})`);
-  });
-  const advice = [...new Set(items.map(({ alert }) => alert.type))].map(
-    (type) => `${alerts.title[type]}: ${alerts.meaning[type]} ${alerts.advice[type]}`,
+  const t = wordingFor(language);
+  const lines = items.map(({ vehicle, alert }) =>
+    lineAbout(vehicle, `${alertTitle(t, alert)}, ${alertSummary(t, alert, vehicle)}`),
   );
-  const subject = items.length === 1 ? lines[0]! : mail.alertsSubject(items.length);
-  return letter(language, subject, lines, advice);
+  const { vehicle, alert } = items[0]!;
+  const subject =
+    items.length === 1
+      ? lineAbout(vehicle, `${alertTitle(t, alert)}, ${t.format.alertValue(alert)}`)
+      : t.mail.alertsSubject(items.length);
+  return letter(language, subject, lines, []);
 }
 
 export function deadlineLetter(language: LanguageCode, items: readonly VehicleDeadline[]): Letter {

@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { rankFleet } from '../../domain/fleet/fleetOrder';
-import type { Vehicle } from '../../domain/records/vehicle';
-import { verdictOf } from '../../domain/verdict/verdict';
+import { knownSerialOf } from '../../domain/records/vehicle';
+import { needsWork } from '../../domain/yard/yardVehicles';
 import { useFleetSnapshot } from '../../hooks/useFleetSnapshot';
 import { useWording } from '../../hooks/useWording';
-import { detailLine } from '../../i18n/formats';
 import type { StatusTone } from '../../lib/theme';
-import { VERDICT_TONES } from '../../lib/tones';
 import type { YardOutcome } from '../../store/clientStore';
-import { Columns } from '../ui/Layout';
-import { Row } from '../ui/Row';
+import { CardHead } from '../ui/Card';
 import { ScreenList } from '../ui/ScreenList';
-import { Text } from '../ui/Text';
-import { Tile } from '../ui/Tile';
+import { Tile, Tiles } from '../ui/Tile';
 import { Touchable } from '../ui/Touchable';
+import { YardRow, type YardResult } from './YardRow';
 
-/** In the order of the list: what needs another try comes first. */
-const OUTCOME_TONES: Record<YardOutcome, StatusTone> = {
+/** In the order of the list, below the vehicles that need work. */
+const OUTCOME_TONES: Record<YardResult, StatusTone> = {
   sensorTaken: 'critical',
   unreadable: 'low',
   pairingFailed: 'low',
@@ -26,8 +23,9 @@ const OUTCOME_TONES: Record<YardOutcome, StatusTone> = {
   read: 'good',
   cancelled: 'third',
   outOfRange: 'third',
+  noSensor: 'third',
 };
-const ALWAYS_COUNTED: YardOutcome[] = ['read', 'busy', 'outOfRange'];
+const ALWAYS_COUNTED: YardResult[] = ['read', 'busy', 'outOfRange'];
 
 interface YardResultsProps {
   outcomes: ReadonlyMap<string, YardOutcome>;
@@ -36,66 +34,58 @@ interface YardResultsProps {
 
 export function YardResults({ outcomes, banner }: YardResultsProps): ReactElement {
   const t = useWording();
+  const navigation = useNavigation();
   const { vehicles, now } = useFleetSnapshot();
-  const worstFirst = rankFleet(vehicles.values(), now).map(({ vehicle }) => vehicle);
-  const endedIn = (outcome: string): Vehicle[] =>
-    worstFirst.filter(({ id }) => outcomes.get(id) === outcome);
+  const worstFirst = rankFleet(vehicles.values(), now).flatMap((ranked) => {
+    const { vehicle } = ranked;
+    const result: YardResult | undefined = knownSerialOf(vehicle)
+      ? outcomes.get(vehicle.id)
+      : 'noSensor';
+    return result ? { vehicle, result, isWork: result === 'read' && needsWork(ranked) } : [];
+  });
+  const endedIn = (wanted: string): typeof worstFirst =>
+    worstFirst.filter(({ result }) => result === wanted);
+  const work = worstFirst.filter(({ isWork }) => isWork);
+  const rest = Object.keys(OUTCOME_TONES)
+    .flatMap(endedIn)
+    .filter(({ isWork }) => !isWork);
 
   const header = (
     <>
       {banner}
-      <Columns gap="tight" minWidth={80}>
-        {[...new Set([...ALWAYS_COUNTED, ...outcomes.values()])].map((outcome) => (
+      {endedIn('read').length > 0 && <YardVerdict count={work.length} />}
+      <Tiles>
+        {[...new Set([...ALWAYS_COUNTED, ...rest.map(({ result }) => result)])].map((result) => (
           <Tile
-            key={outcome}
-            figure={t.format.count(endedIn(outcome).length)}
-            label={t.yard.outcome[outcome]}
-            tone={OUTCOME_TONES[outcome]}
+            key={result}
+            figure={t.format.count(endedIn(result).length)}
+            label={t.yard.outcome[result]}
+            tone={OUTCOME_TONES[result]}
           />
         ))}
-      </Columns>
+      </Tiles>
     </>
   );
   return (
     <ScreenList
       header={header}
-      data={Object.keys(OUTCOME_TONES).flatMap(endedIn)}
+      data={[...work, ...rest]}
       initialNumToRender={12}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <OutcomeRow vehicle={item} outcome={outcomes.get(item.id)!} now={now} />
+      keyExtractor={({ vehicle }) => vehicle.id}
+      renderItem={({ item: { vehicle, result } }) => (
+        <Touchable onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}>
+          <YardRow vehicle={vehicle} result={result} now={now} />
+        </Touchable>
       )}
     />
   );
 }
 
-function OutcomeRow({
-  vehicle,
-  outcome,
-  now,
-}: {
-  vehicle: Vehicle;
-  outcome: YardOutcome;
-  now: number;
-}): ReactElement {
-  const t = useWording();
-  const navigation = useNavigation();
-  const reading = outcome === 'read' ? vehicle.battery.latest : null;
-  const verdict = verdictOf(vehicle, now);
-  const result = reading ? t.verdict.title[verdict] : t.yard.outcome[outcome];
-  return (
-    <Touchable onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}>
-      <Row
-        icon={reading ? vehicle.type : 'bluetoothOff'}
-        label={vehicle.name}
-        detail={detailLine([result, vehicle.plate])}
-      >
-        {reading && (
-          <Text variant="button" tone={VERDICT_TONES[verdict]}>
-            {t.format.percent(reading.socPct)}
-          </Text>
-        )}
-      </Row>
-    </Touchable>
+function YardVerdict({ count }: { count: number }): ReactElement {
+  const { yard } = useWording();
+  return count > 0 ? (
+    <CardHead icon="wrench" iconTone="low" title={yard.needWork(count)} />
+  ) : (
+    <CardHead icon="ready" iconTone="good" title={yard.noneNeedsWork} />
   );
 }

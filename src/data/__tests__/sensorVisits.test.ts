@@ -70,7 +70,7 @@ test('a brief read that lands in a dip waits it out, and a real fault stays open
       'DIPS',
       [0, encodeFrame(low)],
       [6, encodeFrame(low)],
-      [12, encodeFrame({ voltageMv: 14_200 })],
+      [12, encodeFrame({ voltageMv: 14_200, alternator: 1 })],
     ),
     fakeSensor('FAILS', low),
   ]);

@@ -121,7 +121,7 @@ export class Notifier {
     const stored = await this.context.replica.storage.read(MEMORY_KEY, storedSchema);
     // The first release ended a deadline's key in its days of notice.
     const moments = Object.entries(stored?.deadlines ?? {}).map(([key, at]) => [
-      key.split('/', 3).join('/'),
+      key.replace(/(-\d\d)\/\d+$/, '$1'),
       at,
     ]);
     return {

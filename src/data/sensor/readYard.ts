@@ -16,6 +16,8 @@ export interface YardRound {
   scanMs: number;
   /** Reads only this many of those heard, the nearest first. */
   most?: number;
+  /** Begins no further visit once this aborts. */
+  lastCall?: AbortSignal;
   signal: AbortSignal;
   /** Pairs a vehicle with the sensor that it expects. Resolves with null once that is done. */
   pairExpected(vehicle: Vehicle, sensor: NearbySensor): Promise<PairingObstacle | null>;
@@ -41,7 +43,7 @@ export async function readYard(round: YardRound): Promise<void> {
     .filter(sensorOf)
     .sort((a, b) => sensorOf(b)!.rssiDbm - sensorOf(a)!.rssiDbm);
   for (const vehicle of nearestFirst.slice(0, round.most)) {
-    if (signal.aborted) return;
+    if (signal.aborted || round.lastCall?.aborted) return;
     round.onReading?.(vehicle.id);
     const outcome = await visit(round, vehicle, sensorOf(vehicle)!);
     round.onOutcome?.([vehicle.id], outcome);

@@ -1,8 +1,8 @@
-import { may } from '../../domain/access/rights';
 import type { Failure } from '../../domain/common/failure';
 import { SECOND_MS } from '../../domain/common/time';
 import { HISTORY_SLOT_MS } from '../../domain/readings/keepReadings';
 import type { Vehicle } from '../../domain/records/vehicle';
+import { isListenedFor } from '../../domain/yard/yardVehicles';
 import { failureOf } from '../failureOf';
 import type { AccountContext } from '../openAccount';
 import { readYard, type PairingObstacle, type YardOutcome, type YardRound } from './readYard';
@@ -63,7 +63,7 @@ export class YardRounds {
       },
     });
     show({ phase: 'finished', outcomes, failure });
-    await sync.now();
+    void sync.now();
   }
 
   cancel(): void {
@@ -78,11 +78,16 @@ export class YardRounds {
 
   /** Reads the nearest few sensors when the app opens. */
   async readNearbyQuietly(): Promise<void> {
-    if (await this.readUnasked(new AbortController(), QUIET_READS)) await this.context.sync.now();
+    if (await this.readUnasked(new AbortController(), { most: QUIET_READS })) {
+      await this.context.sync.now();
+    }
   }
 
   /** It never prompts, and gives way to the user. Resolves with how many sensors it read. */
-  async readUnasked(turn: AbortController, most?: number): Promise<number> {
+  async readUnasked(
+    turn: AbortController,
+    limit: Pick<YardRound, 'most' | 'lastCall'>,
+  ): Promise<number> {
     const { replica, services } = this.context;
     const vehicles = this.vehiclesToListenFor().filter(
       ({ battery }) => replica.now() - (battery.latest?.takenAt ?? 0) >= HISTORY_SLOT_MS,
@@ -92,18 +97,13 @@ export class YardRounds {
     let count = 0;
     const onOutcome: YardRound['onOutcome'] = (_, outcome) => (count += Number(outcome === 'read'));
     // Nobody asked for this reading, so nobody is told that Bluetooth is off.
-    await this.read(turn, { vehicles, scanMs: QUIET_SCAN_MS, most, onOutcome });
+    await this.read(turn, { ...limit, vehicles, scanMs: QUIET_SCAN_MS, onOutcome });
     return count;
   }
 
-  /** Those with a sensor, or expecting one. */
   private vehiclesToListenFor(): Vehicle[] {
     const { vehicles, profile } = this.context.replica.state();
-    return [...vehicles.values()].filter((vehicle) =>
-      vehicle.sensor
-        ? may(profile, 'readUnasked', vehicle)
-        : vehicle.expectedSerial !== null && may(profile, 'pairSensor', vehicle),
-    );
+    return [...vehicles.values()].filter((vehicle) => isListenedFor(vehicle, profile));
   }
 
   private read(

@@ -7,10 +7,13 @@ import { backgroundRunSchema } from './watchState';
 
 const LAST_RUN_KEY = 'backgroundRun';
 
-/** When each step must be over, from the start of a run. iOS allows about 30 s in all. */
-const ENDS_AFTER_MS = { reading: 19 * SECOND_MS, syncing: 22 * SECOND_MS, run: 24 * SECOND_MS };
+/**
+ * When each step must be over, from the start of a run. iOS allows about 30 s in all. The last visit
+ * has 15 s, so that a brief dip in charging can still take its own alert back.
+ */
+const ENDS_AFTER_SECONDS = { lastCall: 6, reading: 21, syncing: 23.5, run: 24.5 };
 
-type Steps = Record<keyof typeof ENDS_AFTER_MS, AbortController>;
+type Steps = Record<keyof typeof ENDS_AFTER_SECONDS, AbortController>;
 
 /** What the app does when the system wakes it, and whether the system should. */
 export class BackgroundChecks {
@@ -31,16 +34,17 @@ export class BackgroundChecks {
   /** Syncs, reads what is in range, and notifies. It never prompts. True if all of that worked. */
   async run(expired: AbortSignal): Promise<boolean> {
     const timers: ReturnType<typeof setTimeout>[] = [];
-    const endingAfter = (ms: number): AbortController => {
+    const endingAfter = (seconds: number): AbortController => {
       const step = new AbortController();
-      timers.push(setTimeout(() => step.abort(), ms));
+      timers.push(setTimeout(() => step.abort(), seconds * SECOND_MS));
       expired.addEventListener('abort', () => step.abort());
       return step;
     };
     const steps = {
-      reading: endingAfter(ENDS_AFTER_MS.reading),
-      syncing: endingAfter(ENDS_AFTER_MS.syncing),
-      run: endingAfter(ENDS_AFTER_MS.run),
+      lastCall: endingAfter(ENDS_AFTER_SECONDS.lastCall),
+      reading: endingAfter(ENDS_AFTER_SECONDS.reading),
+      syncing: endingAfter(ENDS_AFTER_SECONDS.syncing),
+      run: endingAfter(ENDS_AFTER_SECONDS.run),
     };
     try {
       return (await unlessAborted(steps.run.signal, this.check(steps))) ?? false;
@@ -49,7 +53,7 @@ export class BackgroundChecks {
     }
   }
 
-  private async check({ reading, syncing }: Steps): Promise<boolean> {
+  private async check({ lastCall, reading, syncing }: Steps): Promise<boolean> {
     const { stores } = this.context;
     await this.open();
     const { account } = this.session;
@@ -60,7 +64,7 @@ export class BackgroundChecks {
 
     // Reading does not wait for a slow link, nor what other phones have found for a slow sensor.
     const firstSync = syncAndNotify(account);
-    const sensorsRead = await yard.readUnasked(reading);
+    const sensorsRead = await yard.readUnasked(reading, { lastCall: lastCall.signal });
     const lastSync = sensorsRead > 0 ? syncAndNotify(account) : firstSync;
     const synced = (await unlessAborted(syncing.signal, lastSync)) ?? false;
     await notifier.review();

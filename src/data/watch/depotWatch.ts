@@ -67,7 +67,7 @@ export class DepotWatch {
     this.ticker = setInterval(() => this.tick(), TICK_MS);
     this.context.stores.preferences.setState({ dimmed: true });
     this.context.stores.watch.setState({
-      depot: { everyMinutes, lastRoundAt: null, nextRoundAt: 0 },
+      depot: { everyMinutes, lastRound: null, nextRoundAt: this.context.services.now() },
     });
   }
 
@@ -87,10 +87,12 @@ export class DepotWatch {
     await this.yard.start();
     if (!this.state) return;
     const { failure, outcomes } = stores.yard.getState();
-    const whole = failure === null && ![...outcomes.values()].includes('cancelled');
+    const results = [...outcomes.values()];
+    const read = results.filter((result) => result === 'read').length;
+    const whole = failure === null && !results.includes('cancelled');
     const times = whole
       ? {
-          lastRoundAt: services.now(),
+          lastRound: { at: services.now(), read, wanted: results.length },
           nextRoundAt: startedAt + this.state.everyMinutes * MINUTE_MS,
         }
       : { nextRoundAt: services.now() + RETRY_AFTER_MS };

@@ -8,10 +8,10 @@ export const backgroundRunSchema = z.object({
 });
 export type BackgroundRun = z.infer<typeof backgroundRunSchema>;
 
+/** Its times are by the phone's clock. */
 export interface DepotState {
   everyMinutes: number;
-  /** Both by the phone's clock. */
-  lastRoundAt: number | null;
+  lastRound: { at: number; read: number; wanted: number } | null;
   nextRoundAt: number;
 }
 

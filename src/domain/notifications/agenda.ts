@@ -1,17 +1,16 @@
 import { may } from '../access/rights';
 import { calendarDateOf, localMomentOf, plusDays } from '../common/calendarDate';
 import { dueFrom, notificationKeyOf } from '../deadlines/deadlineDates';
-import { forecastOf } from '../forecast/forecast';
 import { isOpenDeadline } from '../records/deadline';
 import { wantsTopic, type Profile } from '../records/profile';
 import type { Vehicle } from '../records/vehicle';
-import { READING_STALE_MS, RECHARGE_LEAD_MS } from '../verdict/verdict';
+import { batteryWarningsOf, type BatteryWarningKind } from '../verdict/batteryWarnings';
 
 const MORNING_HOUR = 9;
 
 /** One thing that a phone is to tell of at a set time. */
 export interface AgendaItem {
-  kind: 'deadline' | 'drainForecast' | 'noRecentReading';
+  kind: 'deadline' | BatteryWarningKind;
   /** It is told once under this key, wherever its time moves afterwards. */
   key: string;
   at: number;
@@ -36,23 +35,14 @@ function deadlineItems({ id: vehicleId, reminders }: Vehicle): AgendaItem[] {
 }
 
 function batteryItems(vehicle: Vehicle, profile: Profile): AgendaItem[] {
-  const readAt = vehicle.battery.latest?.takenAt;
-  if (readAt === undefined || !vehicle.sensor) return [];
-  const forecast = forecastOf(vehicle);
-  const nextLimit = forecast?.toLow ?? forecast?.toDeep;
-
-  const itemAt = (kind: 'drainForecast' | 'noRecentReading', moment: number): AgendaItem[] => {
-    const at = morningAfter(moment);
-    return wantsTopic(profile, kind)
-      ? [{ kind, key: `${vehicle.id}/${kind}/${at}`, at, vehicleId: vehicle.id }]
-      : [];
-  };
-  return [
-    ...itemAt('noRecentReading', readAt + READING_STALE_MS),
-    ...(nextLimit
-      ? itemAt('drainForecast', Math.max(readAt, nextLimit.earliest - RECHARGE_LEAD_MS))
-      : []),
-  ];
+  return batteryWarningsOf(vehicle)
+    .filter(({ topic }) => wantsTopic(profile, topic))
+    .map(({ kind, occasion, urgent, at: moment }) => {
+      const at = urgent ? moment : morningAfter(moment);
+      // The last reading changes with every frame, and the morning that it leads to only once a day.
+      const story = occasion === vehicle.battery.latest?.takenAt && !urgent ? at : occasion;
+      return { kind, key: `${vehicle.id}/${kind}/${story}`, at, vehicleId: vehicle.id };
+    });
 }
 
 function morningAfter(moment: number): number {

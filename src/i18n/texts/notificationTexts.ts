@@ -1,14 +1,9 @@
-import { english, german, italian } from '../counts';
 import { defineTexts, joinTexts } from '../defineTexts';
 import { backgroundTexts } from './backgroundTexts';
 
 const ownTexts = defineTexts({
   en: {
     notifications: {
-      reaches: (level: string, dates: string) => `Left parked, it falls to ${level}: ${dates}.`,
-      unread: 'It has not been read for a week. Open Cranklight beside it.',
-      rechargeMany: (count: number) => `Recharge ${english.vehicles(count)} soon`,
-      unreadMany: (count: number) => `${english.vehicles(count)} not read for a week`,
       deadlinesDue: (count: number) => `${count} deadlines are due`,
       mailedInstead: 'You are reminded by mail instead.',
       notMailedEither: 'Mail is turned off in Settings too, so nothing will remind you.',
@@ -30,10 +25,6 @@ const ownTexts = defineTexts({
   },
   de: {
     notifications: {
-      reaches: (level, dates) => `Ohne Fahrt sinkt die Ladung auf ${level}: ${dates}`,
-      unread: 'Seit einer Woche nicht gemessen. Öffne Cranklight am Fahrzeug.',
-      rechargeMany: (count) => `${german.vehicles(count)} bald nachladen`,
-      unreadMany: (count) => `${german.vehicles(count)} seit einer Woche nicht gemessen`,
       deadlinesDue: (count) => `${count} Termine sind fällig`,
       mailedInstead: 'Du wirst stattdessen per E-Mail erinnert.',
       notMailedEither: 'Auch E-Mails sind in den Einstellungen aus. Du wirst also nicht erinnert.',
@@ -55,10 +46,6 @@ const ownTexts = defineTexts({
   },
   it: {
     notifications: {
-      reaches: (level, dates) => `Se resta fermo, la carica scende a ${level}: ${dates}.`,
-      unread: 'Non viene letto da una settimana. Apri Cranklight vicino al veicolo.',
-      rechargeMany: (count) => `Ricarica presto ${italian.vehicles(count)}`,
-      unreadMany: (count) => `${italian.vehicles(count)} senza letture da una settimana`,
       deadlinesDue: (count) => `${count} scadenze in arrivo`,
       mailedInstead: 'Riceverai i promemoria per e-mail.',
       notMailedEither:

@@ -1,7 +1,8 @@
 import { english, german, italian } from '../counts';
-import { defineTexts } from '../defineTexts';
+import { defineTexts, joinTexts } from '../defineTexts';
+import { depotTexts } from './depotTexts';
 
-export const yardTexts = defineTexts({
+const ownTexts = defineTexts({
   en: {
     yard: {
       title: 'Read all nearby',
@@ -15,8 +16,13 @@ export const yardTexts = defineTexts({
         cancelled: 'Not tried',
         sensorTaken: 'Paired elsewhere',
         pairingNeedsLink: 'Pair when online',
-        pairingFailed: 'Server could not pair it',
+        pairingFailed: 'Server error',
+        noSensor: 'No sensor',
       },
+      needWork: (count: number) =>
+        english.counted(count, 'vehicle needs work', 'vehicles need work'),
+      noneNeedsWork: 'No work found',
+      worn: (health: string) => `Worn battery, ${health} health`,
       checking: 'Checking the alternator, for up to 30 s.',
       retryRest: 'Retry the rest',
       noSensors: 'No sensors to read',
@@ -36,8 +42,12 @@ export const yardTexts = defineTexts({
         cancelled: 'Nicht versucht',
         sensorTaken: 'Anderswo gekoppelt',
         pairingNeedsLink: 'Online koppeln',
-        pairingFailed: 'Server konnte nicht koppeln',
+        pairingFailed: 'Serverfehler',
+        noSensor: 'Ohne Sensor',
       },
+      needWork: (count) => `Arbeit an ${german.vehiclesDative(count)}`,
+      noneNeedsWork: 'Nichts zu tun',
+      worn: (health) => `Batterie verschlissen, Zustand ${health}`,
       checking: 'Die Lichtmaschine wird geprüft, bis zu 30 s lang.',
       retryRest: 'Rest wiederholen',
       noSensors: 'Keine Sensoren zu messen',
@@ -57,8 +67,12 @@ export const yardTexts = defineTexts({
         cancelled: 'Non provato',
         sensorTaken: 'Associato altrove',
         pairingNeedsLink: 'Associa online',
-        pairingFailed: 'Il server non l’ha associato',
+        pairingFailed: 'Errore del server',
+        noSensor: 'Senza sensore',
       },
+      needWork: (count) => `${italian.vehicles(count)} da sistemare`,
+      noneNeedsWork: 'Niente da sistemare',
+      worn: (health) => `Batteria usurata, salute ${health}`,
       checking: 'Verifica dell’alternatore, fino a 30 s.',
       retryRest: 'Riprova gli altri',
       noSensors: 'Nessun sensore da leggere',
@@ -66,3 +80,5 @@ export const yardTexts = defineTexts({
     },
   },
 });
+
+export const yardTexts = joinTexts(ownTexts, depotTexts);

@@ -1,14 +1,16 @@
 import { useEffect, type ReactElement } from 'react';
 import { YardProgress } from '../../components/fleet/YardProgress';
 import { YardResults } from '../../components/fleet/YardResults';
+import { LeftOutBanner } from '../../components/sharing/LeftOutBanner';
 import { FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Columns } from '../../components/ui/Layout';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
+import { isListenedFor } from '../../domain/yard/yardVehicles';
 import { useWording } from '../../hooks/useWording';
 import type { RouteProps } from '../../navigation/routes';
-import { account, client, useYardStore } from '../../store/clientStore';
+import { account, client, useAccountStore, useYardStore } from '../../store/clientStore';
 
 export function YardScreen({ navigation }: RouteProps<'Yard'>): ReactElement {
   const t = useWording();
@@ -20,7 +22,14 @@ export function YardScreen({ navigation }: RouteProps<'Yard'>): ReactElement {
     return () => client().session.account?.yard.cancel();
   }, []);
 
-  const anyLeft = [...outcomes.values()].some((outcome) => outcome !== 'read');
+  // Accepting an invitation here adds sensors that the round did not know.
+  const anyLeft = useAccountStore(
+    ({ vehicles, profile }) =>
+      finished &&
+      [...vehicles.values()].some(
+        (vehicle) => outcomes.get(vehicle.id) !== 'read' && isListenedFor(vehicle, profile),
+      ),
+  );
   const footer = finished ? (
     <Columns>
       {anyLeft && (
@@ -42,9 +51,18 @@ export function YardScreen({ navigation }: RouteProps<'Yard'>): ReactElement {
   return (
     <Screen title={t.yard.title} haze="good" onBack={navigation.goBack} footer={footer}>
       {finished && outcomes.size > 0 ? (
-        <YardResults outcomes={outcomes} banner={<FailureBanner failure={failure} />} />
+        <YardResults
+          outcomes={outcomes}
+          banner={
+            <>
+              <FailureBanner failure={failure} />
+              <LeftOutBanner what="sensors" />
+            </>
+          }
+        />
       ) : (
         <ScreenBody>
+          {finished && <LeftOutBanner what="sensors" />}
           {finished ? (
             <EmptyState icon="bluetoothOff" title={t.yard.noSensors} hint={t.yard.noSensorsHint} />
           ) : (

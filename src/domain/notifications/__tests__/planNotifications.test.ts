@@ -51,28 +51,28 @@ test('a deadline whose moment has passed is scheduled seconds ahead, once', () =
 test('the recharge warning comes ahead of the forecast, and both warnings move with a reading', () => {
   const story = draining();
   const before = dayOfEach(plan([story], 12 * DAY_MS));
-  expect(before.drainForecast).toBeGreaterThan(18);
-  expect(before.drainForecast).toBeLessThan(22);
-  expect(Math.floor(before.noRecentReading)).toBe(19);
+  expect(before.recharge).toBeGreaterThan(18);
+  expect(before.recharge).toBeLessThan(22);
+  expect(Math.floor(before.unread)).toBe(19);
 
   const after = dayOfEach(
     plan([story.read(13 * DAY_MS, { socPct: 100, alternator: 'ok' })], 13 * DAY_MS),
   );
-  expect(after.drainForecast).toBeGreaterThan(before.drainForecast + 10);
-  expect(after.noRecentReading).toBeCloseTo(before.noRecentReading + 1);
+  expect(after.recharge).toBeGreaterThan(before.recharge + 10);
+  expect(after.unread).toBeCloseTo(before.unread + 1);
 });
 
 test('each warning has its own toggle', () => {
   const profile = { ...STORY_OWNER, notifyPrefs: { noRecentReading: false } };
   expect(Object.keys(dayOfEach(plan([draining()], 12 * DAY_MS, {}, profile)))).toEqual([
-    'drainForecast',
+    'recharge',
   ]);
 });
 
 test('a fleet gets one notification of a kind a day', () => {
   const fleet = Array.from({ length: 300 }, () => dueOn('2027-06-01').read(0));
   expect(plan(fleet).notifications.map(({ items }) => [items[0].kind, items.length])).toEqual([
-    ['noRecentReading', 300],
+    ['unread', 300],
     ['deadline', 300],
   ]);
 });
