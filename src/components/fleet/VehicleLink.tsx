@@ -10,7 +10,6 @@ import { Touchable } from '../ui/Touchable';
 
 interface VehicleLinkProps {
   vehicleId: string;
-  name?: string;
   tab: 'alerts' | 'deadlines';
 }
 

@@ -16,11 +16,11 @@ export function FleetAlertsScreen(): ReactElement {
     <Screen title={t.alerts.tab} haze={open.length > 0 ? 'low' : 'good'} inTabs>
       <VehicleSearchList
         header={<LeftOutBanner what="warnings" />}
-        rowHeight={90}
+        rowHeight={80}
         data={open}
         keyExtractor={({ alert }) => alert.id}
         renderItem={({ item: { vehicle, alert } }) => (
-          <AlertCard vehicleId={vehicle.id} vehicleName={vehicle.name} alert={alert} />
+          <AlertCard vehicleId={vehicle.id} showVehicle alert={alert} />
         )}
         ListEmptyComponent={
           <EmptyState icon="ready" tone="good" title={t.alerts.noneOpen} hint={t.alerts.noneHint} />
