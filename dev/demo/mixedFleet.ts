@@ -1,6 +1,6 @@
 import { calendarDateOf, plusDays } from '../../src/domain/common/calendarDate';
 import { wordingFor } from '../../src/i18n/wording';
-import { SOUND_CHECK } from '../../test/support/vehicleStory';
+import { SOUND_CHECK } from '../../test/fakes/simulatedVehicle';
 import type { DemoVehicle } from './demoVehicle';
 
 const daily = { days: 90, systemVolts: 12, drainPctPerDay: 0.8, drivenEveryDays: 1 } as const;

@@ -1,6 +1,6 @@
 import { packReadings } from '../../src/domain/records/readingColumns';
+import { SOUND_CHECK } from '../fakes/simulatedVehicle';
 import { sampleReading } from '../support/samples';
-import { SOUND_CHECK } from '../support/vehicleStory';
 import type { ApiCases } from './apiCase';
 
 const faulty = () => sampleReading(Date.now(), { socPct: 10, alternator: 'low', crankMinMv: 9000 });

@@ -1,3 +1,4 @@
+import type { CheckFigures } from '../../src/domain/records/batteryCare';
 import { ALTERNATOR_STATUSES } from '../../src/domain/records/reading';
 import { chargingBand, voltageLimits } from '../../src/domain/records/voltageLimits';
 import { statusIn } from '../../src/domain/sensor/alternator';
@@ -37,6 +38,20 @@ export const SOUND_VEHICLE: SimulatedVehicle = {
   loads: false,
   surfaceMv: 0,
   crankMinMv: 0,
+};
+
+/** What a guided check measures on it. */
+export const SOUND_CHECK: CheckFigures = {
+  systemVolts: 12,
+  smartAlternator: false,
+  socPct: 85,
+  healthPct: 90,
+  remainingMonths: 36,
+  tempC: 20,
+  restMv: 12_600,
+  crankMv: 10_100,
+  idleMv: 14_200,
+  loadMv: 13_900,
 };
 
 const LOADS_PCT_PER_HOUR = 16;

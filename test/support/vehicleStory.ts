@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createProfile } from '../../src/domain/account/changeProfile';
 import { isOpenAlert, type AlertType } from '../../src/domain/records/alert';
-import type { CheckFigures } from '../../src/domain/records/batteryCare';
 import type { Actor } from '../../src/domain/records/profile';
 import type { Reading } from '../../src/domain/records/reading';
 import { packReadings } from '../../src/domain/records/readingColumns';
@@ -14,19 +13,6 @@ import { freshSerial, sampleReading } from './samples';
 
 export const STORY_START = Date.UTC(2027, 0, 1);
 export const STORY_OWNER = createProfile(randomUUID(), 'owner@example.com', STORY_START);
-
-export const SOUND_CHECK: CheckFigures = {
-  systemVolts: 12,
-  smartAlternator: false,
-  socPct: 85,
-  healthPct: 90,
-  remainingMonths: 36,
-  tempC: 20,
-  restMv: 12_600,
-  crankMv: 10_100,
-  idleMv: 14_200,
-  loadMv: 13_900,
-};
 
 /** One paired vehicle, taken through the domain's rules. Times are milliseconds into the story. */
 export class VehicleStory {
