@@ -2,11 +2,7 @@ import { MAX as LAST_ID } from 'uuid';
 import type { Actor } from '../../../src/domain/records/profile';
 import type { Vehicle } from '../../../src/domain/records/vehicle';
 import { SMALLEST_VEHICLE_BYTES } from '../../../src/protocol/syncMessages';
-import {
-  VEHICLE_PARTS,
-  type SentVehicle,
-  type VehiclePart,
-} from '../../../src/protocol/vehicleParts';
+import { VEHICLE_PARTS, withOnlyParts, type SentVehicle } from '../../../src/protocol/vehicleParts';
 import { rowsOf, type Queryable } from '../database/pool';
 import type { PartStamps } from '../vehicles/loadVehicles';
 import type { Cursor, OwnerPosition } from './cursor';
@@ -77,8 +73,8 @@ export function withoutUnchangedParts(
 ): SentVehicle {
   const heldAt = wholeAt(position);
   if (stamps.people > heldAt) return vehicle;
-  const unchanged = Object.entries(VEHICLE_PARTS).flatMap(([part, lists]) =>
-    stamps[part as VehiclePart] > heldAt ? [] : lists,
+  return withOnlyParts(
+    vehicle,
+    VEHICLE_PARTS.filter((part) => stamps[part] > heldAt),
   );
-  return { ...vehicle, ...Object.fromEntries(unchanged.map((list) => [list, undefined])) };
 }

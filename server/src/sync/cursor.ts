@@ -1,6 +1,9 @@
 import { hash } from 'node:crypto';
 import { z } from 'zod';
 import { idSchema } from '../../../src/domain/common/fields';
+import type { Actor } from '../../../src/domain/records/profile';
+import type { SyncReply } from '../../../src/protocol/syncMessages';
+import type { SyncHead } from './syncHead';
 
 /** How far a phone has come through one owner's vehicles, in the order of (stamp, id). */
 const positionSchema = z.object({
@@ -22,8 +25,24 @@ const cursorSchema = z.object({
 });
 export type Cursor = z.infer<typeof cursorSchema>;
 
-export function encodeCursor(cursor: Cursor): string {
-  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
+/** Below this, a digest saves less than the second request that it can cost. */
+const LONG_CURSOR_CHARS = 600;
+export const DIGEST_MARK = '=';
+
+/** The cursor of a phone that lacks nothing. */
+export function cursorAt({ epoch, profileVersion, owners }: SyncHead, actor: Actor): Cursor {
+  return {
+    scope: epoch + actor.id.slice(0, 8),
+    profileVersion,
+    owners: Object.fromEntries(owners.map(({ id, ...position }) => [id, position])),
+  };
+}
+
+/** A cursor grows with each owner whose vehicles the account sees. Its digest does not. */
+export function encodeCursor(position: Cursor): Pick<SyncReply, 'cursor' | 'shortCursor'> {
+  const cursor = Buffer.from(JSON.stringify(position)).toString('base64url');
+  if (cursor.length <= LONG_CURSOR_CHARS) return { cursor };
+  return { cursor, shortCursor: DIGEST_MARK + hash('sha256', cursor, 'base64url').slice(0, 22) };
 }
 
 /** A cursor grants nothing, so it needs no signature. One that is of no use means "send everything". */
@@ -36,10 +55,3 @@ export function decodeCursor(text: string | null | undefined, scope: string): Cu
     return null;
   }
 }
-
-/** A cursor grows with each owner whose vehicles the account sees. Its digest does not. */
-export function shortened(encoded: string): string {
-  return `=${hash('sha256', encoded, 'base64url').slice(0, 22)}`;
-}
-
-export const isShortened = (text: string | null | undefined): text is string => text?.[0] === '=';

@@ -1,4 +1,3 @@
-import type { Pool } from 'pg';
 import { MAX as LAST_ID } from 'uuid';
 import { may, vehicleAsSeenBy } from '../../../src/domain/access/rights';
 import type { Actor } from '../../../src/domain/records/profile';
@@ -11,59 +10,20 @@ import {
   type SyncRequest,
 } from '../../../src/protocol/syncMessages';
 import { findProfile } from '../accounts/accountRepository';
-import { inSnapshot, type Queryable } from '../database/pool';
+import type { Queryable } from '../database/pool';
 import { loadInvitations } from '../sharing/teamRepository';
 import { visibleVehicleIds } from '../vehicles/findVehicles';
 import { loadStampedVehicles } from '../vehicles/loadVehicles';
 import { findChangedVehicles, withoutUnchangedParts } from './changedVehicles';
-import { decodeCursor, encodeCursor, isShortened, shortened, type Cursor } from './cursor';
+import { cursorAt, decodeCursor, encodeCursor, type Cursor } from './cursor';
+import { loadSyncHead } from './epochs';
 import { loadHistoryPages } from './historyPages';
-import { loadSyncHead, type OwnerHead, type SyncHead } from './syncHead';
+import type { OwnerHead } from './syncHead';
 
-type Download = Omit<SyncReply, 'protocol' | 'results' | 'clockSkewMs'>;
+export type Download = Omit<SyncReply, 'protocol' | 'results' | 'clockSkewMs'>;
 
-/** Below this, a short cursor saves less than the second request that it can cost. */
-const LONG_CURSOR_CHARS = 600;
-
-/** One page of what a phone lacks. Most polls find nothing, which takes one statement to tell. */
+/** One page of what a phone lacks. Run it in one snapshot, so that the cursor matches the page. */
 export async function downloadChanges(
-  pool: Pool,
-  actor: Actor,
-  request: SyncRequest,
-  now: number,
-): Promise<Download> {
-  const { cursor, writes, history } = request;
-  if (cursor && writes.length + history.length === 0) {
-    const head = await loadSyncHead(pool, actor);
-    const owners = Object.fromEntries(head.owners.map(({ id, ...position }) => [id, position]));
-    const current = encodeCursor({ ...scopeOf(head, actor), owners });
-    if (cursor === current || isShortened(cursor)) {
-      const more = cursor !== current && cursor !== shortened(current);
-      return {
-        ...withShortForm(cursor),
-        more,
-        epoch: head.epoch,
-        syncedAt: now,
-        vehicles: [],
-        history: [],
-      };
-    }
-  }
-  return inSnapshot(pool, (db) => downloadPage(db, actor, request, now));
-}
-
-const scopeOf = ({ epoch, profileVersion }: SyncHead, actor: Actor): Omit<Cursor, 'owners'> => ({
-  scope: epoch + actor.id.slice(0, 8),
-  profileVersion,
-});
-
-const withShortForm = (cursor: string): Pick<Download, 'cursor' | 'shortCursor'> => ({
-  cursor,
-  shortCursor: cursor.length > LONG_CURSOR_CHARS ? shortened(cursor) : undefined,
-});
-
-/** Run it in one snapshot, so that the cursor matches the page. */
-async function downloadPage(
   db: Queryable,
   actor: Actor,
   request: SyncRequest,
@@ -72,7 +32,7 @@ async function downloadPage(
   const sizes = pageSizes(request.pageScale);
   const head = await loadSyncHead(db, actor);
   const { epoch, profileVersion, owners } = head;
-  const given = decodeCursor(request.cursor, scopeOf(head, actor).scope);
+  const given = decodeCursor(request.cursor, cursorAt(head, actor).scope);
   // A cursor from the future means a database that was put back in some way that kept its epoch.
   const cursor = owners.some(({ id, stamp }) => (given?.owners[id]?.stamp ?? 0) > stamp)
     ? null
@@ -97,9 +57,7 @@ async function downloadPage(
   const window = { since: now - HISTORY_WINDOW_MS, budget: sizes.readings };
 
   return {
-    ...withShortForm(
-      encodeCursor({ ...scopeOf(head, actor), owners: changed.positions, listAfter }),
-    ),
+    ...encodeCursor({ ...cursorAt(head, actor), owners: changed.positions, listAfter }),
     more: changed.more || listAfter !== undefined,
     epoch,
     syncedAt: now,

@@ -10,21 +10,34 @@ import type { Handlers } from '../http/handlers';
 import { loadArchivedAlerts } from '../vehicles/children/alertTable';
 import { loadVehicles } from '../vehicles/loadVehicles';
 import { downloadChanges } from './downloadChanges';
-import { inSomeEpoch } from './syncHead';
-import { uploadWrites } from './uploadWrites';
+import { inSomeEpoch, loadSyncHead } from './epochs';
+import { quickDownload } from './quickDownload';
+import { NOTHING_UPLOADED, uploadWrites } from './uploadWrites';
 
 export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'olderAlerts'> {
   return {
     async sync({ actor, body: sent }) {
+      const head = await loadSyncHead(pool, actor).catch(() => ({
+        epoch: '',
+        profileVersion: 0,
+        owners: [],
+      }));
       const body = joinWrites(sent);
       const clock = { now: now(), skewMs: clockSkewOf(body.sentAt, now()) };
       const submissions = body.writes.map((write) => checkSubmission(write, clock.now));
-      const results =
+      const uploaded =
         submissions.length > 0
           ? await inTransaction(pool, (db) => uploadWrites(db, actor, submissions, clock))
-          : [];
-      const changes = await inSomeEpoch(pool, () => downloadChanges(pool, actor, body, clock.now));
-      return { ...changes, protocol: PROTOCOL, results, clockSkewMs: clock.skewMs };
+          : NOTHING_UPLOADED;
+      const changes =
+        quickDownload(head, actor, body, uploaded, clock.now) ??
+        (await inSomeEpoch(pool, (db) => downloadChanges(db, actor, body, clock.now)));
+      return {
+        ...changes,
+        protocol: PROTOCOL,
+        results: uploaded.results,
+        clockSkewMs: clock.skewMs,
+      };
     },
 
     olderAlerts: ({ actor, params, querystring }) =>

@@ -14,12 +14,21 @@ import { findProfile, saveProfile } from '../accounts/accountRepository';
 import type { Queryable } from '../database/pool';
 import { announceChanges } from '../mail/announceChanges';
 import { insertReadings, loadStoredTimes } from '../readings/readingRepository';
-import { loadManagers } from '../sharing/teamRepository';
+import { listPendingVehicles, loadManagers } from '../sharing/teamRepository';
 import { checkOutVehicles } from '../vehicles/checkOutVehicles';
+import type { Revision } from '../vehicles/children/childTable';
 import { recallDeadlines } from '../vehicles/children/deadlineTable';
 import { countOwnedVehicles, deletedAmong, vehiclesThatMention } from '../vehicles/findVehicles';
 import { restampPeople } from '../vehicles/saveVehicles';
 import { loadReceipts, saveReceipts } from './receipts';
+
+export interface Uploaded {
+  results: WriteResult[];
+  revisions: Revision[];
+  stampsBefore: ReadonlyMap<string, number>;
+}
+
+export const NOTHING_UPLOADED: Uploaded = { results: [], revisions: [], stampsBefore: new Map() };
 
 /** Applies a request's writes and records their results, all in the caller's transaction. */
 export async function uploadWrites(
@@ -27,7 +36,7 @@ export async function uploadWrites(
   actor: Actor,
   submissions: readonly Submission[],
   clock: ClockView,
-): Promise<WriteResult[]> {
+): Promise<Uploaded> {
   const writes = validWritesIn(submissions);
   const renames = writes.some(({ type, data }) => type === 'profile.edit' && 'displayName' in data);
   const showingName = renames ? await vehiclesThatMention(db, actor) : [];
@@ -47,6 +56,9 @@ export async function uploadWrites(
     entries.flatMap(([, vehicle]) => vehicle ?? []),
     entries.flatMap(([id, vehicle]) => (!vehicle && opening.vehicles.get(id) !== null ? id : [])),
   );
+  for (const { email, account } of ledger.managers) {
+    if (!account) await listPendingVehicles(db, actor.id, email);
+  }
   if (renames) {
     await restampPeople(
       db,
@@ -61,7 +73,7 @@ export async function uploadWrites(
   );
   await announceChanges(db, revisions, actor, clock.now);
   await saveReceipts(db, actor.id, writes, ledger.receipts, clock.now);
-  return results;
+  return { results, revisions, stampsBefore: checkedOut.stamps };
 }
 
 async function openLedger(

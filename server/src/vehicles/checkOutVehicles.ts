@@ -9,6 +9,8 @@ import { deleteVehicles, saveVehicles } from './saveVehicles';
 
 export interface CheckedOut {
   vehicles: ReadonlyMap<string, Vehicle>;
+  /** Of the locked accounts, before any change. */
+  stamps: ReadonlyMap<string, number>;
   /** Stores those that are new or changed, and returns what changed. */
   save(changed: readonly Vehicle[], deletedIds?: readonly string[]): Promise<Revision[]>;
 }
@@ -23,24 +25,25 @@ export async function checkOutVehicles(
   actorId: string | null,
 ): Promise<CheckedOut> {
   // Everyone locks in the order of ids, so nobody waits in a circle.
-  const locked = await rowsOf<{ id: string }>(
+  const locked = await rowsOf<{ id: string; stamp: number }>(
     db,
-    `select id from accounts
+    `select id, stamp from accounts
      where id = any(array(select owner_id from vehicles where id = any($1)) || $2::uuid)
      order by id for no key update`,
     [ids, actorId],
   );
-  const lockedIds = new Set(locked.map(({ id }) => id));
-  if (actorId && !lockedIds.has(actorId)) throw signedOut();
+  const stamps = new Map(locked.map(({ id, stamp }) => [id, stamp]));
+  if (actorId && !stamps.has(actorId)) throw signedOut();
 
   const loaded = await loadVehicles(db, ids);
-  if (loaded.some(({ ownerId }) => !lockedIds.has(ownerId))) {
+  if (loaded.some(({ ownerId }) => !stamps.has(ownerId))) {
     throw new Error('A vehicle was created by another account while this one waited for its lock');
   }
   const vehicles = new Map(loaded.map((vehicle) => [vehicle.id, vehicle]));
 
   return {
     vehicles,
+    stamps,
     async save(changed, deletedIds = []) {
       const revisions = changed
         .map((after) => ({ before: vehicles.get(after.id), after }))

@@ -6,6 +6,7 @@ import type { VehiclePart } from '../../../src/protocol/vehicleParts';
 import { rowsOf, type Queryable } from '../database/pool';
 import { CHILD_TABLES } from './saveChildren';
 
+// The subquery hides the ids from the planner, which would otherwise plan anew for each short list.
 const SELECT_WHOLE_VEHICLES = `
   select v.id, v.name, v.type, v.make, v.model, v.year, false as "startStop",
     v.capacity_ah as "capacityAh", v.plate, v.group_name as "group", v.system_volts as "systemVolts",
@@ -15,7 +16,7 @@ const SELECT_WHOLE_VEHICLES = `
     json_build_object('people', people_stamp, 'deadlines', deadlines_stamp, 'alerts', alerts_stamp) as stamps,
     v.bytes,
     ${CHILD_TABLES.map(({ select }) => select).join()}
-  from vehicles v where v.id = any($1)`;
+  from vehicles v where v.id = any((select $1::uuid[])::uuid[])`;
 
 /** Fills in the fields that an earlier release did not store. */
 const storedSummary = z.compile(batterySummarySchema);

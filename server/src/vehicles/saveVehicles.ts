@@ -1,6 +1,5 @@
-import { isDeepStrictEqual } from 'node:util';
 import { inviteOf } from '../../../src/domain/sharing/invites';
-import { VEHICLE_PARTS } from '../../../src/protocol/vehicleParts';
+import { changedParts, VEHICLE_PARTS } from '../../../src/protocol/vehicleParts';
 import { rowsOf, type Queryable } from '../database/pool';
 import { logDeletedVehicles, logRemovedMembers } from '../removals/removalLog';
 import { noteAcceptedManagers } from '../sharing/teamRepository';
@@ -63,10 +62,8 @@ function removalsIn({ before, after }: Revision): { vehicleId: string; email: st
 /** The vehicle's own columns, and 1 or 0 for whether each of its parts changed. */
 function rowOf({ before, after }: Revision): object {
   const { alerts, reminders, members, invites, ...columns } = after;
-  const changes = Object.entries(VEHICLE_PARTS).map(([part, lists]) => [
-    part,
-    Number(lists.some((list) => !isDeepStrictEqual(before?.[list], after[list]))),
-  ]);
+  const changed = changedParts(before, after);
+  const changes = VEHICLE_PARTS.map((part) => [part, Number(changed.includes(part))]);
   return {
     ...columns,
     ...Object.fromEntries(changes),

@@ -2,6 +2,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { encodeFrame } from '../../../test/fakes/frames';
 import { HandFedLink } from '../../../test/fakes/handFedLink';
 import { createMemoryApi } from '../../../test/fakes/memoryApi';
+import { MemoryStore } from '../../../test/fakes/memoryStore';
 import { freshAddress, HeadlessPhone } from '../../../test/support/headlessPhone';
 import { freshSerial, sampleDeadline, sampleReading } from '../../../test/support/samples';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/common/time';
