@@ -8,6 +8,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AlertNoteSheet } from './src/components/alerts/AlertNoteSheet';
 import { ErrorBoundary, Trouble } from './src/components/ErrorBoundary';
 import { TapShield } from './src/components/ui/TapShield';
 import { Toast } from './src/components/ui/Toast';
@@ -60,6 +61,7 @@ function App(): ReactElement | null {
             <RootNavigator signedIn={phase === 'signedIn'} />
           )}
         </ErrorBoundary>
+        {phase === 'signedIn' && <AlertNoteSheet />}
         <Toast />
         <TapShield />
       </SafeAreaProvider>

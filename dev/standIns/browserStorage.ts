@@ -34,5 +34,5 @@ export const browserTokenStore: TokenStore = {
   clear: async () => localStorage.removeItem(TOKEN_KEY),
 };
 
-// The benchmark fills a phone's queue through this.
+// Tests and the benchmark fill a phone's queue through this.
 Object.assign(globalThis, { phoneStorage: browserStorage });
