@@ -1,5 +1,6 @@
 import { saveDownload } from '../data/saveDownload';
 import type { ReportPeriod } from '../domain/fleetFile/reportPeriods';
+import { timeZoneSchema } from '../domain/records/profile';
 import { REPORT_PATH, WORKBOOK_TYPE } from '../protocol/report';
 import { client, currentWording, device } from './clientStore';
 import { useClockStore } from './clockStore';
@@ -13,7 +14,7 @@ export async function shareReport(
   const query = new URLSearchParams({
     ...(period ?? { readings: 'all' }),
     language: currentWording().language,
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: timeZoneSchema.catch('UTC').parse(Intl.DateTimeFormat().resolvedOptions().timeZone),
   });
   const name = period
     ? `report-${period.from}-${period.to}`

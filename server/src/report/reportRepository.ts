@@ -1,7 +1,6 @@
 import { may, vehicleAsSeenBy } from '../../../src/domain/access/rights';
-import { inChunks } from '../../../src/domain/common/lists';
+import { inChunks, indexBy } from '../../../src/domain/common/lists';
 import type { TimeSpan } from '../../../src/domain/common/time';
-import { indexBy } from '../../../src/domain/fleetFile/matching/vehicleMarks';
 import type { Alert } from '../../../src/domain/records/alert';
 import type { Deadline } from '../../../src/domain/records/deadline';
 import type { Actor } from '../../../src/domain/records/profile';

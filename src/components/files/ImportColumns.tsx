@@ -10,9 +10,9 @@ import { columnName, shortened } from '../../i18n/fileFaultText';
 import { detailLine } from '../../i18n/formats';
 import { Button } from '../ui/Button';
 import { Columns, Stack } from '../ui/Layout';
+import { Pills } from '../ui/Pill';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Heading, Text } from '../ui/Text';
-import { Answers } from './Answers';
 import type { Choosing } from './choosing';
 import { ColumnCard } from './ColumnCard';
 import { QuestionSheet } from './QuestionSheet';
@@ -86,7 +86,7 @@ export function ImportColumns({
         title={t.fleetImport.importAs}
         subject={`${asked.heading}: ${detailLine(asked.samples)}`}
       >
-        <Answers
+        <Pills
           label={t.fleetImport.importAs}
           options={[null, ...FLEET_COLUMNS]}
           textOf={(role) =>

@@ -8,8 +8,8 @@ import { shortened } from '../../i18n/fileFaultText';
 import { Button } from '../ui/Button';
 import { Card, CardHead } from '../ui/Card';
 import { Columns } from '../ui/Layout';
+import { Pills } from '../ui/Pill';
 import { Segments } from '../ui/Segments';
-import { Answers } from './Answers';
 import type { Choosing } from './choosing';
 
 /** More come as these are answered, so that a wrongly chosen column does not ask hundreds. */
@@ -69,7 +69,7 @@ export function ImportQuestions({
               title={words.whatIs(shortened(word))}
               detail={words.whatIsHint}
             />
-            <Answers
+            <Pills
               label={words.whatIs(shortened(word))}
               options={TYPE_ANSWERS}
               textOf={answerText}
@@ -83,7 +83,7 @@ export function ImportQuestions({
       {date && (
         <Card chosen={!choices.dateOrder}>
           <CardHead icon="calendar" title={words.whichDay(date.cell)} detail={words.whichDayHint} />
-          <Answers
+          <Pills
             label={words.whichDay(date.cell)}
             options={date.readings}
             textOf={(reading) => format.date(reading.date)}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Answers } from '../../components/files/Answers';
 import { DateField } from '../../components/form/Fields';
 import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { Button } from '../../components/ui/Button';
 import { Card, CardHead } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { Inline } from '../../components/ui/Layout';
+import { Pills } from '../../components/ui/Pill';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Heading } from '../../components/ui/Text';
 import {
@@ -64,7 +64,7 @@ export function ReportScreen({ navigation }: RouteProps<'Report'>): ReactElement
           </Inline>
         </Card>
         <Heading>{t.report.period}</Heading>
-        <Answers
+        <Pills
           label={t.report.period}
           options={USUAL_PERIODS}
           textOf={(name) => t.report.usual[name]}

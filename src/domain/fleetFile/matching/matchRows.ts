@@ -1,3 +1,4 @@
+import { indexBy } from '../../common/lists';
 import { knownSerialOf, type Vehicle } from '../../records/vehicle';
 import type { ImportChoices } from '../importChoices';
 import type { FleetRow } from '../readFleetRows';
@@ -5,7 +6,7 @@ import { fieldsChangedBy } from '../rowChanges';
 import { refuseRepeats } from './refuseRepeats';
 import { isFree, take, unmatched, type Held, type RowMatch, type Seeker } from './seekers';
 import { resemblanceAmong, settle } from './unclearMatches';
-import { indexBy, marksOf, platesDiffer, serialsDiffer, type Marks } from './vehicleMarks';
+import { marksOf, platesDiffer, serialsDiffer, type Marks } from './vehicleMarks';
 
 /** What proves that a row is about a vehicle, the strongest proof first. */
 const PROOFS = [

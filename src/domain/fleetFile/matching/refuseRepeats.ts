@@ -1,5 +1,6 @@
+import { indexBy } from '../../common/lists';
 import { unmatched, type Seeker } from './seekers';
-import { indexBy, platesDiffer } from './vehicleMarks';
+import { platesDiffer } from './vehicleMarks';
 
 /** Two rows are one vehicle if they have one plate, or if one has none and nothing else tells them apart. */
 export function refuseRepeats(seekers: readonly Seeker[]): void {

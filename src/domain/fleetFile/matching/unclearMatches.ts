@@ -1,5 +1,6 @@
+import { indexBy } from '../../common/lists';
 import { isFree, take, type Held, type Seeker } from './seekers';
-import { indexBy, platesDiffer, serialsDiffer } from './vehicleMarks';
+import { platesDiffer, serialsDiffer } from './vehicleMarks';
 
 const MOST_CANDIDATES = 20;
 

@@ -48,17 +48,3 @@ export function platesDiffer(one: Marks, other: Marks): boolean {
 export function serialsDiffer(one: Marks, other: Marks): boolean {
   return one.serial !== '' && other.serial !== '' && one.serial !== other.serial;
 }
-
-/** Looks items up by a key. An empty key finds none. */
-export function indexBy<Item>(
-  items: readonly Item[],
-  keyOf: (item: Item) => string,
-): (key: string) => Item[] {
-  const index = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (index.has(key)) index.get(key)!.push(item);
-    else if (key) index.set(key, [item]);
-  }
-  return (key) => index.get(key) ?? [];
-}
