@@ -1,7 +1,7 @@
 import type { Vehicle } from '../domain/records/vehicle';
 import { saveChanges } from './syncActions';
 
-export function setGroups(vehicles: readonly Pick<Vehicle, 'id' | 'group'>[]): Promise<void> {
+export function assignGroups(vehicles: readonly Pick<Vehicle, 'id' | 'group'>[]): Promise<void> {
   return saveChanges(
     vehicles.map(({ id, group }) => ({ type: 'vehicle.edit', vehicleId: id, data: { group } })),
   );

@@ -45,6 +45,7 @@ export function FleetMenu({
           <Stack gap="tight">
             {isFleet && entry('select', t.fleet.select, onSelect)}
             {entry('replace', t.battery.replaceSoon, () => navigate('Replacements'))}
+            {entry('moon', t.depot.title, () => navigate('DepotWatch'))}
             {entry('people', t.people.title, () => navigate('People'))}
             {entry('download', t.fleetImport.title, () => navigate('Import'))}
             <ActionRow icon="upload" label={t.fleet.export} onPress={share.run} />

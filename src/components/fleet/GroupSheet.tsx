@@ -4,7 +4,7 @@ import type { Vehicle } from '../../domain/records/vehicle';
 import { storedFieldsSchema } from '../../domain/records/vehicleFields';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
-import { setGroups } from '../../store/groupActions';
+import { assignGroups } from '../../store/groupActions';
 import { showToast } from '../../store/toastStore';
 import { ActionSheetBody } from '../ui/ActionSheetBody';
 import { Sheet, type SheetControl } from '../ui/Sheet';
@@ -34,10 +34,10 @@ function GroupForm({ vehicles, onClose }: GroupSheetProps): ReactElement {
       const moved = vehicles.filter((vehicle) => vehicle.group !== group);
       if (moved.length === 0) showToast(t.groups.unchanged);
       else {
-        await setGroups(moved.map(({ id }) => ({ id, group })));
+        await assignGroups(moved.map(({ id }) => ({ id, group })));
         showToast(group ? t.groups.moved(moved.length, group) : t.groups.takenOut(moved.length), {
           label: t.common.undo,
-          run: () => setGroups(moved),
+          run: () => assignGroups(moved),
         });
       }
       onClose();
