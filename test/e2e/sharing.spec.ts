@@ -81,9 +81,12 @@ test('Manager: a deputy accepts once, runs the fleet, gets a later van, and keep
 
   await deputy.tap('Sync now');
   await deputy.sees('Depot office shared 5 vehicles with you');
-  await deputy.openTab('Deadlines');
-  await deputy.sees('Shared deadlines show once you accept');
+  await deputy.tap('Read all nearby');
+  await deputy.sees('Shared vehicles are read once you accept');
   await deputy.tap('Accept');
+  await deputy.sees('5 vehicles accepted');
+  await deputy.tap('Back');
+  await deputy.openTab('Deadlines');
   await deputy.tap('Mark done: Service 1');
   await expect
     .poll(() =>

@@ -58,7 +58,7 @@ export function TeammateCard({
           {role === 'viewer' && (
             <ActionRow icon="select" label={t.people.changeVehicles} onPress={onChangeVehicles} />
           )}
-          <ActionRow icon="replace" label={t.people.handOver} onPress={handOver} />
+          <ActionRow icon="invite" label={t.people.handOver} onPress={handOver} />
           <ConfirmRow
             danger
             icon="uninvite"
