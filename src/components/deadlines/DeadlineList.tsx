@@ -23,7 +23,7 @@ export const keyOfEntry = ({ vehicle, deadline }: VehicleDeadline): string =>
 interface DeadlineListProps {
   entries: readonly VehicleDeadline[];
   header: ReactNode;
-  empty: ReactElement;
+  empty: ReactElement | null;
   acrossFleet?: boolean;
   /** The one that a tapped notification names. It comes first, so that it is always in view. */
   notifiedId?: string;

@@ -99,7 +99,8 @@ export class PhoneProfile {
     } = this.context;
     const { getState, setState } = stores.notifications;
     if ((await notifications.permission()) !== 'undecided') return;
-    if (!stores.account.getState().inForeground) return;
+    // On depot watch nobody is there to answer, and the prompt would stop the rounds.
+    if (!stores.account.getState().inForeground || stores.watch.getState().depot) return;
     if (getState().prompt !== 'notShown' && !insists) return;
     setState({ prompt: 'showing' });
     const answer = notifications.requestPermission().finally(() => setState({ prompt: 'shown' }));

@@ -24,6 +24,7 @@ export function DepotWatchScreen({ navigation }: RouteProps<'DepotWatch'>): Reac
   const hasSensors = useAccountStore(({ vehicles, profile }) =>
     [...vehicles.values()].some((vehicle) => isListenedFor(vehicle, profile)),
   );
+  const isInvited = useAccountStore(({ invitations }) => invitations.length > 0);
   const footer = hasSensors && (
     <>
       <FailureBanner failure={start.failure} />
@@ -52,7 +53,9 @@ export function DepotWatchScreen({ navigation }: RouteProps<'DepotWatch'>): Reac
             />
           </>
         ) : (
-          <EmptyState icon="bluetoothOff" title={yard.noSensors} hint={yard.noSensorsHint} />
+          !isInvited && (
+            <EmptyState icon="bluetoothOff" title={yard.noSensors} hint={yard.noSensorsHint} />
+          )
         )}
       </ScreenBody>
     </Screen>

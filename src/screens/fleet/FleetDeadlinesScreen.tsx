@@ -37,6 +37,7 @@ export function FleetDeadlinesScreen(): ReactElement {
   const t = useWording();
   const { vehicles } = useFleetSnapshot();
   const profile = useAccountStore((state) => state.profile);
+  const isInvited = useAccountStore(({ invitations }) => invitations.length > 0);
   const [search, setSearch] = useState('');
   const applied = useDeferredValue(search);
   const [chosenKeys, setChosenKeys] = useState<ReadonlySet<string>>();
@@ -108,7 +109,7 @@ export function FleetDeadlinesScreen(): ReactElement {
         empty={
           all.length > 0 ? (
             <NoMatch onShowAll={() => setSearch('')} />
-          ) : (
+          ) : isInvited ? null : (
             <EmptyState
               icon="calendar"
               title={t.deadlines.empty}

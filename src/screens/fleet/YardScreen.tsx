@@ -30,6 +30,12 @@ export function YardScreen({ navigation }: RouteProps<'Yard'>): ReactElement {
         (vehicle) => outcomes.get(vehicle.id) !== 'read' && isListenedFor(vehicle, profile),
       ),
   );
+  const isInvited = useAccountStore(({ invitations }) => invitations.length > 0);
+  const startsOver = anyLeft && outcomes.size === 0;
+  useEffect(() => {
+    if (startsOver) void account().yard.start();
+  }, [startsOver]);
+
   const footer = finished ? (
     <Columns>
       {anyLeft && (
@@ -63,11 +69,10 @@ export function YardScreen({ navigation }: RouteProps<'Yard'>): ReactElement {
       ) : (
         <ScreenBody>
           {finished && <LeftOutBanner what="sensors" />}
-          {finished ? (
+          {finished && !isInvited && (
             <EmptyState icon="bluetoothOff" title={t.yard.noSensors} hint={t.yard.noSensorsHint} />
-          ) : (
-            <YardProgress />
           )}
+          {!finished && <YardProgress />}
         </ScreenBody>
       )}
     </Screen>

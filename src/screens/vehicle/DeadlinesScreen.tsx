@@ -12,6 +12,7 @@ import type { Deadline } from '../../domain/records/deadline';
 import { useAction } from '../../hooks/useAction';
 import { useFleetSnapshot } from '../../hooks/useFleetSnapshot';
 import { useSheet } from '../../hooks/useSheet';
+import { useRight } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { fetchDoneDeadlines } from '../../store/deadlineActions';
 
@@ -23,6 +24,7 @@ interface DeadlinesScreenProps {
 export function DeadlinesScreen({ vehicleId, notifiedId }: DeadlinesScreenProps): ReactElement {
   const t = useWording();
   const vehicle = useFleetSnapshot().vehicles.get(vehicleId);
+  const maySee = useRight('seeDeadlines', vehicleId);
   const [sheet, add] = useSheet();
   const [older, setOlder] = useState({ deadlines: [] as Deadline[], more: true });
   const loadOlder = useAction(async () => {
@@ -57,7 +59,9 @@ export function DeadlinesScreen({ vehicleId, notifiedId }: DeadlinesScreenProps)
         notifiedId={notifiedId}
         header={<LeftOutBanner what="deadlines" vehicleId={vehicleId} />}
         empty={
-          <EmptyState icon="calendar" title={t.deadlines.empty} hint={t.deadlines.emptyHint} />
+          maySee ? (
+            <EmptyState icon="calendar" title={t.deadlines.empty} hint={t.deadlines.emptyHint} />
+          ) : null
         }
         afterDone={
           mayHaveOlder ? (

@@ -1,33 +1,32 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import { EventEmitter } from 'expo';
+import { requireNativeModule } from 'expo';
 import type * as Adapter from '../deviceScheduler';
-
-type Events = Record<string, (event?: unknown) => void>;
 
 // Only the two native modules are faked. The libraries' own JavaScript runs over them.
 const registered = new Map<string, unknown>();
-const finished = jest.fn();
-const nativeTasks = Object.assign(new EventEmitter<Events>(), {
-  __expo_module_name__: 'ExpoTaskManager',
-  EVENT_NAME: 'TaskManager.executeTask',
-  isTaskRegisteredAsync: async (name: string) => registered.has(name),
-  notifyTaskFinishedAsync: finished,
+const listeners = new Map<string, (event?: unknown) => void>();
+const [finished, getStatusAsync] = [jest.fn(), jest.fn(async () => 2)];
+
+function addListener(event: string, listener: () => void) {
+  listeners.set(event, listener);
+  return { remove: () => listeners.delete(event) };
+}
+Object.assign(globalThis.expo.modules, {
+  ExpoTaskManager: {
+    __expo_module_name__: 'ExpoTaskManager',
+    EVENT_NAME: 'executeTask',
+    addListener,
+    isTaskRegisteredAsync: async (name: string) => registered.has(name),
+    notifyTaskFinishedAsync: finished,
+  },
+  ExpoBackgroundTask: {
+    addListener,
+    getStatusAsync,
+    registerTaskAsync: async (name: string, options: unknown) => registered.set(name, options),
+    unregisterTaskAsync: async (name: string) => registered.delete(name),
+  },
 });
-const nativeBackground = Object.assign(new EventEmitter<Events>(), {
-  getStatusAsync: jest.fn(async () => 2),
-  registerTaskAsync: async (name: string, options: unknown) => registered.set(name, options),
-  unregisterTaskAsync: async (name: string) => registered.delete(name),
-});
-const natives: Record<string, unknown> = {
-  ExpoTaskManager: nativeTasks,
-  ExpoBackgroundTask: nativeBackground,
-};
-const core = jest.requireMock<{ requireNativeModule(name: string): unknown }>('expo-modules-core');
-const requireNativeModule = (name: string) => natives[name] ?? core.requireNativeModule(name);
-jest
-  .resetModules()
-  .doMock('expo-modules-core', () => ({ ...core, requireNativeModule }))
-  .doMock('expo', () => ({ isRunningInExpoGo: () => false, requireNativeModule }));
+jest.doMock('expo', () => ({ requireNativeModule, isRunningInExpoGo: () => false }));
 const { deviceScheduler } = jest.requireActual<typeof Adapter>('../deviceScheduler');
 
 /** Wakes the app as the system does, and gives the result that goes back to it. */
@@ -37,7 +36,7 @@ async function wake(meanwhile?: () => void): Promise<unknown> {
     finished.mockImplementation((_, reply) => resolve(reply)),
   );
   const [taskName] = registered.keys();
-  nativeTasks.emit(nativeTasks.EVENT_NAME, { executionInfo: { eventId: '1', taskName } });
+  listeners.get('executeTask')!({ executionInfo: { eventId: '1', taskName } });
   meanwhile?.();
   return result;
 }
@@ -59,12 +58,12 @@ test('the task hears that its time has expired', async () => {
   deviceScheduler.define(
     (expired) => new Promise((resolve) => expired.addEventListener('abort', () => resolve(false))),
   );
-  expect(await wake(() => nativeBackground.emit('onTasksExpired'))).toMatchObject({ result: 2 });
-  expect(nativeBackground.listenerCount('onTasksExpired')).toBe(0);
+  expect(await wake(() => listeners.get('onTasksExpired')!())).toMatchObject({ result: 2 });
+  expect(listeners.has('onTasksExpired')).toBe(false);
 });
 
 test('a phone that restricts background work is reported', async () => {
-  nativeBackground.getStatusAsync.mockResolvedValueOnce(1);
+  getStatusAsync.mockResolvedValueOnce(1);
   expect([await deviceScheduler.isAllowed(), await deviceScheduler.isAllowed()]).toEqual([
     false,
     true,
