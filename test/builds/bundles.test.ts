@@ -6,6 +6,8 @@ import {
   inScratchFolder,
   RELEASE_API_URL,
   runExpo,
+  shippedPackages,
+  sourcesOf,
 } from '../support/phoneBuild';
 
 test.each(['android', 'ios'] as const)(

@@ -48,7 +48,7 @@ test('a body that is not the gzip it claims to be gets a 400', async () => {
   expect((await sync(bodyOf(100), GZIPPED)).status).toBe(400);
 });
 
-test('a batch holds 500 readings, and a vehicle 500 deadlines', async () => {
+test('a batch holds 500 readings, and a vehicle 500 open deadlines', async () => {
   const batchOf = (count: number) =>
     rawWrite('readings.add', vehicleId, packReadings(steadyReadings(count)));
   expect(await resultsOf(batchOf(500), batchOf(501), batchOf(0))).toMatchObject([
@@ -60,7 +60,7 @@ test('a batch holds 500 readings, and a vehicle 500 deadlines', async () => {
   const deadline = () => rawWrite('reminder.create', vehicleId, sampleDeadline());
   expect((await resultsOf(...Array.from({ length: 500 }, deadline))).at(-1).status).toBe(200);
   expect(await resultsOf(deadline())).toMatchObject([
-    { status: 422, message: 'A vehicle has at most 500 deadlines' },
+    { status: 422, message: 'A vehicle has at most 500 open deadlines' },
   ]);
 });
 

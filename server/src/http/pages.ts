@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { LanguageCode } from '../../../src/domain/records/profile';
+import { escapeHtml } from '../../../src/i18n/html';
 
 /** An input's attributes. One without a label is hidden. */
 type Field = { label?: string; name: string } & Record<string, string>;
@@ -30,15 +31,12 @@ const STYLE = `
   a { display: block; margin-top: 8px; padding: 12px; color: inherit; text-align: center }
   [role=alert] { color: var(--alarm); font-weight: 600 }`;
 
-const escaped = (text: string): string =>
-  text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
-
 function fieldHtml({ label, ...field }: Field): string {
   const attributes = Object.entries(field)
-    .map(([name, value]) => `${name}="${escaped(value)}"`)
+    .map(([name, value]) => `${name}="${escapeHtml(value)}"`)
     .join(' ');
   return label
-    ? `<label>${escaped(label)}<input ${attributes} required></label>`
+    ? `<label>${escapeHtml(label)}<input ${attributes} required></label>`
     : `<input type="hidden" ${attributes}>`;
 }
 
@@ -47,14 +45,14 @@ export function sendPage(
   { language, title, paragraphs, problem, form, startOver }: Page,
 ): FastifyReply {
   const parts = [
-    `<!doctype html><html lang="${language}"><title>${escaped(title)} · Cranklight</title>`,
+    `<!doctype html><html lang="${language}"><title>${escapeHtml(title)} · Cranklight</title>`,
     `<meta name="viewport" content="width=device-width, initial-scale=1"><style>${STYLE}</style>`,
-    `<main><b>Cranklight</b><h1>${escaped(title)}</h1>`,
-    ...paragraphs.map((text) => `<p>${escaped(text)}</p>`),
-    problem && `<p role="alert">${escaped(problem)}</p>`,
+    `<main><b>Cranklight</b><h1>${escapeHtml(title)}</h1>`,
+    ...paragraphs.map((text) => `<p>${escapeHtml(text)}</p>`),
+    problem && `<p role="alert">${escapeHtml(problem)}</p>`,
     form &&
-      `<form method="post">${(form.fields ?? []).map(fieldHtml).join('')}<button>${escaped(form.button)}</button></form>`,
-    startOver && `<a href="?">${escaped(startOver)}</a>`,
+      `<form method="post">${(form.fields ?? []).map(fieldHtml).join('')}<button>${escapeHtml(form.button)}</button></form>`,
+    startOver && `<a href="?">${escapeHtml(startOver)}</a>`,
     '</main></html>',
   ];
   return reply.type('text/html; charset=utf-8').send(parts.join('\n'));

@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { Keyboard, type ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { z } from 'zod';
 import { CatalogSuggestions } from '../../components/compatibility/CatalogSuggestions';
 import { CompatibilityResult } from '../../components/compatibility/CompatibilityResult';
@@ -58,6 +59,7 @@ export function CompatibilityScreen({
   // An answer shows only beside the values that it was given for.
   const typed = useWatch({ control: form.control });
   const shown = answer?.query === JSON.stringify(schema.safeParse(typed).data) ? answer : undefined;
+  const animated = !useReducedMotion();
   const body = useRef<ScrollView>(null);
 
   const make = useController({ control: form.control, name: 'make' }).field;
@@ -81,7 +83,9 @@ export function CompatibilityScreen({
         {(shown || typed.startStop) && (
           // On a small phone the form fills the screen, and the answer would appear out of sight.
           <Stack
-            onLayout={({ nativeEvent }) => body.current?.scrollTo({ y: nativeEvent.layout.y })}
+            onLayout={({ nativeEvent }) =>
+              body.current?.scrollTo({ y: nativeEvent.layout.y, animated })
+            }
           >
             <CompatibilityResult
               startStop={typed.startStop === true}
