@@ -42,11 +42,10 @@ export class CellReader {
   /** Undefined for a cell that says nothing. */
   text(column: FleetColumn, place = this.roles.indexOf(column)): string | undefined {
     const cell = this.cells[place];
-    // "None" is a repeat, and a vehicle can be called anything.
-    return cell &&
-      (column === 'name' || (/^none$/i.test(cell) && column === 'repeat') || !isPlaceholder(cell))
-      ? cell
-      : undefined;
+    if (!cell) return undefined;
+    // A vehicle can be called anything, and "None" is a repeat.
+    const isMeant = column === 'name' || (column === 'repeat' && /^none$/i.test(cell));
+    return isMeant || !isPlaceholder(cell) ? cell : undefined;
   }
 
   value<Value>(

@@ -28,7 +28,7 @@ export const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
 /** A short year below this one is as likely a day, in a date that starts with its year. */
 const FIRST_LIKELY_SHORT_YEAR = 20;
 
-export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
+const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** What a cell means under each order in which it is a date. Most spellings mean one day in all. */

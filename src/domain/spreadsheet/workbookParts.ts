@@ -6,7 +6,7 @@ export const MB = 1024 * 1024;
 const MOST_UNPACKED_MB = 20;
 
 /** Fixed, and cut from the bytes: Hermes copies a string each time that it is sliced. */
-const CHUNK_BYTES = 32 * 1024;
+const BYTES_PER_STEP = 32 * 1024;
 
 /** Awaited between steps with the share that is done. It may let the screen draw, or throw to stop. */
 export type OnProgress = (share: number) => void | Promise<void>;
@@ -59,8 +59,8 @@ export class WorkbookParts {
     parser.on('closetag', ({ name }) => visitor.close?.(localName(name), text));
 
     const decoder = new TextDecoder();
-    for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
-      const chunk = bytes.subarray(at, at + CHUNK_BYTES);
+    for (let at = 0; at < bytes.length; at += BYTES_PER_STEP) {
+      const chunk = bytes.subarray(at, at + BYTES_PER_STEP);
       parser.write(decoder.decode(chunk, { stream: true }));
       this.bytesRead += chunk.length;
       await this.onProgress(this.bytesRead / this.totalBytes);

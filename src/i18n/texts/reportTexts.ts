@@ -5,7 +5,7 @@ export const reportTexts = defineTexts({
     report: {
       title: 'Report',
       intro: 'One workbook',
-      introHint: 'It opens in Excel, Numbers or LibreOffice.',
+      introHint: 'An xlsx file with a sheet for each of these.',
       period: 'Period',
       usual: {
         last30Days: 'Last 30 days',
@@ -28,7 +28,7 @@ export const reportTexts = defineTexts({
     report: {
       title: 'Bericht',
       intro: 'Eine Arbeitsmappe',
-      introHint: 'Für Excel, Numbers oder LibreOffice.',
+      introHint: 'Eine xlsx-Datei mit diesen Blättern.',
       period: 'Zeitraum',
       usual: {
         last30Days: 'Letzte 30 Tage',
@@ -51,7 +51,7 @@ export const reportTexts = defineTexts({
     report: {
       title: 'Rapporto',
       intro: 'Un solo file',
-      introHint: 'Si apre con Excel, Numbers o LibreOffice.',
+      introHint: 'In formato xlsx, con questi fogli.',
       period: 'Periodo',
       usual: {
         last30Days: 'Ultimi 30 giorni',

@@ -14,7 +14,7 @@ import {
 import type { FleetColumn } from '../fleetColumns';
 
 /** How to recognise a column. The patterns are tried on a heading's `headingKey`. */
-export interface ColumnClues {
+interface ColumnClues {
   /** Headings that mean it whatever the cells hold, so that a wrong cell is reported. */
   sure?: RegExp;
   /** Headings that mean it if most cells fit. */
