@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { spanOf, type ChartDays } from '../../domain/charts/periods';
 import { recentCharts } from '../../domain/charts/recentCharts';
 import { forecastOf } from '../../domain/forecast/forecast';
+import { activityOf } from '../../domain/readings/activity';
 import { limitsOf } from '../../domain/records/voltageLimits';
 import type { History } from '../../hooks/useHistory';
 import { useVehicle } from '../../hooks/useVehicle';
@@ -31,7 +32,9 @@ export function RecentHistory({
 }: RecentHistoryProps): ReactElement {
   const { statistics, format } = useWording();
   const limits = useVehicle(vehicleId, limitsOf);
-  const drain = useVehicle(vehicleId, (vehicle) => forecastOf(vehicle)?.rate);
+  const drain = useVehicle(vehicleId, (vehicle) =>
+    activityOf(vehicle.battery).state === 'onCharger' ? undefined : forecastOf(vehicle)?.rate,
+  );
   const charts = useMemo(
     () => recentCharts(readings, spanOf(readings, days, now), limits, drain),
     [readings, days, now, limits, drain],

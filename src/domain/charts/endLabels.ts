@@ -21,10 +21,12 @@ export function endLabelsOf({ line, marks }: Plot, x: Scale, y: Scale): EndLabel
     const heights = line
       .filter((other) => other === point || Math.abs(x(other.at) - middle) <= halfWidth)
       .map(({ value }) => y(value));
-    // Marks lie above the line, and a fault among them must not be covered.
+    const above = Math.min(...heights) - LABEL.above;
     const below = Math.max(...heights) + LABEL.below;
-    const goesBelow = marks !== undefined && below < y.range()[0]!;
-    return { point, x: middle, y: goesBelow ? below : Math.min(...heights) - LABEL.above };
+    const belowIsNearer = below - y(point.value) < y(point.value) - above;
+    // Marks lie above the line, and a fault among them must not be covered.
+    const goesBelow = (marks !== undefined || belowIsNearer) && below < y.range()[0]!;
+    return { point, x: middle, y: goesBelow ? below : above };
   }
   const [last, first] = [labelFor(line.at(-1)!, 1), labelFor(line[0]!, -1)];
   return line.length > 1 && last.x - first.x > 2 * halfWidth ? [last, first] : [last];
