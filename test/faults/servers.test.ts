@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { freshAddress, HeadlessPhone } from '../support/headlessPhone';
@@ -112,6 +114,14 @@ test('a server that is told to stop finishes the sync that it has begun', async 
     )
     .not.toBe(200);
   expect([await finish(), await stopped]).toEqual(['synced', 0]);
+});
+
+test('a connection that never asks anything does not hold up a stop', async () => {
+  const server = await startProcess();
+  await once(connect(Number(new URL(server.url).port), '127.0.0.1'), 'connect');
+  await rawCall(server, 'GET /health');
+  void server.stop('SIGTERM');
+  await expect.poll(() => server.child.exitCode).toBe(0);
 });
 
 test('database connections cut under load lose and double nothing', async () => {

@@ -4,6 +4,7 @@ import { DAY_MS } from '../../../src/domain/common/time';
 import type { Actor } from '../../../src/domain/records/profile';
 import type { ServerContext } from '../context';
 import { rowsOf, type Queryable } from '../database/pool';
+import { SYNC_HEAD, type SyncHead } from '../sync/syncHead';
 
 /** Long enough for a camper's winter. */
 export const SESSION_IDLE_MS = 180 * DAY_MS;
@@ -11,6 +12,8 @@ export const SESSION_IDLE_MS = 180 * DAY_MS;
 export interface Session {
   tokenHash: Buffer;
   actor: Actor;
+  /** Read with the session, so that an idle sync takes one statement. */
+  head: SyncHead;
 }
 
 const hashOf = (token: string): Buffer => createHash('sha256').update(token).digest();
@@ -37,15 +40,16 @@ export async function authenticate(
 ): Promise<Session> {
   const tokenHash = tokenHashIn(authorization);
   if (!tokenHash) throw signedOut();
-  const [found] = await rowsOf<Actor & { expiresAt: number }>(
+  const [found] = await rowsOf<Actor & { expiresAt: number; head: SyncHead }>(
     pool,
-    `select id, email, display_name as "displayName", to_ms(expires_at) as "expiresAt"
+    `select id, email, display_name as "displayName", to_ms(expires_at) as "expiresAt",
+       ${SYNC_HEAD} as head
      from sessions join accounts on id = account_id where token_hash = $1`,
     [tokenHash],
   );
   if (!found || found.expiresAt <= now()) throw signedOut();
 
-  const { expiresAt, ...actor } = found;
+  const { expiresAt, head, ...actor } = found;
   const renewedUntil = now() + SESSION_IDLE_MS;
   // Once a day, so that an idle sync writes nothing.
   if (renewedUntil - expiresAt >= DAY_MS) {
@@ -54,5 +58,5 @@ export async function authenticate(
       renewedUntil,
     ]);
   }
-  return { tokenHash, actor };
+  return { tokenHash, actor, head };
 }
