@@ -6,7 +6,7 @@ export interface OwnerHead {
   losses: number;
 }
 
-/** Where everything that an account sees stands now. An idle sync reads nothing else. */
+/** Where everything that an account sees stands now. It is read with the session, and a poll needs nothing else. */
 export interface SyncHead {
   /** Empty from a recovery until the next sync. */
   epoch: string;

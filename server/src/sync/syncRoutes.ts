@@ -10,18 +10,13 @@ import type { Handlers } from '../http/handlers';
 import { loadArchivedAlerts } from '../vehicles/children/alertTable';
 import { loadVehicles } from '../vehicles/loadVehicles';
 import { downloadChanges } from './downloadChanges';
-import { inSomeEpoch, loadSyncHead } from './epochs';
+import { inSomeEpoch } from './epochs';
 import { quickDownload } from './quickDownload';
 import { NOTHING_UPLOADED, uploadWrites } from './uploadWrites';
 
 export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'olderAlerts'> {
   return {
-    async sync({ actor, body: sent }) {
-      const head = await loadSyncHead(pool, actor).catch(() => ({
-        epoch: '',
-        profileVersion: 0,
-        owners: [],
-      }));
+    async sync({ actor, head, body: sent }) {
       const body = joinWrites(sent);
       const clock = { now: now(), skewMs: clockSkewOf(body.sentAt, now()) };
       const submissions = body.writes.map((write) => checkSubmission(write, clock.now));
