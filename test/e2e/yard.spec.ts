@@ -2,6 +2,7 @@ import { depotFleet } from '../../dev/demo/depotFleet';
 import { seedAccount } from '../../dev/demo/seed';
 import { fakeSensor } from '../fakes/fakeSensorLink';
 import { freshAddress } from '../support/headlessPhone';
+import { freshSerial } from '../support/samples';
 import { expect, test, withFreshSerials } from './support/fixtures';
 
 test('a yard is read offline, can be cancelled, and retries only the rest', async ({
@@ -44,14 +45,14 @@ test('the results count a worn battery as work, and vehicles with no sensor', as
   phone,
   site,
 }) => {
-  const fleet = withFreshSerials(depotFleet(5, 2));
+  const serials = Array.from({ length: 5 }, freshSerial);
   const owner = await site.phone();
-  for (const { name, serial } of fleet) await owner.addVehicle({ name, expectedSerial: serial });
+  for (const expectedSerial of serials) await owner.addVehicle({ expectedSerial });
   await owner.addVehicle({ name: 'Trailer tug' });
   await owner.sync();
   await phone.signIn(owner.email);
   const findings = [{ healthPct: 30 }, { socPct: 35 }];
-  await phone.hear(fleet.map(({ serial }, place) => fakeSensor(serial, findings[place])));
+  await phone.hear(serials.map((serial, place) => fakeSensor(serial, findings[place])));
   await phone.tap('Read all nearby');
   await phone.sees('2 vehicles need work', /^Worn battery, 30.% health/);
   await expect(phone.app).toContainText('5Read0Busy0Out of range1No sensor');

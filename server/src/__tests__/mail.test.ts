@@ -164,7 +164,8 @@ describe('depot watch', () => {
     phone.api('reportRound', { body: { everyMinutes: 60, vehicleIds } });
 
   test('whose rounds stop is mailed once, to the owner and to whoever ran it', async () => {
-    const { manager, driver, ids } = await depot('Van 7');
+    const { manager, driver, ids, finds } = await depot('Van 7');
+    await finds({});
     for (let round = 0; round < 5; round++) {
       await reportRound(driver, ids).then(() => after(HOUR_MS));
     }

@@ -54,33 +54,40 @@ export function DeadlineCard({
   const toggle = useAction(() => (open ? completeDeadlines([entry]) : reopenDeadline(entry)));
   const archived = !vehicle.reminders.includes(deadline);
 
+  const pending = (
+    <PendingChip vehicleId={vehicle.id} about={({ data }) => 'id' in data && data.id === id} />
+  );
+  const buttons = mayChange && (
+    <Inline gap="tight">
+      {!archived && <IconButton icon="edit" label={t.deadlines.editOne(title)} onPress={onEdit} />}
+      <IconButton
+        icon={open ? 'check' : 'undo'}
+        label={open ? t.deadlines.markDone(title) : t.deadlines.reopen(title)}
+        busy={archived && toggle.busy}
+        onPress={toggle.run}
+      />
+    </Inline>
+  );
+  // A fleet's list is long, so there the card does without its line of chips.
   return (
     <Card role="group" aria-label={title} chosen={marked}>
       {acrossFleet && <VehicleLink vehicleId={vehicle.id} tab="deadlines" />}
-      <DeadlineHead deadline={deadline} />
+      <DeadlineHead deadline={deadline}>
+        {acrossFleet && buttons}
+        {acrossFleet && pending}
+      </DeadlineHead>
       {notes !== '' && <Text tone="second">{notes}</Text>}
       <FailureBanner failure={toggle.failure} />
-      <Inline gap="tight">
-        <Inline wrap fill>
-          <Chip tone={STATE_TONES[state]} label={t.deadlines.state[state]} />
-          {repeatOf(deadline) && <Chip icon="repeat" label={repeatText(t, deadline)} />}
-          <PendingChip
-            vehicleId={vehicle.id}
-            about={({ data }) => 'id' in data && data.id === id}
-          />
+      {!acrossFleet && (
+        <Inline gap="tight">
+          <Inline wrap fill>
+            <Chip tone={STATE_TONES[state]} label={t.deadlines.state[state]} />
+            {repeatOf(deadline) && <Chip icon="repeat" label={repeatText(t, deadline)} />}
+            {pending}
+          </Inline>
+          {buttons}
         </Inline>
-        {mayChange && !archived && (
-          <IconButton icon="edit" label={t.deadlines.editOne(title)} onPress={onEdit} />
-        )}
-        {mayChange && (
-          <IconButton
-            icon={open ? 'check' : 'undo'}
-            label={open ? t.deadlines.markDone(title) : t.deadlines.reopen(title)}
-            busy={archived && toggle.busy}
-            onPress={toggle.run}
-          />
-        )}
-      </Inline>
+      )}
     </Card>
   );
 }

@@ -63,6 +63,16 @@ test('a due deadline is told once, whatever happens to its lead time, and again 
   expect([van.titles('shown').length, van.titles('tray').length]).toEqual([2, 1]);
 });
 
+test('what the first release told is not told again after an update', async () => {
+  const [van, deadline] = [await phoneWithVan(), dueNow()];
+  const [vehicleId] = van.phone.replica.state().vehicles.keys();
+  await van.phone.submit({ type: 'reminder.create', vehicleId, data: deadline });
+  const deadlines = { [`${vehicleId}/${deadline.id}/2027-01-08/7`]: Date.UTC(2027, 0, 1, 9) };
+  await van.phone.replica.storage.write([['notified', { episodes: {}, deadlines }]]);
+  await van.relaunch();
+  expect(await van.system.scheduled()).toEqual([]);
+});
+
 test('a done deadline leaves the tray, and Undo does not tell it again', async () => {
   const [van, deadline] = [await phoneWithVan(), dueNow()];
   await van.write('reminder.create', deadline);

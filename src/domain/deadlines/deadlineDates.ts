@@ -18,7 +18,8 @@ export function deadlineStateOn(today: string, deadline: Deadline): DeadlineStat
 export function soonestFirst(a: Deadline, b: Deadline): number {
   if (a.doneAt !== b.doneAt) return (b.doneAt ?? Infinity) - (a.doneAt ?? Infinity);
   const [first, second] = [a.dueDate + a.title, b.dueDate + b.title];
-  return Number(first > second) - Number(first < second);
+  const order = Number(first > second) - Number(first < second);
+  return a.doneAt === null ? order : -order;
 }
 
 /** A deadline is announced once under this key. Moving its due date makes it news again. */

@@ -5,7 +5,8 @@ import { FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card, CardHead } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Row } from '../../components/ui/Row';
+import { Icon } from '../../components/ui/Icon';
+import { Inline } from '../../components/ui/Layout';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { isListenedFor } from '../../domain/yard/yardVehicles';
@@ -41,7 +42,10 @@ export function DepotWatchScreen({ navigation }: RouteProps<'DepotWatch'>): Reac
               <CardHead icon="moon" iconTone="middling" title={t.pitch} />
               <Text tone="second">{t.how}</Text>
               {(['plug', 'phone', 'mail'] as const).map((need) => (
-                <Row key={need} icon={need} label={t.needs[need]} />
+                <Inline key={need}>
+                  <Icon name={need} tone="good" />
+                  <Text>{t.needs[need]}</Text>
+                </Inline>
               ))}
             </Card>
             <LabelledSegments

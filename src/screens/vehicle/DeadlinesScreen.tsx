@@ -2,10 +2,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { DeadlineList } from '../../components/deadlines/DeadlineList';
 import { AddDeadlineSheet } from '../../components/deadlines/DeadlineSheets';
 import { LeftOutBanner } from '../../components/sharing/LeftOutBanner';
-import { FailureBanner } from '../../components/ui/Banner';
+import { LoadOlder } from '../../components/sync/LoadOlder';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Stack } from '../../components/ui/Layout';
 import { VehicleFrame } from '../../components/vehicle/VehicleFrame';
 import { doneAmong, RECENT_DONE } from '../../domain/deadlines/archiveDeadlines';
 import type { Deadline } from '../../domain/records/deadline';
@@ -63,19 +62,7 @@ export function DeadlinesScreen({ vehicleId, notifiedId }: DeadlinesScreenProps)
             <EmptyState icon="calendar" title={t.deadlines.empty} hint={t.deadlines.emptyHint} />
           ) : null
         }
-        afterDone={
-          mayHaveOlder ? (
-            <Stack>
-              <FailureBanner failure={loadOlder.failure} />
-              <Button
-                kind="quiet"
-                label={t.deadlines.older}
-                busy={loadOlder.busy}
-                onPress={loadOlder.run}
-              />
-            </Stack>
-          ) : null
-        }
+        afterDone={mayHaveOlder ? <LoadOlder label={t.deadlines.older} action={loadOlder} /> : null}
       />
       <AddDeadlineSheet vehicleIds={[vehicleId]} {...sheet} />
     </VehicleFrame>

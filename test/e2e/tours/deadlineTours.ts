@@ -9,7 +9,7 @@ export const deadlineTours: Record<string, Tour> = {
     await phone.setSystem({ permission: 'granted' });
     await signInToDemo(phone, site);
     await phone.openTab(t.deadlines.tab);
-    await stop('fleet-deadlines', t.deadlines.state.overdue);
+    await stop('fleet-deadlines', t.deadlines.group.overdue);
     await phone.tap(t.deadlines.select);
     await phone.role('checkbox').first().click();
     await stop('fleet-deadlines-selected', t.deadlines.markManyDone);

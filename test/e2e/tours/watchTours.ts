@@ -21,7 +21,7 @@ export const watchTours: Record<string, Tour> = {
 
     // A charging fault holds the round at its sensor.
     await phone.hear([
-      fakeSensor(fleet[0]!.serial, { voltageMv: 12_100, alternator: 2 }),
+      fakeSensor(fleet[0]!.serial, { voltageMv: 12_100, alternator: 2 }, { rssiDbm: -30 }),
       ...sensors.slice(1),
     ]);
     await phone.tap(t.yard.title);
