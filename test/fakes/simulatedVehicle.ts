@@ -102,6 +102,8 @@ function sourceMv(vehicle: SimulatedVehicle): number {
   const { runSeconds, tempC, socPct, loads } = vehicle;
   if (!vehicle.running) return vehicle.charger ? (socPct < 99 ? 13_500 + 9 * socPct : 13_600) : 0;
 
+  if (vehicle.alternator === 'erratic') return runSeconds % 20 < 10 ? 16_200 : 12_400;
+
   const regulatedMv = (tempC <= 5 ? 14_700 - 25 * tempC : 14_400 - 10 * tempC) - (loads ? 300 : 0);
   const targetMv = {
     sound: regulatedMv,
@@ -109,7 +111,6 @@ function sourceMv(vehicle: SimulatedVehicle): number {
     weak: 12_850,
     dead: 0,
     overcharging: regulatedMv + 1400,
-    erratic: runSeconds % 20 < 10 ? 16_200 : 12_400,
   }[vehicle.alternator];
   // A regulator takes up its load over the first seconds.
   return Math.min(targetMv, 12_000 + 900 * runSeconds);

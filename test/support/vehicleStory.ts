@@ -74,6 +74,16 @@ export class VehicleStory {
     });
   }
 
+  /** A running engine, as a sensor that reports it shows one. */
+  drive(at: number, values: Partial<Reading> = {}): this {
+    const reading = sampleReading(STORY_START + at, {
+      voltageMv: 14_200,
+      alternator: 'ok',
+      ...values,
+    });
+    return this.write(at, 'readings.latest', { ...reading, signs: ['engineByte'] });
+  }
+
   acknowledge(at: number, type: AlertType, seenAt = at): this {
     return this.write(at, 'alert.acknowledge', { type, seenAt: STORY_START + seenAt });
   }

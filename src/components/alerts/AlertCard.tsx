@@ -28,15 +28,9 @@ interface AlertCardProps {
   alert: Alert;
   /** For a list across the fleet. */
   showVehicle?: boolean;
-  vehicleName?: string;
 }
 
-export function AlertCard({
-  vehicleId,
-  alert,
-  vehicleName,
-  showVehicle = vehicleName !== undefined,
-}: AlertCardProps): ReactElement {
+export function AlertCard({ vehicleId, alert, showVehicle }: AlertCardProps): ReactElement {
   const t = useWording();
   const swipeable = useRef<SwipeableMethods>(null);
   const [unfolded, setUnfolded] = useState(false);

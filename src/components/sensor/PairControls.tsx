@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { SENSOR_KINDS, type NearbySensor, type SensorKind } from '../../domain/records/sensor';
+import { SENSOR_KINDS, type NearbySensor } from '../../domain/records/sensor';
 import { useAction } from '../../hooks/useAction';
 import { useSheet } from '../../hooks/useSheet';
+import { useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { account, failureOf } from '../../store/clientStore';
 import { showToast, toastIfFails } from '../../store/toastStore';
 import { LabelledSegments } from '../form/Labelled';
 import { SubmitFooter } from '../form/SubmitFooter';
+import { SaleBanner } from '../sharing/SaleBanner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { useSensorHolders } from './SensorChoices';
 
@@ -19,7 +21,7 @@ interface PairControlsProps {
 export function PairControls({ vehicleId, sensor, onPaired }: PairControlsProps): ReactElement {
   const t = useWording();
   const holder = useSensorHolders().get(sensor.serial);
-  const [kind, setKind] = useState<SensorKind>('kit');
+  const [kind, setKind] = useState(useVehicle(vehicleId, ({ sensor }) => sensor?.kind ?? 'kit'));
   const [sheet, askToMove] = useSheet();
 
   async function pair(move: boolean): Promise<void> {
@@ -38,13 +40,17 @@ export function PairControls({ vehicleId, sensor, onPaired }: PairControlsProps)
 
   return (
     <>
-      <LabelledSegments
-        label={t.sensor.kindLabel}
-        options={SENSOR_KINDS}
-        textOf={(option) => t.sensor.kind[option]}
-        value={kind}
-        onChange={setKind}
-      />
+      {pairOrAsk.failure === 'sensorTaken' ? (
+        <SaleBanner />
+      ) : (
+        <LabelledSegments
+          label={t.sensor.kindLabel}
+          options={SENSOR_KINDS}
+          textOf={(option) => t.sensor.kind[option]}
+          value={kind}
+          onChange={setKind}
+        />
+      )}
       <SubmitFooter label={t.sensor.confirm} action={pairOrAsk} />
       <ConfirmSheet
         {...sheet}

@@ -4,6 +4,7 @@ import { needsNewChip } from '../../domain/verdict/vitals';
 import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { account, useLiveStore } from '../../store/clientStore';
+import { SaleBanner } from '../sharing/SaleBanner';
 import { Banner, FailureBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
@@ -55,5 +56,11 @@ export function LiveProblems(): ReactElement {
   const t = useWording();
   const failure = useLiveStore((live) => live.failure);
   const unreadable = useLiveStore(({ phase }) => phase === 'unreadable');
-  return unreadable ? <Banner title={t.battery.unreadable} /> : <FailureBanner failure={failure} />;
+  if (unreadable) return <Banner title={t.battery.unreadable} />;
+  return (
+    <>
+      <FailureBanner failure={failure} />
+      {failure === 'sensorTaken' && <SaleBanner />}
+    </>
+  );
 }

@@ -1,6 +1,6 @@
 import { isOpenAlert, type Alert } from '../records/alert';
 
-export const RECENT_ALERTS = 10;
+export const RECENT_ALERTS = 4;
 export const ALERT_PAGE_SIZE = 50;
 
 /**

@@ -18,6 +18,8 @@ export function activityOf({ activity, latest, lastAlternator }: BatterySummary)
       since: latest?.takenAt ?? 0,
       fromPct: latest?.socPct ?? 0,
       engineAt: lastAlternator?.at ?? 0,
+      fadingSince: lastAlternator?.at ?? 0,
+      peakMv: latest?.voltageMv ?? 0,
       restsHigh: false,
     }
   );
@@ -50,10 +52,12 @@ export function nextActivity(
 
   if (engineRuns || cranks) {
     next.state = engineRuns ? 'running' : 'starting';
-    next.engineAt = at;
+    next.engineAt = next.fadingSince = at;
   } else if (activity.state !== 'starting' || at - activity.since >= START_WITHIN_MS) {
-    // A drive that nobody saw may have ended only minutes ago.
-    if (reading.crankMinMv !== null) next.engineAt = Math.max(next.engineAt, at - FIRST_FADE_MS);
+    // A charger leaves surface charge too, and a drive that nobody saw may have just ended.
+    if (reading.crankMinMv !== null || wasUnplugged(activity, reading, scene)) {
+      next.fadingSince = Math.max(next.fadingSince, at - FIRST_FADE_MS);
+    }
     next.restsHigh = restsHigh(next, reading, scene.limits);
     next.state = stateWithEngineOff(next, reading, scene);
   }
@@ -63,23 +67,45 @@ export function nextActivity(
     next.since = at;
     next.fromPct = socPct;
   }
+  const goesOn = next.since < at && at - (scene.previous?.takenAt ?? 0) < SURFACE_CHARGE_MS;
+  next.peakMv = Math.max(reading.voltageMv, goesOn ? activity.peakMv : 0);
   return next;
 }
 
 function stateWithEngineOff(
   activity: Activity,
-  { takenAt, voltageMv, crankMinMv }: Reading,
-  { previous, limits, engineKnown }: ActivityScene,
+  reading: Reading,
+  scene: ActivityScene,
 ): ActivityState {
+  const { takenAt, voltageMv } = reading;
+  const { previous, limits, engineKnown } = scene;
   const restingMv = activity.restsHigh ? limits.restingMaxMv : limits.runningMv;
   if (!engineKnown || voltageMv <= restingMv) return 'parked';
 
   const fadeMs = voltageMv > limits.restingMaxMv ? FIRST_FADE_MS : SURFACE_CHARGE_MS;
-  if (takenAt - activity.engineAt >= fadeMs) return 'onCharger';
-  if (crankMinMv !== null || activity.state === 'running') return 'parked';
+  if (takenAt - activity.fadingSince >= fadeMs) return 'onCharger';
+  if (
+    reading.crankMinMv !== null ||
+    activity.state === 'running' ||
+    wasUnplugged(activity, reading, scene)
+  )
+    return 'parked';
   // Surface charge only ever falls.
   const rose = previous !== null && voltageMv - previous.voltageMv >= 2 * limits.stepMv;
   return rose || activity.state === 'onCharger' ? 'onCharger' : 'parked';
+}
+
+function wasUnplugged(
+  { state, peakMv }: Activity,
+  { takenAt, voltageMv }: Reading,
+  { previous, limits }: ActivityScene,
+): boolean {
+  const justNow = previous !== null && takenAt - previous.takenAt < SURFACE_CHARGE_MS;
+  return (
+    state === 'onCharger' &&
+    justNow &&
+    voltageMv <= Math.min(limits.restingMaxMv, peakMv - 2 * limits.stepMv)
+  );
 }
 
 /** No charger lets the charge fall, and no half-full lithium battery rests well under 13 V. */

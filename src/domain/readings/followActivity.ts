@@ -39,7 +39,7 @@ export function followActivity(
     const previousAt = previous?.takenAt ?? -1;
     const before = activityOf(battery);
     // What came before a late reading is not known, so it is judged as the first after a long rest.
-    const from = at > previousAt ? before : { ...before, state: 'parked' as const, engineAt: 0 };
+    const from = at > previousAt ? before : { ...before, state: 'parked' as const, fadingSince: 0 };
     const after = nextActivity(from, reading, { previous, limits, engineKnown });
 
     if (status !== 'unknown' && at >= (battery.lastAlternator?.at ?? 0)) {

@@ -47,7 +47,7 @@ export function answerEngineOff(stored: Vehicle, at: number): Vehicle {
   if (!battery.latest || battery.engineKnown?.from === 'sensor') return vehicle;
 
   const latest: Reading = { ...battery.latest, alternator: 'unknown' };
-  const activity = nextActivity({ ...activityOf(battery), engineAt: 0 }, latest, {
+  const activity = nextActivity({ ...activityOf(battery), engineAt: 0, fadingSince: 0 }, latest, {
     previous: null,
     limits: limitsOf(vehicle),
     engineKnown: true,

@@ -19,8 +19,12 @@ const activitySchema = z.object({
   since: z.number(),
   /** The charge at `since`. */
   fromPct: z.number(),
-  /** The last sign of the engine, from which surface charge fades. */
+  /** The highest voltage of this state's recent readings. */
+  peakMv: z.number(),
+  /** The last sign of the engine. */
   engineAt: z.number(),
+  /** When the last drive or charge ended, which leaves surface charge. */
+  fadingSince: z.number(),
   /** The battery was seen to drain above 13 V, as a lithium one does. */
   restsHigh: z.boolean(),
 });

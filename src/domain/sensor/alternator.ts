@@ -44,8 +44,8 @@ export function holdStatus(
     lastAt: at,
   };
   if (!held) return { status: shown, shown, spell };
-  // One fault turns into the other for a moment when the engine stops.
-  const isGlitch = isAlternatorFault(held.status) && at - spell.sideSince < GLITCH_MS;
+  // An overcharge turns into a low voltage for a moment when the engine stops.
+  const isGlitch = held.status === 'over' && at - spell.sideSince < GLITCH_MS;
   const counts = at - spell.since >= FAULT_HOLD_MS && !isGlitch;
   return { status: counts ? shown : held.status, shown, spell };
 }

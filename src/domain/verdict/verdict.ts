@@ -16,8 +16,6 @@ import { knownSerialOf, type Vehicle } from '../records/vehicle';
 import { limitsOf } from '../records/voltageLimits';
 import { isStale, needsReplacing } from './vitals';
 
-export { isStale, READING_STALE_MS } from './vitals';
-
 /** How long before the forecast's earliest date people are told to recharge. */
 export const RECHARGE_LEAD_MS = 3 * DAY_MS;
 export const WELL_CHARGED_PCT = 75;

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { AlertCard } from '../../components/alerts/AlertCard';
-import { AlertNoteSheet } from '../../components/alerts/AlertNoteSheet';
 import { SyncedList } from '../../components/sync/SyncedList';
 import { FailureBanner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
@@ -67,7 +66,6 @@ export function AlertsScreen({ vehicleId }: { vehicleId: string }): ReactElement
           ) : null
         }
       />
-      <AlertNoteSheet />
     </VehicleFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { STORY_OWNER, STORY_START, VehicleStory } from '../../../../test/support/vehicleStory';
 import { DAY_MS, HOUR_MS } from '../../common/time';
-import { archiveAlerts } from '../archiveAlerts';
+import { archiveAlerts, RECENT_ALERTS } from '../archiveAlerts';
 
 /** One step an hour: a charge, or an acknowledgement. */
 function charges(...steps: (number | 'ack')[]) {
@@ -150,6 +150,9 @@ test('old alerts are archived, but never one that is open or still keeps a fault
     story.read(day * DAY_MS, { socPct: 40, healthPct: 30 }).acknowledge(day * DAY_MS, 'lowCharge');
   }
   const { current, archived } = archiveAlerts(story.vehicle.alerts);
-  expect(archived).toHaveLength(5);
-  expect(current.slice(10).map(({ type }) => type)).toEqual(['alternatorOver', 'weakBattery']);
+  expect(archived).toHaveLength(15 - RECENT_ALERTS);
+  expect(current.slice(RECENT_ALERTS).map(({ type }) => type)).toEqual([
+    'alternatorOver',
+    'weakBattery',
+  ]);
 });

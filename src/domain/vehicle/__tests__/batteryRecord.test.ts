@@ -1,0 +1,39 @@
+import { expect, test } from 'vitest';
+import { STORY_START, VehicleStory } from '../../../../test/support/vehicleStory';
+import { DAY_MS, HOUR_MS } from '../../common/time';
+
+const warrantyTitle = 'Warranty';
+const dueDates = ({ vehicle }: VehicleStory) => vehicle.reminders.map(({ dueDate }) => dueDate);
+
+test('a warranty adds one deadline, which follows it and leaves with its battery', () => {
+  const story = new VehicleStory().write(0, 'battery.edit', {
+    warrantyUntil: '2028-05-01',
+    warrantyTitle,
+  });
+  expect(
+    dueDates(story.write(1, 'battery.edit', { warrantyUntil: '2029-05-01', warrantyTitle })),
+  ).toEqual(['2029-05-01']);
+  story
+    .write(DAY_MS, 'battery.replace', {})
+    .write(2, 'battery.edit', { model: 'The old one', warrantyTitle });
+  expect([dueDates(story), story.vehicle.battery.record?.model]).toEqual([[], '']);
+});
+
+test('a warranty that has ended adds none', () => {
+  expect(
+    dueDates(
+      new VehicleStory().write(0, 'battery.edit', { warrantyUntil: '2026-05-01', warrantyTitle }),
+    ),
+  ).toEqual([]);
+});
+
+test.each([
+  ['an hour later', HOUR_MS, undefined, 1],
+  ['weeks later, not having heard of the first', 20 * DAY_MS, 0, 1],
+  ['days later, knowing of the first', 3 * DAY_MS, STORY_START, 2],
+])('a replacement recorded again %s', (_, at, follows, count) => {
+  const story = new VehicleStory()
+    .write(0, 'battery.replace', { follows: 0 })
+    .write(at, 'battery.replace', { follows });
+  expect(story.vehicle.battery.replacedAt).toHaveLength(count);
+});
