@@ -53,7 +53,7 @@ export const MIXED_FLEET: DemoVehicle[] = [
     },
     serial: 'CL-1A2B3C02',
     doings: [[0, 'battery.park', { until: inDays(28), lookInDays: null }]],
-    story: { ...daily, healthPct: 76, drainPctPerDay: 1.3, drivenEveryDays: 6, parkedDays: 20 },
+    story: { ...daily, healthPct: 76, drainPctPerDay: 1.3, drivenEveryDays: 6, parkedDays: 26 },
     deadlines: [{ title: 'Gas system test', inDays: 96, repeat: 'none' }],
   },
   {

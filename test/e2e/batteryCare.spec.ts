@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../src/domain/common/time';
 import { SOUND_CHECK } from '../fakes/simulatedVehicle';
 import { freshSerial, sampleReading } from '../support/samples';
-import { BrowserPhone } from './support/browserPhone';
+import type { BrowserPhone } from './support/browserPhone';
 import {
   daysAgo,
   expect,

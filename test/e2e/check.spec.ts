@@ -1,6 +1,5 @@
-import type { Check } from '../../src/domain/records/batteryCare';
 import type { Frame } from '../../src/domain/sensor/frame';
-import { BrowserPhone } from './support/browserPhone';
+import type { BrowserPhone } from './support/browserPhone';
 import { expect, openPairedVehicle, test, type TestSite } from './support/fixtures';
 
 /** Opens the check. `show` makes the sensor send these values, and lets that many seconds pass. */

@@ -14,7 +14,7 @@ export interface TraceGeometry {
   bandBottom: number;
 }
 
-/** Live readings, at least one, from the left edge on. Once they fill `spanMs` the line scrolls. */
+/** Live readings, at least one, from the left edge on. Past `spanMs` the line scrolls. */
 export function traceGeometry(
   trace: readonly JudgedReading[],
   band: VoltageBand,
@@ -32,7 +32,8 @@ export function traceGeometry(
     ...points.map(({ millivolts }) => millivolts),
     ...USUAL_RANGE.map((share) => share * band.maxMv),
   ];
-  const x = scaleLinear([points[0]!.at, points[0]!.at + spanMs], [INSET, width - INSET]);
+  const from = shown[0]!.takenAt;
+  const x = scaleLinear([from, Math.max(last.takenAt, from + spanMs / 4)], [INSET, width - INSET]);
   const y = scaleLinear([Math.min(...levels), Math.max(...levels)], [height - INSET, INSET]);
 
   return {

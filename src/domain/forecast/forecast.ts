@@ -13,6 +13,8 @@ const USUAL_DRAIN_MA = 30;
 const WIDEST_RANGE = 4.5;
 /** The last reading is itself a little off. */
 const READING_DOUBT_PCT = 1;
+/** What top-ups that are too small to see may add in a day. */
+const UNSEEN_TOP_UPS_PCT = 0.17;
 
 export interface DateRange {
   earliest: number;
@@ -36,9 +38,13 @@ export interface DrainForecast extends DrainCourse {
 export function forecastOf({ battery }: Pick<Vehicle, 'battery'>): DrainForecast | null {
   const from = currentReading(battery);
   const rate = drainRateOf(battery.drain);
-  return from && rate && rate.high <= WIDEST_RANGE * rate.low
-    ? forecastAlong({ from, rate })
-    : null;
+  if (!from || !rate || rate.high > WIDEST_RANGE * rate.low) return null;
+  return forecastAlong({ from, rate: widened(rate) });
+}
+
+/** The fit takes the drain for steady, and cannot see small top-ups, which make it look slower. */
+function widened({ likely, low, high }: DrainRate): DrainRate {
+  return { likely, low: 0.97 * low, high: 1.02 * high + UNSEEN_TOP_UPS_PCT };
 }
 
 export function forecastAlong({ from, rate }: DrainCourse): DrainForecast {

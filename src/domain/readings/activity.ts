@@ -84,12 +84,8 @@ function stateWithEngineOff(
 
   const fadeMs = voltageMv > limits.restingMaxMv ? FIRST_FADE_MS : SURFACE_CHARGE_MS;
   if (takenAt - activity.fadingSince >= fadeMs) return 'onCharger';
-  if (
-    reading.crankMinMv !== null ||
-    activity.state === 'running' ||
-    wasUnplugged(activity, reading, scene)
-  )
-    return 'parked';
+  const wasDriven = reading.crankMinMv !== null || activity.state === 'running';
+  if (wasDriven || wasUnplugged(activity, reading, scene)) return 'parked';
   // Surface charge only ever falls.
   const rose = previous !== null && voltageMv - previous.voltageMv >= 2 * limits.stepMv;
   return rose || activity.state === 'onCharger' ? 'onCharger' : 'parked';

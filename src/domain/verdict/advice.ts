@@ -3,7 +3,7 @@ import { DAY_MS } from '../common/time';
 import { forecastOf, parkedDrawOf } from '../forecast/forecast';
 import { parkingPlanAt } from '../forecast/parked';
 import type { Vehicle } from '../records/vehicle';
-import { stateAt } from './presentState';
+import { chargeProgressOf, stateAt } from './presentState';
 import { findingsOf, type Finding } from './verdict';
 import { needsNewChip } from './vitals';
 
@@ -73,7 +73,7 @@ function chargeAdvice(vehicle: Vehicle, has: Has, now: number): Advice | null {
   const drivingCharges = !has('alternatorLow', 'alternatorOver', 'noCharging');
 
   if (has('chargerOff')) return 'checkCharger';
-  if (state === 'onCharger') return short ? 'keepCharging' : null;
+  if (state === 'onCharger') return chargeProgressOf(vehicle)?.full ? null : 'keepCharging';
   if (plan?.lookInDays) return short ? 'checkCharger' : null;
   if (short && state === 'running' && drivingCharges) return 'keepDriving';
   if (urgent) return 'chargeNow';
