@@ -45,7 +45,8 @@ export function outlookText(
   }
   if (allWell && stateAt(vehicle, now) === 'onCharger') return wording.battery.state.onCharger;
 
-  const topic = finding === 'healthy' && forecastOf(vehicle) ? 'draining' : finding;
+  const looksAhead = (finding === 'healthy' || finding === 'partlyCharged') && forecastOf(vehicle);
+  const topic = looksAhead ? 'draining' : finding;
   const told = findingsOf(vehicle, now).includes('stale') ? [topic, 'stale' as const] : [topic];
   const text = findingsText(wording, [...new Set(told)], vehicle, now);
   return parkedDrawOf(vehicle)?.high ? `${text} ${wording.forecast.highDrain}.` : text;

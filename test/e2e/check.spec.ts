@@ -13,7 +13,7 @@ async function openCheck(phone: BrowserPhone, site: TestSite, first: Partial<Fra
   await phone.tap('Begin the check');
 
   async function hold(order: string, values: Partial<Frame>, seconds = 0) {
-    await phone.sees(order);
+    await phone.role('heading', order).waitFor();
     await phone.hearOne(paired.serial, values);
     for (let passed = 0; passed < seconds; passed += 4) await phone.page.clock.fastForward(4000);
   }
@@ -59,7 +59,8 @@ test('Guided check: a running 24 V truck and a lost link end in weak charging un
   await phone.sees('Sensor out of range');
   await phone.hearOne(serial, idling);
   await phone.tap('Connect again');
-  await hold('28.20 V', { voltageMv: 25_100, alternator: 2 }, 45);
+  await phone.sees('28.20 V');
+  await hold('Turn on the lights and blower', { voltageMv: 25_100, alternator: 2 }, 45);
   await phone.sees(
     'The charging gives way under load',
     /^Too low · healthy 26\.4–29\.6.V/,

@@ -42,7 +42,7 @@ test('pairing explains a denied permission, an empty scan and a sensor that is t
 
   await phone.tap('Unpair sensor');
   await phone.tap('Unpair sensor');
-  await phone.sees('This vehicle has no sensor yet.');
+  await phone.sees('Pair sensor');
 });
 
 test("a lone sensor is chosen and read at once, without its last owner's last start", async ({

@@ -60,5 +60,4 @@ test('the workbench plays scenes, and sends typed values exactly', async ({ phon
   await workbench.getByLabel('Millivolts').fill('14230');
   await phone.page.keyboard.press('Enter');
   await phone.sees('14.23 V', 'Engine running', 'Ready');
-  if (process.env.SCREENSHOTS) await phone.page.screenshot({ path: '/tmp/bwb.png' });
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { monthsLeftOf } from '../../domain/records/reading';
 import { stateAt } from '../../domain/verdict/presentState';
 import { alternatorResultOf, isCheckDue, isNearItsEnd } from '../../domain/verdict/vitals';
@@ -79,8 +79,10 @@ function AlternatorCard({ vehicleId }: { vehicleId: string }): ReactElement {
     };
   });
 
-  const card = (
-    <VitalCard icon="bolt" label={t.battery.alternator}>
+  const check = (): void => navigation.navigate('Check', { vehicleId });
+
+  return (
+    <VitalCard icon="bolt" label={t.battery.alternator} onPress={readable ? check : undefined}>
       <Text variant="figure" tone={old ? 'third' : ALTERNATOR_TONES[status]}>
         {t.battery.status[status]}
       </Text>
@@ -97,25 +99,18 @@ function AlternatorCard({ vehicleId }: { vehicleId: string }): ReactElement {
       )}
     </VitalCard>
   );
-  if (!readable) return card;
-  return (
-    <Touchable style={styles.grows} onPress={() => navigation.navigate('Check', { vehicleId })}>
-      {card}
-    </Touchable>
-  );
 }
 
-function VitalCard({
-  icon,
-  label,
-  children,
-}: {
+interface VitalCardProps {
   icon: IconName;
   label: string;
+  onPress?: () => void;
   children: ReactNode;
-}): ReactElement {
-  return (
-    <Card role="group" aria-label={label} style={[styles.grows, styles.card]}>
+}
+
+function VitalCard({ icon, label, onPress, children }: VitalCardProps): ReactElement {
+  const card = (
+    <Card style={[styles.grows, styles.card]}>
       <Inline style={styles.label}>
         <Icon name={icon} size={14} />
         <Text variant="label" tone="second">
@@ -124,6 +119,17 @@ function VitalCard({
       </Inline>
       {children}
     </Card>
+  );
+  return (
+    <View role="group" aria-label={label} style={styles.grows}>
+      {onPress ? (
+        <Touchable style={styles.grows} onPress={onPress}>
+          {card}
+        </Touchable>
+      ) : (
+        card
+      )}
+    </View>
   );
 }
 

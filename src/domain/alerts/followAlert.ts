@@ -1,7 +1,7 @@
 import { isAlternatorAlert, isOpenAlert, type Alert, type AlertType } from '../records/alert';
-import { hasSign, type JudgedReading, type Reading } from '../records/reading';
+import { hasSign, type JudgedReading } from '../records/reading';
 import type { Vehicle } from '../records/vehicle';
-import { chargingBand, limitsOf, type VoltageLimits } from '../records/voltageLimits';
+import { chargingBand, limitsOf } from '../records/voltageLimits';
 import { ALERT_RULES } from './alertRules';
 import { noteFault, noteRecovery, type AlertTrail } from './alertTrail';
 
@@ -29,7 +29,7 @@ export function followAlert(
   for (const reading of readings) {
     const at = reading.takenAt;
     if (rule.showsFault(reading)) {
-      const basis = isAlternatorAlert(trail) ? basisOf(vehicle, reading, trail.limits) : null;
+      const basis = isAlternatorAlert(trail) ? basisAt(vehicle, at) : null;
       noteFault(trail, { at, value: rule.measure(reading), basis });
     } else if (rule.showsRecovery(reading)) {
       trail.clearedAt = Math.max(trail.clearedAt, at);
@@ -41,14 +41,8 @@ export function followAlert(
   return trail;
 }
 
-/** Under 13 V nothing but the sensor's byte can have shown the engine. */
-function basisOf(
-  { battery: { engineKnown } }: Vehicle,
-  { takenAt, voltageMv }: Reading,
-  limits: VoltageLimits,
-): Alert['basis'] {
-  const reported = engineKnown?.from === 'sensor' && takenAt >= engineKnown.at;
-  return reported || voltageMv <= limits.runningMv ? 'engine' : 'voltage';
+function basisAt({ battery: { engineKnown } }: Vehicle, at: number): Alert['basis'] {
+  return engineKnown?.from === 'sensor' && at >= engineKnown.at ? 'engine' : 'voltage';
 }
 
 /** A charger's overcharge ends with the voltage, so it must never take over the alternator's. */

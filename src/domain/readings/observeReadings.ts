@@ -63,7 +63,10 @@ export function withoutSigns(reading: JudgedReading): Reading {
 
 function learnFrom(vehicle: Vehicle, reading: JudgedReading): Vehicle {
   const settled = settleSystem(vehicle, reading);
-  return hasSign(reading, 'engineByte')
+  // The app of release 1.0 sends no signs, but only the byte shows an engine under 13 V.
+  const impliesByte =
+    reading.alternator === 'low' && reading.voltageMv <= limitsOf(settled).runningMv;
+  return hasSign(reading, 'engineByte') || impliesByte
     ? learnEngine(settled, { from: 'sensor', at: reading.takenAt })
     : settled;
 }

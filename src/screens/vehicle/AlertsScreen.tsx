@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { AlertCard } from '../../components/alerts/AlertCard';
+import { LoadOlder } from '../../components/sync/LoadOlder';
 import { SyncedList } from '../../components/sync/SyncedList';
-import { FailureBanner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Stack } from '../../components/ui/Layout';
 import { Segments } from '../../components/ui/Segments';
 import { VehicleFrame } from '../../components/vehicle/VehicleFrame';
 import { RECENT_ALERTS } from '../../domain/alerts/archiveAlerts';
@@ -53,17 +51,7 @@ export function AlertsScreen({ vehicleId }: { vehicleId: string }): ReactElement
           />
         }
         ListFooterComponent={
-          mayHaveOlder ? (
-            <Stack>
-              <FailureBanner failure={loadOlder.failure} />
-              <Button
-                kind="quiet"
-                label={t.alerts.older}
-                busy={loadOlder.busy}
-                onPress={loadOlder.run}
-              />
-            </Stack>
-          ) : null
+          mayHaveOlder ? <LoadOlder label={t.alerts.older} action={loadOlder} /> : null
         }
       />
     </VehicleFrame>
