@@ -102,7 +102,7 @@ test('the demo fleet shows every verdict, and its alerts and deadlines in one pl
   await expect(phone.role('button', /Alternator/)).toHaveText([/^Family car/]);
 
   await phone.openTab('Deadlines');
-  await expect(phone.role('group').first()).toContainText(/Old pickup.*Oil change.*Overdue/);
+  await expect(phone.role('group').first()).toContainText(/Old pickup.*Oil change.*days late/);
   await phone.openTab('Alerts');
   await phone.tap(/^Delivery van/);
   await expect(phone.role('group')).toHaveText([/^Alternator low/]);

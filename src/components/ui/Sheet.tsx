@@ -7,13 +7,11 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { stylesFromPalette } from '../../hooks/usePalette';
-import { COLUMN, MOTION_MS, RADII, SPACE } from '../../lib/theme';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { MOTION_MS, SPACE } from '../../lib/theme';
 import { Columns, Stack } from './Layout';
-import { shieldTap, TapShield } from './TapShield';
+import { SlidingPanel } from './SlidingPanel';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 
 export interface SheetControl {
@@ -73,49 +71,6 @@ export function Sheet({
   );
 }
 
-function SlidingPanel({
-  open,
-  onClose,
-  children,
-}: SheetControl & { children: ReactNode }): ReactElement {
-  const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
-  const risen = useSharedValue(0);
-  useEffect(() => {
-    risen.set(
-      withTiming(open ? 1 : 0, { duration: open ? MOTION_MS.sheetIn : MOTION_MS.sheetOut }),
-    );
-  }, [open, risen]);
-  const fade = useAnimatedStyle(() => ({ opacity: risen.get() }));
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateY: `${100 * (1 - risen.get())}%` }],
-  }));
-
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[layout.window, { paddingTop: top + SPACE.margin }]}
-    >
-      <Animated.View
-        aria-hidden
-        style={[styles.scrim, fade]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={(tap) => {
-          shieldTap(tap);
-          onClose();
-        }}
-      />
-      <Animated.View
-        style={[styles.panel, { paddingBottom: bottom }, !open && layout.leaving, slide]}
-        onAccessibilityEscape={onClose}
-      >
-        <View style={styles.handle} />
-        {children}
-      </Animated.View>
-    </KeyboardAvoidingView>
-  );
-}
-
 /** A sheet's scrolling content, with its buttons pinned below. */
 export function SheetBody({
   buttons,
@@ -137,29 +92,7 @@ export function SheetBody({
 }
 
 const layout = StyleSheet.create({
-  window: { flex: 1, justifyContent: 'flex-end', overflow: 'hidden' },
-  leaving: { pointerEvents: 'none' },
   title: { flexShrink: 0, paddingHorizontal: SPACE.margin, paddingBottom: SPACE.gap },
   body: { paddingHorizontal: SPACE.margin, gap: SPACE.gap },
   buttons: { padding: SPACE.margin },
 });
-
-const useStyles = stylesFromPalette((palette) => ({
-  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
-  panel: {
-    ...COLUMN,
-    // It must be able to shrink, or the keyboard covers its buttons.
-    flexShrink: 1,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    backgroundColor: palette.card,
-  },
-  handle: {
-    width: 40,
-    height: 4,
-    marginVertical: SPACE.gap,
-    alignSelf: 'center',
-    borderRadius: 2,
-    backgroundColor: palette.outline,
-  },
-}));
