@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../domain/common/time';
 import { spanOf } from '../../domain/charts/periods';
 import { plotGeometry, timeScale } from '../../domain/charts/plotGeometry';
 import type { MarkKind, Plot } from '../../domain/charts/plots';
@@ -14,9 +15,10 @@ const SIZE = { width: 330, height: 170 };
 const { good, voltage, critical, third, outline } = PALETTES.light;
 const MARK_COLORS: Record<MarkKind, string> = { healthy: good, faulty: critical, charger: third };
 
-/** The last 90 days, as the Statistics screen draws them. */
+/** Up to 90 days, as the Statistics screen draws them. */
 export function chartsSection({ t, vehicle, history, now }: ReportFacts): Html | null {
-  const charts = recentCharts(history, spanOf(history, 90, now), limitsOf(vehicle));
+  const days = ([7, 30] as const).find((some) => now - some * DAY_MS < (history[0]?.takenAt ?? 0));
+ const charts = recentCharts(history, spanOf(history, days ?? 90, now), limitsOf(vehicle));
   if (!charts) return null;
   const sections = [charts.charge, charts.voltage].map((plot) =>
     sectionOf(t.statistics.topic[plot.topic], chartOf(t, plot, charts.span)),
