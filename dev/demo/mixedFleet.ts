@@ -52,8 +52,8 @@ export const MIXED_FLEET: DemoVehicle[] = [
       plate: 'FC 107 RT',
     },
     serial: 'CL-1A2B3C02',
-    doings: [[0, 'battery.park', { until: inDays(28), lookInDays: null }]],
-    story: { ...daily, healthPct: 76, drainPctPerDay: 1.3, drivenEveryDays: 6, parkedDays: 26 },
+    doings: [[0, 'battery.park', { until: inDays(14), lookInDays: null }]],
+    story: { ...daily, healthPct: 76, drainPctPerDay: 1.3, drivenEveryDays: 6, parkedDays: 28 },
     deadlines: [{ title: 'Gas system test', inDays: 96, repeat: 'none' }],
   },
   {

@@ -33,6 +33,7 @@ export interface TimedFrame {
 
 /** Reads a frame file: each line is seconds, a space, and the frame in hex. */
 export function parseFrameFile(text: string): TimedFrame[] {
+  if (text.trim() === '') throw new Error('the file holds no frames');
   return text.split(/\r\n?|\n/).flatMap((line, index) => {
     if (line.trim() === '') return [];
     const [, seconds, hex] = /^(\d+(?:[.,]\d+)?)\s+((?:[0-9a-f]{2})+)$/i.exec(line.trim()) ?? [];

@@ -60,7 +60,7 @@ function ParkForm({ vehicleId, onClose }: ParkProps): ReactElement {
   const choice = schema.safeParse(typed).data;
   const outlook = useVehicle(
     vehicleId,
-    (vehicle) => choice && parkingOutlookOf(vehicle, choice, now),
+    (vehicle) => choice && parkingOutlookOf(vehicle, choice, plan?.from ?? now),
   );
 
   return (

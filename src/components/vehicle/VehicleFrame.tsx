@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { verdictOf } from '../../domain/verdict/verdict';
+import { needsReplacing } from '../../domain/verdict/vitals';
 import { useRight, useVehicle } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
@@ -21,7 +22,12 @@ export function VehicleFrame({ vehicleId, ...screen }: VehicleFrameProps): React
     const kind = `${vehicle.make} ${vehicle.model}`.trim() || t.vehicleType[vehicle.type];
     return {
       title: vehicle.name,
-      subtitle: detailLine([kind, vehicle.year, vehicle.plate]),
+      subtitle: detailLine([
+        kind,
+        vehicle.year,
+        vehicle.plate,
+        needsReplacing(vehicle) && t.battery.replaceSoon,
+      ]),
       haze: VERDICT_TONES[verdictOf(vehicle, now)],
     };
   });

@@ -55,7 +55,7 @@ export function answerEngineOff(stored: Vehicle, at: number): Vehicle {
   return { ...vehicle, battery: { ...battery, latest, activity, noChargingAt: null } };
 }
 
-export function withoutSigns(reading: JudgedReading): Reading {
+function withoutSigns(reading: JudgedReading): Reading {
   if (reading.signs === undefined) return reading;
   const { signs, ...values } = reading;
   return values;

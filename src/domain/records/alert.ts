@@ -18,7 +18,6 @@ const noteSchema = z.object({
   by: z.string().nullable(),
   at: z.number(),
 });
-export type AlertNote = z.infer<typeof noteSchema>;
 
 export const alertSchema = z.object({
   id: z.string(),

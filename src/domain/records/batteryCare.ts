@@ -26,6 +26,7 @@ export type ParkingChoice = z.infer<typeof parkingChoiceSchema>;
 
 export const parkingPlanSchema = parkingChoiceSchema.extend({
   from: z.number(),
+  changedAt: z.number(),
   /** The highest charge since the plan began, or since a charger last took over. */
   peakPct: z.number(),
 });

@@ -1,3 +1,4 @@
+import { parkingPlanAt } from '../forecast/parked';
 import { activityOf } from '../readings/activity';
 import { SAME_VISIT_MS } from '../readings/followActivity';
 import { currentReading } from '../records/battery';
@@ -7,9 +8,10 @@ import type { Vehicle } from '../records/vehicle';
 export function planParking(vehicle: Vehicle, choice: ParkingChoice, at: number): Vehicle {
   const { battery } = vehicle;
   const drivenSince = activityOf(battery).engineAt > at + SAME_VISIT_MS;
-  if (drivenSince || at < (battery.parking?.from ?? 0)) return vehicle;
+  if (drivenSince || at < (battery.parking?.changedAt ?? 0)) return vehicle;
 
-  const parking = { ...choice, from: at, peakPct: currentReading(battery)?.socPct ?? 0 };
+  const from = parkingPlanAt(battery, at)?.from ?? at;
+  const parking = { ...choice, from, changedAt: at, peakPct: currentReading(battery)?.socPct ?? 0 };
   // With a charger on it, a high voltage must not pass for a drive.
   const onCharger = choice.lookInDays !== null && { engineKnown: { from: 'answer' as const, at } };
   return { ...vehicle, battery: { ...onCharger, ...battery, parking } };
@@ -17,7 +19,7 @@ export function planParking(vehicle: Vehicle, choice: ParkingChoice, at: number)
 
 export function endParking(vehicle: Vehicle, at: number): Vehicle {
   const { parking, ...battery } = vehicle.battery;
-  return parking && parking.from <= at ? { ...vehicle, battery } : vehicle;
+  return parking && parking.changedAt <= at ? { ...vehicle, battery } : vehicle;
 }
 
 /** Keeps a guided check, and the one before it to compare with. */

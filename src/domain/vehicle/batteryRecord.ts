@@ -9,12 +9,6 @@ import type { Vehicle } from '../records/vehicle';
 /** Time enough to have the battery tested and make a claim. */
 const WARRANTY_LEAD_DAYS = 30;
 
-export const BLANK_BATTERY_DETAILS: BatteryDetails = {
-  fittedOn: null,
-  model: '',
-  warrantyUntil: null,
-};
-
 /** `warrantyTitle` names the deadline that a warranty adds, in the writer's language. */
 export type BatteryEdit = Partial<BatteryDetails> & { warrantyTitle: string };
 
@@ -26,7 +20,9 @@ export function editBatteryRecord(
   const { battery } = vehicle;
   const fittedAt = batteryFittedAt(battery);
   const before: BatteryRecord = battery.record ?? {
-    ...BLANK_BATTERY_DETAILS,
+    fittedOn: null,
+    model: '',
+    warrantyUntil: null,
     editedAt: {},
     deadlineId: derivedId(vehicle.id, 'warranty', fittedAt),
   };

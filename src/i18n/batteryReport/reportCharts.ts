@@ -1,9 +1,8 @@
-import { DAY_MS } from '../../domain/common/time';
 import { spanOf } from '../../domain/charts/periods';
 import { plotGeometry, timeScale } from '../../domain/charts/plotGeometry';
 import type { MarkKind, Plot } from '../../domain/charts/plots';
 import { recentCharts } from '../../domain/charts/recentCharts';
-import type { TimeSpan } from '../../domain/common/time';
+import { DAY_MS, type TimeSpan } from '../../domain/common/time';
 import { limitsOf } from '../../domain/records/voltageLimits';
 import { PALETTES } from '../../lib/theme';
 import { html, type Html } from '../html';
@@ -18,7 +17,7 @@ const MARK_COLORS: Record<MarkKind, string> = { healthy: good, faulty: critical,
 /** Up to 90 days, as the Statistics screen draws them. */
 export function chartsSection({ t, vehicle, history, now }: ReportFacts): Html | null {
   const days = ([7, 30] as const).find((some) => now - some * DAY_MS < (history[0]?.takenAt ?? 0));
- const charts = recentCharts(history, spanOf(history, days ?? 90, now), limitsOf(vehicle));
+  const charts = recentCharts(history, spanOf(history, days ?? 90, now), limitsOf(vehicle));
   if (!charts) return null;
   const sections = [charts.charge, charts.voltage].map((plot) =>
     sectionOf(t.statistics.topic[plot.topic], chartOf(t, plot, charts.span)),

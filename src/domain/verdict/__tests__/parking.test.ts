@@ -45,6 +45,7 @@ test('a plan rests the "no reading" reminder, and schedules the recharge warning
   const { unread, recharge } = warningDays(story.write(1, 'battery.park', choice(40)));
   expect(unread).toBeGreaterThan(40);
   expect(recharge).toBeCloseTo(34 / 2.2 - 3, 1);
+  expect(warningDays(story.write(9 * DAY_MS, 'battery.park', choice(50))).recharge).toBe(recharge);
 });
 
 test('a drive ends the plan, seen or only heard of, but not the drive that came before it', () => {
