@@ -138,7 +138,9 @@ test('Parked camper: from healthy to the early warning, without a tap on Read no
   expect(warnedOnDay).toBeLessThan(21);
 
   await phone.hear([]);
+  await phone.page.goto('about:blank');
   await jumpTo(parkedAt + 21 * DAY_MS);
+  await phone.page.goto(site.appUrl);
   await expect.poll(() => phone.titlesIn('tray')).toContain('Camper: Recharge soon');
   await phone.setSystem({ tapped: (await phone.system()).tray[0]!.target });
   await phone.sees('Recharge soon', /If it stayed parked, it is at about 54.% by now/);

@@ -31,7 +31,8 @@ export function withdrawAlerts(
   });
   const [fault] = standingFaultsOf({ ...vehicle, alerts });
   const { lastAlternator: last } = vehicle.battery;
-  const stillOk = reason === 'smartAlternator' && last?.status === 'ok' ? last : null;
+  const stillOk =
+    last?.status === 'ok' && (reason === 'smartAlternator' || last.at > at) ? last : null;
   const lastAlternator: BatterySummary['lastAlternator'] =
     fault && fault.basis !== 'charger'
       ? { status: fault.type === 'alternatorLow' ? 'low' : 'over', at: fault.lastSeenAt }
