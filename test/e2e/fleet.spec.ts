@@ -105,6 +105,7 @@ test('the demo fleet shows every verdict, and its alerts and deadlines in one pl
   await expect(phone.role('group').first()).toContainText(/Old pickup.*Oil change.*days late/);
   await phone.openTab('Alerts');
   await phone.tap(/^Delivery van/);
+  await phone.tap('Open vehicle');
   await expect(phone.role('group')).toHaveText([/^Alternator low/]);
 });
 
