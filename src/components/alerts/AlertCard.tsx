@@ -9,6 +9,7 @@ import { useWording } from '../../hooks/useWording';
 import { alertMeaning, alertTitle } from '../../i18n/alertText';
 import { fillOf, RADII, SPACE } from '../../lib/theme';
 import { acknowledgeAlert } from '../../store/batteryActions';
+import { useAccountStore } from '../../store/clientStore';
 import { showToast } from '../../store/toastStore';
 import { FailureBanner } from '../ui/Banner';
 import { IconButton } from '../ui/Button';
@@ -30,7 +31,13 @@ interface AlertCardProps {
   showVehicle?: boolean;
 }
 
-export function AlertCard({ vehicleId, alert, showVehicle }: AlertCardProps): ReactElement {
+/** A fleet's list can lag behind the store, and so still hold a vehicle that has gone. */
+export function AlertCard(props: AlertCardProps): ReactElement | null {
+  const exists = useAccountStore(({ vehicles }) => vehicles.has(props.vehicleId));
+  return exists ? <SwipeableAlert {...props} /> : null;
+}
+
+function SwipeableAlert({ vehicleId, alert, showVehicle }: AlertCardProps): ReactElement {
   const t = useWording();
   const swipeable = useRef<SwipeableMethods>(null);
   const [unfolded, setUnfolded] = useState(false);
