@@ -6,10 +6,10 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AlertNoteSheet } from './src/components/alerts/AlertNoteSheet';
 import { ErrorBoundary, Trouble } from './src/components/ErrorBoundary';
+import { Stack } from './src/components/ui/Layout';
 import { TapShield } from './src/components/ui/TapShield';
 import { Toast } from './src/components/ui/Toast';
 import type { Client } from './src/data/client';
@@ -49,7 +49,7 @@ function App(): ReactElement | null {
 
   if (!ready) return null;
   return (
-    <GestureHandlerRootView role="main">
+    <Stack fill role="main">
       <SafeAreaProvider>
         <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
         <ErrorBoundary>
@@ -65,6 +65,6 @@ function App(): ReactElement | null {
         <Toast />
         <TapShield />
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </Stack>
   );
 }

@@ -16,7 +16,7 @@ import { answerError, answerErrors } from './http/errors';
 import { closeConnectionsOnShutdown } from './http/gracefulClose';
 import { DONE } from './http/handlers';
 import { acceptJsonBodies } from './http/jsonBodies';
-import { loggerOptions } from './http/logging';
+import { loggerOptions, RequestLog } from './http/logging';
 import { describeApi } from './http/openApi';
 import { registerEndpoints } from './http/registerEndpoints';
 import { retireOldApps } from './http/retireOldApps';
@@ -27,6 +27,12 @@ import type { ServerSettings } from './settings';
 import { sharingRoutes } from './sharing/sharingRoutes';
 import { syncRoutes } from './sync/syncRoutes';
 import { watchRoutes } from './watch/watchRoutes';
+
+const COMMON_HEADERS = {
+  'cache-control': 'no-store',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
 
 const REQUEST_MS = 30 * SECOND_MS;
 
@@ -42,6 +48,7 @@ export async function buildApp(
     ...(cert && key
       ? { https: { ...timeouts, cert: readFileSync(cert), key: readFileSync(key) } }
       : { http: timeouts }),
+    logController: new RequestLog(),
     trustProxy: settings.TRUSTED_PROXIES,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: REQUEST_MS,
@@ -55,9 +62,9 @@ export async function buildApp(
   acceptJsonBodies(app);
   answerErrors(app, context);
   closeConnectionsOnShutdown(app);
-  app.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
 
-  await app.register(helmet);
+  app.addHook('onRequest', async (_, reply) => void reply.headers(COMMON_HEADERS));
+
   await app.register(cors, {
     origin: settings.ALLOWED_ORIGINS,
     methods: ['GET', 'POST', 'DELETE'],
@@ -66,7 +73,7 @@ export async function buildApp(
   await app.register(compress, {
     encodings: ['gzip'],
     requestEncodings: ['gzip'],
-    zlibOptions: { level: 3 },
+    zlibOptions: { level: 1 },
   });
   if (settings.MIN_APP_VERSION) retireOldApps(app, settings.MIN_APP_VERSION);
   await describeApi(app, new Date(context.now()).getUTCFullYear());
@@ -83,7 +90,11 @@ export async function buildApp(
     ...historyRoutes(context),
   });
   serveReports(app, context);
-  serveUnsubscribe(app, context);
-  serveDeletionPage(app, context);
+  // Only pages need Helmet's policies, which it builds anew for every request.
+  await app.register(async (pages) => {
+    await pages.register(helmet);
+    serveUnsubscribe(pages, context);
+    serveDeletionPage(pages, context);
+  });
   return app;
 }

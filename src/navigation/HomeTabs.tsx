@@ -40,26 +40,26 @@ export function HomeTabs(): ReactElement {
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen
         name="vehicles"
-        component={FleetScreen}
+        getComponent={() => FleetScreen}
         options={tabOptions(t.fleet.title, 'car')}
       />
       {hasSeveral && (
         <>
           <Tabs.Screen
             name="fleetAlerts"
-            component={FleetAlertsScreen}
+            getComponent={() => FleetAlertsScreen}
             options={tabOptions(t.alerts.tab, 'bell', openAlerts)}
           />
           <Tabs.Screen
             name="fleetDeadlines"
-            component={FleetDeadlinesScreen}
+            getComponent={() => FleetDeadlinesScreen}
             options={tabOptions(t.deadlines.tab, 'calendar')}
           />
         </>
       )}
       <Tabs.Screen
         name="settings"
-        component={SettingsScreen}
+        getComponent={() => SettingsScreen}
         options={tabOptions(t.settings.title, 'settings')}
       />
     </Tabs.Navigator>

@@ -5,7 +5,8 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { VehicleGuard } from '../components/vehicle/VehicleGuard';
 import { usePalette } from '../hooks/usePalette';
 import { EnterCodeScreen } from '../screens/account/EnterCodeScreen';
@@ -44,6 +45,11 @@ function guarded({
   return <VehicleGuard vehicleId={route.params.vehicleId}>{children}</VehicleGuard>;
 }
 
+/** Only alerts are swiped, so signing in does not wait for the gesture and animation libraries. */
+function withGestures({ children }: { children: ReactNode }): ReactElement {
+  return <GestureHandlerRootView>{children}</GestureHandlerRootView>;
+}
+
 export function RootNavigator({ signedIn }: { signedIn: boolean }): ReactElement {
   const onWatch = useWatchStore(({ depot }) => depot !== null);
   return signedIn && onWatch ? <OnWatchScreen /> : <Screens signedIn={signedIn} />;
@@ -70,29 +76,36 @@ function Screens({ signedIn }: { signedIn: boolean }): ReactElement {
       onStateChange={tickClock}
     >
       {/* Swiping back only from the edge leaves the rest to the chart and to alerts. */}
-      <Root.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+      <Root.Navigator
+        layout={signedIn ? withGestures : undefined}
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+      >
         {signedIn ? (
           <>
-            <Root.Screen name="Home" component={HomeTabs} />
-            <Root.Screen name="AddVehicle" component={AddVehicleScreen} />
-            <Root.Screen name="Compatibility" component={CompatibilityScreen} />
-            <Root.Screen name="Import" component={ImportScreen} />
-            <Root.Screen name="Yard" component={YardScreen} />
-            <Root.Screen name="Check" component={CheckScreen} layout={guarded} />
-            <Root.Screen name="DepotWatch" component={DepotWatchScreen} />
-            <Root.Screen name="Replacements" component={ReplacementsScreen} />
-            <Root.Screen name="Report" component={ReportScreen} />
-            <Root.Screen name="People" component={PeopleScreen} />
-            <Root.Screen name="Licences" component={LicencesScreen} />
-            <Root.Screen name="Vehicle" component={VehicleTabs} layout={guarded} />
-            <Root.Screen name="EditVehicle" component={EditVehicleScreen} layout={guarded} />
-            <Root.Screen name="PairSensor" component={PairSensorScreen} layout={guarded} />
-            <Root.Screen name="Sharing" component={SharingScreen} layout={guarded} />
+            <Root.Screen name="Home" getComponent={() => HomeTabs} />
+            <Root.Screen name="AddVehicle" getComponent={() => AddVehicleScreen} />
+            <Root.Screen name="Compatibility" getComponent={() => CompatibilityScreen} />
+            <Root.Screen name="Import" getComponent={() => ImportScreen} />
+            <Root.Screen name="Yard" getComponent={() => YardScreen} />
+            <Root.Screen name="Check" getComponent={() => CheckScreen} layout={guarded} />
+            <Root.Screen name="DepotWatch" getComponent={() => DepotWatchScreen} />
+            <Root.Screen name="Replacements" getComponent={() => ReplacementsScreen} />
+            <Root.Screen name="Report" getComponent={() => ReportScreen} />
+            <Root.Screen name="People" getComponent={() => PeopleScreen} />
+            <Root.Screen name="Licences" getComponent={() => LicencesScreen} />
+            <Root.Screen name="Vehicle" getComponent={() => VehicleTabs} layout={guarded} />
+            <Root.Screen
+              name="EditVehicle"
+              getComponent={() => EditVehicleScreen}
+              layout={guarded}
+            />
+            <Root.Screen name="PairSensor" getComponent={() => PairSensorScreen} layout={guarded} />
+            <Root.Screen name="Sharing" getComponent={() => SharingScreen} layout={guarded} />
           </>
         ) : (
           <>
-            <Root.Screen name="Welcome" component={WelcomeScreen} />
-            <Root.Screen name="EnterCode" component={EnterCodeScreen} />
+            <Root.Screen name="Welcome" getComponent={() => WelcomeScreen} />
+            <Root.Screen name="EnterCode" getComponent={() => EnterCodeScreen} />
           </>
         )}
       </Root.Navigator>

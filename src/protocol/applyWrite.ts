@@ -69,6 +69,10 @@ export function historyOverlapOf(
 ): TimeSpan | null {
   if (!isReadingsWrite(write)) return null;
   const spans = splitWhereClockMayDiffer(write, clock).map((part) => correctedSpanOf(part, clock));
+  // The newest values fill no slot, so only a reading of the very same time could be in their way.
+  if (write.type === 'readings.latest' && spans[0]!.from > (vehicle.battery.lastKeptAt ?? 0)) {
+    return null;
+  }
   return overlapWithHistory(
     vehicle,
     Math.min(...spans.map(({ from }) => from)),

@@ -1,4 +1,11 @@
-import type { FastifyLoggerOptions } from 'fastify';
+import {
+  LogController,
+  type FastifyLoggerOptions,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import { SECOND_MS } from '../../../src/domain/common/time';
+import { ENDPOINTS } from '../../../src/protocol/endpoints';
 
 const withoutAddresses = (text = ''): string => text.replace(/[^\s<>@/]+@[^\s<>]+/g, '[address]');
 
@@ -17,4 +24,20 @@ export function loggerOptions(level: string): FastifyLoggerOptions {
       }),
     },
   };
+}
+
+/** A line a request. Every open app syncs every 20 s, so a sync gets one only if it fails or is slow. */
+export class RequestLog extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(
+    err: Error | null | undefined,
+    req: FastifyRequest,
+    { statusCode, elapsedTime: responseTime }: FastifyReply,
+  ): void {
+    const isRoutine =
+      req.url === ENDPOINTS.sync.url && statusCode === 200 && responseTime < SECOND_MS;
+    if (err) req.log.error({ req, err, responseTime }, 'request errored');
+    else if (!isRoutine) req.log.info({ req, statusCode, responseTime }, 'request completed');
+  }
 }

@@ -6,9 +6,9 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { memoryServices } from '../../../test/fakes/memoryServices';
 import { VehicleStory } from '../../../test/support/vehicleStory';
 import { createClient } from '../../data/client';
-import { showClient } from '../../store/clientStore';
+import { client, showClient } from '../../store/clientStore';
 import { saveChanges, syncNow } from '../../store/syncActions';
-import { speak } from '../../store/toastStore';
+import { speak, useToastStore } from '../../store/toastStore';
 import { AlertCard } from '../alerts/AlertCard';
 import { ErrorBoundary } from '../ErrorBoundary';
 import { SyncedList } from '../sync/SyncedList';
@@ -30,11 +30,15 @@ const wrapper = (props: object) => <SafeAreaInsetsContext value={insets} {...pro
 
 beforeEach(() => void jest.useFakeTimers().clearAllMocks());
 
+beforeEach(() => useToastStore.setState(useToastStore.getInitialState()));
+
 test('acknowledging an alert saves it, and is felt', async () => {
+  const { vehicle } = new VehicleStory().read(0, { socPct: 40 });
   const {
     id,
     alerts: [alert],
-  } = new VehicleStory().read(0, { socPct: 40 }).vehicle;
+  } = vehicle;
+  client().stores.account.setState({ vehicles: new Map([[id, vehicle]]) });
   render(<AlertCard vehicleId={id} alert={alert} />);
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Acknowledge' })));
 

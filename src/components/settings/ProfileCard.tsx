@@ -5,6 +5,7 @@ import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/clientStore';
 import { changeProfile } from '../../store/syncActions';
 import { showToast } from '../../store/toastStore';
+import { DraftBanner } from '../form/DraftBanner';
 import { TextField } from '../form/Fields';
 import { SubmitFooter } from '../form/SubmitFooter';
 import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
@@ -48,7 +49,9 @@ function NameForm({
   });
   return (
     <>
+      <DraftBanner form={form} />
       <TextField
+        placeholder={t.sharing.nameExample}
         form={form}
         name="displayName"
         label={t.field.displayName}

@@ -9,7 +9,7 @@ import { grantAccess, withdrawAccess, type Access } from '../../store/sharingAct
 import { changeProfile } from '../../store/syncActions';
 import { showToast } from '../../store/toastStore';
 import { DraftBanner } from '../form/DraftBanner';
-import { TextField } from '../form/Fields';
+import { EmailField, TextField } from '../form/Fields';
 import { ActionSheetBody } from '../ui/ActionSheetBody';
 import { Sheet, type SheetControl } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -76,14 +76,7 @@ function InviteForm({
     >
       <DraftBanner form={form} />
       <Text tone="second">{inPlaceOf ? t.people.handOverEffect(inPlaceOf) : rights}</Text>
-      <TextField
-        form={form}
-        name="email"
-        label={t.field.email}
-        rule={t.rule.email}
-        inputMode="email"
-        autoCapitalize="none"
-      />
+      <EmailField form={form} />
       {!ownName && (
         <>
           <TextField
