@@ -167,7 +167,7 @@ test('Acceptance 10: a deadline added offline reaches the cloud after a relaunch
 }) => {
   const { vehicleId } = await openPairedVehicle(phone, site);
   const inCloud = () => site.rows('select title from reminders where vehicle_id = $1', [vehicleId]);
-  await phone.page.route(`${site.url}/**`, (route) => route.abort('internetdisconnected'));
+  await phone.setSystem({ online: false });
   await phone.relaunch();
   await phone.sees('Showing saved data');
 
@@ -179,7 +179,7 @@ test('Acceptance 10: a deadline added offline reaches the cloud after a relaunch
   await phone.sees('Showing saved data', 'pending sync');
   expect(await inCloud()).toEqual([]);
 
-  await phone.page.unrouteAll();
+  await phone.setSystem({ online: true });
   await phone.relaunch();
   await expect.poll(inCloud).toEqual([{ title: 'Winter tyres' }]);
   await expect(phone.card('Van')).not.toContainText('pending sync');

@@ -35,6 +35,8 @@ export class NotificationSchedule {
       items.slice(0, MOST_SUBJECTS).some(({ vehicleId }) => ids.has(vehicleId)),
     );
     if (!reworded || outdated) {
+      // Android delivers late to save power, so one whose time has come is left to arrive.
+      for (const { id, at } of this.plan ?? []) if (at <= now()) held.delete(id);
       const planned = planNotifications(digest.agenda(), this.moments, now());
       this.plan = reworded = planned.notifications;
       this.moments = planned.scheduled;
