@@ -28,6 +28,12 @@ const CAMPER = {
     drain: { rate: { likely: expect.closeTo(2, 1) } },
   },
 };
+/** What later formats add to the scene. */
+const SINCE_V2 = {
+  group: 'North depot',
+  members: [{}, { manages: true }],
+  alerts: [{ notes: [{ text: 'Charger ordered' }] }],
+};
 const PROFILE = { temperatureUnit: 'fahrenheit', notifyPrefs: { weakBattery: false } };
 
 async function serverOn(format: string, now: () => number) {
@@ -42,9 +48,10 @@ async function serverOn(format: string, now: () => number) {
   return backend;
 }
 
-function expectTheScene({ replica }: HeadlessPhone, unsent: number) {
+function expectTheScene(format: string, { replica }: HeadlessPhone, unsent: number) {
   const state = replica.state();
   expect([...state.vehicles.values()]).toMatchObject([CAMPER]);
+  if (format !== 'v1') expect([...state.vehicles.values()]).toMatchObject([SINCE_V2]);
   expect(state).toMatchObject({ profile: PROFILE, unsent: { length: unsent }, refused: [] });
   return [...state.vehicles.keys()][0];
 }
@@ -63,7 +70,7 @@ test.each(FORMATS)("a database and a phone's storage of format %s open whole", a
     ...stores,
     now,
   });
-  const vehicleId = expectTheScene(phone, 2);
+  const vehicleId = expectTheScene(format, phone, 2);
   await phone.replica.watchHistory(vehicleId);
   expect(phone.replica.state().histories.get(vehicleId)?.columns.socPct).toEqual([
     70, 68, 60, 52, 46,
@@ -74,5 +81,5 @@ test.each(FORMATS)("a database and a phone's storage of format %s open whole", a
   expect((await fresh.downloadHistory(vehicleId)).map(({ socPct }) => socPct)).toEqual([
     70, 68, 60, 52, 46, 44,
   ]);
-  expectTheScene(fresh, 0);
+  expectTheScene(format, fresh, 0);
 });
