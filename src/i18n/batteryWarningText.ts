@@ -1,6 +1,7 @@
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT } from '../domain/alerts/alertRules';
+import { expectedDrainOf } from '../domain/forecast/expectedDrain';
 import type { Vehicle } from '../domain/records/vehicle';
-import { warningForecastOf, type BatteryWarningKind } from '../domain/verdict/batteryWarnings';
+import type { BatteryWarningKind } from '../domain/verdict/batteryWarnings';
 import { dateRangeText } from './timeText';
 import type { Wording } from './wording';
 
@@ -15,7 +16,7 @@ export function batteryWarningText(
   const subject = batteryWarning.subject[kind];
   if (kind !== 'recharge') return { subject, body: batteryWarning.body[kind] };
 
-  const { toLow, toDeep } = warningForecastOf(vehicle)!;
+  const { toLow, toDeep } = expectedDrainOf(vehicle)!;
   const level = format.percent(toLow ? LOW_CHARGE_PCT : DEEP_DISCHARGE_PCT);
   const dates = dateRangeText(wording, (toLow ?? toDeep)!, at);
   return { subject, body: batteryWarning.reaches(level, dates) };

@@ -1,8 +1,8 @@
 import { standingFaultsOf } from '../domain/alerts/alternatorFaults';
 import { localMomentOf } from '../domain/common/calendarDate';
+import { expectedDrainOf } from '../domain/forecast/expectedDrain';
 import { chargeForecastAt, forecastOf, parkedDrawOf } from '../domain/forecast/forecast';
 import { parkingPlanAt } from '../domain/forecast/parked';
-import { activityOf } from '../domain/readings/activity';
 import { currentReading } from '../domain/records/battery';
 import type { ParkingPlan } from '../domain/records/batteryCare';
 import type { Vehicle } from '../domain/records/vehicle';
@@ -66,7 +66,7 @@ function findingsText(
   const { format, verdict } = wording;
   const reading = currentReading(vehicle.battery);
   const { takenAt = now, socPct = 0, healthPct = 0, voltageMv = 0 } = reading ?? {};
-  const forecast = activityOf(vehicle.battery).state === 'onCharger' ? null : forecastOf(vehicle);
+  const forecast = expectedDrainOf(vehicle);
   const facts = {
     charge: format.percent(socPct),
     health: format.percent(healthPct),
@@ -80,8 +80,10 @@ function findingsText(
   // The words for an old reading already say where the charge has gone.
   const isSaid = (finding: Finding): boolean =>
     findings.includes('stale') && (finding === 'draining' || finding === 'likelyDrained');
+  const misleads = (finding: Finding): boolean =>
+    finding === 'partlyCharged' && VERDICT_OF[findings[0]!] === 'mayNotStart';
   return findings
-    .filter((finding) => !isSaid(finding))
+    .filter((finding) => !isSaid(finding) && !misleads(finding))
     .map((finding) => verdict.reason[finding](facts))
     .join(' ');
 }

@@ -15,7 +15,7 @@ const MEMBERS: readonly Role[] = [...MANAGERS, 'viewer'];
 const EVERYONE: readonly Role[] = [...MEMBERS, 'invited'];
 
 /** What each role may do. Rules, routes and screens all ask this table. */
-export const RIGHTS = {
+const RIGHTS = {
   see: EVERYONE,
   takeReadings: EVERYONE,
   acknowledge: EVERYONE,

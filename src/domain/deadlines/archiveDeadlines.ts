@@ -1,5 +1,4 @@
 import { isOpenDeadline, type Deadline } from '../records/deadline';
-import type { Vehicle } from '../records/vehicle';
 
 /** How many done deadlines travel with their vehicle. The others are fetched in pages. */
 export const RECENT_DONE = 2;
@@ -10,9 +9,4 @@ export function doneAmong(deadlines: readonly Deadline[]): Deadline[] {
   return deadlines
     .filter((deadline) => !isOpenDeadline(deadline))
     .sort((a, b) => b.doneAt! - a.doneAt! || (a.dueDate + a.id < b.dueDate + b.id ? 1 : -1));
-}
-
-export function withoutArchivedDeadlines(vehicle: Vehicle): Vehicle {
-  const archived = new Set(doneAmong(vehicle.reminders).slice(RECENT_DONE));
-  return { ...vehicle, reminders: vehicle.reminders.filter((one) => !archived.has(one)) };
 }

@@ -8,6 +8,9 @@ import { SMALLEST_CHARGE_PCT } from './drainRate';
 /** Longer than a daily car's long weekend. */
 const LAID_UP_AFTER_MS = 4 * DAY_MS;
 
+/** More than a solar panel loses overnight. */
+const CHARGER_OFF_FALL_PCT = 5;
+
 /** The parking plan, until its last day is over. */
 export function parkingPlanAt({ parking }: BatterySummary, now: number): ParkingPlan | null {
   return parking && now < parkingEndOf(parking) ? parking : null;
@@ -15,6 +18,14 @@ export function parkingPlanAt({ parking }: BatterySummary, now: number): Parking
 
 export function parkingEndOf({ until }: Pick<ParkingPlan, 'until'>): number {
   return localMomentOf(until, 24).getTime();
+}
+
+/** The plan counts on a charger, and the charge has fallen all the same. */
+export function isChargerOff(
+  { lookInDays, peakPct }: ParkingPlan,
+  { latest }: BatterySummary,
+): boolean {
+  return lookInDays !== null && latest !== null && latest.socPct <= peakPct - CHARGER_OFF_FALL_PCT;
 }
 
 /** The last sign of a drive or a charge, seen or not. 0 if there is none. */

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../common/time';
+import { DAY_MS, MINUTE_MS } from '../common/time';
 import { SURFACE_CHARGE_MS } from '../forecast/drainRecord';
 import type { Activity, ActivityState, BatterySummary } from '../records/battery';
 import { hasSign, type JudgedReading, type Reading } from '../records/reading';
@@ -10,6 +10,8 @@ export const START_WITHIN_MS = MINUTE_MS;
 const FIRST_FADE_MS = 3 * MINUTE_MS;
 /** More than a gauge wobbles. */
 const REAL_FALL_PCT = 3;
+/** Two readings on a charger that lie further apart belong to two charges. */
+const LONGEST_CHARGE_MS = 2 * DAY_MS;
 
 export function activityOf({ activity, latest, lastAlternator }: BatterySummary): Activity {
   return (
@@ -63,11 +65,16 @@ export function nextActivity(
   }
 
   const wasDriven = reading.crankMinMv !== null && next.state !== 'starting';
-  if (next.state !== activity.state || wasDriven) {
+  const silentMs = at - (scene.previous?.takenAt ?? 0);
+  const chargesAnew =
+    next.state === 'onCharger' &&
+    reading.voltageMv > scene.limits.restingMaxMv &&
+    silentMs > LONGEST_CHARGE_MS;
+  if (next.state !== activity.state || wasDriven || chargesAnew) {
     next.since = at;
     next.fromPct = socPct;
   }
-  const goesOn = next.since < at && at - (scene.previous?.takenAt ?? 0) < SURFACE_CHARGE_MS;
+  const goesOn = next.since < at && silentMs < SURFACE_CHARGE_MS;
   next.peakMv = Math.max(reading.voltageMv, goesOn ? activity.peakMv : 0);
   return next;
 }

@@ -2,12 +2,7 @@ import { MINUTE_MS } from '../common/time';
 import { recordDrain, type Sighting } from '../forecast/drainRecord';
 import { batteryFittedAt, type Activity, type BatterySummary } from '../records/battery';
 import { hasSign, type JudgedReading } from '../records/reading';
-import {
-  systemShownBy,
-  voltageLimits,
-  type SystemVolts,
-  type VoltageLimits,
-} from '../records/voltageLimits';
+import { voltageLimits, type SystemVolts, type VoltageLimits } from '../records/voltageLimits';
 import { activityOf, nextActivity, START_WITHIN_MS } from './activity';
 
 /** Readings closer together than this belong to one visit. */
@@ -54,7 +49,7 @@ export function followActivity(
 
     const step = { reading, previousAt, before, after };
     followStart(battery, step, limits);
-    followVoltage(battery, reading, systemVolts);
+    followVoltage(battery, reading, limits);
     followParking(battery, step);
     battery.latest = reading;
     battery.activity = after;
@@ -80,9 +75,12 @@ function followStart(
   battery[sagged ? 'failedStartAt' : 'noChargingAt'] = reading.takenAt;
 }
 
-function followVoltage(battery: BatterySummary, reading: JudgedReading, system: SystemVolts): void {
-  const { flatMv, stepMv } = voltageLimits(system);
-  if (reading.voltageMv >= flatMv + stepMv || (systemShownBy(reading) ?? system) !== system) {
+function followVoltage(
+  battery: BatterySummary,
+  reading: JudgedReading,
+  { flatMv, stepMv }: VoltageLimits,
+): void {
+  if (reading.voltageMv >= flatMv + stepMv) {
     if (battery.flatSince) delete battery.flatSince;
   } else if (reading.voltageMv < flatMv) {
     battery.flatSince ??= reading.takenAt;

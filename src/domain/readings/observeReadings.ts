@@ -63,6 +63,10 @@ function withoutSigns(reading: JudgedReading): Reading {
 
 function learnFrom(vehicle: Vehicle, reading: JudgedReading): Vehicle {
   const settled = settleSystem(vehicle, reading);
+  // History gets the same reading next, without its signs.
+  if (hasSign(reading, 'engineGuessed') && settled.battery.engineKnown?.from === 'sensor') {
+    return { ...settled, battery: { ...settled.battery, wrongGuessAt: reading.takenAt } };
+  }
   // The app of release 1.0 sends no signs, but only the byte shows an engine under 13 V.
   const impliesByte =
     reading.alternator === 'low' && reading.voltageMv <= limitsOf(settled).runningMv;
@@ -71,16 +75,22 @@ function learnFrom(vehicle: Vehicle, reading: JudgedReading): Vehicle {
     : settled;
 }
 
-/** A phone that has not heard "The engine is off" still takes 13.1 V for a weak alternator. */
+/**
+ * A phone that has heard neither "The engine is off" nor that the sensor reports the engine still
+ * takes 13.1 V for a weak alternator, and a charger for a sound one.
+ */
 function corrected(vehicle: Vehicle, readings: readonly JudgedReading[]): readonly JudgedReading[] {
-  const { engineKnown, cranks } = vehicle.battery;
-  if (engineKnown?.from !== 'answer') return readings;
+  const { engineKnown, wrongGuessAt, cranks } = vehicle.battery;
+  if (!engineKnown) return readings;
   const startedAt = cranks.findLast(({ heardLater }) => !heardLater)?.at ?? 0;
-  const isGuess = (reading: JudgedReading): boolean =>
+  const defiesAnswer = (reading: JudgedReading): boolean =>
+    engineKnown.from === 'answer' &&
     reading.alternator === 'low' &&
     reading.voltageMv > limitsOf(vehicle).runningMv &&
     (startedAt < engineKnown.at || reading.takenAt < startedAt);
   return readings.map((reading) =>
-    isGuess(reading) ? { ...reading, alternator: 'unknown' } : reading,
+    reading.takenAt === wrongGuessAt || defiesAnswer(reading)
+      ? { ...reading, alternator: 'unknown' }
+      : reading,
   );
 }

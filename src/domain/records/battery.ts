@@ -51,6 +51,8 @@ export const batterySummarySchema = z.object({
   activity: activitySchema.optional(),
   /** Since this moment the voltage alone no longer shows a running engine. */
   engineKnown: z.object({ from: z.enum(['sensor', 'answer']), at: z.number() }).optional(),
+  /** The time of the last reading whose phone guessed at the engine, though the sensor reports it. */
+  wrongGuessAt: z.number().optional(),
   smartAlternator: z.object({ fitted: z.boolean(), at: z.number() }).optional(),
   /** A start that the battery was too weak for, with no better one since. */
   failedStartAt: z.number().optional(),

@@ -45,6 +45,8 @@ export const READING_SIGNS = [
   'chargerOver',
   /** The voltage of the other system, 12 or 24 V, has held. */
   'otherSystem',
+  /** Only its voltage said that the engine runs. */
+  'engineGuessed',
 ] as const;
 export type ReadingSign = (typeof READING_SIGNS)[number];
 

@@ -104,6 +104,7 @@ export function judgeFrame(
     startMissed: cranked && !startSeen && !beginsVisit(at, battery.latest),
     chargerOver: !running && alternator.status === 'over',
     otherSystem,
+    engineGuessed: running && frame.alternator === 0,
   };
   const signs = READING_SIGNS.filter((sign) => shows[sign]);
 

@@ -42,7 +42,9 @@ export function pairSensor(
     systemVolts: keepsSystem ? vehicle.systemVolts : null,
   };
   if (!holder || stays) return [paired];
-  if (!may(actor, 'pairSensor', holder)) throw new Refusal('sensorTaken', SENSOR_TAKEN_REFUSAL);
+  // Taking it out of its fleet is for the owner.
+  const right = holder.ownerId === vehicle.ownerId ? 'pairSensor' : 'deleteVehicle';
+  if (!may(actor, right, holder)) throw new Refusal('sensorTaken', SENSOR_TAKEN_REFUSAL);
   if (!move) throw new Refusal('sensorOnOwnVehicle', 'Sensor paired with another of your vehicles');
   return [withoutSensor(holder, now), paired];
 }

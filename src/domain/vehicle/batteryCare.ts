@@ -1,6 +1,7 @@
 import { parkingPlanAt } from '../forecast/parked';
 import { activityOf } from '../readings/activity';
 import { SAME_VISIT_MS } from '../readings/followActivity';
+import { answerEngineOff } from '../readings/observeReadings';
 import { currentReading } from '../records/battery';
 import type { CheckFigures, ParkingChoice } from '../records/batteryCare';
 import type { Vehicle } from '../records/vehicle';
@@ -10,11 +11,13 @@ export function planParking(vehicle: Vehicle, choice: ParkingChoice, at: number)
   const drivenSince = activityOf(battery).engineAt > at + SAME_VISIT_MS;
   if (drivenSince || at < (battery.parking?.changedAt ?? 0)) return vehicle;
 
-  const from = parkingPlanAt(battery, at)?.from ?? at;
-  const parking = { ...choice, from, changedAt: at, peakPct: currentReading(battery)?.socPct ?? 0 };
+  const before = parkingPlanAt(battery, at);
+  // A new date must not hide that the charger has failed.
+  const peakPct = before?.lookInDays ? before.peakPct : (currentReading(battery)?.socPct ?? 0);
+  const parking = { ...choice, from: before?.from ?? at, changedAt: at, peakPct };
+  const planned = { ...vehicle, battery: { ...battery, parking } };
   // With a charger on it, a high voltage must not pass for a drive.
-  const onCharger = choice.lookInDays !== null && { engineKnown: { from: 'answer' as const, at } };
-  return { ...vehicle, battery: { ...onCharger, ...battery, parking } };
+  return choice.lookInDays && !battery.engineKnown ? answerEngineOff(planned, at) : planned;
 }
 
 export function endParking(vehicle: Vehicle, at: number): Vehicle {

@@ -3,6 +3,7 @@ import { derivedId } from '../common/fields';
 import { createDeadline, deleteDeadline, editDeadline } from '../deadlines/changeDeadlines';
 import { batteryFittedAt } from '../records/battery';
 import type { BatteryDetails, BatteryRecord } from '../records/batteryCare';
+import { isOpenDeadline } from '../records/deadline';
 import type { Authorship } from '../records/profile';
 import type { Vehicle } from '../records/vehicle';
 
@@ -58,9 +59,10 @@ function withWarrantyDeadline(
   authorship: Authorship,
 ): Vehicle {
   const deadline = vehicle.reminders.find((candidate) => candidate.id === id);
-  if (deadline && deadline.doneAt !== null) return vehicle;
   if (dueDate === null || Date.parse(dueDate) < authorship.at) {
-    return deadline ? deleteDeadline(vehicle, { id }, authorship) : vehicle;
+    return deadline && isOpenDeadline(deadline)
+      ? deleteDeadline(vehicle, { id }, authorship)
+      : vehicle;
   }
   if (deadline) return editDeadline(vehicle, { id, dueDate }, authorship);
   return createDeadline(

@@ -10,7 +10,7 @@ const REMEMBERED_REPLACEMENTS = 10;
 
 /**
  * `follows` is when the old battery went in, as the phone knew it. If another phone has recorded a
- * replacement since, or within a day of this one, the two are one.
+ * replacement since, or within a day of this one, the two are one, with the earlier time.
  */
 export function replaceBattery(
   vehicle: Vehicle,
@@ -19,6 +19,10 @@ export function replaceBattery(
 ): Vehicle {
   const { actor, at } = authorship;
   const lastAt = batteryFittedAt(vehicle.battery);
+  const earlier = vehicle.battery.replacedAt.slice(0, -1);
+  if (at < lastAt && follows === (earlier.at(-1) ?? 0)) {
+    return { ...vehicle, battery: { ...vehicle.battery, replacedAt: [...earlier, at] } };
+  }
   if (at - lastAt < DAY_MS || lastAt - follows >= DAY_MS) return vehicle;
 
   const { battery, ...cleared } = withoutBatteryRecord(

@@ -1,10 +1,12 @@
 import { standingFaultsOf } from '../alerts/alternatorFaults';
+import { checkResultOf, checksOf } from '../check/checkResult';
 import { DAY_MS } from '../common/time';
-import { forecastOf, parkedDrawOf } from '../forecast/forecast';
+import { expectedDrainOf } from '../forecast/expectedDrain';
+import { parkedDrawOf } from '../forecast/forecast';
 import { parkingPlanAt } from '../forecast/parked';
 import type { Vehicle } from '../records/vehicle';
 import { chargeProgressOf, stateAt } from './presentState';
-import { findingsOf, type Finding } from './verdict';
+import { findingsOf, NEARLY_FULL_PCT, type Finding } from './verdict';
 import { needsNewChip } from './vitals';
 
 export type Advice =
@@ -49,7 +51,7 @@ export function adviceOf(vehicle: Vehicle, now: number): Advice[] {
 
 /** The moment to recharge by, while that is still a day or more away. */
 export function rechargeDeadlineOf(vehicle: Vehicle, now: number): number | null {
-  const lowAt = forecastOf(vehicle)?.toLow?.earliest ?? now;
+  const lowAt = expectedDrainOf(vehicle)?.toLow?.earliest ?? now;
   return lowAt - now >= DAY_MS ? lowAt : null;
 }
 
@@ -57,6 +59,8 @@ function chargingAdvice(vehicle: Vehicle, has: Has): Advice | null {
   const proven = standingFaultsOf(vehicle).filter(({ basis }) => basis !== 'voltage');
   if (has('chargerOver')) return 'unplugCharger';
   if (proven.length > 0) return has('alternatorOver') ? 'testRegulator' : 'testAlternator';
+  const [check] = checksOf(vehicle.battery);
+  if (check && checkResultOf(check).conclusion === 'weakUnderLoad') return 'testAlternator';
   return has('alternatorLow', 'alternatorOver', 'noCharging') ? 'testIfRunning' : null;
 }
 
@@ -73,6 +77,9 @@ function chargeAdvice(vehicle: Vehicle, has: Has, now: number): Advice | null {
   const drivingCharges = !has('alternatorLow', 'alternatorOver', 'noCharging');
 
   if (has('chargerOff')) return 'checkCharger';
+  // A flat voltage shows that the percentage is wrong.
+  if (urgent && !has('flatVoltage') && vehicle.battery.latest!.socPct >= NEARLY_FULL_PCT)
+    return null;
   if (state === 'onCharger') return chargeProgressOf(vehicle)?.full ? null : 'keepCharging';
   if (plan?.lookInDays) return short ? 'checkCharger' : null;
   if (short && state === 'running' && drivingCharges) return 'keepDriving';

@@ -1,19 +1,23 @@
+import { calendarDateOf } from '../common/calendarDate';
 import { DAY_MS } from '../common/time';
-import { forecastAlong, forecastOf, type DrainForecast } from '../forecast/forecast';
-import { lastChargeAt, parkingEndOf, parkingPlanAt } from '../forecast/parked';
+import { expectedDrainOf } from '../forecast/expectedDrain';
+import { isChargerOff, lastChargeAt, parkingEndOf, parkingPlanAt } from '../forecast/parked';
 import { activityOf } from '../readings/activity';
 import type { NotifyTopic } from '../records/profile';
 import type { Vehicle } from '../records/vehicle';
-import { parkedCourseOf } from './parkingOutlook';
 import { chargeProgressOf } from './presentState';
 import { RECHARGE_LEAD_MS } from './verdict';
 import { READING_STALE_MS } from './vitals';
+
+/** How many reminders to look in are planned at once, for a phone that is not opened meanwhile. */
+const LOOK_INS_AHEAD = 6;
 
 const TOPIC_OF = {
   recharge: 'drainForecast',
   full: 'drainForecast',
   unread: 'noRecentReading',
   lookIn: 'drainForecast',
+  chargerOff: 'drainForecast',
 } as const satisfies Record<string, NotifyTopic>;
 export type BatteryWarningKind = keyof typeof TOPIC_OF;
 
@@ -28,7 +32,7 @@ export interface BatteryWarning {
   urgent: boolean;
 }
 
-/** What a vehicle's people should be told if nobody reads it again, at most one of a kind. */
+/** What a vehicle's people should be told if nobody reads it again. */
 export function batteryWarningsOf(vehicle: Vehicle): BatteryWarning[] {
   const { battery, sensor } = vehicle;
   const readAt = battery.latest?.takenAt ?? 0;
@@ -43,27 +47,24 @@ export function batteryWarningsOf(vehicle: Vehicle): BatteryWarning[] {
   }
   if (plan?.lookInDays) {
     const seenAt = Math.max(readAt, plan.from);
-    const dueAt = seenAt + plan.lookInDays * DAY_MS;
-    if (dueAt < parkingEndOf(plan)) warn('lookIn', dueAt, seenAt);
+    for (let round = 1; round <= LOOK_INS_AHEAD; round++) {
+      const dueAt = seenAt + round * plan.lookInDays * DAY_MS;
+      if (dueAt < parkingEndOf(plan)) warn('lookIn', dueAt, calendarDateOf(dueAt));
+    }
+    if (isChargerOff(plan, battery)) {
+      warn('chargerOff', readAt, `${plan.from}/${activityOf(battery).since}`);
+    }
   }
   const progress = chargeProgressOf(vehicle);
   if (progress?.fullAt) warn('full', progress.fullAt, progress.since);
 
-  const forecast = warningForecastOf(vehicle);
+  const forecast = expectedDrainOf(vehicle);
   const nextLimit = forecast?.toLow ?? forecast?.toDeep;
   if (forecast && nextLimit) {
     const { engineAt } = activityOf(battery);
     const began = Math.max(engineAt, lastChargeAt(battery.drain), plan?.from ?? 0);
     const at = Math.max(forecast.from.takenAt, nextLimit.earliest - RECHARGE_LEAD_MS);
-    warn('recharge', at, `${began}/${forecast.toLow ? 'low' : 'deep'}`);
+    warn('recharge', at, `${forecast.toLow ? 'low' : 'deep'}/${began}`);
   }
   return warnings;
-}
-
-/** The measured forecast. A parking plan always has one, from a typical drain if need be. */
-export function warningForecastOf(vehicle: Vehicle): DrainForecast | null {
-  const { battery } = vehicle;
-  const plan = parkingPlanAt(battery, battery.latest?.takenAt ?? 0);
-  if (plan) return plan.lookInDays ? null : forecastAlong(parkedCourseOf(vehicle, plan.from));
-  return activityOf(battery).state === 'onCharger' ? null : forecastOf(vehicle);
 }

@@ -1,25 +1,12 @@
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT, WEAK_HEALTH_PCT } from '../alerts/alertRules';
 import { localMomentOf } from '../common/calendarDate';
-import { SELF_DISCHARGE_PCT } from '../forecast/drainRate';
-import { chargeForecastAt, forecastOf, type DrainCourse } from '../forecast/forecast';
-import { wasLaidUp } from '../forecast/parked';
+import { parkedCourseOf } from '../forecast/expectedDrain';
+import { chargeForecastAt, forecastOf } from '../forecast/forecast';
 import { currentReading } from '../records/battery';
 import type { ParkingChoice } from '../records/batteryCare';
-import type { DrainRate } from '../records/drain';
 import type { Vehicle } from '../records/vehicle';
-import type { VehicleType } from '../records/vehicleFields';
-import { findingsOf } from './verdict';
+import { findingsOf, NEARLY_FULL_PCT } from './verdict';
 import { isStale } from './vitals';
-
-const TYPICAL_CAPACITY_AH: Record<VehicleType, number> = {
-  car: 65,
-  camper: 95,
-  truck: 170,
-  bus: 200,
-};
-const TYPICAL_DRAW_MA = { low: 15, likely: 30, high: 50 };
-/** What a vehicle in use that was never read is taken to hold. */
-const TYPICAL_CHARGE_PCT = 80;
 
 export type ParkingAnswer = 'shouldStart' | 'risky' | 'willNot';
 export type ParkingStep =
@@ -34,19 +21,6 @@ export interface ParkingOutlook {
   estimated: boolean;
   /** What to do before leaving. */
   steps: ParkingStep[];
-}
-
-/** Where the charge goes if the vehicle stands from `parkedAt`. There is always an answer. */
-export function parkedCourseOf(vehicle: Vehicle, parkedAt: number): DrainCourse {
-  const reading = currentReading(vehicle.battery);
-  const readAt = reading?.takenAt ?? 0;
-  return {
-    from: {
-      socPct: reading?.socPct ?? TYPICAL_CHARGE_PCT,
-      takenAt: reading && wasLaidUp(vehicle.battery) ? readAt : Math.max(readAt, parkedAt),
-    },
-    rate: forecastOf(vehicle)?.rate ?? typicalRateOf(vehicle),
-  };
 }
 
 export function parkingOutlookOf(
@@ -73,7 +47,7 @@ export function parkingOutlookOf(
   const needed: Record<ParkingStep, boolean> = {
     read: isStale(reading?.takenAt ?? 0, parkedAt),
     testBattery: unsound,
-    chargeFully: runsLow && course.from.socPct < 95,
+    chargeFully: runsLow && course.from.socPct < NEARLY_FULL_PCT,
     maintain: runsLow && chargeAt(course.rate.high, 100) < LOW_CHARGE_PCT,
     switchOff: !keptUp,
     checkCharger: keptUp,
@@ -85,11 +59,4 @@ export function parkingOutlookOf(
     estimated: !keptUp && forecastOf(vehicle) === null,
     steps: (Object.keys(needed) as ParkingStep[]).filter((step) => needed[step]),
   };
-}
-
-function typicalRateOf({ capacityAh, type }: Vehicle): DrainRate {
-  const perDay = (milliamps: number): number =>
-    SELF_DISCHARGE_PCT + (100 * 24 * milliamps) / 1000 / (capacityAh ?? TYPICAL_CAPACITY_AH[type]);
-  const { low, likely, high } = TYPICAL_DRAW_MA;
-  return { low: perDay(low), likely: perDay(likely), high: perDay(high) };
 }

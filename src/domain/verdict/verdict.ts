@@ -7,8 +7,8 @@ import {
 import { standingFaultsOf } from '../alerts/alternatorFaults';
 import { DAY_MS } from '../common/time';
 import { crankTrendOf } from '../forecast/crankTrend';
-import { forecastOf } from '../forecast/forecast';
-import { parkingPlanAt, wasLaidUp } from '../forecast/parked';
+import { expectedDrainOf } from '../forecast/expectedDrain';
+import { isChargerOff, parkingPlanAt, wasLaidUp } from '../forecast/parked';
 import { activityOf } from '../readings/activity';
 import { batteryFittedAt, currentReading } from '../records/battery';
 import { temperatureOf, type Reading } from '../records/reading';
@@ -19,9 +19,8 @@ import { isStale, needsReplacing } from './vitals';
 /** How long before the forecast's earliest date people are told to recharge. */
 export const RECHARGE_LEAD_MS = 3 * DAY_MS;
 export const WELL_CHARGED_PCT = 75;
+export const NEARLY_FULL_PCT = 95;
 const AGEING_HEALTH_PCT = 55;
-/** More than a solar panel loses overnight. */
-const CHARGER_OFF_FALL_PCT = 5;
 
 /** Worst first. */
 export const VERDICTS = [
@@ -107,15 +106,13 @@ function chargeFinding(
   const stale = isStale(takenAt, now);
   const drains =
     activityOf(battery).state !== 'onCharger' && (!stale || plan || wasLaidUp(battery));
-  const forecast = drains ? forecastOf(vehicle) : null;
+  const forecast = drains ? expectedDrainOf(vehicle) : null;
 
   if (socPct < DEEP_DISCHARGE_PCT) return 'deepDischarge';
-  const chargerOff = plan?.lookInDays && socPct <= plan.peakPct - CHARGER_OFF_FALL_PCT;
-  const keptUp = plan?.lookInDays && !chargerOff;
-  if (!keptUp && forecast?.toDeep && forecast.toDeep.likely < now) return 'likelyDrained';
-  if (chargerOff) return 'chargerOff';
+  if (forecast?.toDeep && forecast.toDeep.likely < now) return 'likelyDrained';
+  if (plan && isChargerOff(plan, battery)) return 'chargerOff';
   if (socPct < LOW_CHARGE_PCT) return 'lowCharge';
-  if (!keptUp && forecast && (forecast.toLow?.earliest ?? 0) - RECHARGE_LEAD_MS <= now) {
+  if (forecast && (forecast.toLow?.earliest ?? 0) - RECHARGE_LEAD_MS <= now) {
     return 'draining';
   }
   return socPct < WELL_CHARGED_PCT && !stale ? 'partlyCharged' : null;

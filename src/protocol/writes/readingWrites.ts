@@ -1,6 +1,6 @@
 import { LIMITS } from '../../domain/common/limits';
 import { keepReadings } from '../../domain/readings/keepReadings';
-import { judgedReadingSchema, type JudgedReading } from '../../domain/records/reading';
+import { hasSign, judgedReadingSchema, type JudgedReading } from '../../domain/records/reading';
 import { readingColumnsSchema, unpackReadings } from '../../domain/records/readingColumns';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { wasPairedAt } from '../../domain/sensor/pairing';
@@ -22,7 +22,9 @@ export const READING_WRITES = {
   'readings.latest': writeRule({
     right: 'takeReadings',
     data: () => judgedReadingSchema,
-    needs: ({ signs }) => (signs ? 2 : 1),
+    // Without the other signs an older server judges as it always did, so they hold nothing back.
+    needs: (reading) =>
+      hasSign(reading, 'chargerOver') || hasSign(reading, 'otherSystem') ? 2 : 1,
     apply: (vehicle, reading, scene) => take(vehicle, [reading], { ...scene, fillSlots: false }),
   }),
 };

@@ -62,6 +62,31 @@ test('the recharge warning comes ahead of the forecast, and both warnings move w
   expect(after.unread).toBeCloseTo(before.unread + 1);
 });
 
+test('a half-empty car that is driven daily is told to recharge once a week', () => {
+  const rechargeOn = (day: number) => [
+    {
+      kind: 'recharge',
+      key: `van/recharge/low/${day}`,
+      at: STORY_START + day * DAY_MS + 1,
+      vehicleId: 'van',
+    },
+  ];
+  let scheduled = {};
+  const days = [0, 1, 2, 3, 4, 5, 6, 7, 8].filter((day) => {
+    const planned = planNotifications(rechargeOn(day), scheduled, STORY_START + day * DAY_MS);
+    scheduled = planned.scheduled;
+    return planned.notifications.length > 0;
+  });
+  expect(days).toEqual([0, 7]);
+});
+
+test('a phone that hears of a recharge warning late still tells it, while there is time', () => {
+  const { recharge } = dayOfEach(plan([draining()], 12 * DAY_MS));
+  const toldAfter = (days: number) =>
+    dayOfEach(plan([draining()], (recharge + days) * DAY_MS)).recharge;
+  expect([toldAfter(1), toldAfter(4)]).toEqual([expect.closeTo(recharge + 1), undefined]);
+});
+
 test('each warning has its own toggle', () => {
   const profile = { ...STORY_OWNER, notifyPrefs: { noRecentReading: false } };
   expect(Object.keys(dayOfEach(plan([draining()], 12 * DAY_MS, {}, profile)))).toEqual([

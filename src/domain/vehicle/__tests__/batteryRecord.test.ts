@@ -37,3 +37,21 @@ test.each([
     .write(at, 'battery.replace', { follows });
   expect(story.vehicle.battery.replacedAt).toHaveLength(count);
 });
+
+test('the earlier of two records of one replacement keeps its details, though it arrives last', () => {
+  const { vehicle } = new VehicleStory()
+    .write(2 * HOUR_MS, 'battery.replace', { follows: 0 })
+    .write(0, 'battery.replace', { follows: 0 })
+    .write(1, 'battery.edit', { model: 'AGM 70', warrantyTitle });
+  expect(vehicle.battery).toMatchObject({ replacedAt: [STORY_START], record: { model: 'AGM 70' } });
+});
+
+test('a warranty that is extended after its deadline was done gets an open one again', () => {
+  const story = new VehicleStory().write(0, 'battery.edit', {
+    warrantyUntil: '2027-01-20',
+    warrantyTitle,
+  });
+  story.write(1, 'reminder.complete', { id: story.vehicle.reminders[0].id });
+  story.write(2, 'battery.edit', { warrantyUntil: '2029-01-20', warrantyTitle });
+  expect(story.vehicle.reminders).toMatchObject([{ dueDate: '2029-01-20', doneAt: null }]);
+});

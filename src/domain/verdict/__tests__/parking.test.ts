@@ -12,7 +12,9 @@ const choice = (days: number, lookInDays: number | null = null) => ({
 });
 const warningDays = ({ vehicle }: VehicleStory) =>
   Object.fromEntries(
-    batteryWarningsOf(vehicle).map(({ kind, at }) => [kind, (at - STORY_START) / DAY_MS]),
+    batteryWarningsOf(vehicle)
+      .reverse()
+      .map(({ kind, at }) => [kind, (at - STORY_START) / DAY_MS]),
   );
 
 test.each([
@@ -63,6 +65,34 @@ test('on a charger it asks for a look in, and notices when the charge falls', ()
   const findingAfter = (day: number, socPct: number) =>
     findingOf(story.read(day * DAY_MS, { socPct }).vehicle, STORY_START + day * DAY_MS);
   expect([findingAfter(15, 98), findingAfter(29, 80)]).toEqual(['healthy', 'chargerOff']);
+  expect(warningDays(story)).toMatchObject({ chargerOff: 29, recharge: expect.any(Number) });
+  story.write(30 * DAY_MS, 'battery.park', choice(110, 14));
+  expect(findingOf(story.vehicle, STORY_START + 30 * DAY_MS)).toBe('chargerOff');
+});
+
+test('the reminder to look in repeats until the plan ends', () => {
+  const { vehicle } = new VehicleStory().write(0, 'battery.park', choice(45, 14));
+  expect(batteryWarningsOf(vehicle).map(({ at }) => (at - STORY_START) / DAY_MS)).toEqual([
+    14, 28, 42,
+  ]);
+});
+
+test("the verdict follows the plan's estimate, as the warning does", () => {
+  const { vehicle } = new VehicleStory()
+    .read(0, { socPct: 80 })
+    .write(1, 'battery.park', choice(90));
+  expect([1, 14, 74].map((day) => findingOf(vehicle, STORY_START + day * DAY_MS))).toEqual([
+    'healthy',
+    'draining',
+    'likelyDrained',
+  ]);
+});
+
+test('a charge a month after the last one is timed from its own start', () => {
+  const story = new VehicleStory().drive(0).read(DAY_MS, { socPct: 45, voltageMv: 13_900 });
+  story.read(31 * DAY_MS, { socPct: 50, voltageMv: 13_900 });
+  story.read(31 * DAY_MS + HOUR_MS, { socPct: 60, voltageMv: 14_000 });
+  expect(24 * (warningDays(story).full - 31)).toBeCloseTo(1 + 6);
 });
 
 test('a charge that gains 10 points an hour is full in 6 more from 60 %, since the last are slow', () => {
@@ -70,4 +100,12 @@ test('a charge that gains 10 points an hour is full in 6 more from 60 %, since t
   expect(warningDays(story).full).toBeUndefined();
   story.read(DAY_MS + HOUR_MS, { socPct: 60, voltageMv: 14_000 });
   expect(24 * warningDays(story).full).toBeCloseTo(24 + 1 + 6);
+});
+
+test('a plan with a charger withdraws the alert that took it for a weak alternator', () => {
+  const story = new VehicleStory().read(0, { voltageMv: 13_100, alternator: 'low' });
+  expect([story.openTypes, story.write(1, 'battery.park', choice(100, 14)).openTypes]).toEqual([
+    ['alternatorLow'],
+    [],
+  ]);
 });
