@@ -33,7 +33,9 @@ export async function startMailbox(
     onRcptTo: (_address, _session, done) =>
       done(mailbox.refusal && Object.assign(new Error(), mailbox.refusal)),
     async onData(stream, { envelope }, done) {
-      const { subject = '', text = '', ...mail } = await PostalMime.parse(await buffer(stream));
+      const raw = await buffer(stream).catch(() => null);
+      if (!raw) return;
+      const { subject = '', text = '', ...mail } = await PostalMime.parse(raw);
       const headers = Object.fromEntries(mail.headers.map(({ key, value }) => [key, value]));
       for (const { address: to } of envelope.rcptTo) {
         mailbox.mails.unshift({ id: ++received, at: Date.now(), to, subject, text, headers });

@@ -10,7 +10,7 @@ import {
   revokeInvite,
   withoutPerson,
 } from '../domain/sharing/invites';
-import { withManager } from '../domain/sharing/managers';
+import { asViewer, withManager } from '../domain/sharing/managers';
 import type { EndpointInput } from './endpoints';
 
 export type OnlineChangeName =
@@ -69,14 +69,14 @@ const ONLINE_CHANGES: {
       .map((vehicle) => withoutPerson(vehicle, email)),
   acceptFleet: ({ params }, { vehicles, actor }) =>
     fleetOf(params.ownerId, vehicles).map((vehicle) => acceptInvite(vehicle, actor)),
-  leaveFleet: ({ params, body }, { vehicles, actor: { email } }) =>
-    fleetOf(params.ownerId, vehicles)
-      .filter((vehicle) => {
-        const { state, manages } = inviteOf(vehicle, email) ?? {};
-        // A manager has all of a fleet, or none of it.
-        return !body.only || state === body.only || manages;
-      })
-      .map((vehicle) => withoutPerson(vehicle, email)),
+  leaveFleet({ params, body }, { vehicles, actor: { email } }) {
+    const fleet = fleetOf(params.ownerId, vehicles).filter((vehicle) => inviteOf(vehicle, email));
+    const goes = (vehicle: Vehicle): boolean =>
+      !body.only || inviteOf(vehicle, email)!.state === body.only;
+    if (!fleet.some(goes)) return [];
+    // A manager has all of a fleet, so whoever keeps only a part of it is a viewer.
+    return fleet.map((vehicle) => (goes(vehicle) ? withoutPerson : asViewer)(vehicle, email));
+  },
 };
 
 function fleetOf(ownerId: string, vehicles: OnlineScene['vehicles']): Vehicle[] {

@@ -4,7 +4,7 @@ import { createProfile } from '../../src/domain/account/changeProfile';
 import { CODE_LIFE_MS, TRIES_PER_CODE } from '../../src/domain/account/signInCode';
 import { archiveAlerts } from '../../src/domain/alerts/archiveAlerts';
 import { Refusal } from '../../src/domain/common/refusal';
-import { withoutArchivedDeadlines } from '../../src/domain/deadlines/archiveDeadlines';
+import { doneAmong, RECENT_DONE } from '../../src/domain/deadlines/archiveDeadlines';
 import { newestEpisodeFirst, type Alert } from '../../src/domain/records/alert';
 import type { Profile } from '../../src/domain/records/profile';
 import type { Reading } from '../../src/domain/records/reading';
@@ -201,4 +201,9 @@ function withCurrentName(vehicle: Vehicle, { id, displayName }: Profile): Vehicl
       member === stale ? { ...member, displayName } : member,
     ),
   };
+}
+
+function withoutArchivedDeadlines(vehicle: Vehicle): Vehicle {
+  const archived = new Set(doneAmong(vehicle.reminders).slice(RECENT_DONE));
+  return { ...vehicle, reminders: vehicle.reminders.filter((one) => !archived.has(one)) };
 }

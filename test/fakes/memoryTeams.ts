@@ -16,15 +16,17 @@ export class MemoryTeams {
   noteAccepted({ ownerId, members }: Vehicle): void {
     for (const manager of this.managers.filter((one) => one.ownerId === ownerId)) {
       const member = members.find(({ email }) => email === manager.email);
-      if (member) manager.account = { ...member, id: member.userId, email: manager.email };
+      if (member && !this.isBlocked(ownerId, manager.email))
+        manager.account = { ...member, id: member.userId, email: manager.email };
     }
   }
 
   hides(vehicle: Vehicle, { email }: Actor): boolean {
-    const blocked = this.blocks.some(
-      (one) => one.email === email && one.ownerId === vehicle.ownerId,
-    );
-    return blocked && inviteOf(vehicle, email)?.state === 'pending';
+    return this.isBlocked(vehicle.ownerId, email) && inviteOf(vehicle, email)?.state === 'pending';
+  }
+
+  private isBlocked(ownerId: string, email: string): boolean {
+    return this.blocks.some((one) => one.email === email && one.ownerId === ownerId);
   }
 }
 

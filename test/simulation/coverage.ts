@@ -21,7 +21,9 @@ export class Coverage {
       return;
     }
     for (const { type, data } of request.writes) {
-      if (!RELEASED_WRITES.get(String(type))?.safeParse(data).success) {
+      // These two only refine a rule, so an older server may drop them.
+      const { seenOpen, signs, ...essence } = data ?? {};
+      if (!RELEASED_WRITES.get(String(type))?.safeParse(data && essence).success) {
         this.breaches.add(String(type));
       }
     }

@@ -5,7 +5,12 @@ import { LIMITS } from '../../../src/domain/common/limits';
 import { MINUTE_MS } from '../../../src/domain/common/time';
 import { createMemoryApi } from '../../../test/fakes/memoryApi';
 import { freshAddress, HeadlessPhone } from '../../../test/support/headlessPhone';
-import { sampleDeadline, sampleReading, steadyReadings } from '../../../test/support/samples';
+import {
+  freshSerial,
+  sampleDeadline,
+  sampleReading,
+  steadyReadings,
+} from '../../../test/support/samples';
 import { backendForSuite } from '../../../test/support/serverSuite';
 
 const backend = await backendForSuite();
@@ -100,6 +105,50 @@ describe.each([
     await guest.api('unblockOwner', { params });
     await guest.sync();
     expect(guest.replica.state().invitations).toMatchObject([{ vehicleCount: 1 }]);
+    await owner.api('inviteToMany', { body });
+    expect(await rolesOn(guest)).toEqual(['invited', 'viewer']);
+  });
+
+  async function driverOfOne() {
+    const team = await fleet();
+    const { owner, guest, body, params, vehicleIds } = team;
+    await owner.api('invite', { params: { id: vehicleIds[0] }, body });
+    await guest.api('acceptFleet', { params });
+    await owner.api('nameManager', { body });
+    return team;
+  }
+
+  test('a driver who declines to manage keeps their van, and a late Decline changes nothing', async () => {
+    const { owner, guest, body, params } = await driverOfOne();
+    const decline = () => guest.api('leaveFleet', { params, body: { only: 'pending' } });
+    expect(await rolesOn(guest)).toEqual(['invited', 'manager']);
+    await decline();
+    expect(await rolesOn(guest)).toEqual(['viewer']);
+
+    await owner.api('nameManager', { body });
+    await guest.api('acceptFleet', { params });
+    await decline();
+    expect(await rolesOn(guest)).toEqual(['manager', 'manager']);
+  });
+
+  test("a blocked owner's new vehicles stay away, even from a manager", async () => {
+    const { owner, guest, body, params } = await driverOfOne();
+    await guest.api('leaveFleet', { params, body: { only: 'pending', block: true } });
+    await owner.api('nameManager', { body });
+    await owner.addVehicle();
+    await owner.sync();
+    expect(await rolesOn(guest)).toHaveLength(1);
+  });
+
+  test("a manager cannot move the fleet's sensor to their own car", async () => {
+    const { owner, guest, vehicleIds } = await driverOfOne();
+    const sensor = { serial: freshSerial(), kind: 'kit', move: true };
+    await owner.api('pairSensor', { body: { ...sensor, vehicleId: vehicleIds[0] } });
+    const vehicleId = await guest.addVehicle();
+    await guest.sync();
+    await expect(guest.api('pairSensor', { body: { ...sensor, vehicleId } })).rejects.toMatchObject(
+      { reason: 'sensorTaken' },
+    );
   });
 });
 
@@ -155,6 +204,8 @@ test("a stranger's vehicles are listed only up to a limit, and all arrive once a
   await stranger.api('inviteToMany', { body: { email: guest.email, vehicleIds } });
   expect(await rolesOn(guest)).toHaveLength(LIMITS.pendingListed.perOwner);
   expect(guest.replica.state().invitations).toMatchObject([{ vehicleCount: vehicleIds.length }]);
+  await stranger.api('nameManager', { body: { email: guest.email } });
+  expect(await rolesOn(guest)).toHaveLength(LIMITS.pendingListed.perOwner);
   await guest.api('acceptFleet', { params: { ownerId: idOf(stranger) } });
-  expect(await rolesOn(guest)).toEqual(vehicleIds.map(() => 'viewer'));
+  expect(await rolesOn(guest)).toEqual(vehicleIds.map(() => 'manager'));
 });

@@ -116,7 +116,7 @@ export function sharingRoutes(context: ServerContext): Handlers<keyof typeof SHA
           await lockFleet(db, ownerId, actor),
           now(),
         );
-        await dropManager(db, actor.email, ownerId);
+        if (!body.only || left.length > 0) await dropManager(db, actor.email, ownerId);
         // Only an inviter can be blocked, or the list of blocks would tell any account's name.
         if (body.block && left.length > 0) await blockOwner(db, actor.email, ownerId);
       }),

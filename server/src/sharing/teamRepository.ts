@@ -21,6 +21,8 @@ export async function addManager(db: Queryable, ownerId: string, email: string):
   if ((await loadManagers(db, ownerId)).length > LIMITS.managersPerOwner) {
     throw new Refusal('limitReached', `A fleet has at most ${LIMITS.managersPerOwner} managers`);
   }
+  // Their pending invites are listed anew, and some that were listed may no longer be.
+  await rowsOf(db, 'update accounts set losses = losses + 1 where id = $1', [ownerId]);
   await noteAcceptedManagers(db, [ownerId]);
 }
 
@@ -32,8 +34,10 @@ export async function noteAcceptedManagers(
   await rowsOf(
     db,
     `update managers m set accepted = true
-     where owner_id = any($1) and not accepted and exists (
-       select from invites where (email, owner_id, state) = (m.email, m.owner_id, 'accepted'))`,
+     where owner_id = any($1) and not accepted
+       and not exists (select from blocks where (email, owner_id) = (m.email, m.owner_id))
+       and exists (
+         select from invites where (email, owner_id, state) = (m.email, m.owner_id, 'accepted'))`,
     [ownerIds],
   );
 }
@@ -64,12 +68,16 @@ export async function listPendingVehicles(
   if (blocks.length > 0) return false;
   await rowsOf(
     db,
-    `update invites set listed = true where email = $1 and vehicle_id in (
-       select vehicle_id from invites join vehicles v on v.id = vehicle_id
-       where email = $1 and v.owner_id = $2 and not listed
-         and stamp = (select stamp from accounts where id = $2)
-       limit (select greatest(0, least($3 - count(*) filter (where owner_id = $2), $4 - count(*)))
-              from invites where email = $1 and state = 'pending' and listed))`,
+    `with shown as (
+       update invites set listed = true where email = $1 and vehicle_id in (
+         select vehicle_id from invites where email = $1 and owner_id = $2 and not listed
+         limit (select greatest(0, least($3 - count(*) filter (where owner_id = $2), $4 - count(*)))
+                from invites where email = $1 and state = 'pending' and listed))
+       returning vehicle_id),
+     raised as (
+       update accounts set stamp = stamp + 1 where id = $2 and exists (table shown) returning stamp)
+     update vehicles set stamp = raised.stamp, people_stamp = raised.stamp
+     from raised where id in (table shown)`,
     [email, ownerId, LIMITS.pendingListed.perOwner, LIMITS.pendingListed.inAll],
   );
   return true;

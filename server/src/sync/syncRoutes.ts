@@ -1,14 +1,13 @@
-import { requireRight } from '../../../src/domain/access/rights';
 import { ALERT_PAGE_SIZE } from '../../../src/domain/alerts/archiveAlerts';
 import { clockSkewOf } from '../../../src/protocol/clock';
 import { checkSubmission } from '../../../src/protocol/settleWrites';
 import { joinWrites } from '../../../src/protocol/syncMessages';
 import { PROTOCOL } from '../../../src/protocol/versions';
 import type { ServerContext } from '../context';
-import { inSnapshot, inTransaction } from '../database/pool';
+import { inTransaction } from '../database/pool';
 import type { Handlers } from '../http/handlers';
 import { loadArchivedAlerts } from '../vehicles/children/alertTable';
-import { loadVehicles } from '../vehicles/loadVehicles';
+import { ifVisible } from '../vehicles/ifVisible';
 import { downloadChanges } from './downloadChanges';
 import { inSomeEpoch } from './epochs';
 import { quickDownload } from './quickDownload';
@@ -36,9 +35,7 @@ export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'old
     },
 
     olderAlerts: ({ actor, params, querystring }) =>
-      inSnapshot(pool, async (db) => {
-        const [vehicle] = await loadVehicles(db, [params.id]);
-        requireRight(actor, 'see', vehicle);
+      ifVisible(pool, actor, params.id, async (db) => {
         const found = await loadArchivedAlerts(
           db,
           params.id,

@@ -1,12 +1,13 @@
-import { may, requireRight } from '../../../src/domain/access/rights';
+import { may } from '../../../src/domain/access/rights';
 import { MINUTE_MS } from '../../../src/domain/common/time';
 import { DONE_PAGE_SIZE } from '../../../src/domain/deadlines/archiveDeadlines';
 import type { WATCH_ENDPOINTS } from '../../../src/protocol/routes/watchEndpoints';
 import type { ServerContext } from '../context';
-import { inSnapshot, inTransaction } from '../database/pool';
+import { inTransaction } from '../database/pool';
 import { DONE, type Handlers } from '../http/handlers';
 import { dropWatchMail, queueNews, type PlannedNews } from '../mail/outbox';
 import { loadDoneDeadlines } from '../vehicles/children/deadlineTable';
+import { ifVisible } from '../vehicles/ifVisible';
 import { loadVehicles } from '../vehicles/loadVehicles';
 import { savePhone } from './phoneRepository';
 
@@ -16,9 +17,8 @@ const ROUND_MINUTES = 30;
 export function watchRoutes({ pool, now }: ServerContext): Handlers<keyof typeof WATCH_ENDPOINTS> {
   return {
     doneDeadlines: ({ actor, params: { id }, querystring: { skip } }) =>
-      inSnapshot(pool, async (db) => {
-        const [vehicle] = await loadVehicles(db, [id]);
-        const mayRead = may(actor, 'seeDeadlines', requireRight(actor, 'see', vehicle));
+      ifVisible(pool, actor, id, async (db, vehicle) => {
+        const mayRead = may(actor, 'seeDeadlines', vehicle);
         const found = mayRead ? await loadDoneDeadlines(db, id, skip, DONE_PAGE_SIZE + 1) : [];
         return { reminders: found.slice(0, DONE_PAGE_SIZE), more: found.length > DONE_PAGE_SIZE };
       }),

@@ -80,7 +80,6 @@ import Zap from 'lucide-react-native/icons/zap';
 
 // One by one, since the package's index would bundle all of them.
 export const GLYPHS = {
-  activity: Activity,
   battery: BatteryMedium,
   batteryLow: BatteryLow,
   batteryWarning: BatteryWarning,
@@ -106,7 +105,6 @@ export const GLYPHS = {
   download: Download,
   edit: Pencil,
   engine: Gauge,
-  eye: Eye,
   falling: TrendingDown,
   filter: SlidersHorizontal,
   fits: BadgeCheck,
@@ -139,14 +137,12 @@ export const GLYPHS = {
   replace: BatteryPlus,
   report: FileText,
   right: ChevronRight,
-  rising: TrendingUp,
   search: Search,
   select: ListChecks,
   send: Send,
   settings: Settings,
   share: Share2,
   shield: ShieldCheck,
-  sort: ArrowDownUp,
   spreadsheet: FileSpreadsheet,
   sync: RefreshCw,
   theme: SunMoon,

@@ -179,6 +179,21 @@ test('every online action shows, though the sync after it fails', async () => {
   }
 });
 
+test('a viewer who leaves loses the vehicle, though the sync after it fails', async () => {
+  const { server, one, vehicleId } = await twoPhones();
+  const fetch = vi.fn(server.fetch);
+  const viewer = await HeadlessPhone.signIn(server, freshAddress(), { fetch });
+  const params = { ownerId: one.session.profile.id };
+  await one.api('invite', { params: { id: vehicleId }, body: { email: viewer.email } });
+  await viewer.api('acceptFleet', { params });
+  await viewer.sync();
+  fetch.mockImplementation((url, init) =>
+    url.endsWith('/sync') ? Promise.reject(new TypeError()) : server.fetch(url, init),
+  );
+  await viewer.account.sync.changeOnServer('leaveFleet', { params, body: {} });
+  expect(viewer.replica.state().vehicles.size).toBe(0);
+});
+
 test('a 401 signs the client out and keeps its queue for the next sign-in', async () => {
   const { server, one, two, vehicleId } = await twoPhones();
   await one.submit({ type: 'vehicle.edit', vehicleId, data: { name: 'Queued' } });

@@ -4,7 +4,7 @@ import packageFile from '../../../package.json';
 import { createMemoryApi } from '../../../test/fakes/memoryApi';
 import { MemoryStore } from '../../../test/fakes/memoryStore';
 import { HeadlessPhone } from '../../../test/support/headlessPhone';
-import { sampleDeadline, steadyReadings } from '../../../test/support/samples';
+import { sampleDeadline, sampleReading, steadyReadings } from '../../../test/support/samples';
 import { rawWrite } from '../../../test/support/serverSuite';
 import { APP_VERSION, PROTOCOL } from '../../protocol/versions';
 import { AccountStorage } from '../storage/accountStorage';
@@ -66,6 +66,23 @@ test('an unknown value holds up its own vehicle alone, until a later app fetches
     ['Plain', 'Tractor'],
     null,
   ]);
+});
+
+test('a later reading does not make the phone forget a deadline that it could not read', async () => {
+  const { phone, other, link } = await phoneBehind();
+  link.reply = (body) => JSON.parse(JSON.stringify(body).replace('"yearly"', '"weekly"'));
+  const vehicleId = await other.addVehicle();
+  await other.submit({
+    type: 'reminder.create',
+    vehicleId,
+    data: sampleDeadline({ repeat: 'yearly' }),
+  });
+  await other.sync();
+  await phone.sync();
+  await other.addReadings(vehicleId, [sampleReading(Date.now())]);
+  await other.sync();
+  await phone.sync();
+  expect(phone.replica.state().outdated).toBe('app');
 });
 
 test("a write that the server is too old for waits, with its vehicle's later ones", async () => {

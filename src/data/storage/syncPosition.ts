@@ -65,8 +65,9 @@ function skippedAfter(
 ): SyncPosition['skipped'] {
   const isGone = (id: string): boolean | undefined =>
     remaining && id > remaining.after && id <= remaining.upTo && !remaining.ids.includes(id);
+  // A vehicle that came without its lists may still hold what could not be read.
   const wasRead = (id: string): boolean =>
-    [profile, ...vehicles].some((record) => record?.id === id);
+    profile?.id === id || vehicles.some((sent) => sent.id === id && sent.members !== undefined);
   const still =
     before.skipped?.ids.filter((id) => !wasRead(id) && (id === before.profile.id || !isGone(id))) ??
     [];

@@ -1,8 +1,9 @@
-import { may, requireRight } from '../../domain/access/rights';
+import { requireRight } from '../../domain/access/rights';
 import { Refusal, unlessRefused } from '../../domain/common/refusal';
 import type { Invitation } from '../../domain/records/member';
 import type { Profile } from '../../domain/records/profile';
 import type { Vehicle } from '../../domain/records/vehicle';
+import { inviteOf } from '../../domain/sharing/invites';
 import { createListeners } from '../../lib/listeners';
 import type { EndpointInput } from '../../protocol/endpoints';
 import {
@@ -173,8 +174,9 @@ export class Replica {
             at: this.now(),
           }),
         ) ?? [];
+      // A viewer's phone knows no member's address, so only their invite shows that they left.
       const lostIds = changed.flatMap((vehicle) =>
-        may(profile, 'see', vehicle) ? [] : vehicle.id,
+        vehicle.ownerId === profile.id || inviteOf(vehicle, profile.email) ? [] : vehicle.id,
       );
       await this.history.forget(lostIds);
       await this.cache.amend(changed, lostIds, ownerAnsweredBy(input));

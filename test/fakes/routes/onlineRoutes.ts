@@ -49,7 +49,7 @@ export function onlineRoutes(
     leaveFleet(input, account) {
       const [{ ownerId }, { email }] = [input.params, account.profile];
       const owner = change('leaveFleet', input, account)[0]?.members[0];
-      teams.dropManager(ownerId, email);
+      if (!input.body.only || owner) teams.dropManager(ownerId, email);
       if (input.body.block && owner) {
         teams.blocks.push({ email, ownerId, ownerName: owner.displayName });
       }
@@ -60,6 +60,12 @@ export function onlineRoutes(
     unblockOwner({ params }, { profile }) {
       teams.blocks = teams.blocks.filter(
         ({ email, ownerId }) => email !== profile.email || ownerId !== params.ownerId,
+      );
+      // As changed, so that those which were hidden are sent.
+      data.save(
+        data
+          .allVehicles()
+          .flatMap((vehicle) => (vehicle.ownerId === params.ownerId ? { ...vehicle } : [])),
       );
     },
   };
