@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import type { SyncReply } from '../../../src/protocol/syncMessages';
 import { freshAddress } from '../../../test/support/headlessPhone';
@@ -147,4 +148,37 @@ test('with a minimum version, older apps are told to update and health checks pa
     await statusOf('GET /blocks', { 'app-version': '1.9.0' }),
     await statusOf('GET /blocks', { 'app-version': '1.10.0' }),
   ]).toEqual([200, 426, 426, 200]);
+});
+
+test('live frames that race with other changes to the summary lose none of them', async () => {
+  const phone = await backend.phone();
+  const vehicleId = await phone.addVehicle();
+  await phone.sync();
+  const send = (type, data) =>
+    phone.api('sync', {
+      body: {
+        writes: [
+          {
+            id: randomUUID(),
+            updatedAt: new Date(backend.now()).toISOString(),
+            type,
+            vehicleId,
+            data,
+          },
+        ],
+        history: [],
+      },
+    });
+  for (let round = 1; round <= 20; round++) {
+    const reading = sampleReading(backend.now() - 100 + round);
+    await Promise.all([
+      send('battery.edit', { model: `Model ${round}`, warrantyTitle: 'Warranty' }),
+      send('readings.latest', reading),
+    ]);
+    await phone.sync();
+    expect(phone.replica.vehicle(vehicleId).battery).toMatchObject({
+      latest: reading,
+      record: { model: `Model ${round}` },
+    });
+  }
 });

@@ -11,7 +11,8 @@ import { ifVisible } from '../vehicles/ifVisible';
 import { downloadChanges } from './downloadChanges';
 import { inSomeEpoch } from './epochs';
 import { quickDownload } from './quickDownload';
-import { NOTHING_UPLOADED, uploadWrites } from './uploadWrites';
+import { quickUpload } from './quickUpload';
+import { uploadWrites } from './uploadWrites';
 
 export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'olderAlerts'> {
   return {
@@ -20,9 +21,8 @@ export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'old
       const clock = { now: now(), skewMs: clockSkewOf(body.sentAt, now()) };
       const submissions = body.writes.map((write) => checkSubmission(write, clock.now));
       const uploaded =
-        submissions.length > 0
-          ? await inTransaction(pool, (db) => uploadWrites(db, actor, submissions, clock))
-          : NOTHING_UPLOADED;
+        (await quickUpload(pool, head, actor, submissions, clock)) ??
+        (await inTransaction(pool, (db) => uploadWrites(db, actor, submissions, clock)));
       const changes =
         quickDownload(head, actor, body, uploaded, clock.now) ??
         (await inSomeEpoch(pool, (db) => downloadChanges(db, actor, body, clock.now)));

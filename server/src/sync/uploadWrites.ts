@@ -1,34 +1,26 @@
 import type { Actor } from '../../../src/domain/records/profile';
-import type { Vehicle } from '../../../src/domain/records/vehicle';
-import { historyOverlapOf } from '../../../src/protocol/applyWrite';
 import type { ClockView } from '../../../src/protocol/clock';
-import {
-  settleWrites,
-  validWritesIn,
-  type Ledger,
-  type Submission,
-} from '../../../src/protocol/settleWrites';
+import { settleWrites, validWritesIn, type Submission } from '../../../src/protocol/settleWrites';
 import type { WriteResult } from '../../../src/protocol/syncMessages';
-import { vehicleIdsIn, type Write } from '../../../src/protocol/write';
-import { findProfile, saveProfile } from '../accounts/accountRepository';
+import { vehicleIdsIn } from '../../../src/protocol/write';
+import { saveProfile } from '../accounts/accountRepository';
 import type { Queryable } from '../database/pool';
 import { announceChanges } from '../mail/announceChanges';
-import { insertReadings, loadStoredTimes } from '../readings/readingRepository';
-import { listPendingVehicles, loadManagers } from '../sharing/teamRepository';
+import { insertReadings } from '../readings/readingRepository';
+import { listPendingVehicles } from '../sharing/teamRepository';
 import { checkOutVehicles } from '../vehicles/checkOutVehicles';
 import type { Revision } from '../vehicles/children/childTable';
 import { recallDeadlines } from '../vehicles/children/deadlineTable';
-import { countOwnedVehicles, deletedAmong, vehiclesThatMention } from '../vehicles/findVehicles';
+import { vehiclesThatMention } from '../vehicles/findVehicles';
 import { restampPeople } from '../vehicles/saveVehicles';
-import { loadReceipts, saveReceipts } from './receipts';
+import { openLedger } from './openLedger';
+import { saveReceipts } from './receipts';
 
 export interface Uploaded {
   results: WriteResult[];
   revisions: Revision[];
   stampsBefore: ReadonlyMap<string, number>;
 }
-
-export const NOTHING_UPLOADED: Uploaded = { results: [], revisions: [], stampsBefore: new Map() };
 
 /** Applies a request's writes and records their results, all in the caller's transaction. */
 export async function uploadWrites(
@@ -74,37 +66,4 @@ export async function uploadWrites(
   await announceChanges(db, revisions, actor, clock.now);
   await saveReceipts(db, actor.id, writes, ledger.receipts, clock.now);
   return { results, revisions, stampsBefore: checkedOut.stamps };
-}
-
-async function openLedger(
-  db: Queryable,
-  actor: Actor,
-  writes: readonly Write[],
-  vehicles: ReadonlyMap<string, Vehicle>,
-  clock: ClockView,
-): Promise<Ledger> {
-  const createdIds = vehicleIdsIn(writes.filter(({ type }) => type === 'vehicle.create'));
-  const creates = createdIds.length > 0;
-  const deletedIds = creates ? await deletedAmong(db, createdIds) : [];
-  const overlaps = writes.flatMap((write) => {
-    if (write.type === 'profile.edit') return [];
-    const vehicle = vehicles.get(write.vehicleId);
-    const span = vehicle && historyOverlapOf(vehicle, write, clock);
-    return span ? { ...span, vehicleId: write.vehicleId } : [];
-  });
-  return {
-    actor,
-    profile: writes.some(({ type }) => type === 'profile.edit')
-      ? await findProfile(db, actor.email)
-      : undefined,
-    vehicles: new Map<string, Vehicle | null>([
-      ...deletedIds.map((id) => [id, null] as const),
-      ...vehicles,
-    ]),
-    ownedCount: creates ? await countOwnedVehicles(db, actor.id) : 0,
-    managers: creates ? await loadManagers(db, actor.id) : [],
-    receipts: await loadReceipts(db, actor.id, writes),
-    storedAt: await loadStoredTimes(db, overlaps),
-    kept: [],
-  };
 }

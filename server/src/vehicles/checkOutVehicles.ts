@@ -16,7 +16,7 @@ export interface CheckedOut {
 }
 
 /**
- * The only way to change vehicles. It locks their owners' rows, and the acting account's, until the
+ * Loads vehicles to change them. It locks their owners' rows, and the acting account's, until the
  * transaction ends. So an owner's stamps commit in order, and a cursor never skips one.
  */
 export async function checkOutVehicles(
