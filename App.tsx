@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
@@ -21,7 +21,16 @@ import { UpdateScreen } from './src/screens/account/UpdateScreen';
 import type { Services } from './src/services/services';
 import { client, showClient, useAccountStore } from './src/store/clientStore';
 
+const FONT_FILES = {
+  [FONTS.regular]: Inter_400Regular,
+  [FONTS.semibold]: Inter_600SemiBold,
+  [FONTS.bold]: Inter_700Bold,
+  [FONTS.heavy]: Inter_800ExtraBold,
+};
+
 void SplashScreen.preventAutoHideAsync();
+// They load while the rest starts. `useFonts` reports how it went.
+loadAsync(FONT_FILES).catch(() => undefined);
 
 /** The root component that shows this client. */
 export function appFor(shown: Client<Services>): () => ReactElement | null {
@@ -33,12 +42,7 @@ function App(): ReactElement | null {
   const { scheme } = usePalette();
   const phase = useAccountStore((state) => state.phase);
   const retired = useAccountStore(({ link }) => link === 'updateApp');
-  const [fontsLoaded, fontError] = useFonts({
-    [FONTS.regular]: Inter_400Regular,
-    [FONTS.semibold]: Inter_600SemiBold,
-    [FONTS.bold]: Inter_700Bold,
-    [FONTS.heavy]: Inter_800ExtraBold,
-  });
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ready = (fontsLoaded || fontError !== null) && phase !== 'starting';
 
   usePhoneEvents();

@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, startTransition } from 'react';
 import { createRoot } from 'react-dom/client';
 import { appFor } from '../App';
 import { createClient } from '../src/data/client';
@@ -18,6 +18,6 @@ browserServices.scheduler.define((expired) => client.background.run(expired));
 if (appClosed) void client.open();
 else registerRootComponent(App);
 
-createRoot(document.body.appendChild(document.createElement('div'))).render(
-  createElement(Workbench),
-);
+// The app's own launch goes first.
+const workbench = createRoot(document.body.appendChild(document.createElement('div')));
+startTransition(() => workbench.render(createElement(Workbench)));

@@ -1,4 +1,4 @@
-import { memo, useEffect, useId, type ReactElement } from 'react';
+import { memo, useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -8,40 +8,20 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, {
-  ClipPath,
-  Defs,
-  Ellipse,
-  G,
-  LinearGradient,
-  Path,
-  RadialGradient,
-  Rect,
-  Stop,
-} from 'react-native-svg';
-import { usePalette } from '../../hooks/usePalette';
-import { fillOf, MOTION_MS, type StatusTone } from '../../lib/theme';
-
-const CANVAS = { width: 280, height: 176 };
-const CASE = { x: 11, y: 25, width: 258, height: 132, rx: 22 };
-const CELLS = { x: 24, y: 58, width: 232, height: 86, count: 6, gap: 4 };
-const CELL_SPAN = (CELLS.width + CELLS.gap) / CELLS.count;
-const POSTS_X = [41, 199];
-const POLE_SIGNS = 'M54 42h14 M212 42h14 M219 35v14';
-const BOLT = 'M147 70l-27 36h17l-4 27 27-37h-17z';
-
-const cellShapes = Array.from({ length: CELLS.count }, (_, cell) => (
-  <Rect
-    key={cell}
-    x={CELLS.x + cell * CELL_SPAN}
-    y={CELLS.y}
-    width={CELL_SPAN - CELLS.gap}
-    height={CELLS.height}
-    rx={9}
-  />
-));
+import { Rect, type RectProps } from 'react-native-svg';
+import { MOTION_MS, type StatusTone } from '../../lib/theme';
+import { BatteryDrawing } from './BatteryDrawing';
 
 const SlidingRect = Animated.createAnimatedComponent(Rect);
+
+function SlidingCharge({ width, ...rect }: RectProps & { width: number }): ReactElement {
+  const shown = useSharedValue(0);
+  useEffect(() => {
+    shown.set(withTiming(width, { duration: MOTION_MS.gauge, easing: Easing.out(Easing.cubic) }));
+  }, [width, shown]);
+  const slide = useAnimatedProps(() => ({ width: Math.max(0, shown.get()) }));
+  return <SlidingRect {...rect} animatedProps={slide} />;
+}
 
 interface BatteryGaugeProps {
   socPct: number;
@@ -51,25 +31,11 @@ interface BatteryGaugeProps {
   live?: boolean;
 }
 
-/** A car battery: two posts, and six cells that fill from the left. */
 export const BatteryGauge = memo(function BatteryGauge({
   socPct,
-  tone,
-  charging,
   live,
+  ...look
 }: BatteryGaugeProps): ReactElement {
-  const palette = usePalette();
-  const id = useId();
-  const color = fillOf(tone);
-
-  const level = useSharedValue(0);
-  useEffect(() => {
-    level.set(
-      withTiming(socPct / 100, { duration: MOTION_MS.gauge, easing: Easing.out(Easing.cubic) }),
-    );
-  }, [socPct, level]);
-  const fill = useAnimatedProps(() => ({ width: CELLS.width * Math.max(0, level.get()) }));
-
   const scale = useSharedValue(1);
   useEffect(() => {
     const beat = { duration: MOTION_MS.pulse };
@@ -78,63 +44,13 @@ export const BatteryGauge = memo(function BatteryGauge({
   const pulse = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   return (
-    <Animated.View aria-hidden style={[styles.gauge, pulse]}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS.width} ${CANVAS.height}`}>
-        <Defs>
-          <LinearGradient id={`${id}fill`} x1={0} y1={0} x2={0} y2={1}>
-            <Stop offset={0} stopColor={color} />
-            <Stop offset={1} stopColor={color} stopOpacity={0.62} />
-          </LinearGradient>
-          <RadialGradient id={`${id}glow`}>
-            <Stop offset={0} stopColor={color} stopOpacity={0.5} />
-            <Stop offset={1} stopColor={color} stopOpacity={0} />
-          </RadialGradient>
-          <ClipPath id={`${id}cells`}>{cellShapes}</ClipPath>
-        </Defs>
-
-        <Ellipse cx={140} cy={156} rx={140} ry={20} fill={`url(#${id}glow)`} />
-        {POSTS_X.map((x, post) => (
-          <Rect
-            key={x}
-            x={x}
-            y={8}
-            width={40}
-            height={26}
-            rx={6}
-            fill={post === 0 ? palette.third : palette.accent}
-          />
-        ))}
-        <Rect {...CASE} fill={palette.card} stroke={palette.outline} strokeWidth={2.5} />
-        <Path d={POLE_SIGNS} stroke={palette.third} strokeWidth={3} strokeLinecap="round" />
-        <G fill={palette.raised}>{cellShapes}</G>
-        <G clipPath={`url(#${id}cells)`}>
-          <SlidingRect
-            x={CELLS.x}
-            y={CELLS.y}
-            height={CELLS.height}
-            fill={`url(#${id}fill)`}
-            animatedProps={fill}
-          />
-        </G>
-        {charging && (
-          <Path
-            d={BOLT}
-            fill={palette.accent}
-            stroke={palette.card}
-            strokeWidth={4}
-            strokeLinejoin="round"
-          />
-        )}
-      </Svg>
+    <Animated.View style={[styles.wide, pulse]}>
+      <BatteryDrawing
+        {...look}
+        renderCharge={(full) => <SlidingCharge {...full} width={(full.width * socPct) / 100} />}
+      />
     </Animated.View>
   );
 });
 
-const styles = StyleSheet.create({
-  gauge: {
-    width: '100%',
-    maxWidth: CANVAS.width,
-    aspectRatio: CANVAS.width / CANVAS.height,
-    alignSelf: 'center',
-  },
-});
+const styles = StyleSheet.create({ wide: { width: '100%' } });

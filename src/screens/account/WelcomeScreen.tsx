@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Rect } from 'react-native-svg';
 import { SignInFailure } from '../../components/account/SignInFailure';
 import { EmailField } from '../../components/form/Fields';
 import { Banner } from '../../components/ui/Banner';
@@ -8,7 +9,7 @@ import { IconWell } from '../../components/ui/Icon';
 import { Inline, Stack } from '../../components/ui/Layout';
 import { Screen, ScreenBody } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { BatteryGauge } from '../../components/vehicle/BatteryGauge';
+import { BatteryDrawing } from '../../components/vehicle/BatteryDrawing';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { SPACE } from '../../lib/theme';
@@ -79,7 +80,12 @@ export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactEleme
       <ScreenBody>
         <Stack gap="margin" style={styles.pitch}>
           <Stack gap="hair">
-            <BatteryGauge socPct={83} tone="good" charging />
+            {/* Not the moving gauge, so that a first launch does not wait for the animation library. */}
+            <BatteryDrawing
+              tone="good"
+              charging
+              renderCharge={(full) => <Rect {...full} width={0.83 * full.width} />}
+            />
             <Text variant="gauge" role="heading" centered style={styles.name}>
               Cranklight
             </Text>
