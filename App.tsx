@@ -17,6 +17,7 @@ import { usePalette } from './src/hooks/usePalette';
 import { usePhoneEvents } from './src/hooks/usePhoneEvents';
 import { FONTS } from './src/lib/theme';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { SignInSteps } from './src/navigation/SignInSteps';
 import { UpdateScreen } from './src/screens/account/UpdateScreen';
 import type { Services } from './src/services/services';
 import { client, showClient, useAccountStore } from './src/store/clientStore';
@@ -61,8 +62,10 @@ function App(): ReactElement | null {
             <Trouble cause="unreadable" onRetry={client().open} />
           ) : retired ? (
             <UpdateScreen />
+          ) : phase === 'signedIn' ? (
+            <RootNavigator />
           ) : (
-            <RootNavigator signedIn={phase === 'signedIn'} />
+            <SignInSteps />
           )}
         </ErrorBoundary>
         {phase === 'signedIn' && <AlertNoteSheet />}

@@ -10,3 +10,4 @@ const client = createClient(services);
 // The system may wake the app for this alone. The screens share the client, so it is safe if they open.
 services.scheduler.define((expired) => client.background.run(expired));
 registerRootComponent(appFor(client));
+void client.open();

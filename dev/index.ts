@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo';
-import { createElement, startTransition } from 'react';
+import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { appFor } from '../App';
 import { createClient } from '../src/data/client';
@@ -14,10 +14,14 @@ if (textScale !== 1) applyTextScale(textScale);
 const client = createClient(browserServices);
 const App = appFor(client);
 browserServices.scheduler.define((expired) => client.background.run(expired));
-// The workbench shows the account's sensors while the app is closed, too.
-if (appClosed) void client.open();
-else registerRootComponent(App);
+if (!appClosed) registerRootComponent(App);
+void client.open();
 
-// The app's own launch goes first.
-const workbench = createRoot(document.body.appendChild(document.createElement('div')));
-startTransition(() => workbench.render(createElement(Workbench)));
+// The workbench waits for the app's first screen, and does not slow its launch.
+requestIdleCallback(function showWorkbench() {
+  if (!appClosed && !document.getElementById('root')!.textContent)
+    return void requestIdleCallback(showWorkbench);
+  createRoot(document.body.appendChild(document.createElement('div'))).render(
+    createElement(Workbench),
+  );
+});

@@ -54,7 +54,7 @@ export function createClient<Services extends ClientServices>(
       stopListening();
     };
     await open();
-    await (session.account?.refresh() ?? session.probeLink());
+    await (session.account?.refresh() ?? session.sendSignOuts());
   }
 
   async function enterBackground(): Promise<void> {

@@ -1,21 +1,14 @@
-import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
-import { LANGUAGE_CODES } from '../domain/records/profile';
+import { LANGUAGE_CODES } from '../domain/account/languages';
 import { wordingForPhone, type Wording } from '../i18n/wording';
 import type { ClientServices } from '../services/services';
-import { KEY_PREFIX, parseStored } from './storage/accountStorage';
-
-const PREFERENCES_KEY = `${KEY_PREFIX}preferences`;
+import { PhoneNote } from './storage/phoneNote';
+import type { PhoneNotes } from './storage/phoneNoteSchemas';
 
 export const THEME_CHOICES = ['dark', 'light', 'phone'] as const;
 export const LANGUAGE_CHOICES = ['phone', ...LANGUAGE_CODES] as const;
 
-const choicesSchema = z.object({
-  theme: z.enum(THEME_CHOICES),
-  language: z.enum(LANGUAGE_CHOICES),
-  checksInBackground: z.boolean().default(true),
-});
-type Choices = z.infer<typeof choicesSchema>;
+type Choices = PhoneNotes['preferences'];
 
 export interface PreferenceState extends Choices {
   phoneLocales: readonly string[];
@@ -39,15 +32,17 @@ export function wordingOf({ language, phoneLocales }: PreferenceState): Wording 
 
 /** Choices that belong to this phone, whoever is signed in. */
 export class Preferences {
+  private readonly note: PhoneNote<'preferences'>;
+
   constructor(
     private readonly services: ClientServices,
     private readonly state: StoreApi<PreferenceState>,
-  ) {}
+  ) {
+    this.note = new PhoneNote(services.storage, 'preferences');
+  }
 
   async load(): Promise<void> {
-    this.state.setState(
-      parseStored(choicesSchema, await this.services.storage.getItem(PREFERENCES_KEY)) ?? {},
-    );
+    this.state.setState((await this.note.read()) ?? {});
   }
 
   followPhone(phoneScheme = this.state.getState().phoneScheme): void {
@@ -56,9 +51,7 @@ export class Preferences {
 
   change(choices: Partial<Choices>): Promise<void> {
     this.state.setState(choices);
-    return this.services.storage.setItem(
-      PREFERENCES_KEY,
-      JSON.stringify(choicesSchema.parse(this.state.getState())),
-    );
+    const { theme, language, checksInBackground } = this.state.getState();
+    return this.note.write({ theme, language, checksInBackground });
   }
 }

@@ -9,7 +9,8 @@ import { useAction, type Action } from './useAction';
 interface DraftFormOptions<Typed extends FieldValues, Parsed> {
   /** Names the draft that is kept when the form is left unsaved. Such a form shows a `DraftBanner`. */
   draft?: string;
-  schema: z.ZodType<Parsed, Typed>;
+  /** Given as a function, it is not built until the form is sent. */
+  schema: z.ZodType<Parsed, Typed> | (() => z.ZodType<Parsed, Typed>);
   initial: Typed;
   /** `edited` holds only what the user changed, so that saving overwrites nobody else's edit. */
   save: (values: Parsed, edited: Partial<Parsed>) => Promise<unknown>;
@@ -33,7 +34,7 @@ export function useDraftForm<Typed extends FieldValues, Parsed extends FieldValu
   const [kept] = useState(() => (draft && formDrafts.get(draft)) || {});
   const [restored, setRestored] = useState(Object.keys(kept).length > 0);
   const { control, handleSubmit, getValues, subscribe, reset } = useForm<Typed, unknown, Parsed>({
-    resolver: zodResolver(schema),
+    resolver: (...sent) => zodResolver(typeof schema === 'function' ? schema() : schema)(...sent),
     defaultValues: { ...opening, ...kept } as DefaultValues<Typed>,
   });
 

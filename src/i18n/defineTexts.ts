@@ -1,4 +1,5 @@
-import { LANGUAGE_CODES, type LanguageCode } from '../domain/records/profile';
+import { LANGUAGE_CODES } from '../domain/account/languages';
+import type { LanguageCode } from '../domain/records/profile';
 
 type Texts<Groups> = Record<LanguageCode, Groups>;
 

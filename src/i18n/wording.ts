@@ -1,4 +1,5 @@
-import { LANGUAGE_CODES, type LanguageCode } from '../domain/records/profile';
+import { LANGUAGE_CODES } from '../domain/account/languages';
+import type { LanguageCode } from '../domain/records/profile';
 import { DICTIONARIES, type Dictionary } from './dictionaries';
 import { createFormats, type Formats } from './formats';
 

@@ -5,13 +5,11 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { VehicleGuard } from '../components/vehicle/VehicleGuard';
 import { usePalette } from '../hooks/usePalette';
-import { EnterCodeScreen } from '../screens/account/EnterCodeScreen';
 import { LicencesScreen } from '../screens/account/LicencesScreen';
-import { WelcomeScreen } from '../screens/account/WelcomeScreen';
 import { AddVehicleScreen } from '../screens/fleet/AddVehicleScreen';
 import { CompatibilityScreen } from '../screens/fleet/CompatibilityScreen';
 import { DepotWatchScreen } from '../screens/fleet/DepotWatchScreen';
@@ -45,26 +43,27 @@ function guarded({
   return <VehicleGuard vehicleId={route.params.vehicleId}>{children}</VehicleGuard>;
 }
 
-/** Only alerts are swiped, so signing in does not wait for the gesture and animation libraries. */
-function withGestures({ children }: { children: ReactNode }): ReactElement {
-  return <GestureHandlerRootView>{children}</GestureHandlerRootView>;
-}
-
-export function RootNavigator({ signedIn }: { signedIn: boolean }): ReactElement {
+export function RootNavigator(): ReactElement {
   const onWatch = useWatchStore(({ depot }) => depot !== null);
-  return signedIn && onWatch ? <OnWatchScreen /> : <Screens signedIn={signedIn} />;
+  return onWatch ? (
+    <OnWatchScreen />
+  ) : (
+    <GestureHandlerRootView>
+      <Screens />
+    </GestureHandlerRootView>
+  );
 }
 
-function Screens({ signedIn }: { signedIn: boolean }): ReactElement {
+function Screens(): ReactElement {
   const { scheme, page } = usePalette();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const [ready, setReady] = useState(false);
 
   useEffect(() => {
-    if (ready && signedIn) {
+    if (ready) {
       return device().notifications.onTap((target) => container.resetRoot(routesTo(target)));
     }
-  }, [ready, signedIn]);
+  }, [ready]);
 
   return (
     <NavigationContainer
@@ -76,38 +75,22 @@ function Screens({ signedIn }: { signedIn: boolean }): ReactElement {
       onStateChange={tickClock}
     >
       {/* Swiping back only from the edge leaves the rest to the chart and to alerts. */}
-      <Root.Navigator
-        layout={signedIn ? withGestures : undefined}
-        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
-      >
-        {signedIn ? (
-          <>
-            <Root.Screen name="Home" getComponent={() => HomeTabs} />
-            <Root.Screen name="AddVehicle" getComponent={() => AddVehicleScreen} />
-            <Root.Screen name="Compatibility" getComponent={() => CompatibilityScreen} />
-            <Root.Screen name="Import" getComponent={() => ImportScreen} />
-            <Root.Screen name="Yard" getComponent={() => YardScreen} />
-            <Root.Screen name="Check" getComponent={() => CheckScreen} layout={guarded} />
-            <Root.Screen name="DepotWatch" getComponent={() => DepotWatchScreen} />
-            <Root.Screen name="Replacements" getComponent={() => ReplacementsScreen} />
-            <Root.Screen name="Report" getComponent={() => ReportScreen} />
-            <Root.Screen name="People" getComponent={() => PeopleScreen} />
-            <Root.Screen name="Licences" getComponent={() => LicencesScreen} />
-            <Root.Screen name="Vehicle" getComponent={() => VehicleTabs} layout={guarded} />
-            <Root.Screen
-              name="EditVehicle"
-              getComponent={() => EditVehicleScreen}
-              layout={guarded}
-            />
-            <Root.Screen name="PairSensor" getComponent={() => PairSensorScreen} layout={guarded} />
-            <Root.Screen name="Sharing" getComponent={() => SharingScreen} layout={guarded} />
-          </>
-        ) : (
-          <>
-            <Root.Screen name="Welcome" getComponent={() => WelcomeScreen} />
-            <Root.Screen name="EnterCode" getComponent={() => EnterCodeScreen} />
-          </>
-        )}
+      <Root.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
+        <Root.Screen name="Home" getComponent={() => HomeTabs} />
+        <Root.Screen name="AddVehicle" getComponent={() => AddVehicleScreen} />
+        <Root.Screen name="Compatibility" getComponent={() => CompatibilityScreen} />
+        <Root.Screen name="Import" getComponent={() => ImportScreen} />
+        <Root.Screen name="Yard" getComponent={() => YardScreen} />
+        <Root.Screen name="Check" getComponent={() => CheckScreen} layout={guarded} />
+        <Root.Screen name="DepotWatch" getComponent={() => DepotWatchScreen} />
+        <Root.Screen name="Replacements" getComponent={() => ReplacementsScreen} />
+        <Root.Screen name="Report" getComponent={() => ReportScreen} />
+        <Root.Screen name="People" getComponent={() => PeopleScreen} />
+        <Root.Screen name="Licences" getComponent={() => LicencesScreen} />
+        <Root.Screen name="Vehicle" getComponent={() => VehicleTabs} layout={guarded} />
+        <Root.Screen name="EditVehicle" getComponent={() => EditVehicleScreen} layout={guarded} />
+        <Root.Screen name="PairSensor" getComponent={() => PairSensorScreen} layout={guarded} />
+        <Root.Screen name="Sharing" getComponent={() => SharingScreen} layout={guarded} />
       </Root.Navigator>
     </NavigationContainer>
   );

@@ -11,8 +11,6 @@ export type VehicleRoutes = Record<NotificationTarget['tab'], undefined>;
 type OfVehicle = { vehicleId: string };
 
 export type RootRoutes = {
-  Welcome: undefined;
-  EnterCode: { email: string };
   Home: NavigatorScreenParams<HomeRoutes> | undefined;
   Vehicle: OfVehicle & { screen?: keyof VehicleRoutes; deadlineId?: string };
   AddVehicle: undefined;

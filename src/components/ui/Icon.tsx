@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { stylesFromPalette, usePalette } from '../../hooks/usePalette';
 import { RADII, type Tone } from '../../lib/theme';
@@ -14,10 +14,10 @@ interface IconProps {
 
 /** Always beside a word or inside a labelled control, so screen readers skip it. */
 export function Icon({ name, tone = 'second', size = 20 }: IconProps): ReactElement {
-  const Glyph = GLYPHS[name];
+  const color = usePalette()[tone];
   return (
     <View aria-hidden>
-      <Glyph size={size} color={usePalette()[tone]} strokeWidth={size < 16 ? 2.5 : 2} />
+      {createElement(GLYPHS[name](), { size, color, strokeWidth: size < 16 ? 2.5 : 2 })}
     </View>
   );
 }

@@ -1,8 +1,7 @@
-import { z } from 'zod';
 import type { ClientServices } from '../../services/services';
 import type { ApiClient } from '../api/apiClient';
 import { oneAtATime } from '../oneAtATime';
-import { PhoneNote } from './phoneNote';
+import { PhoneNote } from '../storage/phoneNote';
 
 /**
  * Sign-outs that the server has yet to hear of. Only each token's hash is kept, which can end
@@ -11,13 +10,13 @@ import { PhoneNote } from './phoneNote';
 export class PendingSignOuts {
   private tokenHashes: string[] = [];
   private readonly inTurn = oneAtATime();
-  private readonly note: PhoneNote<string[]>;
+  private readonly note: PhoneNote<'signOuts'>;
 
   constructor(
     private readonly services: Pick<ClientServices, 'storage' | 'sha256'>,
     private readonly api: ApiClient,
   ) {
-    this.note = new PhoneNote(services.storage, 'signOuts', z.array(z.string()));
+    this.note = new PhoneNote(services.storage, 'signOuts');
   }
 
   async load(): Promise<void> {
@@ -41,6 +40,6 @@ export class PendingSignOuts {
 
   private keep(tokenHashes: string[]): Promise<void> {
     this.tokenHashes = tokenHashes;
-    return this.note.write(tokenHashes.length > 0 ? tokenHashes : null);
+    return this.note.writeIfRoom(tokenHashes.length > 0 ? tokenHashes : null);
   }
 }

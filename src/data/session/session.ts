@@ -55,6 +55,11 @@ export class Session {
     return this.noteLinkFrom(this.anonymousApi('health', {}));
   }
 
+  /** Those that were made offline. */
+  async sendSignOuts(): Promise<void> {
+    await this.signOuts.send().catch(failureOf);
+  }
+
   async requestCode(email: string): Promise<void> {
     const request = this.codeEntry.request(email, this.context.wording().language);
     await Promise.all([this.noteLinkFrom(request), request]);
@@ -112,7 +117,7 @@ export class Session {
   private async heed<Result>(token: string | undefined, request: Promise<Result>): Promise<Result> {
     try {
       const result = await request;
-      this.signOuts.send().catch(failureOf);
+      void this.sendSignOuts();
       return result;
     } catch (error) {
       const ending = endingIn(error);

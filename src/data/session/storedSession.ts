@@ -1,20 +1,11 @@
-import { z } from 'zod';
-import { profileSchema, type Profile } from '../../domain/records/profile';
+import type { Profile } from '../../domain/records/profile';
 import type { Services } from '../../services/services';
-import {
-  AccountStorage,
-  FORMAT_KEY,
-  KEY_PREFIX,
-  parseStored,
-  QUEUE_FOLDER,
-} from '../storage/accountStorage';
-
-const SESSION_KEY = `${KEY_PREFIX}session`;
-
-const wipeSchema = z.object({ wiping: z.string(), keepQueue: z.boolean() });
-const markerSchema = z.union([z.object({ profile: profileSchema }), wipeSchema]);
+import { AccountStorage, FORMAT_KEY, QUEUE_FOLDER } from '../storage/accountStorage';
+import { PhoneNote } from '../storage/phoneNote';
 
 type Stores = Pick<Services, 'storage' | 'tokenStore'>;
+
+const markerIn = ({ storage }: Stores): PhoneNote<'session'> => new PhoneNote(storage, 'session');
 
 export interface StoredSession {
   token: string;
@@ -23,16 +14,16 @@ export interface StoredSession {
 }
 
 export async function storeSession(
-  { storage, tokenStore }: Stores,
+  stores: Stores,
   { token, profile }: StoredSession,
 ): Promise<void> {
-  await tokenStore.save(token);
-  await storage.setItem(SESSION_KEY, JSON.stringify({ profile }));
+  await stores.tokenStore.save(token);
+  await markerIn(stores).write({ profile });
 }
 
 /** Also finishes a wipe that was cut short. Rejects while the keychain is locked. */
 export async function resumeSession(stores: Stores): Promise<StoredSession | null> {
-  const marker = parseStored(markerSchema, await stores.storage.getItem(SESSION_KEY));
+  const marker = await markerIn(stores).read();
   if (!marker) {
     // iOS keeps the keychain when an app is deleted, and a new install starts signed out.
     await stores.tokenStore.clear();
@@ -54,18 +45,15 @@ export async function endStoredSession(
 ): Promise<void> {
   const marker = { wiping: accountId, keepQueue };
   // The marker only guards against a crash. A disk too full for it must not stop the wipe.
-  await stores.storage.setItem(SESSION_KEY, JSON.stringify(marker)).catch(() => undefined);
+  await markerIn(stores).writeIfRoom(marker);
   await wipe(stores, marker);
 }
 
-async function wipe(
-  { storage, tokenStore }: Stores,
-  marker: z.infer<typeof wipeSchema>,
-): Promise<void> {
-  await tokenStore.clear();
-  const account = new AccountStorage(storage, marker.wiping);
+async function wipe(stores: Stores, marker: { wiping: string; keepQueue: boolean }): Promise<void> {
+  await stores.tokenStore.clear();
+  const account = new AccountStorage(stores.storage, marker.wiping);
   const keys = await account.keys();
   const isOfQueue = (key: string): boolean => key.startsWith(QUEUE_FOLDER) || key === FORMAT_KEY;
   await account.remove(keys.filter((key) => !(marker.keepQueue && isOfQueue(key))));
-  await storage.multiRemove([SESSION_KEY]);
+  await markerIn(stores).write(null);
 }

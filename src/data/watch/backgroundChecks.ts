@@ -3,7 +3,7 @@ import type { ClientContext } from '../clientContext';
 import type { OpenAccount } from '../openAccount';
 import type { Session } from '../session/session';
 import { unlessAborted } from '../unlessAborted';
-import { backgroundRunSchema } from './watchState';
+import { backgroundRunSchema } from './backgroundRun';
 
 const LAST_RUN_KEY = 'backgroundRun';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { LANGUAGE_CODES } from '../account/languages';
 import { editTimesSchema, textSchema } from '../common/fields';
 import { ALERT_TYPES } from './alert';
 
-export const LANGUAGE_CODES = ['en', 'de', 'it'] as const;
 export const languageCodeSchema = z.enum(LANGUAGE_CODES);
 export type LanguageCode = z.infer<typeof languageCodeSchema>;
 

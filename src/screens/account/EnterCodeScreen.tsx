@@ -12,15 +12,19 @@ import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { FONTS, TYPE_SCALE } from '../../lib/theme';
-import type { RouteProps } from '../../navigation/routes';
 import { client } from '../../store/clientStore';
 import { useSignInStore } from '../../store/signInStore';
 import { showToast } from '../../store/toastStore';
 
 const formSchema = z.object({ code: typedCodeSchema });
 
-export function EnterCodeScreen({ route, navigation }: RouteProps<'EnterCode'>): ReactElement {
-  const { email } = route.params;
+export function EnterCodeScreen({
+  email,
+  onBack,
+}: {
+  email: string;
+  onBack(): void;
+}): ReactElement {
   const t = useWording();
   const awaited = useSignInStore((state) =>
     state.awaited?.email === email ? state.awaited : null,
@@ -33,7 +37,7 @@ export function EnterCodeScreen({ route, navigation }: RouteProps<'EnterCode'>):
   );
 
   return (
-    <Screen title={t.welcome.codeTitle} haze="good" onBack={navigation.goBack}>
+    <Screen title={t.welcome.codeTitle} haze="good" onBack={onBack}>
       <ScreenBody>
         <Text tone="second">
           {digits ? t.welcome.codeSent(email, digits) : t.welcome.codeExpected(email)}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Rect } from 'react-native-svg';
 import { SignInFailure } from '../../components/account/SignInFailure';
@@ -13,12 +13,9 @@ import { BatteryDrawing } from '../../components/vehicle/BatteryDrawing';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { SPACE } from '../../lib/theme';
-import type { RouteProps } from '../../navigation/routes';
 import { ENDPOINTS } from '../../protocol/endpoints';
 import { client, useAccountStore } from '../../store/clientStore';
 import { useSignInStore } from '../../store/signInStore';
-
-const addressSchema = ENDPOINTS.requestCode.body.pick({ email: true });
 
 const PROMISES = [
   { icon: 'battery', text: 'charge' },
@@ -27,25 +24,31 @@ const PROMISES = [
   { icon: 'mail', text: 'noPassword' },
 ] as const;
 
-export function WelcomeScreen({ navigation }: RouteProps<'Welcome'>): ReactElement {
+interface WelcomeProps {
+  lastEmail: string;
+  onAddress(email: string): void;
+}
+
+export function WelcomeScreen({ lastEmail, onAddress }: WelcomeProps): ReactElement {
   const t = useWording();
   const offline = useAccountStore(({ link }) => link === 'offline');
   const expired = useAccountStore(({ phase }) => phase === 'expired');
   const accountDeleted = useSignInStore((state) => state.accountDeleted);
-  const [resumedFor] = useState(useSignInStore(({ awaited }) => awaited?.email));
+
+  const inForeground = useAccountStore((state) => state.inForeground);
   const hasCode = useRef(false);
   const form = useDraftForm({
-    schema: addressSchema,
-    initial: { email: resumedFor ?? '' },
+    schema: () => ENDPOINTS.requestCode.body.pick({ email: true }),
+    initial: { email: lastEmail },
     async save({ email }) {
       if (!hasCode.current) await client().session.requestCode(email);
-      navigation.navigate('EnterCode', { email });
+      onAddress(email);
     },
   });
-  useEffect(() => void client().session.probeLink(), []);
   useEffect(() => {
-    if (resumedFor) navigation.navigate('EnterCode', { email: resumedFor });
-  }, [navigation, resumedFor]);
+    const probe = requestIdleCallback(() => void client().session.probeLink());
+    return () => cancelIdleCallback(probe);
+  }, [inForeground]);
 
   const { failure, busy, run } = form.submit;
   async function goOnWithoutMail(): Promise<void> {

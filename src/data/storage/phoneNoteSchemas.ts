@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { languageCodeSchema, profileSchema } from '../../domain/records/profile';
+
+/** All that a phone stores outside any account, by key. */
+export const PHONE_NOTE_SCHEMAS = {
+  preferences: z.object({
+    theme: z.enum(['dark', 'light', 'phone']),
+    language: z.enum(['phone', ...languageCodeSchema.options]),
+    checksInBackground: z.boolean().default(true),
+  }),
+  session: z.union([
+    z.object({ profile: profileSchema }),
+    z.object({ wiping: z.string(), keepQueue: z.boolean() }),
+  ]),
+  awaitedCode: z.object({ email: z.string(), longCode: z.boolean(), askedAt: z.number() }),
+  signOuts: z.array(z.string()),
+};
+
+export type PhoneNotes = {
+  [Name in keyof typeof PHONE_NOTE_SCHEMAS]: z.infer<(typeof PHONE_NOTE_SCHEMAS)[Name]>;
+};

@@ -1,0 +1,1 @@
+export const LANGUAGE_CODES = ['en', 'de', 'it'] as const;
