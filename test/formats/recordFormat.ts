@@ -1,9 +1,9 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { DAY_MS, HOUR_MS } from '../../src/domain/common/time';
+import { SOUND_CHECK } from '../fakes/simulatedVehicle';
 import { dumpRows } from '../support/databaseDump';
 import { sampleDeadline, sampleReading } from '../support/samples';
 import { startTestBackend } from '../support/testBackend';
-import { SOUND_CHECK } from '../support/vehicleStory';
 
 // Plays the scene that storedFormats.test.ts expects, and saves what today's code stores of it.
 const folder = `test/formats/${process.argv[2]}`;
