@@ -19,8 +19,9 @@ void client.open();
 
 // The workbench waits for the app's first screen, and does not slow its launch.
 requestIdleCallback(function showWorkbench() {
-  if (!appClosed && !document.getElementById('root')!.textContent)
+  if (!appClosed && !document.getElementById('root')!.textContent) {
     return void requestIdleCallback(showWorkbench);
+  }
   createRoot(document.body.appendChild(document.createElement('div'))).render(
     createElement(Workbench),
   );

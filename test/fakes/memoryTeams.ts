@@ -16,8 +16,9 @@ export class MemoryTeams {
   noteAccepted({ ownerId, members }: Vehicle): void {
     for (const manager of this.managers.filter((one) => one.ownerId === ownerId)) {
       const member = members.find(({ email }) => email === manager.email);
-      if (member && !this.isBlocked(ownerId, manager.email))
+      if (member && !this.isBlocked(ownerId, manager.email)) {
         manager.account = { ...member, id: member.userId, email: manager.email };
+      }
     }
   }
 

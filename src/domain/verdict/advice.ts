@@ -78,8 +78,9 @@ function chargeAdvice(vehicle: Vehicle, has: Has, now: number): Advice | null {
 
   if (has('chargerOff')) return 'checkCharger';
   // A flat voltage shows that the percentage is wrong.
-  if (urgent && !has('flatVoltage') && vehicle.battery.latest!.socPct >= NEARLY_FULL_PCT)
+  if (urgent && !has('flatVoltage') && vehicle.battery.latest!.socPct >= NEARLY_FULL_PCT) {
     return null;
+  }
   if (state === 'onCharger') return chargeProgressOf(vehicle)?.full ? null : 'keepCharging';
   if (plan?.lookInDays) return short ? 'checkCharger' : null;
   if (short && state === 'running' && drivingCharges) return 'keepDriving';
