@@ -1,5 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { LANGUAGE_CODES } from '../domain/account/languages';
+import { LANGUAGE_CODES } from '../domain/common/languages';
 import { wordingForPhone, type Wording } from '../i18n/wording';
 import type { ClientServices } from '../services/services';
 import { PhoneNote } from './storage/phoneNote';

@@ -1,4 +1,4 @@
-import { LANGUAGE_CODES } from '../domain/account/languages';
+import { LANGUAGE_CODES } from '../domain/common/languages';
 import type { LanguageCode } from '../domain/records/profile';
 
 type Texts<Groups> = Record<LanguageCode, Groups>;

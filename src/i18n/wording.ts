@@ -1,4 +1,4 @@
-import { LANGUAGE_CODES } from '../domain/account/languages';
+import { LANGUAGE_CODES } from '../domain/common/languages';
 import type { LanguageCode } from '../domain/records/profile';
 import { DICTIONARIES, type Dictionary } from './dictionaries';
 import { createFormats, type Formats } from './formats';

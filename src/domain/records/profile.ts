@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { LANGUAGE_CODES } from '../account/languages';
 import { editTimesSchema, textSchema } from '../common/fields';
+import { LANGUAGE_CODES } from '../common/languages';
 import { ALERT_TYPES } from './alert';
 
 export const languageCodeSchema = z.enum(LANGUAGE_CODES);
