@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { STORY_START, VehicleStory } from '../../../../test/support/vehicleStory';
 import { DAY_MS, HOUR_MS } from '../../common/time';
+import { currentReading } from '../../records/battery';
 
 const warrantyTitle = 'Warranty';
 const dueDates = ({ vehicle }: VehicleStory) => vehicle.reminders.map(({ dueDate }) => dueDate);
@@ -54,4 +55,10 @@ test('a warranty that is extended after its deadline was done gets an open one a
   story.write(1, 'reminder.complete', { id: story.vehicle.reminders[0].id });
   story.write(2, 'battery.edit', { warrantyUntil: '2029-01-20', warrantyTitle });
   expect(story.vehicle.reminders).toMatchObject([{ dueDate: '2029-01-20', doneAt: null }]);
+});
+
+test("a new battery does not show the old one's reading", () => {
+  const story = new VehicleStory().read(0, { socPct: 15 }).write(DAY_MS, 'battery.replace', {});
+  expect(currentReading(story.vehicle.battery)).toBeNull();
+  expect(currentReading(story.read(2 * DAY_MS, { socPct: 99 }).vehicle.battery)?.socPct).toBe(99);
 });
