@@ -1,7 +1,7 @@
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT } from '../domain/alerts/alertRules';
-import { expectedDrainOf } from '../domain/forecast/expectedDrain';
 import type { Vehicle } from '../domain/records/vehicle';
 import type { BatteryWarningKind } from '../domain/verdict/batteryWarnings';
+import { expectedDrainOf } from '../domain/verdict/expectedDrain';
 import { dateRangeText } from './timeText';
 import type { Wording } from './wording';
 

@@ -1,12 +1,12 @@
 import { standingFaultsOf } from '../domain/alerts/alternatorFaults';
 import { localMomentOf } from '../domain/common/calendarDate';
-import { expectedDrainOf } from '../domain/forecast/expectedDrain';
 import { chargeForecastAt, forecastOf, parkedDrawOf } from '../domain/forecast/forecast';
 import { parkingPlanAt } from '../domain/forecast/parked';
 import { currentReading } from '../domain/records/battery';
 import type { ParkingPlan } from '../domain/records/batteryCare';
 import type { Vehicle } from '../domain/records/vehicle';
 import { adviceOf, rechargeDeadlineOf } from '../domain/verdict/advice';
+import { expectedDrainOf } from '../domain/verdict/expectedDrain';
 import { parkingOutlookOf } from '../domain/verdict/parkingOutlook';
 import { stateAt } from '../domain/verdict/presentState';
 import { findingsOf, VERDICT_OF, type Finding } from '../domain/verdict/verdict';

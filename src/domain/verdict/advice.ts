@@ -1,10 +1,10 @@
 import { standingFaultsOf } from '../alerts/alternatorFaults';
 import { checkResultOf, checksOf } from '../check/checkResult';
 import { DAY_MS } from '../common/time';
-import { expectedDrainOf } from '../forecast/expectedDrain';
 import { parkedDrawOf } from '../forecast/forecast';
 import { parkingPlanAt } from '../forecast/parked';
 import type { Vehicle } from '../records/vehicle';
+import { expectedDrainOf } from './expectedDrain';
 import { chargeProgressOf, stateAt } from './presentState';
 import { findingsOf, NEARLY_FULL_PCT, type Finding } from './verdict';
 import { needsNewChip } from './vitals';

@@ -1,10 +1,10 @@
 import { calendarDateOf } from '../common/calendarDate';
 import { DAY_MS } from '../common/time';
-import { expectedDrainOf } from '../forecast/expectedDrain';
 import { isChargerOff, lastChargeAt, parkingEndOf, parkingPlanAt } from '../forecast/parked';
 import { activityOf } from '../readings/activity';
 import type { NotifyTopic } from '../records/profile';
 import type { Vehicle } from '../records/vehicle';
+import { expectedDrainOf } from './expectedDrain';
 import { chargeProgressOf } from './presentState';
 import { RECHARGE_LEAD_MS } from './verdict';
 import { READING_STALE_MS } from './vitals';

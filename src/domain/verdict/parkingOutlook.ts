@@ -1,10 +1,10 @@
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT, WEAK_HEALTH_PCT } from '../alerts/alertRules';
 import { localMomentOf } from '../common/calendarDate';
-import { parkedCourseOf } from '../forecast/expectedDrain';
 import { chargeForecastAt, forecastOf } from '../forecast/forecast';
 import { currentReading } from '../records/battery';
 import type { ParkingChoice } from '../records/batteryCare';
 import type { Vehicle } from '../records/vehicle';
+import { parkedCourseOf } from './expectedDrain';
 import { findingsOf, NEARLY_FULL_PCT } from './verdict';
 import { isStale } from './vitals';
 

@@ -7,13 +7,13 @@ import {
 import { standingFaultsOf } from '../alerts/alternatorFaults';
 import { DAY_MS } from '../common/time';
 import { crankTrendOf } from '../forecast/crankTrend';
-import { expectedDrainOf } from '../forecast/expectedDrain';
 import { isChargerOff, parkingPlanAt, wasLaidUp } from '../forecast/parked';
 import { activityOf } from '../readings/activity';
 import { batteryFittedAt, currentReading } from '../records/battery';
 import { temperatureOf, type Reading } from '../records/reading';
 import { knownSerialOf, type Vehicle } from '../records/vehicle';
 import { limitsOf } from '../records/voltageLimits';
+import { expectedDrainOf } from './expectedDrain';
 import { isStale, needsReplacing } from './vitals';
 
 /** How long before the forecast's earliest date people are told to recharge. */

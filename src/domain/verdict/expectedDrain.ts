@@ -1,11 +1,16 @@
+import { SELF_DISCHARGE_PCT } from '../forecast/drainRate';
+import {
+  forecastAlong,
+  forecastOf,
+  type DrainCourse,
+  type DrainForecast,
+} from '../forecast/forecast';
+import { isChargerOff, parkingPlanAt, wasLaidUp } from '../forecast/parked';
 import { activityOf } from '../readings/activity';
 import { currentReading } from '../records/battery';
 import type { DrainRate } from '../records/drain';
 import type { Vehicle } from '../records/vehicle';
 import type { VehicleType } from '../records/vehicleFields';
-import { SELF_DISCHARGE_PCT } from './drainRate';
-import { forecastAlong, forecastOf, type DrainCourse, type DrainForecast } from './forecast';
-import { isChargerOff, parkingPlanAt, wasLaidUp } from './parked';
 
 const TYPICAL_CAPACITY_AH: Record<VehicleType, number> = {
   car: 65,
