@@ -54,7 +54,8 @@ function refusalsHaveACause(logbook: Logbook) {
     const hasCause =
       logbook.accepted('vehicle.delete', vehicleId).length > 0 ||
       logbook.everLost(vehicleId, saved.phone.email) ||
-      (type === 'readings.add' && logbook.everUnpaired.has(vehicleId)) ||
+      // The alert of a note may have come from such a reading.
+      (['readings.add', 'alert.note'].includes(type) && logbook.everUnpaired.has(vehicleId)) ||
       takingsBack(logbook, vehicleId).some(({ deadline }) => deadline.title === title);
     expect(hasCause, `${type} is refused only if its target or the access to it is gone`).toBe(
       true,
