@@ -17,8 +17,9 @@ export function followClient(): () => void {
     announcements.add(speak),
     stores.live.subscribe(({ phase }, before) => phase !== before.phase && tickClock()),
     stores.account.subscribe(({ skewMs, inForeground, phase }, before) => {
-      if (skewMs !== before.skewMs || inForeground !== before.inForeground) tickClock();
-      if (phase !== before.phase) formDrafts.clear();
+      const newPhase = phase !== before.phase;
+      if (newPhase || skewMs !== before.skewMs || inForeground !== before.inForeground) tickClock();
+      if (newPhase) formDrafts.clear();
     }),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
