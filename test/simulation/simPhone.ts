@@ -23,7 +23,7 @@ export class SimPhone {
   nextFault: LinkFault | null = null;
   /** Runs while the next request is on its way. */
   meanwhile: (() => Promise<unknown>) | null = null;
-  /** Every sync that it sent, to be delivered again later. */
+  /** Syncs that it sent, to be delivered again later. */
   readonly requests: (() => Promise<Response>)[] = [];
   /** The writes whose refusal its user has been shown. */
   readonly refusalsShown = new Set<string>();
@@ -149,7 +149,12 @@ export class SimPhone {
     if (!url.endsWith('/sync')) return deliver();
     const { nextFault: fault, meanwhile } = this;
     this.nextFault = this.meanwhile = null;
-    this.requests.push(deliver);
+    // Unless the app has watched its clock, a late first arrival looks like a clock that was set back.
+    const arrivesNow = !fault || fault === 'lostReply' || fault === 'duplicate';
+    const writes = [...body.writes, ...(body.newerWrites ?? [])];
+    if (arrivesNow || writes.every(({ clock }) => clock?.jumpedMs !== undefined)) {
+      this.requests.push(deliver);
+    }
     await meanwhile?.();
 
     if (fault === 'captivePortal') {
