@@ -9,6 +9,8 @@ const SENSOR_NOISES = [
   { noisePct: 1, odds: 0.9 },
   { noisePct: 2.2, odds: 0.1 },
 ];
+/** A stretch that scatters this much weighs nothing, and more samples only add to it. */
+const HOPELESS_SCATTER = 60;
 const UNSEEN_CHARGE_ODDS = 0.15;
 /** A charge adds anything up to about this much. */
 const CHARGE_SPREAD_PCT = 25;
@@ -31,7 +33,7 @@ export function estimateDrainRate(samples: readonly ParkedSample[]): DrainRate |
   if (countParkedGaps(samples) < 2) return null;
 
   let total = 0;
-  const cumulative = CANDIDATE_RATES.map((rate) => (total += weightOfRate(rate, samples)));
+  const cumulative = weightsOfRates(samples).map((weight) => (total += weight));
   if (total === 0) return null;
 
   const quantile = (share: number): number => {
@@ -60,6 +62,19 @@ function countParkedGaps(samples: readonly ParkedSample[]): number {
   }).length;
 }
 
+/** Tries every fourth rate first, and those between only where their neighbours weigh anything. */
+function weightsOfRates(samples: readonly ParkedSample[]): number[] {
+  const coarse = CANDIDATE_RATES.filter((_, step) => step % 4 === 0).map((rate) =>
+    weightOfRate(rate, samples),
+  );
+  const negligible = Math.max(...coarse) * 1e-7;
+  return CANDIDATE_RATES.map((rate, step) => {
+    const [below, above = below] = [coarse[Math.floor(step / 4)]!, coarse[Math.ceil(step / 4)]];
+    if (step % 4 === 0) return below;
+    return Math.max(below, above) < negligible ? 0 : weightOfRate(rate, samples);
+  });
+}
+
 function weightOfRate(rate: number, samples: readonly ParkedSample[]): number {
   // With the true rate added back, the charge is level, and steps up only where it was charged.
   const levels = samples.map(({ at, socPct }) => socPct + (rate * (at - samples[0]!.at)) / DAY_MS);
@@ -76,7 +91,7 @@ function staircaseWeight(
   noisePct: number,
 ): number {
   // upTo[n] sums the ways to split the first n samples into level stretches.
-  const upTo = new Float64Array(samples.length + 1).fill(1, 0, 1);
+  const upTo = [1, ...levels.map(() => 0)];
   const peakDensity = 1 / (noisePct * Math.sqrt(2 * Math.PI));
 
   for (let first = 0; first < samples.length; first++) {
@@ -93,6 +108,7 @@ function staircaseWeight(
       // How well these noisy values fit one unknown level.
       const count = last - first + 1;
       const scatter = (squares - (sum * sum) / count) / (2 * noisePct * noisePct);
+      if (scatter > HOPELESS_SCATTER) break;
       upTo[last + 1]! += (weight * Math.exp(-scatter)) / Math.sqrt(count);
       weight *= peakDensity;
     }
