@@ -18,11 +18,11 @@ if (!appClosed) registerRootComponent(App);
 void client.open();
 
 // The workbench waits for the app's first screen, and does not slow its launch.
-requestIdleCallback(function showWorkbench() {
+const workbench = createRoot(document.body.appendChild(document.createElement('div')));
+requestAnimationFrame(function awaitScreen() {
   if (!appClosed && !document.getElementById('root')!.textContent) {
-    return void requestIdleCallback(showWorkbench);
+    requestAnimationFrame(awaitScreen);
+  } else {
+    requestIdleCallback(() => workbench.render(createElement(Workbench)));
   }
-  createRoot(document.body.appendChild(document.createElement('div'))).render(
-    createElement(Workbench),
-  );
 });

@@ -17,6 +17,9 @@ import { ENDPOINTS } from '../../protocol/endpoints';
 import { client, useAccountStore } from '../../store/clientStore';
 import { useSignInStore } from '../../store/signInStore';
 
+/** The first request loads every schema, which must not hold up the first frame. */
+const PROBE_AFTER_MS = 500;
+
 const PROMISES = [
   { icon: 'battery', text: 'charge' },
   { icon: 'falling', text: 'warning' },
@@ -46,8 +49,8 @@ export function WelcomeScreen({ lastEmail, onAddress }: WelcomeProps): ReactElem
     },
   });
   useEffect(() => {
-    const probe = requestIdleCallback(() => void client().session.probeLink());
-    return () => cancelIdleCallback(probe);
+    const probe = setTimeout(() => void client().session.probeLink(), PROBE_AFTER_MS);
+    return () => clearTimeout(probe);
   }, [inForeground]);
 
   const { failure, busy, run } = form.submit;
