@@ -50,3 +50,23 @@ test.each(Object.entries(backends))(
     ).toEqual(['2027-01-31 none ', '2030-05-31 monthly Gate 4']);
   },
 );
+
+test.each(Object.entries(backends))(
+  'the %s server reminds of an extended warranty, however long ago its deadline was done',
+  async (_, backend) => {
+    const phone = await HeadlessPhone.signIn(backend);
+    const vehicleId = await phone.addVehicle();
+    const open = () => phone.replica.vehicle(vehicleId).reminders.filter(isOpenDeadline);
+    const save = (type, data) => phone.submit({ type, vehicleId, data }).then(() => phone.sync());
+    const warranty = (warrantyUntil) => ({ warrantyUntil, warrantyTitle: 'Warranty' });
+
+    await save('battery.edit', warranty('2090-03-01'));
+    await save('reminder.complete', { id: open()[0].id });
+    for (let later = 0; later < RECENT_DONE; later++) {
+      await save('reminder.create', sampleDeadline({ repeat: 'none' }));
+      await save('reminder.complete', { id: open()[0].id });
+    }
+    await save('battery.edit', warranty('2092-03-01'));
+    expect(open()).toMatchObject([{ title: 'Warranty', dueDate: '2092-03-01' }]);
+  },
+);

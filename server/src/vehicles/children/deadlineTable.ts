@@ -47,17 +47,17 @@ export function loadDoneDeadlines(
   return rowsOf(db, `${doneOf('$1')} offset $2 limit $3`, [vehicleId, skip, limit]);
 }
 
-/** Adds the archived deadlines that these writes name to vehicles that were just checked out. */
+/** Adds the archived deadlines that these writes change to vehicles that were just checked out. */
 export async function recallDeadlines(
   db: Queryable,
   vehicles: ReadonlyMap<string, Vehicle>,
   writes: readonly Write[],
 ): Promise<void> {
   const absent = writes.flatMap(({ type, vehicleId = '', data }) => {
-    const vehicle = type in DEADLINE_WRITES && vehicles.get(vehicleId);
-    return vehicle && 'id' in data && !findDeadline(vehicle, data.id)
-      ? { vehicleId, id: data.id }
-      : [];
+    const vehicle = vehicles.get(vehicleId);
+    const named = type in DEADLINE_WRITES && 'id' in data ? data.id : undefined;
+    const id = type === 'battery.edit' ? vehicle?.battery.record?.deadlineId : named;
+    return vehicle && id && !findDeadline(vehicle, id) ? { vehicleId, id } : [];
   });
   if (absent.length === 0) return;
   const found = await rowsOf<Deadline & { vehicleId: string }>(
