@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
 import { roleOf } from '../../../src/domain/access/rights';
 import { LIMITS } from '../../../src/domain/common/limits';
 import { MINUTE_MS } from '../../../src/domain/common/time';
+import { checkSubmission } from '../../../src/protocol/settleWrites';
 import { createMemoryApi } from '../../../test/fakes/memoryApi';
 import { freshAddress, HeadlessPhone } from '../../../test/support/headlessPhone';
 import {
@@ -11,7 +13,9 @@ import {
   sampleReading,
   steadyReadings,
 } from '../../../test/support/samples';
-import { backendForSuite } from '../../../test/support/serverSuite';
+import { backendForSuite, rawWrite } from '../../../test/support/serverSuite';
+import { inTransaction } from '../database/pool';
+import { uploadWrites } from '../sync/uploadWrites';
 
 const backend = await backendForSuite();
 
@@ -105,7 +109,6 @@ describe.each([
     await guest.api('unblockOwner', { params });
     await guest.sync();
     expect(guest.replica.state().invitations).toMatchObject([{ vehicleCount: 1 }]);
-    await owner.api('inviteToMany', { body });
     expect(await rolesOn(guest)).toEqual(['invited', 'viewer']);
   });
 
@@ -208,4 +211,25 @@ test("a stranger's vehicles are listed only up to a limit, and all arrive once a
   expect(await rolesOn(guest)).toHaveLength(LIMITS.pendingListed.perOwner);
   await guest.api('acceptFleet', { params: { ownerId: idOf(stranger) } });
   expect(await rolesOn(guest)).toEqual(vehicleIds.map(() => 'manager'));
+});
+
+test("a vehicle that is added while its manager's new name is being saved gets that name", async () => {
+  const { owner, guest, id, params } = await invitedToVan();
+  await owner.api('nameManager', { body: { email: guest.email } });
+  await guest.api('acceptFleet', { params });
+  await owner.submit({ type: 'vehicle.delete', vehicleId: id, data: {} });
+  await owner.sync();
+
+  const added = await owner.addVehicle();
+  const clock = { now: backend.now(), skewMs: 0 };
+  const rename = rawWrite('profile.edit', undefined, { displayName: 'Ada' });
+  let synced;
+  await inTransaction(backend.context.pool, async (db) => {
+    await uploadWrites(db, guest.session.profile, [checkSubmission(rename, clock.now)], clock);
+    synced = owner.sync();
+    await Promise.race([synced, sleep(300)]);
+  });
+  await synced;
+  await owner.sync();
+  expect(owner.replica.vehicle(added).members[1].displayName).toBe('Ada');
 });

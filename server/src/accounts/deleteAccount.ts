@@ -8,13 +8,12 @@ import type { Queryable } from '../database/pool';
 import { dropMailTo } from '../mail/outbox';
 import { logRemovals } from '../removals/removalLog';
 import { dropManager } from '../sharing/teamRepository';
-import { checkOutVehicles } from '../vehicles/checkOutVehicles';
+import { checkOutVehicles, lockMentions } from '../vehicles/checkOutVehicles';
 import { forgetArchivedNotesBy } from '../vehicles/children/alertTable';
-import { vehiclesThatMention } from '../vehicles/findVehicles';
 import { deleteAccountRow } from './accountRepository';
 
 export async function deleteAccount(db: Queryable, secret: string, actor: Actor): Promise<void> {
-  const others = await checkOutVehicles(db, await vehiclesThatMention(db, actor), actor.id);
+  const others = await checkOutVehicles(db, await lockMentions(db, actor), actor.id);
   await others.save([...others.vehicles.values()].map((vehicle) => forgetPerson(vehicle, actor)));
 
   for (const subject of [actor.email, actor.id]) {

@@ -122,7 +122,11 @@ export function sharingRoutes(context: ServerContext): Handlers<keyof typeof SHA
       }),
 
     blockedOwners: async ({ actor }) => ({ blocked: await loadBlockedOwners(pool, actor.email) }),
-    unblockOwner: ({ actor, params }) =>
-      transact((db) => unblockOwner(db, actor.email, params.ownerId)),
+    unblockOwner: ({ actor, params: { ownerId } }) =>
+      transact(async (db) => {
+        await lockFleet(db, ownerId, actor);
+        await unblockOwner(db, actor.email, ownerId);
+        await listPendingVehicles(db, ownerId, actor.email);
+      }),
   };
 }

@@ -8,10 +8,9 @@ import type { Queryable } from '../database/pool';
 import { announceChanges } from '../mail/announceChanges';
 import { insertReadings } from '../readings/readingRepository';
 import { listPendingVehicles } from '../sharing/teamRepository';
-import { checkOutVehicles } from '../vehicles/checkOutVehicles';
+import { checkOutVehicles, lockMentions } from '../vehicles/checkOutVehicles';
 import type { Revision } from '../vehicles/children/childTable';
 import { recallDeadlines } from '../vehicles/children/deadlineTable';
-import { vehiclesThatMention } from '../vehicles/findVehicles';
 import { restampPeople } from '../vehicles/saveVehicles';
 import { openLedger } from './openLedger';
 import { saveReceipts } from './receipts';
@@ -31,7 +30,7 @@ export async function uploadWrites(
 ): Promise<Uploaded> {
   const writes = validWritesIn(submissions);
   const renames = writes.some(({ type, data }) => type === 'profile.edit' && 'displayName' in data);
-  const showingName = renames ? await vehiclesThatMention(db, actor) : [];
+  const showingName = renames ? await lockMentions(db, actor) : [];
   const checkedOut = await checkOutVehicles(
     db,
     [...vehicleIdsIn(writes), ...showingName],

@@ -3,7 +3,7 @@ import type { Vehicle } from '../../../src/domain/records/vehicle';
 import { signedOut } from '../auth/sessions';
 import { rowsOf, type Queryable } from '../database/pool';
 import type { Revision } from './children/childTable';
-import { vehiclesOfOwner } from './findVehicles';
+import { vehiclesOfOwner, vehiclesThatMention } from './findVehicles';
 import { loadVehicles } from './loadVehicles';
 import { deleteVehicles, saveVehicles } from './saveVehicles';
 
@@ -62,4 +62,20 @@ export async function lockFleet(db: Queryable, ownerId: string, actor: Actor): P
     actor.id,
   ]);
   return vehiclesOfOwner(db, ownerId, actor);
+}
+
+/**
+ * The ids of others' vehicles that mention the actor. A new vehicle names its fleet's managers, so
+ * those fleets can add none until the transaction ends.
+ */
+export async function lockMentions(db: Queryable, actor: Actor): Promise<string[]> {
+  await rowsOf(
+    db,
+    `select from accounts where id = any(array(
+       select owner_id from managers where email = $2
+       union select owner_id from invites where email = $2) || $1::uuid)
+     order by id for no key update`,
+    [actor.id, actor.email],
+  );
+  return vehiclesThatMention(db, actor);
 }
