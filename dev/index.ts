@@ -4,12 +4,14 @@ import { createRoot } from 'react-dom/client';
 import { appFor } from '../App';
 import { createClient } from '../src/data/client';
 import { browserServices } from './standIns/browserServices';
+import { reportMovedViews } from './standIns/movedViews';
 import { usePhoneSystem } from './standIns/surroundings';
 import { applyTextScale } from './standIns/textSize';
 import { Workbench } from './workbench/Workbench';
 
 const { textScale, appClosed } = usePhoneSystem.getState();
 if (textScale !== 1) applyTextScale(textScale);
+reportMovedViews();
 
 const client = createClient(browserServices);
 const App = appFor(client);

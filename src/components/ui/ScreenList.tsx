@@ -8,20 +8,25 @@ export type ScreenListProps<Item> = FlatListProps<Item> & {
   header?: ReactNode;
   /** The least room that a row takes, which tells how many fill the window. */
   rowHeight?: number;
+  /** The least room that the screen's bars and the header take from the rows. */
+  takenHeight?: number;
 };
 
 /** A screen's body as a list that draws only the rows near the window. */
 export function ScreenList<Item>({
   header,
   rowHeight = 120,
+  takenHeight = 0,
   ...list
 }: ScreenListProps<Item>): ReactElement {
   const { height } = useWindowDimensions();
   return (
     <FlatList
       {...BODY_PROPS}
-      // These rows are always drawn. The rest rely on measurements, which go stale under another screen.
-      initialNumToRender={Math.ceil(height / (rowHeight + SPACE.tight))}
+      initialNumToRender={Math.max(
+        1,
+        Math.ceil((height - takenHeight) / (rowHeight + SPACE.tight)),
+      )}
       maxToRenderPerBatch={4}
       windowSize={5}
       // Android closes a row's sheet when it clips the row, as it would for the keyboard.

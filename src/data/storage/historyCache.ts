@@ -68,20 +68,8 @@ export class HistoryCache {
   }
 
   async merge(pages: readonly HistoryPage[], now: number): Promise<void> {
-    for (const page of pages) {
-      const { vehicleId, fromVersion, toVersion: version, columns } = page;
-      const watched = this.watched.get(vehicleId);
-      const stored = await this.files.addToTail(page);
-      if (stored && !watched) continue;
-      const held = watched ?? (await this.files.read(vehicleId)) ?? NO_HISTORY;
-      if (held.version !== fromVersion) continue;
-      const file = {
-        version,
-        columns: joinColumns(held.columns, columns, now - HISTORY_WINDOW_MS),
-      };
-      if (watched) this.watched.set(vehicleId, file);
-      if (!stored) await this.files.write(vehicleId, file).catch(() => (this.diskIsFull = true));
-    }
+    // All at once, since a save waits until they are stored.
+    await Promise.all(pages.map((page) => this.mergePage(page, now)));
     await this.files.tidy(this.watched.keys(), now);
   }
 
@@ -97,5 +85,17 @@ export class HistoryCache {
   async giveUpRoom(): Promise<void> {
     this.diskIsFull = true;
     await this.files.remove();
+  }
+
+  private async mergePage(page: HistoryPage, now: number): Promise<void> {
+    const { vehicleId, fromVersion, toVersion: version, columns } = page;
+    const watched = this.watched.get(vehicleId);
+    const stored = await this.files.addToTail(page);
+    if (stored && !watched) return;
+    const held = watched ?? (await this.files.read(vehicleId)) ?? NO_HISTORY;
+    if (held.version !== fromVersion) return;
+    const file = { version, columns: joinColumns(held.columns, columns, now - HISTORY_WINDOW_MS) };
+    if (watched) this.watched.set(vehicleId, file);
+    if (!stored) await this.files.write(vehicleId, file).catch(() => (this.diskIsFull = true));
   }
 }

@@ -24,6 +24,8 @@ import { VERDICT_TONES } from '../../lib/tones';
 
 /** Up to this many vehicles each get a gauge. */
 const MOST_GAUGES = 2;
+/** The title, totals and search above a fleet's cards, and the button and tabs below. */
+const FLEET_CONTROLS_HEIGHT = 330;
 
 export function FleetScreen(): ReactElement {
   const t = useWording();
@@ -101,6 +103,7 @@ export function FleetScreen(): ReactElement {
         }
         data={listed}
         rowHeight={VEHICLE_CARD_HEIGHT}
+        takenHeight={isFleet ? FLEET_CONTROLS_HEIGHT : 0}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => cardOf(item)}
         ListEmptyComponent={

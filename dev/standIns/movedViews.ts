@@ -1,0 +1,38 @@
+/**
+ * A phone calls `onLayout` when a view moves, and react-native-web only when it is resized. A list
+ * whose rows have changed places then loses count, and draws them all. So this reports moves too.
+ */
+export function reportMovedViews(): void {
+  globalThis.ResizeObserver = class extends ResizeObserver {
+    private readonly tops: Map<HTMLElement, number>;
+
+    constructor(report: ResizeObserverCallback) {
+      const tops = new Map<HTMLElement, number>();
+      super((entries, observer) => {
+        for (const view of entries.map(({ target }) => target as HTMLElement)) {
+          tops.set(view, view.offsetTop);
+        }
+        report(entries, observer);
+      });
+      this.tops = tops;
+      let frame = 0;
+      new MutationObserver(() => {
+        cancelAnimationFrame(frame);
+        frame = requestAnimationFrame(() => this.observeMovedAnew());
+      }).observe(document.body, { childList: true, subtree: true });
+    }
+
+    override unobserve(view: HTMLElement): void {
+      this.tops.delete(view);
+      super.unobserve(view);
+    }
+
+    private observeMovedAnew(): void {
+      for (const [view, top] of this.tops) {
+        if (view.offsetTop === top) continue;
+        this.unobserve(view);
+        this.observe(view);
+      }
+    }
+  };
+}
