@@ -11,6 +11,8 @@ export function clockSkewOf(sentAt: string | undefined, receivedAt: number): num
   return Math.round((receivedAt - Date.parse(sentAt)) / MINUTE_MS) * MINUTE_MS || 0;
 }
 
+export const isSameSkew = (a: number, b: number): boolean => Math.abs(a - b) <= CLOCK_TOLERANCE_MS;
+
 export interface ClockView {
   /** By the server's clock. */
   now: number;
@@ -41,9 +43,7 @@ function skewAt(madeAt: number, { clock: before }: Write, { now, skewMs }: Clock
   );
   if (possible.length === 0) return Math.min(skewMs, now - madeAt);
   const seen = before?.jumpedMs === undefined ? Infinity : before.skewMs - before.jumpedMs;
-  return (
-    possible.find((skew) => Math.abs(skew - seen) <= CLOCK_TOLERANCE_MS) ?? Math.max(...possible)
-  );
+  return possible.find((skew) => isSameSkew(skew, seen)) ?? Math.max(...possible);
 }
 
 /**

@@ -6,6 +6,7 @@ import { DAY_MS } from '../domain/common/time';
 import { invitationSchema } from '../domain/records/member';
 import { profileSchema } from '../domain/records/profile';
 import { readingColumnsSchema } from '../domain/records/readingColumns';
+import { isSameSkew, type ClockView } from './clock';
 import { sentVehicleSchema } from './vehicleParts';
 import { PROTOCOL } from './versions';
 import { protocolNeededBy, type Write } from './write';
@@ -43,6 +44,8 @@ export const syncRequestSchema = z.object({
   /** The phone holds every vehicle up to the cursor, so lists that have not changed can be left out. */
   omitUnchanged: z.boolean().optional(),
   sentAt: isoInstantSchema.optional(),
+  /** The skew that the phone last heard. If the server measures another, it applies no write. */
+  expectedSkewMs: z.number().optional(),
   pageScale: z.number().min(PAGE_SCALE.min).max(PAGE_SCALE.max).default(1),
   writes: z.array(uncheckedWrite).max(LIMITS.writesPerRequest).default([]),
   /**
@@ -70,8 +73,16 @@ export function splitByProtocol(
   };
 }
 
-/** The request with all the writes that this release understands in `writes`. */
-export function joinWrites({ newerWrites = [], ...request }: SyncRequest): SyncRequest {
+/**
+ * The request with the writes to apply in `writes`: those that this release understands. One that
+ * arrives late looks like a clock that was set, and would misdate them all. So they wait for the
+ * next request, which only a phone that is still listening sends with the new skew.
+ */
+export function admitWrites(
+  { newerWrites = [], ...request }: SyncRequest,
+  { skewMs }: ClockView,
+): SyncRequest {
+  if (!isSameSkew(request.expectedSkewMs ?? skewMs, skewMs)) return { ...request, writes: [] };
   const firstTooNew = newerWrites.findIndex(({ needs }) => needs > PROTOCOL);
   const understood = firstTooNew < 0 ? newerWrites : newerWrites.slice(0, firstTooNew);
   return { ...request, writes: [...request.writes, ...understood] };

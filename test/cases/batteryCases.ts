@@ -3,6 +3,8 @@ import { SOUND_CHECK } from '../fakes/simulatedVehicle';
 import { sampleReading } from '../support/samples';
 import type { ApiCases } from './apiCase';
 
+export const WARRANTY_TITLE = 'Warranty';
+
 const faulty = () => sampleReading(Date.now(), { socPct: 10, alternator: 'low', crankMinMv: 9000 });
 
 export const batteryCases: ApiCases = {
@@ -27,7 +29,7 @@ export const batteryCases: ApiCases = {
         model: 'AGM 70',
         fittedOn: '2026-03-01',
         warrantyUntil: '2090-03-01',
-        warrantyTitle: 'Warranty',
+        warrantyTitle: WARRANTY_TITLE,
       }),
     ],
     ['battery.park', 'members', () => ({ until: '2090-01-31', lookInDays: 14 })],

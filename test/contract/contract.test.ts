@@ -149,6 +149,31 @@ describe.each([
     },
   );
 
+  test('takes no write from a request that arrives late, and takes it at its true time from the next', async () => {
+    const { owner, vehicleId } = await ownerOfOne();
+    const reading = sampleReading(Date.now() - HOUR_MS);
+    const sentAt = (at: number) =>
+      sync(owner, {
+        sentAt: new Date(at),
+        expectedSkewMs: 0,
+        writes: [rawWrite('readings.latest', vehicleId, reading, reading.takenAt)],
+      });
+    expect(await sentAt(reading.takenAt)).toMatchObject({ results: [], clockSkewMs: HOUR_MS });
+    expect((await sentAt(Date.now())).vehicles).toMatchObject([{ battery: { latest: reading } }]);
+  });
+
+  test('takes the writes of a phone whose skew differs at every request', async () => {
+    let offsetMs = 0;
+    const phone = await HeadlessPhone.signIn(backend, undefined, {
+      now: () => Date.now() + offsetMs,
+      fetch: (url, init) => backend.fetch(url, init).finally(() => (offsetMs += HOUR_MS)),
+    });
+    await phone.sync();
+    await phone.addVehicle();
+    await phone.sync();
+    expect(phone.replica.state()).toMatchObject({ unsent: [], refused: [] });
+  });
+
   test('merges edits field by field, the later updatedAt winning', async () => {
     const [phone, id] = [await signIn(), randomUUID()];
     const ago = (minutes: number) => Date.now() - minutes * MINUTE_MS;

@@ -5,7 +5,6 @@ import { parseOrRefuse, Refusal, statusOfRefusal } from '../../src/domain/common
 import type { CatalogEntry } from '../../src/domain/records/catalogEntry';
 import { ENDPOINTS, type EndpointName } from '../../src/protocol/endpoints';
 import type { Endpoint } from '../../src/protocol/routes/endpoint';
-import { joinWrites } from '../../src/protocol/syncMessages';
 import { NO_SUCH_ROUTE } from '../../src/protocol/versions';
 import { MemoryBackend } from './memoryBackend';
 import { accountRoutes } from './routes/accountRoutes';
@@ -20,7 +19,7 @@ function routesOf(data: MemoryBackend, catalog: readonly CatalogEntry[]): FakeRo
     ...accountRoutes(data, catalog),
     ...historyRoutes(data),
     ...watchRoutes(data),
-    sync: ({ body }, account) => data.sync(account, joinWrites(body)),
+    sync: ({ body }, account) => data.sync(account, body),
     olderAlerts({ params, querystring }, { profile }) {
       requireRight(profile, 'see', data.find(params.id));
       const older = data.archive

@@ -14,6 +14,7 @@ import { forgetPerson } from '../../src/domain/sharing/invites';
 import { clockSkewOf } from '../../src/protocol/clock';
 import { checkSubmission, settleWrites, type Ledger } from '../../src/protocol/settleWrites';
 import {
+  admitWrites,
   HISTORY_WINDOW_MS,
   vehiclesNamedIn,
   type HistoryPage,
@@ -112,8 +113,9 @@ export class MemoryBackend {
     }
   }
 
-  sync(account: MemoryAccount, request: SyncRequest): SyncReply {
-    const clock = { now: this.now(), skewMs: clockSkewOf(request.sentAt, this.now()) };
+  sync(account: MemoryAccount, sent: SyncRequest): SyncReply {
+    const clock = { now: this.now(), skewMs: clockSkewOf(sent.sentAt, this.now()) };
+    const request = admitWrites(sent, clock);
     const submissions = request.writes.map((write) => checkSubmission(write, clock.now));
     const ledger = this.ledgerOf(account);
     const results = settleWrites(submissions, ledger, clock);

@@ -6,6 +6,7 @@ import type { Reading } from '../../src/domain/records/reading';
 import { unpackReadings } from '../../src/domain/records/readingColumns';
 import type { Vehicle } from '../../src/domain/records/vehicle';
 import { vehicleIdsIn } from '../../src/protocol/write';
+import { WARRANTY_TITLE } from '../cases/batteryCases';
 import { RELEASED_REPLIES } from '../formats/releasedApi';
 import { rawCall } from '../support/serverSuite';
 import { wasRefused, type Logbook, type SavedReading } from './logbook';
@@ -56,6 +57,8 @@ function refusalsHaveACause(logbook: Logbook) {
       logbook.everLost(vehicleId, saved.phone.email) ||
       // The alert of a note may have come from such a reading.
       (['readings.add', 'alert.note'].includes(type) && logbook.everUnpaired.has(vehicleId)) ||
+      // A warranty's deadline leaves with its battery.
+      (title === WARRANTY_TITLE && logbook.accepted('battery.replace', vehicleId).length > 0) ||
       takingsBack(logbook, vehicleId).some(({ deadline }) => deadline.title === title);
     expect(hasCause, `${type} is refused only if its target or the access to it is gone`).toBe(
       true,

@@ -23,8 +23,8 @@ export class SimPhone {
   nextFault: LinkFault | null = null;
   /** Runs while the next request is on its way. */
   meanwhile: (() => Promise<unknown>) | null = null;
-  /** Syncs that it sent, to be delivered again later. */
-  readonly requests: (() => Promise<Response>)[] = [];
+  /** Syncs that it sent, to be delivered again later. One that is `overtaken` is late by seconds only. */
+  readonly requests: ((overtaken: boolean) => Promise<Response>)[] = [];
   /** The writes whose refusal its user has been shown. */
   readonly refusalsShown = new Set<string>();
   realServerErrors = 0;
@@ -137,8 +137,13 @@ export class SimPhone {
     if (!this.linkIsUp) throw new TypeError('Network request failed');
     const body = JSON.parse(String(request.body ?? '{}'));
     if (body.code === SHORTCUT_CODE) return Response.json(await this.backend.session(this.email));
-    const deliver = async () => {
-      const response = await fetch(url, request);
+    const leftAt = this.backend.now();
+    const sentJustNow = () => {
+      const sentAt = new Date(Date.parse(body.sentAt) + this.backend.now() - leftAt);
+      return { ...request, body: JSON.stringify({ ...body, sentAt }) };
+    };
+    const deliver = async (overtaken = false) => {
+      const response = await fetch(url, overtaken ? sentJustNow() : request);
       const reply = await response.json();
       if (response.ok) {
         this.coverage.note(`${request.method} ${new URL(url).pathname}`, body, reply);
@@ -149,12 +154,7 @@ export class SimPhone {
     if (!url.endsWith('/sync')) return deliver();
     const { nextFault: fault, meanwhile } = this;
     this.nextFault = this.meanwhile = null;
-    // Unless the app has watched its clock, a late first arrival looks like a clock that was set back.
-    const arrivesNow = !fault || fault === 'lostReply' || fault === 'duplicate';
-    const writes = [...body.writes, ...(body.newerWrites ?? [])];
-    if (arrivesNow || writes.every(({ clock }) => clock?.jumpedMs !== undefined)) {
-      this.requests.push(deliver);
-    }
+    this.requests.push(deliver);
     await meanwhile?.();
 
     if (fault === 'captivePortal') {

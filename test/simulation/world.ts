@@ -97,7 +97,7 @@ export class World {
       fillOrFreeStorage: () => (phone.storage.full = !phone.storage.full),
       openHistory: () => vehicle && phone.attempt(() => phone.replica.watchHistory(vehicle.id)),
       dismissRefusals: () => phone.dismissRefusals(),
-      deliverOldRequest: () => oneOf(phone.requests.toReversed(), choice)?.(),
+      deliverOldRequest: () => oneOf(phone.requests.toReversed(), choice)?.(step.kind % 2 === 0),
     };
   }
 }

@@ -1,7 +1,7 @@
 import { ALERT_PAGE_SIZE } from '../../../src/domain/alerts/archiveAlerts';
 import { clockSkewOf } from '../../../src/protocol/clock';
 import { checkSubmission } from '../../../src/protocol/settleWrites';
-import { joinWrites } from '../../../src/protocol/syncMessages';
+import { admitWrites } from '../../../src/protocol/syncMessages';
 import { PROTOCOL } from '../../../src/protocol/versions';
 import type { ServerContext } from '../context';
 import { inTransaction } from '../database/pool';
@@ -17,8 +17,8 @@ import { uploadWrites } from './uploadWrites';
 export function syncRoutes({ pool, now }: ServerContext): Handlers<'sync' | 'olderAlerts'> {
   return {
     async sync({ actor, head, body: sent }) {
-      const body = joinWrites(sent);
-      const clock = { now: now(), skewMs: clockSkewOf(body.sentAt, now()) };
+      const clock = { now: now(), skewMs: clockSkewOf(sent.sentAt, now()) };
+      const body = admitWrites(sent, clock);
       const submissions = body.writes.map((write) => checkSubmission(write, clock.now));
       const uploaded =
         (await quickUpload(pool, head, actor, submissions, clock)) ??

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { LAST_YEAR } from '../../domain/common/fields';
 import { LIMITS } from '../../domain/common/limits';
 import { refusalReasonSchema } from '../../domain/common/refusal';
-import { CLOCK_TOLERANCE_MS, HOUR_MS } from '../../domain/common/time';
+import { HOUR_MS } from '../../domain/common/time';
 import { lastTakenAt } from '../../domain/records/readingColumns';
+import { isSameSkew } from '../../protocol/clock';
 import { writeSchema, type Write } from '../../protocol/write';
 import { joinColumns } from './joinColumns';
 
@@ -38,8 +39,7 @@ export function joinBatches(batch: Write, next: Write): Write | null {
       : step < HOUR_MS && batch.clock === next.clock;
   if (!fits || !sameClock || batch.sensorId !== next.sensorId || step <= 0) return null;
 
-  const sameJump =
-    Math.abs(Number(batch.clock?.jumpedMs) - Number(next.clock?.jumpedMs)) <= CLOCK_TOLERANCE_MS;
+  const sameJump = isSameSkew(Number(batch.clock?.jumpedMs), Number(next.clock?.jumpedMs));
   const clock = batch.clock && !sameJump ? { ...batch.clock, jumpedMs: undefined } : batch.clock;
   return { ...next, clock, data: joinColumns(batch.data, next.data) };
 }

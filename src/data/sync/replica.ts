@@ -202,10 +202,11 @@ export class Replica {
 
   nextUpload(
     maxChars: number,
-  ): Promise<Upload & { cursor: string | null; serverProtocol: number }> {
+  ): Promise<Upload & { cursor: string | null; serverProtocol: number; skewMs: number }> {
     return this.whileOpen(() => ({
       cursor: this.cache.position.cursor,
       serverProtocol: this.serverProtocol,
+      skewMs: this.clock.read().skewMs,
       ...this.queue.nextUpload({
         maxChars,
         serverProtocol: this.serverProtocol,

@@ -1,3 +1,4 @@
+import { isSameSkew } from '../../protocol/clock';
 import type { EndpointInput, EndpointReply } from '../../protocol/endpoints';
 import type { OnlineChangeName } from '../../protocol/onlineChanges';
 import { pageSizes, splitByProtocol } from '../../protocol/syncMessages';
@@ -9,12 +10,17 @@ import { oneAtATime } from '../oneAtATime';
 import type { AccountContext } from '../openAccount';
 import { scaleAfterRound, scaleAfterTimeout } from './pace';
 
+/** Servers whose own clocks differ would turn the writes back for ever. */
+const MOST_TURNED_BACK = 2;
+
 /** Brings a replica and the server level. Each page is kept, so a poor link still makes progress. */
 export class SyncLoop {
   private pageScale = 1;
   private waiting: Promise<void> | null = null;
   private closed = false;
   private shortCursor: string | undefined;
+  /** How often in a row the server took no write, because it measured an unexpected skew. */
+  private turnedBack = 0;
   private readonly turns = oneAtATime();
 
   constructor(private readonly context: Omit<AccountContext, 'sync'>) {}
@@ -75,16 +81,18 @@ export class SyncLoop {
   private async round(reach: 'watched' | 'all'): Promise<boolean> {
     const { api, replica, services } = this.context;
     const { pageScale } = this;
-    const { cursor, serverProtocol, writes, chars, more } = await replica.nextUpload(
+    const { cursor, serverProtocol, skewMs, writes, chars, more } = await replica.nextUpload(
       pageSizes(pageScale).uploadChars,
     );
     const history = replica.missingHistory(reach);
     const sentAt = new Date(services.now()).toISOString();
     const short = writes.length + history.length === 0 ? this.shortCursor : undefined;
+    const expectsSkew = writes.length > 0 && this.turnedBack < MOST_TURNED_BACK;
     const body = {
       cursor: short ?? cursor,
       omitUnchanged: true,
       sentAt,
+      expectedSkewMs: expectsSkew ? skewMs : undefined,
       pageScale,
       history,
       ...splitByProtocol(writes),
@@ -104,15 +112,15 @@ export class SyncLoop {
     const isEcho = reply.cursor === short;
     await replica.absorb(isEcho ? { ...reply, cursor: cursor! } : reply, answered);
     this.shortCursor = reply.more ? undefined : isEcho ? short : reply.shortCursor;
+    this.turnedBack =
+      expectsSkew && !isSameSkew(skewMs, reply.clockSkewMs) ? this.turnedBack + 1 : 0;
     this.noteLink('online');
 
     // A server that has less history than the phone believes would be asked for ever.
     const stalled =
       history.length > 0 && reply.history.every((page) => page.toVersion <= page.fromVersion);
-    const otherServer = reply.protocol !== serverProtocol;
-    return (
-      more || otherServer || reply.more || (!stalled && replica.missingHistory(reach).length > 0)
-    );
+    const sendsAgain = more || this.turnedBack > 0 || reply.protocol !== serverProtocol;
+    return sendsAgain || reply.more || (!stalled && replica.missingHistory(reach).length > 0);
   }
 
   private noteLink(link: AccountState['link']): void {
