@@ -1,6 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
-import { useForm, type Control, type DefaultValues, type FieldValues } from 'react-hook-form';
+import {
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type ResolverResult,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import { changedFields } from '../domain/common/fieldEdits';
 import { formDrafts } from '../store/formDrafts';
@@ -24,6 +30,17 @@ export interface DraftForm<Typed extends FieldValues> {
   discard: () => void;
 }
 
+/** Not @hookform/resolvers, for which Metro bundles the form library a second time. */
+function checkFields<Typed extends FieldValues, Parsed>(
+  schema: z.ZodType<Parsed, Typed>,
+  typed: Typed,
+): ResolverResult<Typed, Parsed> {
+  const { data, error } = schema.safeParse(typed);
+  if (!error) return { values: data, errors: {} };
+  const errors = error.issues.map(({ path, code }) => [path[0], { type: code }]);
+  return { values: {}, errors: Object.fromEntries(errors) as FieldErrors<Typed> };
+}
+
 export function useDraftForm<Typed extends FieldValues, Parsed extends FieldValues>({
   draft,
   schema,
@@ -34,7 +51,7 @@ export function useDraftForm<Typed extends FieldValues, Parsed extends FieldValu
   const [kept] = useState(() => (draft && formDrafts.get(draft)) || {});
   const [restored, setRestored] = useState(Object.keys(kept).length > 0);
   const { control, handleSubmit, getValues, subscribe, reset } = useForm<Typed, unknown, Parsed>({
-    resolver: (...sent) => zodResolver(typeof schema === 'function' ? schema() : schema)(...sent),
+    resolver: (typed) => checkFields(typeof schema === 'function' ? schema() : schema, typed),
     defaultValues: { ...opening, ...kept } as DefaultValues<Typed>,
   });
 

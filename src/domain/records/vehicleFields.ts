@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { serialSchema, textSchema } from '../common/fields';
+import { START_STOP_REFUSAL } from '../common/refusalMessages';
 
 export const VEHICLE_TYPES = ['car', 'truck', 'camper', 'bus'] as const;
 export type VehicleType = (typeof VEHICLE_TYPES)[number];
-
-export const START_STOP_REFUSAL = 'Start-stop vehicles are not supported';
 
 export const FIRST_MODEL_YEAR = 1950;
 

@@ -1,11 +1,10 @@
 import { may, requireRight } from '../access/rights';
 import { Refusal } from '../common/refusal';
+import { SENSOR_TAKEN_REFUSAL } from '../common/refusalMessages';
 import { isSystemStated } from '../readings/systemVolts';
 import type { Actor } from '../records/profile';
 import type { SensorKind } from '../records/sensor';
 import type { Vehicle } from '../records/vehicle';
-
-export const SENSOR_TAKEN_REFUSAL = 'Sensor registered to another account';
 
 export interface PairRequest {
   serial: string;

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { wordingFor, wordingForPhone } from '../wording';
 
 test.each([
@@ -31,4 +31,12 @@ test.each([
 
 test('-18 °C is 0 °F, without a minus', () => {
   expect(wordingFor('en').format.temperature(-18, 'fahrenheit')).toBe('0\u00a0°F');
+});
+
+test('the dictionaries load no schema, which the first screen would wait for', async () => {
+  const loadZod = vi.fn(() => vi.importActual('zod'));
+  vi.resetModules();
+  vi.doMock('zod', loadZod);
+  await import('../dictionaries');
+  expect(loadZod).not.toHaveBeenCalled();
 });

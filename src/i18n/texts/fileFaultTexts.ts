@@ -1,4 +1,4 @@
-import { START_STOP_REFUSAL } from '../../domain/records/vehicleFields';
+import { START_STOP_REFUSAL } from '../../domain/common/refusalMessages';
 import { defineTexts } from '../defineTexts';
 
 export const fileFaultTexts = defineTexts({

@@ -1,4 +1,4 @@
-import { SENSOR_TAKEN_REFUSAL } from '../../domain/sensor/pairing';
+import { SENSOR_TAKEN_REFUSAL } from '../../domain/common/refusalMessages';
 import { defineTexts } from '../defineTexts';
 
 export const sensorTexts = defineTexts({

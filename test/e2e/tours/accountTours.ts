@@ -76,7 +76,7 @@ export const accountTours: Record<string, Tour> = {
     await stop('help', t.help.notFound.question);
     await phone.tap(t.common.close);
     await phone.tap(t.about.licences);
-    await phone.tap(startOf('@hookform'));
+    await phone.tap(startOf('@expo-google-fonts'));
     await stop('licences', /Permission is hereby granted/);
   },
 
