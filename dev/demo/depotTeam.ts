@@ -4,20 +4,21 @@ import { DEPOT } from './demoAccounts';
 
 const VEHICLES_A_DRIVER = 2;
 
+async function giveName(phone: HeadlessPhone, displayName: string): Promise<void> {
+  await phone.submit({ type: 'profile.edit', data: { displayName } });
+  await phone.sync();
+}
+
 /** Gives the large demo fleet its deputy and drivers, unless its owner has a name and so has had them. */
 export async function seedDepotTeam(backend: LocalBackend): Promise<void> {
   const named = `select from accounts where email = $1 and display_name <> ''`;
   if ((await backend.context.pool.query(named, [DEPOT.owner])).rowCount) return;
 
-  async function signIn(email: string, displayName: string): Promise<HeadlessPhone> {
-    const phone = await HeadlessPhone.signIn(backend, email);
-    await phone.submit({ type: 'profile.edit', data: { displayName } });
-    await phone.sync();
-    return phone;
-  }
-  const owner = await signIn(DEPOT.owner, 'Fleet office');
+  const owner = await HeadlessPhone.signIn(backend, DEPOT.owner);
+  await owner.sync();
   async function join(email: string, displayName: string): Promise<void> {
-    const phone = await signIn(email, displayName);
+    const phone = await HeadlessPhone.signIn(backend, email);
+    await giveName(phone, displayName);
     await phone.api('acceptFleet', { params: { ownerId: owner.session.profile.id } });
     await phone.client.session.signOut();
   }
@@ -33,5 +34,7 @@ export async function seedDepotTeam(backend: LocalBackend): Promise<void> {
     });
     if (email !== DEPOT.drivers.at(-1)) await join(email, `Driver ${place + 1}`);
   }
+  // Last, so that a run that was cut short is repeated.
+  await giveName(owner, 'Fleet office');
   await owner.client.session.signOut();
 }

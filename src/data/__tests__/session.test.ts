@@ -129,3 +129,11 @@ test.each([
   expect(await session.requestCode(freshAddress()).catch(failureOf)).toBe(failure);
   expect(stores.account.getState().link).toBe(link);
 });
+
+test('a setting that finds no room says that the storage is full', async () => {
+  const { phone } = await phoneOnLink();
+  phone.storage.full = true;
+  expect(await phone.client.preferences.change({ theme: 'light' }).catch(failureOf)).toBe(
+    'storageFull',
+  );
+});

@@ -42,3 +42,20 @@ test.each([50, 5030])(
     expect(outcomes()).toEqual(['busy', 'outOfRange', 'read', 'read', 'read']);
   },
 );
+
+test('a vehicle that is deleted during a round does not end it', async () => {
+  const { phone, ids } = await yardScene(3);
+  const { yard, stores } = phone.account;
+  setTimeout(() => phone.submit({ type: 'vehicle.delete', vehicleId: ids[1], data: {} }), 50);
+  await timeOf(yard.start());
+  const { outcomes, failure } = stores.yard.getState();
+  expect([failure, ...outcomes.values()]).toEqual([null, 'read', 'cancelled', 'read']);
+});
+
+test('leaving the app while Read now looks for an expected sensor is not "out of range"', async () => {
+  const { phone, ids, sensors } = await unpairedYard('up');
+  sensors[0].fault = 'outOfRange';
+  setTimeout(() => phone.client.enterBackground(), 1000);
+  await timeOf(phone.account.live.start(ids[0]));
+  expect(phone.account.stores.live.getState()).toMatchObject({ phase: 'idle', failure: null });
+});

@@ -74,6 +74,7 @@ export class LiveReading {
     const { replica } = this.context;
     const vehicle = replica.vehicle(vehicleId);
     const serial = vehicle.sensor?.id ?? (await this.pairOnceHeard(vehicle, signal));
+    if (!serial) return;
     const connection = this.sensors.connectionTo(vehicleId, serial);
     const unsubscribe = replica.changes.add(() =>
       unlessRefused(() => show({ vehicle: connection.vehicle() })),
@@ -97,9 +98,11 @@ export class LiveReading {
       .finally(unsubscribe);
   }
 
-  private async pairOnceHeard(vehicle: Vehicle, signal: AbortSignal): Promise<string> {
+  /** Null if it was stopped first. */
+  private async pairOnceHeard(vehicle: Vehicle, signal: AbortSignal): Promise<string | null> {
     const link = this.context.services.sensorLink;
     const heard = await listenFor({ link, vehicles: [vehicle], scanMs: SCAN_DURATION_MS, signal });
+    if (signal.aborted) return null;
     const [sensor] = heard.values();
     if (!sensor) throw new SensorError('outOfRange');
     await this.sensors.pair(vehicle.id, sensor, 'kit');

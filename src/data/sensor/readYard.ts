@@ -1,3 +1,4 @@
+import { Refusal } from '../../domain/common/refusal';
 import type { NearbySensor } from '../../domain/records/sensor';
 import { knownSerialOf, type Vehicle } from '../../domain/records/vehicle';
 import { SensorError, type SensorLink } from '../../services/sensor/sensorLink';
@@ -87,6 +88,10 @@ async function visit(
   try {
     return await round.connectionTo(vehicle.id, sensor.serial).readBriefly(round.signal);
   } catch (error) {
+    // Another phone has deleted, unshared or unpaired it since the round began.
+    if (error instanceof Refusal && ['noAccess', 'sensorMoved'].includes(error.reason)) {
+      return 'cancelled';
+    }
     const problem = error instanceof SensorError ? error.problem : null;
     if (problem === 'busy' || problem === 'outOfRange') return problem;
     throw error;

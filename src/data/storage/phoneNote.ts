@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { KeyValueStore } from '../../services/storage/keyValueStore';
-import { KEY_PREFIX, parseStored } from './accountStorage';
+import { KEY_PREFIX, parseStored, StorageFull } from './accountStorage';
 import { PHONE_NOTE_SCHEMAS, type PhoneNotes } from './phoneNoteSchemas';
 
 /** A small stored value that belongs to no account. */
@@ -18,11 +18,13 @@ export class PhoneNote<Name extends keyof PhoneNotes> {
     return parseStored(schema, text) as PhoneNotes[Name] | null;
   }
 
-  /** Null removes it. */
+  /** Null removes it. Rejects with StorageFull. */
   write(value: PhoneNotes[Name] | null): Promise<void> {
     const key = KEY_PREFIX + this.name;
     return value
-      ? this.storage.setItem(key, JSON.stringify(value))
+      ? this.storage
+          .setItem(key, JSON.stringify(value))
+          .catch((cause: unknown) => Promise.reject(new StorageFull({ cause })))
       : this.storage.multiRemove([key]);
   }
 

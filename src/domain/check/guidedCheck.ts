@@ -35,8 +35,9 @@ export interface CheckRun {
 
 export function beginCheck(vehicle: Vehicle, reading: Reading): CheckRun {
   const { socPct, healthPct, remainingMonths, tempC } = reading;
+  const { state } = activityOf(vehicle.battery);
   return {
-    stage: STAGE_AT_OUTSET[activityOf(vehicle.battery).state],
+    stage: STAGE_AT_OUTSET[state],
     samples: [reading],
     figures: {
       systemVolts: systemVoltsOf(vehicle),
@@ -46,7 +47,7 @@ export function beginCheck(vehicle: Vehicle, reading: Reading): CheckRun {
       remainingMonths,
       tempC,
       restMv: null,
-      crankMv: null,
+      crankMv: state === 'starting' ? reading.crankMinMv : null,
       idleMv: null,
       loadMv: null,
     },

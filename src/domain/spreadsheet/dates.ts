@@ -20,7 +20,7 @@ const MONTH_SPELLINGS = [
 /** A time with a zone could fall on either of two days, so only midnight is dropped with one. */
 const TIME_OF_DAY =
   /,?[t ](00:00(:00(\.0+)?)? ?(z|utc|[+-][\d:]+)|\d\d?:\d\d(:\d\d(\.\d+)?)?( ?[ap]m)?)$/i;
-const LEADING_WEEKDAY = /^((mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?|\p{L}+\.?,) /iu;
+const LEADING_WEEKDAY = /^((mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?|\p{L}+\.?,) (?!\d{4}$)/iu;
 
 /** Spreadsheets store a date as the number of days since this moment. */
 export const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);

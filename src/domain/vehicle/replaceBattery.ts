@@ -35,6 +35,8 @@ export function replaceBattery(
       ...battery,
       replacedAt: [...battery.replacedAt, at].slice(-REMEMBERED_REPLACEMENTS),
       drain: drainSince(battery.drain, at),
+      // A new battery that holds less than the old one is no sign that the charger is off.
+      ...(battery.parking && { parking: { ...battery.parking, peakPct: 0 } }),
     },
   };
 }

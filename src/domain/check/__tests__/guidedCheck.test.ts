@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { RESTING_FRAME } from '../../../../test/fakes/frames';
 import {
   crank,
   frameOf,
@@ -67,4 +68,20 @@ test.each<[Partial<CheckFigures>, Conclusion]>([
   [{ smartAlternator: true, idleMv: 12_600, loadMv: 12_500 }, 'paused'],
 ])('the figures %o conclude %s', (figures, conclusion) => {
   expect(checkResultOf({ ...SOUND_CHECK, ...figures }).conclusion).toBe(conclusion);
+});
+
+test('a check that begins at a start keeps its crank', () => {
+  const story = new VehicleStory();
+  let judged: Judgement | null = null;
+  for (const [at, crankMinMv] of [
+    [0, null],
+    [1000, 7000],
+  ] as const) {
+    judged = judgeFrame(judged, { ...RESTING_FRAME, crankMinMv }, story.vehicle, STORY_START + at);
+    story.write(at, 'readings.latest', judged.reading);
+  }
+  expect(beginCheck(story.vehicle, judged!.reading)).toMatchObject({
+    stage: 'start',
+    figures: { crankMv: 7000 },
+  });
 });
