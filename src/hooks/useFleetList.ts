@@ -24,7 +24,8 @@ export function useFleetList(held: boolean): FleetList {
   const { counted, pending, now } = useCountedVehicles(held);
   const isFleet = counted.length >= FLEET_CONTROLS_FROM;
   const [filter, setFilter] = useState(NO_FILTER);
-  const [order, setOrder] = useState<FleetOrder>('urgency');
+  const [chosenOrder, setOrder] = useState<FleetOrder>('urgency');
+  const order = isFleet ? chosenOrder : 'urgency';
   const applied = useDeferredValue(isFleet ? filter : NO_FILTER);
 
   const ranked = useMemo(() => rankFleet(counted, now, order), [counted, now, order]);

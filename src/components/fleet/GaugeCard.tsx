@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Vehicle } from '../../domain/records/vehicle';
+import { useRight } from '../../hooks/useVehicle';
 import { useWording } from '../../hooks/useWording';
 import { adviceText, outlookText } from '../../i18n/findingText';
 import { detailLine } from '../../i18n/formats';
@@ -31,6 +32,7 @@ export const GaugeCard = memo(function GaugeCard({
   const t = useWording();
   const { height, fontScale } = useWindowDimensions();
   const { now, reading, finding, verdict, charge, readAgo, shared } = useGlance(vehicle);
+  const mayPair = useRight('pairSensor', vehicle.id);
   const gauge = <BatteryGauge socPct={reading?.socPct ?? 0} tone={charge.tone} />;
   const figure = reading && (
     <View>
@@ -50,7 +52,9 @@ export const GaugeCard = memo(function GaugeCard({
         {verdict.title}
       </Text>
       {alone && <Text>{outlookText(t, finding, vehicle, now)}</Text>}
-      <Text tone="second">{adviceText(t, vehicle, now)}</Text>
+      <Text tone="second">
+        {finding === 'noSensor' && !mayPair ? t.sensor.askOwner : adviceText(t, vehicle, now)}
+      </Text>
     </Stack>
   );
 

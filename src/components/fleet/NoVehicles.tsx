@@ -29,6 +29,7 @@ export function NoVehicles(): ReactElement {
         label={t.compatibility.title}
         onPress={() => navigation.navigate('Compatibility', {})}
       />
+      <Button kind="quiet" label={t.people.title} onPress={() => navigation.navigate('People')} />
     </EmptyState>
   );
 }

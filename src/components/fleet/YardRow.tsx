@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { currentReading } from '../../domain/records/battery';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { verdictOf } from '../../domain/verdict/verdict';
 import { isWorn } from '../../domain/yard/yardVehicles';
@@ -20,13 +21,18 @@ interface YardRowProps {
 export function YardRow({ vehicle, result, now }: YardRowProps): ReactElement {
   const t = useWording();
   const { name, plate, type, battery } = vehicle;
-  if (result !== 'read' || !battery.latest) {
+  const reading = currentReading(battery);
+  if (result !== 'read' || !reading) {
     return (
-      <Row icon="bluetoothOff" label={name} detail={detailLine([t.yard.outcome[result], plate])} />
+      <Row
+        icon={result === 'read' ? type : 'bluetoothOff'}
+        label={name}
+        detail={detailLine([t.yard.outcome[result], plate])}
+      />
     );
   }
 
-  const { socPct, healthPct } = battery.latest;
+  const { socPct, healthPct } = reading;
   const verdict = verdictOf(vehicle, now);
   const wear = isWorn(vehicle) && t.yard.worn(t.format.percent(healthPct));
   const onlyWorn = wear && verdict === 'ready';

@@ -15,16 +15,24 @@ import { useSensorHolders } from './SensorChoices';
 interface PairControlsProps {
   vehicleId: string;
   sensor: NearbySensor;
+  /** The user has settled on this sensor, whatever else the scan still finds. */
+  onUse: () => void;
   onPaired: () => void;
 }
 
-export function PairControls({ vehicleId, sensor, onPaired }: PairControlsProps): ReactElement {
+export function PairControls({
+  vehicleId,
+  sensor,
+  onUse,
+  onPaired,
+}: PairControlsProps): ReactElement {
   const t = useWording();
   const holder = useSensorHolders().get(sensor.serial);
   const [kind, setKind] = useState(useVehicle(vehicleId, ({ sensor }) => sensor?.kind ?? 'kit'));
   const [sheet, askToMove] = useSheet();
 
   async function pair(move: boolean): Promise<void> {
+    onUse();
     await account().sensors.pair(vehicleId, sensor, kind, move);
     showToast(t.sensor.paired);
     onPaired();
@@ -48,7 +56,10 @@ export function PairControls({ vehicleId, sensor, onPaired }: PairControlsProps)
           options={SENSOR_KINDS}
           textOf={(option) => t.sensor.kind[option]}
           value={kind}
-          onChange={setKind}
+          onChange={(chosen) => {
+            onUse();
+            setKind(chosen);
+          }}
         />
       )}
       <SubmitFooter label={t.sensor.confirm} action={pairOrAsk} />

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import maker from '../../../maker.json';
 import { useWording } from '../../hooks/useWording';
-import { device } from '../../store/clientStore';
-import { toastIfFails } from '../../store/toastStore';
+import { openMakerLink } from '../../store/makerLinks';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
@@ -11,11 +9,7 @@ export function SaleBanner(): ReactElement {
   const { sale } = useWording();
   return (
     <Banner icon="help" tone="third" title={sale.title} detail={sale.advice}>
-      <Button
-        kind="secondary"
-        label={sale.contact}
-        onPress={() => toastIfFails(device().openLink(maker.links.support))}
-      />
+      <Button kind="secondary" label={sale.contact} onPress={() => openMakerLink('support')} />
     </Banner>
   );
 }

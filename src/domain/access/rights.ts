@@ -65,7 +65,7 @@ export function requireRight(
 ): Vehicle {
   if (vehicle && may(person, right, vehicle)) return vehicle;
   throw may(person, 'see', vehicle)
-    ? new Refusal('ownerOnly', "Only the vehicle's owner can do this")
+    ? new Refusal('ownerOnly', 'Your role on this vehicle does not allow this')
     : new Refusal('noAccess', 'This vehicle was deleted, or is not shared with you');
 }
 

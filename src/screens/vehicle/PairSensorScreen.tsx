@@ -45,7 +45,8 @@ export function PairSensorScreen({ route, navigation }: RouteProps<'PairSensor'>
             key={chosen.serial}
             vehicleId={vehicleId}
             sensor={chosen}
-            onPaired={navigation.goBack}
+            onUse={() => setTapped(chosen)}
+            onPaired={() => navigation.isFocused() && navigation.goBack()}
           />
         )
       }

@@ -67,7 +67,7 @@ export function SharingScreen({ route, navigation }: RouteProps<'Sharing'>): Rea
             danger
             icon="leave"
             label={t.people.leaveFleet}
-            title={`${t.people.leaveFleetOf(members[0]!.displayName)}?`}
+            title={`${t.people.leaveFleetOf(members[0]!.displayName || t.sharing.unnamed)}?`}
             effect={t.people.leaveFleetEffect}
             onConfirm={() => leaveFleet(members[0]!.userId).then(() => navigation.popToTop())}
           />
