@@ -7,8 +7,8 @@ export interface Selection {
   toggle: (id: string) => void;
 }
 
-export function useSelection(): Selection {
-  const [ids, setIds] = useState<Selection['ids']>(null);
+export function useSelection(initial: Selection['ids'] = null): Selection {
+  const [ids, setIds] = useState(initial);
   const toggle = useCallback(
     (id: string) =>
       setIds((last) => {

@@ -1,5 +1,6 @@
 import { may } from '../../../src/domain/access/rights';
 import { notificationKeyOf } from '../../../src/domain/deadlines/deadlineDates';
+import { sortedByName } from '../../../src/domain/fleet/nameOrder';
 import { isOpenDeadline } from '../../../src/domain/records/deadline';
 import { wantsTopic, type Profile } from '../../../src/domain/records/profile';
 import type { Vehicle } from '../../../src/domain/records/vehicle';
@@ -21,11 +22,12 @@ export async function composeMail(
 ): Promise<Letter | null> {
   const { pool, now } = context;
   const { recipient, kind } = rows[0]!;
-  const vehicles = await loadVehicles(
-    pool,
-    rows.map((row) => row.vehicleId),
+  const vehicles = sortedByName(
+    await loadVehicles(
+      pool,
+      rows.map((row) => row.vehicleId),
+    ),
   );
-  vehicles.sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
   const profile = await findProfile(pool, recipient);
   if (kind === 'invite') return composeInvite(pool, recipient, profile, vehicles);
   const toggle = kind === 'deadline' ? 'deadlineMail' : 'alertMail';

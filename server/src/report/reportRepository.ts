@@ -1,6 +1,7 @@
 import { may, vehicleAsSeenBy } from '../../../src/domain/access/rights';
 import { inChunks, indexBy } from '../../../src/domain/common/lists';
 import type { TimeSpan } from '../../../src/domain/common/time';
+import { sortedByName } from '../../../src/domain/fleet/nameOrder';
 import type { Alert } from '../../../src/domain/records/alert';
 import type { Deadline } from '../../../src/domain/records/deadline';
 import type { Actor } from '../../../src/domain/records/profile';
@@ -17,18 +18,13 @@ import { loadVehicles } from '../vehicles/loadVehicles';
 const VEHICLES_AT_ONCE = 100;
 const READINGS_AT_ONCE = 500;
 
-export async function vehicleIdsByName(
-  db: Queryable,
-  actor: Actor,
-  language: string,
-): Promise<string[]> {
+export async function vehicleIdsByName(db: Queryable, actor: Actor): Promise<string[]> {
   const named = await rowsOf<{ id: string; name: string }>(
     db,
     'select id, name from vehicles where id = any($1) order by plate, id',
     [await visibleVehicleIds(db, actor, '', Number.MAX_SAFE_INTEGER)],
   );
-  const { compare } = new Intl.Collator(language, { numeric: true });
-  return named.sort((a, b) => compare(a.name, b.name)).map(({ id }) => id);
+  return sortedByName(named).map(({ id }) => id);
 }
 
 /** Asks for the right batch by batch, so that access which ends during a long download ends in it too. */

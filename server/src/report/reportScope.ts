@@ -36,7 +36,7 @@ export async function reportScopeOf(
   const clockAt = zoneClock(query.timeZone);
   const offsetAt = (moment: number): number => clockAt(moment) - moment;
   const momentOf = (clock: number): number => clock - offsetAt(clock - offsetAt(clock));
-  const ids = await vehicleIdsByName(pool, actor, query.language);
+  const ids = await vehicleIdsByName(pool, actor);
   return {
     db: pool,
     actor,

@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { may } from '../../domain/access/rights';
+import { sortedByName } from '../../domain/fleet/nameOrder';
 import type { Teammate } from '../../domain/sharing/people';
 import { useAction } from '../../hooks/useAction';
+import { useSelection } from '../../hooks/useSelection';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
 import { useAccountStore } from '../../store/clientStore';
@@ -24,21 +26,15 @@ export function TeammateVehicles({
   const t = useWording();
   const { email, displayName, role } = teammate;
   const [had] = useState(() => new Set(teammate.vehicleIds));
-  const [chosen, setChosen] = useState<ReadonlySet<string>>(had);
+  const { ids, toggle } = useSelection(had);
+  const chosen = ids!;
   const [rows] = useState(() => {
     const { vehicles, profile } = useAccountStore.getState();
-    const byName = new Intl.Collator(t.locale, { numeric: true }).compare;
-    return [...vehicles.values()]
+    return sortedByName(vehicles.values())
       .filter((vehicle) => may(profile, 'share', vehicle))
-      .sort((a, b) => Number(had.has(b.id)) - Number(had.has(a.id)) || byName(a.name, b.name))
+      .sort((a, b) => Number(had.has(b.id)) - Number(had.has(a.id)))
       .map((vehicle) => ({ vehicle }));
   });
-
-  function toggle(id: string): void {
-    const next = new Set(chosen);
-    if (!next.delete(id)) next.add(id);
-    setChosen(next);
-  }
 
   const save = useAction(async () => {
     const added = [...chosen].filter((id) => !had.has(id));

@@ -24,3 +24,7 @@ export function indexBy<Item>(
   }
   return (key) => index.get(key) ?? [];
 }
+
+export function compareKeys<Key extends string | number>(a: Key, b: Key): number {
+  return a < b ? -1 : Number(a > b);
+}

@@ -1,4 +1,5 @@
 import { plusDays } from '../common/calendarDate';
+import { compareKeys } from '../common/lists';
 import type { Deadline } from '../records/deadline';
 
 export type DeadlineState = 'pending' | 'due' | 'overdue' | 'done';
@@ -17,8 +18,7 @@ export function deadlineStateOn(today: string, deadline: Deadline): DeadlineStat
 /** Open ones by date, then done ones, the latest first. */
 export function soonestFirst(a: Deadline, b: Deadline): number {
   if (a.doneAt !== b.doneAt) return (b.doneAt ?? Infinity) - (a.doneAt ?? Infinity);
-  const [first, second] = [a.dueDate + a.title, b.dueDate + b.title];
-  const order = Number(first > second) - Number(first < second);
+  const order = compareKeys(a.dueDate + a.title, b.dueDate + b.title);
   return a.doneAt === null ? order : -order;
 }
 

@@ -1,8 +1,9 @@
+import { compareKeys } from '../common/lists';
 import { isOpenAlert } from '../records/alert';
 import { currentReading } from '../records/battery';
 import type { Vehicle } from '../records/vehicle';
 import { verdictOf, VERDICTS, type Verdict } from '../verdict/verdict';
-import { compareKeys, nameKeyOf } from './nameOrder';
+import { sortKeyOf } from './nameOrder';
 import { monthsToReplace } from './replacements';
 
 /** From this many vehicles on, the list gets totals, search and fleet actions. */
@@ -42,7 +43,7 @@ export function rankFleet(
       vehicle,
       verdict,
       rank: RANK_IN[order](vehicle, verdict, now),
-      name: nameKeyOf(vehicle.name),
+      name: sortKeyOf(vehicle.name),
     };
   }).sort((a, b) => compareKeys(a.rank, b.rank) || compareKeys(a.name, b.name));
 }

@@ -1,11 +1,12 @@
 import type { CatalogQuery } from '../catalog/matchCatalog';
+import { compareKeys } from '../common/lists';
 import { DAY_MS } from '../common/time';
 import { currentReading } from '../records/battery';
 import { monthsLeftOf } from '../records/reading';
 import type { Vehicle } from '../records/vehicle';
 import { systemVoltsOf } from '../records/voltageLimits';
 import { needsReplacing, REPLACE_WITHIN_MONTHS } from '../verdict/vitals';
-import { compareKeys, nameKeyOf } from './nameOrder';
+import { sortKeyOf } from './nameOrder';
 
 const MONTH_MS = (365.25 / 12) * DAY_MS;
 
@@ -49,7 +50,7 @@ export function dueBatteriesOf(vehicles: readonly Vehicle[], now: number): DueBa
   return dueWithin(Math.max(...HORIZONS), all).sort(
     (a, b) =>
       a.monthsLeft - b.monthsLeft ||
-      compareKeys(nameKeyOf(a.vehicle.name), nameKeyOf(b.vehicle.name)),
+      compareKeys(sortKeyOf(a.vehicle.name), sortKeyOf(b.vehicle.name)),
   );
 }
 

@@ -10,17 +10,19 @@ import { Screen } from '../../components/ui/Screen';
 import { may, rightToChange } from '../../domain/access/rights';
 import { looseText } from '../../domain/common/fields';
 import type { VehicleDeadline } from '../../domain/fleet/acrossFleet';
+import { sortedByName } from '../../domain/fleet/nameOrder';
 import { vehicleMatcher } from '../../domain/fleet/vehicleSearch';
 import { isOpenDeadline } from '../../domain/records/deadline';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { useFleetSnapshot } from '../../hooks/useFleetSnapshot';
+import { useSelection } from '../../hooks/useSelection';
 import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/clientStore';
 
 function deadlinesAcross(vehicles: Iterable<Vehicle>): VehicleDeadline[] {
-  return [...vehicles]
-    .sort((a, b) => (a.name < b.name ? -1 : 1))
-    .flatMap((vehicle) => vehicle.reminders.map((deadline) => ({ vehicle, deadline })));
+  return sortedByName(vehicles).flatMap((vehicle) =>
+    vehicle.reminders.map((deadline) => ({ vehicle, deadline })),
+  );
 }
 
 /** By their vehicle or their title. */
@@ -40,8 +42,8 @@ export function FleetDeadlinesScreen(): ReactElement {
   const isInvited = useAccountStore(({ invitations }) => invitations.length > 0);
   const [search, setSearch] = useState('');
   const applied = useDeferredValue(search);
-  const [chosenKeys, setChosenKeys] = useState<ReadonlySet<string>>();
-  const selecting = chosenKeys !== undefined;
+  const selection = useSelection();
+  const selecting = selection.ids !== null;
 
   const all = useMemo(() => deadlinesAcross(vehicles.values()), [vehicles]);
   const selectable = useMemo(
@@ -56,19 +58,18 @@ export function FleetDeadlinesScreen(): ReactElement {
     () => foundBy(applied, selecting ? selectable : all),
     [applied, selecting, selectable, all],
   );
-  const isChosen = (entry: VehicleDeadline): boolean => chosenKeys?.has(keyOfEntry(entry)) ?? false;
+  const isChosen = (entry: VehicleDeadline): boolean =>
+    selection.ids?.has(keyOfEntry(entry)) ?? false;
   const chosen = selectable.filter(isChosen);
   const choose = (entries: readonly VehicleDeadline[]): void =>
-    setChosenKeys(new Set(entries.map(keyOfEntry)));
-  const stopSelecting = (): void => setChosenKeys(undefined);
+    selection.set(entries.map(keyOfEntry));
+  const stopSelecting = (): void => selection.set(null);
 
   const renderChoice = (entry: VehicleDeadline): ReactElement => (
     <DeadlineChoice
       entry={entry}
       chosen={isChosen(entry)}
-      onToggle={() =>
-        choose(isChosen(entry) ? chosen.filter((other) => other !== entry) : [...chosen, entry])
-      }
+      onToggle={() => selection.toggle(keyOfEntry(entry))}
     />
   );
   return (
