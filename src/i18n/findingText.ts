@@ -1,5 +1,6 @@
 import { standingFaultsOf } from '../domain/alerts/alternatorFaults';
 import { localMomentOf } from '../domain/common/calendarDate';
+import { standingOf } from '../domain/fleet/fleetFilter';
 import { chargeForecastAt, forecastOf, parkedDrawOf } from '../domain/forecast/forecast';
 import { parkingPlanAt } from '../domain/forecast/parked';
 import { currentReading } from '../domain/records/battery';
@@ -38,7 +39,7 @@ export function outlookText(
   now: number,
 ): string {
   const plan = parkingPlanAt(vehicle.battery, now);
-  const allWell = ['ready', 'noRecentReading'].includes(VERDICT_OF[finding]);
+  const allWell = standingOf(VERDICT_OF[finding]) !== 'attention';
   if (allWell && plan) {
     const { answer } = parkingOutlookOf(vehicle, plan, plan.from);
     return `${parkingPlanText(wording, plan, now)} · ${wording.parking.answer[answer]}`;

@@ -1,4 +1,5 @@
 import { repeatOf } from '../domain/deadlines/repeats';
+import { findDeadline } from '../domain/deadlines/successors';
 import type { PreviewRow } from '../domain/fleetFile/previewImport';
 import type { ImportChange } from '../domain/fleetFile/rowChanges';
 import type { DeadlineFields } from '../domain/records/deadline';
@@ -37,7 +38,7 @@ function linesOf(t: Wording, { type, data }: ImportChange, vehicle?: Vehicle): s
         ]),
       ];
     case 'reminder.edit': {
-      const held = vehicle!.reminders.find(({ id }) => id === data.id)!;
+      const held = findDeadline(vehicle!, data.id)!;
       return differences(deadlineValues(t, held), deadlineValues(t, { ...held, ...data }));
     }
   }

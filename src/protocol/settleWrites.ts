@@ -2,7 +2,7 @@ import { may } from '../domain/access/rights';
 import { editProfile } from '../domain/account/changeProfile';
 import { LIMITS } from '../domain/common/limits';
 import { parseOrRefuse, Refusal, statusOfRefusal } from '../domain/common/refusal';
-import { HOUR_MS } from '../domain/common/time';
+import { MINUTE_MS, UTC_OFFSET_MINUTES } from '../domain/common/time';
 import { withFittedDrain } from '../domain/forecast/drainRecord';
 import type { Actor, Profile } from '../domain/records/profile';
 import type { Reading } from '../domain/records/reading';
@@ -30,7 +30,7 @@ export interface Ledger {
   kept: { vehicleId: string; lastVersion: number; readings: Reading[] }[];
 }
 
-const EARLIEST_TIME_ZONE_MS = 14 * HOUR_MS;
+const EARLIEST_TIME_ZONE_MS = UTC_OFFSET_MINUTES.max * MINUTE_MS;
 
 /** Throws a Refusal. The year is the newest on any calendar, so the server agrees with each phone. */
 export function parseWrite(input: unknown, now: number): Write {

@@ -1,7 +1,7 @@
 import { OlderServer, Unreachable } from '../data/api/apiClient';
 import type { DayFigures } from '../domain/charts/dayFigures';
-import { utcOffsetMinutesAt } from '../domain/charts/series';
 import { calendarDateOf } from '../domain/common/calendarDate';
+import { utcOffsetMinutesAt } from '../domain/common/time';
 import { readingsCsv } from '../domain/fleetFile/exportFiles';
 import type { Reading } from '../domain/records/reading';
 import { mergeReadings, unpackReadings } from '../domain/records/readingColumns';

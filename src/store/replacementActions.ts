@@ -3,10 +3,10 @@ import {
   distinctIn,
   dueWithin,
   HORIZONS,
-  modelNameOf,
   type Horizon,
   type OrderLine,
 } from '../domain/fleet/replacements';
+import { modelNameOf } from '../domain/records/vehicle';
 import { writeCsv } from '../domain/spreadsheet/csvGrid';
 import { currentWording, device } from './clientStore';
 import { useClockStore } from './clockStore';

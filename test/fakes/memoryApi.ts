@@ -18,7 +18,7 @@ function routesOf(data: MemoryBackend, catalog: readonly CatalogEntry[]): FakeRo
     health: () => undefined,
     ...accountRoutes(data, catalog),
     ...historyRoutes(data),
-    ...watchRoutes(data),
+    ...watchRoutes(),
     sync: ({ body }, account) => data.sync(account, body),
     olderAlerts({ params, querystring }, { profile }) {
       requireRight(profile, 'see', data.find(params.id));

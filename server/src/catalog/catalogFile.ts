@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { derivedId, textSchema } from '../../../src/domain/common/fields';
 import type { CatalogEntry } from '../../../src/domain/records/catalogEntry';
+import { LONGEST_MODEL_NAME } from '../../../src/domain/records/vehicleFields';
 import { readWholeNumber, readYesNo } from '../../../src/domain/spreadsheet/cells';
 import { readCsvGrid } from '../../../src/domain/spreadsheet/csvGrid';
 import {
@@ -30,8 +31,8 @@ const MOST_ROWS = 200_000;
 const yearCell = z.string().transform(readWholeNumber).pipe(z.int().min(1900).max(9999));
 
 const rowSchema = z.object({
-  make: textSchema(1, 60),
-  modelPattern: textSchema(1, 60),
+  make: textSchema(1, LONGEST_MODEL_NAME),
+  modelPattern: textSchema(1, LONGEST_MODEL_NAME),
   yearFrom: yearCell,
   yearTo: yearCell,
   batteryCode: textSchema(1, 60),

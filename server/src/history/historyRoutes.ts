@@ -1,3 +1,5 @@
+import { may } from '../../../src/domain/access/rights';
+import { DONE_PAGE_SIZE } from '../../../src/domain/deadlines/archiveDeadlines';
 import {
   READINGS_PAGE_SIZE,
   readingsPageOf,
@@ -6,6 +8,7 @@ import {
 import type { ServerContext } from '../context';
 import type { Handlers } from '../http/handlers';
 import { loadReadingsFrom } from '../readings/readingRepository';
+import { loadDoneDeadlines } from '../vehicles/children/deadlineTable';
 import { ifVisible } from '../vehicles/ifVisible';
 import { loadDayFigures } from './historyRepository';
 
@@ -20,5 +23,12 @@ export function historyRoutes({ pool }: ServerContext): Handlers<keyof typeof HI
       ifVisible(pool, actor, id, async (db) =>
         readingsPageOf(await loadReadingsFrom(db, id, querystring.from, READINGS_PAGE_SIZE + 1)),
       ),
+
+    doneDeadlines: ({ actor, params: { id }, querystring: { skip } }) =>
+      ifVisible(pool, actor, id, async (db, vehicle) => {
+        const mayRead = may(actor, 'seeDeadlines', vehicle);
+        const found = mayRead ? await loadDoneDeadlines(db, id, skip, DONE_PAGE_SIZE + 1) : [];
+        return { reminders: found.slice(0, DONE_PAGE_SIZE), more: found.length > DONE_PAGE_SIZE };
+      }),
   };
 }

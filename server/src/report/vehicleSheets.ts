@@ -1,4 +1,5 @@
 import { daysFromTo } from '../../../src/domain/common/calendarDate';
+import { DAYS_PER_MONTH } from '../../../src/domain/common/time';
 import { isOpenAlert } from '../../../src/domain/records/alert';
 import { currentReading, type BatterySummary } from '../../../src/domain/records/battery';
 import { monthsLeftOf, temperatureOf, type Reading } from '../../../src/domain/records/reading';
@@ -8,8 +9,6 @@ import { alternatorResultOf } from '../../../src/domain/verdict/vitals';
 import { readingsDuring } from './reportRepository';
 import { sheetByVehicle, type ColumnOf, type ReportScope } from './reportScope';
 import type { SheetSource } from './workbookStream';
-
-const DAYS_PER_MONTH = 365.25 / 12;
 
 function readingColumns({ t, timeCell }: ReportScope): ColumnOf<Reading | null>[] {
   const { heading } = t.report;

@@ -1,10 +1,6 @@
 import type { ReactElement } from 'react';
-import {
-  countBatteries,
-  distinctIn,
-  modelNameOf,
-  type OrderLine,
-} from '../../domain/fleet/replacements';
+import { countBatteries, distinctIn, type OrderLine } from '../../domain/fleet/replacements';
+import { modelNameOf } from '../../domain/records/vehicle';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
 import { Card, CardHead } from '../ui/Card';

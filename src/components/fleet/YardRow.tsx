@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { currentReading } from '../../domain/records/battery';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { verdictOf } from '../../domain/verdict/verdict';
-import { isWorn } from '../../domain/yard/yardVehicles';
+import { isWorn } from '../../domain/verdict/vitals';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
 import { VERDICT_TONES } from '../../lib/tones';

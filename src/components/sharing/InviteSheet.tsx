@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
 import { emailSchema, textSchema } from '../../domain/common/fields';
+import { LONGEST_DISPLAY_NAME } from '../../domain/records/profile';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
@@ -51,7 +52,7 @@ function InviteForm({
   const form = useDraftForm({
     draft: `invite/${role}/${inPlaceOf}/${vehicleIds.join()}`,
     schema: z.object({
-      displayName: textSchema(1, 60),
+      displayName: textSchema(1, LONGEST_DISPLAY_NAME),
       email: emailSchema.refine((email) => email !== inPlaceOf),
     }),
     initial: { displayName: ownName, email: '' },

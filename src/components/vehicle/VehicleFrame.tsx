@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { modelNameOf } from '../../domain/records/vehicle';
 import { verdictOf } from '../../domain/verdict/verdict';
 import { needsReplacing } from '../../domain/verdict/vitals';
 import { useRight, useVehicle } from '../../hooks/useVehicle';
@@ -19,7 +20,7 @@ export function VehicleFrame({ vehicleId, ...screen }: VehicleFrameProps): React
   const now = useClockStore((clock) => clock.now);
   const mayEdit = useRight('editVehicle', vehicleId);
   const head = useVehicle(vehicleId, (vehicle) => {
-    const kind = `${vehicle.make} ${vehicle.model}`.trim() || t.vehicleType[vehicle.type];
+    const kind = modelNameOf(vehicle) || t.vehicleType[vehicle.type];
     return {
       title: vehicle.name,
       subtitle: detailLine([

@@ -1,4 +1,5 @@
 import { changedFields } from '../../domain/common/fieldEdits';
+import { utcOffsetMinutesAt } from '../../domain/common/time';
 import { timeZoneSchema, type ProfileEdit } from '../../domain/records/profile';
 import type { NotificationPermission } from '../../services/notifications/notificationCenter';
 import { failureOf } from '../failureOf';
@@ -37,7 +38,7 @@ export class PhoneProfile {
         language: profile.languageChosen ? undefined : wording().language,
         timeZone:
           timeZoneSchema.safeParse(Intl.DateTimeFormat().resolvedOptions().timeZone).data ?? null,
-        utcOffsetMinutes: -new Date(services.now()).getTimezoneOffset(),
+        utcOffsetMinutes: utcOffsetMinutesAt(services.now()),
       }),
       ...(pushToken && !profile.pushTokens.includes(pushToken) && { pushToken }),
     };

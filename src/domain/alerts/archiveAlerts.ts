@@ -5,7 +5,7 @@ export const ALERT_PAGE_SIZE = 50;
 
 /**
  * Splits a vehicle's alerts, newest first, into those that travel with it and those fetched in
- * pages. The last closed one of each type stays, since it decides whether a fault alerts again.
+ * pages. Each type's last acknowledged one stays, since it decides whether a fault alerts again.
  */
 export function archiveAlerts(alerts: readonly Alert[]): { current: Alert[]; archived: Alert[] } {
   const stays = (alert: Alert, place: number): boolean =>

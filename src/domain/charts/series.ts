@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '../common/time';
+import { DAY_MS, MINUTE_MS, utcOffsetMinutesAt } from '../common/time';
 
 export interface Dated {
   takenAt: number;
@@ -17,8 +17,6 @@ export interface SeriesFigures {
   average: number;
   maximum: number;
 }
-
-export const utcOffsetMinutesAt = (moment: number): number => -new Date(moment).getTimezoneOffset();
 
 /** Cuts items, oldest first, into the hours or days of a clock, by default this device's. */
 export function inStretches<Item extends Dated>(

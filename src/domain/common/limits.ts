@@ -1,4 +1,4 @@
-/** Every size that the phone and the server agree on. Past one, the server refuses. */
+/** Every size that the phone and the server agree on. */
 export const LIMITS = {
   bodyBytes: 1024 * 1024,
   bodyDepth: 12,

@@ -24,7 +24,7 @@ export interface FilteredFleet {
   totals: Record<Standing, number>;
 }
 
-function standingOf(verdict: Verdict): Standing {
+export function standingOf(verdict: Verdict): Standing {
   return verdict === 'ready' || verdict === 'noRecentReading' ? verdict : 'attention';
 }
 

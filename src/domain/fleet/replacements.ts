@@ -1,14 +1,14 @@
 import type { CatalogQuery } from '../catalog/matchCatalog';
 import { compareKeys } from '../common/lists';
-import { DAY_MS } from '../common/time';
+import { DAY_MS, DAYS_PER_MONTH } from '../common/time';
 import { currentReading } from '../records/battery';
 import { monthsLeftOf } from '../records/reading';
-import type { Vehicle } from '../records/vehicle';
+import { modelNameOf, type Vehicle } from '../records/vehicle';
 import { systemVoltsOf } from '../records/voltageLimits';
 import { needsReplacing, REPLACE_WITHIN_MONTHS } from '../verdict/vitals';
 import { sortKeyOf } from './nameOrder';
 
-const MONTH_MS = (365.25 / 12) * DAY_MS;
+const MONTH_MS = DAYS_PER_MONTH * DAY_MS;
 
 export const HORIZONS = [3, 6, 12] as const;
 export type Horizon = (typeof HORIZONS)[number];
@@ -62,8 +62,6 @@ export function countBatteries(due: readonly DueBattery[]): number {
 export function catalogQueryOf({ make, model, year }: Vehicle): CatalogQuery | null {
   return make && model && year ? { make, model, year } : null;
 }
-
-export const modelNameOf = ({ make, model }: Vehicle): string => `${make} ${model}`.trim();
 
 /** Sums by catalog code, or else by capacity, or else by the vehicle's model. The largest first. */
 export function orderLinesOf(

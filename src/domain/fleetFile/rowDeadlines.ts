@@ -1,5 +1,10 @@
 import { repeatFieldsOf } from '../deadlines/repeats';
-import { customRepeatSchema, deadlineFieldsSchema, type DeadlineFields } from '../records/deadline';
+import {
+  customRepeatSchema,
+  deadlineFieldsSchema,
+  LONGEST_TITLE,
+  type DeadlineFields,
+} from '../records/deadline';
 import { readWholeNumber } from '../spreadsheet/cells';
 import type { DateOrder } from '../spreadsheet/dates';
 import { dateReaderFor, type CellReader } from './cellReader';
@@ -15,8 +20,6 @@ export interface DeadlineSetting {
   titles: DeadlineTitles;
   dateOrder?: DateOrder;
 }
-
-const LONGEST_TITLE = 60;
 
 /** `road_tax` becomes "Road tax". */
 export function titleFromHeading(heading: string): string {

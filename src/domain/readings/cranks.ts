@@ -94,3 +94,8 @@ function thinCranks(cranks: readonly Crank[]): Crank[] {
   }
   return kept;
 }
+
+/** 0 if no start was ever seen live. */
+export function lastSeenStartAt({ cranks }: BatterySummary): number {
+  return cranks.findLast(({ heardLater }) => !heardLater)?.at ?? 0;
+}

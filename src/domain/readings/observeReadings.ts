@@ -7,7 +7,7 @@ import { hasSign, type JudgedReading, type Reading } from '../records/reading';
 import type { Vehicle } from '../records/vehicle';
 import { limitsOf, systemVoltsOf } from '../records/voltageLimits';
 import { activityOf, nextActivity } from './activity';
-import { siftCranks } from './cranks';
+import { lastSeenStartAt, siftCranks } from './cranks';
 import { followActivity } from './followActivity';
 import { settleSystem } from './systemVolts';
 
@@ -80,9 +80,9 @@ function learnFrom(vehicle: Vehicle, reading: JudgedReading): Vehicle {
  * takes 13.1 V for a weak alternator, and a charger for a sound one.
  */
 function corrected(vehicle: Vehicle, readings: readonly JudgedReading[]): readonly JudgedReading[] {
-  const { engineKnown, wrongGuessAt, cranks } = vehicle.battery;
+  const { engineKnown, wrongGuessAt } = vehicle.battery;
   if (!engineKnown) return readings;
-  const startedAt = cranks.findLast(({ heardLater }) => !heardLater)?.at ?? 0;
+  const startedAt = lastSeenStartAt(vehicle.battery);
   const defiesAnswer = (reading: JudgedReading): boolean =>
     engineKnown.from === 'answer' &&
     reading.alternator === 'low' &&

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema, editTimesSchema, textSchema } from '../common/fields';
 import { readingSchema } from './reading';
+import { systemVoltsSchema } from './vehicleFields';
 
 /** What the owner knows of the battery itself. Its capacity is a field of the vehicle. */
 export const batteryDetailsSchema = z.object({
@@ -36,7 +37,7 @@ const { voltageMv, socPct, healthPct, remainingMonths, tempC, crankMinMv } = rea
 
 /** What a guided check measured. A step that could not be measured is null. */
 export const checkFiguresSchema = z.object({
-  systemVolts: z.literal([12, 24]),
+  systemVolts: systemVoltsSchema,
   smartAlternator: z.boolean(),
   socPct,
   healthPct,

@@ -16,9 +16,11 @@ export const customRepeatSchema = z.object({
 });
 export type CustomRepeat = z.infer<typeof customRepeatSchema>;
 
+export const LONGEST_TITLE = 60;
+
 /** What the deadline form holds. */
 export const deadlineFieldsSchema = z.object({
-  title: textSchema(1, 60),
+  title: textSchema(1, LONGEST_TITLE),
   dueDate: calendarDateSchema,
   notifyDaysBefore: z.int().min(0).max(30),
   repeat: z.enum(REPEATS),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { editTimesSchema, textSchema } from '../common/fields';
 import { LANGUAGE_CODES } from '../common/languages';
+import { UTC_OFFSET_MINUTES } from '../common/time';
 import { ALERT_TYPES } from './alert';
 
 export const languageCodeSchema = z.enum(LANGUAGE_CODES);
@@ -22,15 +23,17 @@ export const timeZoneSchema = z
   .max(64)
   .regex(/^[A-Za-z]+(\/[\w+-]+){1,2}$/);
 
+export const LONGEST_DISPLAY_NAME = 60;
+
 export const profileFieldsSchema = z.object({
-  displayName: textSchema(0, 60),
+  displayName: textSchema(0, LONGEST_DISPLAY_NAME),
   temperatureUnit: z.enum(['celsius', 'fahrenheit']),
   /** The language of mail. It follows the phone last opened, until one is chosen in Settings. */
   language: languageCodeSchema,
   languageChosen: z.boolean().optional(),
   /** Where the morning of a deadline's mail is. The offset serves where no zone is known. */
   timeZone: timeZoneSchema.nullish(),
-  utcOffsetMinutes: z.int().min(-720).max(840),
+  utcOffsetMinutes: z.int().min(UTC_OFFSET_MINUTES.min).max(UTC_OFFSET_MINUTES.max),
   /** A topic that is not listed is on. */
   notifyPrefs: z.partialRecord(notifyTopicSchema, z.boolean()),
 });

@@ -7,7 +7,7 @@ import { inviteSchema, memberSchema, type Invite } from './member';
 import { sensorSchema } from './sensor';
 import { storedFieldsSchema } from './vehicleFields';
 
-/** A vehicle with all that belongs to it but its history. It is changed, sent and cached whole. */
+/** A vehicle with all that belongs to it but its history. */
 export const vehicleSchema = storedFieldsSchema.extend({
   id: z.string(),
   ownerId: z.string(),
@@ -32,6 +32,8 @@ export type Vehicle = z.infer<typeof vehicleSchema>;
 export function knownSerialOf(vehicle: Vehicle): string | null {
   return vehicle.sensor?.id ?? vehicle.expectedSerial;
 }
+
+export const modelNameOf = ({ make, model }: Vehicle): string => `${make} ${model}`.trim();
 
 export function pendingInvitesOf(vehicle: Vehicle): Invite[] {
   return vehicle.invites.filter((invite) => invite.state === 'pending');

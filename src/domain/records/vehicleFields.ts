@@ -6,6 +6,9 @@ export const VEHICLE_TYPES = ['car', 'truck', 'camper', 'bus'] as const;
 export type VehicleType = (typeof VEHICLE_TYPES)[number];
 
 export const FIRST_MODEL_YEAR = 1950;
+export const LONGEST_MODEL_NAME = 60;
+
+export const systemVoltsSchema = z.literal([12, 24]);
 
 export function modelYearSchema(currentYear: number): z.ZodInt {
   return z
@@ -17,8 +20,8 @@ export function modelYearSchema(currentYear: number): z.ZodInt {
 export const storedFieldsSchema = z.object({
   name: textSchema(1, 40),
   type: z.enum(VEHICLE_TYPES),
-  make: textSchema(0, 60),
-  model: textSchema(0, 60),
+  make: textSchema(0, LONGEST_MODEL_NAME),
+  model: textSchema(0, LONGEST_MODEL_NAME),
   year: z.int().nullable(),
   startStop: z.boolean().refine((fitted): boolean => !fitted, START_STOP_REFUSAL),
   capacityAh: z.int().min(10).max(250).nullable(),
@@ -26,7 +29,7 @@ export const storedFieldsSchema = z.object({
   /** Such as a depot. Empty for none. */
   group: textSchema(0, 40),
   /** Null until a reading or the owner settles it. */
-  systemVolts: z.literal([12, 24]).nullable(),
+  systemVolts: systemVoltsSchema.nullable(),
   /** An imported serial, which pairs only once it is heard over Bluetooth. */
   expectedSerial: serialSchema.nullable(),
 });

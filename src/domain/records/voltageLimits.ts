@@ -1,7 +1,7 @@
 import { temperatureOf, type Reading } from './reading';
 import type { VehicleFields } from './vehicleFields';
 
-export type SystemVolts = 12 | 24;
+export type SystemVolts = NonNullable<VehicleFields['systemVolts']>;
 
 const LIMITS_AT_12_V = {
   /** A start that sags under this and does not catch points at the battery. */

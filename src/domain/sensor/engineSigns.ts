@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../common/time';
 import { activityOf } from '../readings/activity';
+import { lastSeenStartAt } from '../readings/cranks';
 import type { AlertType } from '../records/alert';
 import { hasSmartAlternator, type BatterySummary } from '../records/battery';
 import type { AlternatorStatus } from '../records/reading';
@@ -31,11 +32,11 @@ export function engineCameOn({ frame, at, connectedAt, battery }: FrameScene): b
 /** The sensor's byte shows a running engine. The voltage does only while nothing better is known. */
 export function engineRuns(scene: FrameScene, cranksNow: boolean): boolean {
   const { frame, at, connectedAt, battery, limits } = scene;
-  const { engineKnown, lastAlternator, latest, cranks } = battery;
+  const { engineKnown, lastAlternator, latest } = battery;
   if (frame.alternator !== 0) return true;
   if (engineKnown?.from === 'sensor' || frame.voltageMv <= limits.runningMv) return false;
 
-  const crankedAt = cranksNow ? at : (cranks.findLast(({ heardLater }) => !heardLater)?.at ?? 0);
+  const crankedAt = cranksNow ? at : lastSeenStartAt(battery);
   const sawStart = crankedAt > Math.max(connectedAt, engineKnown?.at ?? 0);
   if (engineKnown && !sawStart) return false;
   if (frame.voltageMv >= limits.chargingMinMv || !lastAlternator) return true;

@@ -79,7 +79,7 @@ export function asMember({ id, displayName, email }: Actor, role: Member['role']
 
 /** A revoked invite leaves the vehicle, so that the address stops travelling to phones. */
 export function withoutPerson(vehicle: Vehicle, email: string): Vehicle {
-  if (!vehicle.invites.some((invite) => invite.email === email)) return vehicle;
+  if (!inviteOf(vehicle, email)) return vehicle;
   return {
     ...vehicle,
     members: vehicle.members.filter((member) => member.email !== email),

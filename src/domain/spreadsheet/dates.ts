@@ -1,3 +1,4 @@
+import { utcDateOf } from '../common/calendarDate';
 import { calendarDateSchema, LAST_INSTANT, looseText } from '../common/fields';
 import { DAY_MS } from '../common/time';
 
@@ -42,9 +43,7 @@ const certain = (date?: string): DateMeanings => ({
 
 export function dateOfDayNumber(days: number): string | undefined {
   const moment = SPREADSHEET_DAY_ZERO + Math.floor(days) * DAY_MS;
-  return days > 0 && moment < LAST_INSTANT
-    ? new Date(moment).toISOString().slice(0, 10)
-    : undefined;
+  return days > 0 && moment < LAST_INSTANT ? utcDateOf(moment) : undefined;
 }
 
 /** Without a day, it is the month's last: an inspection that is due in 05/2027 has all of May. */

@@ -1,6 +1,7 @@
 import { mergeEdit } from '../common/fieldEdits';
 import { derivedId } from '../common/fields';
 import { createDeadline, deleteDeadline, editDeadline } from '../deadlines/changeDeadlines';
+import { findDeadline } from '../deadlines/successors';
 import { batteryFittedAt } from '../records/battery';
 import type { BatteryDetails, BatteryRecord } from '../records/batteryCare';
 import { isOpenDeadline } from '../records/deadline';
@@ -58,7 +59,7 @@ function withWarrantyDeadline(
   title: string,
   authorship: Authorship,
 ): Vehicle {
-  const deadline = vehicle.reminders.find((candidate) => candidate.id === id);
+  const deadline = findDeadline(vehicle, id);
   if (dueDate === null || Date.parse(dueDate) < authorship.at) {
     return deadline && isOpenDeadline(deadline)
       ? deleteDeadline(vehicle, { id }, authorship)

@@ -1,4 +1,4 @@
-import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT, WEAK_HEALTH_PCT } from '../alerts/alertRules';
+import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT } from '../alerts/alertRules';
 import { localMomentOf } from '../common/calendarDate';
 import { chargeForecastAt, forecastOf } from '../forecast/forecast';
 import { currentReading } from '../records/battery';
@@ -6,7 +6,7 @@ import type { ParkingChoice } from '../records/batteryCare';
 import type { Vehicle } from '../records/vehicle';
 import { parkedCourseOf } from './expectedDrain';
 import { findingsOf, NEARLY_FULL_PCT } from './verdict';
-import { isStale } from './vitals';
+import { isStale, isWorn } from './vitals';
 
 export type ParkingAnswer = 'shouldStart' | 'risky' | 'willNot';
 export type ParkingStep =
@@ -39,7 +39,7 @@ export function parkingOutlookOf(
   const lowPct = keptUp ? 90 : Math.floor(chargeAt(course.rate.high));
   const highPct = keptUp ? 100 : Math.ceil(chargeAt(course.rate.low));
   const unsound =
-    (reading?.healthPct ?? 100) < WEAK_HEALTH_PCT ||
+    isWorn(vehicle) ||
     findings.some((finding) => finding === 'failedStart' || finding === 'flatVoltage');
   const runsLow = lowPct < LOW_CHARGE_PCT;
   const runsFlat = highPct < LOW_CHARGE_PCT && chargeAt(course.rate.likely) < DEEP_DISCHARGE_PCT;

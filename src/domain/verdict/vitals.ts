@@ -35,6 +35,10 @@ export function isCheckDue({ battery }: Pick<Vehicle, 'battery'>, now: number): 
   return now - (battery.lastAlternator?.at ?? 0) >= CHECK_DUE_MS;
 }
 
+export function isWorn({ battery }: Vehicle): boolean {
+  return (currentReading(battery)?.healthPct ?? 100) < WEAK_HEALTH_PCT;
+}
+
 export function needsReplacing({ battery }: Pick<Vehicle, 'battery'>): boolean {
   const reading = currentReading(battery);
   return reading !== null && isNearItsEnd(reading);

@@ -1,4 +1,5 @@
 import { calendarDateOf } from '../../domain/common/calendarDate';
+import { modelNameOf } from '../../domain/records/vehicle';
 import { systemVoltsOf } from '../../domain/records/voltageLimits';
 import { verdictOf } from '../../domain/verdict/verdict';
 import { VERDICT_TONES } from '../../lib/tones';
@@ -21,7 +22,7 @@ export function reportPage(facts: ReportFacts): string {
   const { t, vehicle, now } = facts;
   const verdict = verdictOf(vehicle, now);
   const about = detailLine([
-    `${vehicle.make} ${vehicle.model}`.trim() || t.vehicleType[vehicle.type],
+    modelNameOf(vehicle) || t.vehicleType[vehicle.type],
     vehicle.year,
     vehicle.plate,
     t.format.volts(1000 * systemVoltsOf(vehicle), 0),

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { textSchema } from '../../domain/common/fields';
 import { catalogEntrySchema } from '../../domain/records/catalogEntry';
-import { FIRST_MODEL_YEAR } from '../../domain/records/vehicleFields';
-import type { EndpointTable } from './endpoint';
+import { FIRST_MODEL_YEAR, LONGEST_MODEL_NAME } from '../../domain/records/vehicleFields';
+import { wholeNumber, type EndpointTable } from './endpoint';
 
-const make = textSchema(1, 60);
+const make = textSchema(1, LONGEST_MODEL_NAME);
 const entries = z.array(catalogEntrySchema);
 
 export const CATALOG_ENDPOINTS = {
@@ -14,8 +14,8 @@ export const CATALOG_ENDPOINTS = {
     summary: 'The batteries listed for a vehicle',
     querystring: z.object({
       make,
-      model: textSchema(1, 60),
-      year: z.coerce.number<number>().int().min(FIRST_MODEL_YEAR).max(9999),
+      model: textSchema(1, LONGEST_MODEL_NAME),
+      year: wholeNumber(FIRST_MODEL_YEAR, 9999),
     }),
     reply: z.object({ entries, sameMake: entries.optional() }),
   },

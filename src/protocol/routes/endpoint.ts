@@ -20,3 +20,7 @@ export type EndpointTable = Record<string, Endpoint>;
 // Every success has a body, so that a captive portal's empty 200 never passes for one.
 export const done = z.object({ ok: z.literal(true) });
 export const vehicleParams = z.object({ id: idSchema });
+
+/** In a query string. */
+export const wholeNumber = (min: number, max: number): z.ZodCoercedNumber<number> =>
+  z.coerce.number<number>().int().min(min).max(max);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { LAST_INSTANT } from '../../domain/common/fields';
 import { alertSchema } from '../../domain/records/alert';
 import { readSyncReply, syncReplySchema, syncRequestSchema } from '../syncMessages';
-import { done, vehicleParams, type EndpointTable } from './endpoint';
+import { done, vehicleParams, wholeNumber, type EndpointTable } from './endpoint';
 
 export const SYNC_ENDPOINTS = {
   health: {
@@ -25,7 +25,7 @@ export const SYNC_ENDPOINTS = {
     url: '/vehicles/:id/alerts',
     summary: 'A page of the alerts that no longer travel with the vehicle, back from a time',
     params: vehicleParams,
-    querystring: z.object({ until: z.coerce.number<number>().int().min(0).max(LAST_INSTANT) }),
+    querystring: z.object({ until: wholeNumber(0, LAST_INSTANT) }),
     reply: z.object({ alerts: z.array(alertSchema), more: z.boolean() }),
   },
 } as const satisfies EndpointTable;

@@ -1,21 +1,11 @@
 import { z } from 'zod';
 import { idSchema } from '../../domain/common/fields';
-import { deadlineSchema } from '../../domain/records/deadline';
 import { pushTokenSchema } from '../../domain/records/profile';
-import { done, vehicleParams, type EndpointTable } from './endpoint';
+import { done, type EndpointTable } from './endpoint';
 
 export const MOST_WATCHED_OWNERS = 20;
 
 export const WATCH_ENDPOINTS = {
-  doneDeadlines: {
-    method: 'GET',
-    url: '/vehicles/:id/reminders/done',
-    summary:
-      'A page of done deadlines, the latest first. Only the last few travel with the vehicle',
-    params: vehicleParams,
-    querystring: z.object({ skip: z.coerce.number<number>().pipe(z.int32().min(0)) }),
-    reply: z.object({ reminders: z.array(deadlineSchema), more: z.boolean() }),
-  },
   describePhone: {
     method: 'POST',
     url: '/phone',

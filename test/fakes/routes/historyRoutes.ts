@@ -1,5 +1,6 @@
-import { requireRight } from '../../../src/domain/access/rights';
+import { requireRight, vehicleAsSeenBy } from '../../../src/domain/access/rights';
 import { dayFiguresOf } from '../../../src/domain/charts/dayFigures';
+import { DONE_PAGE_SIZE, doneAmong } from '../../../src/domain/deadlines/archiveDeadlines';
 import { mergeReadings } from '../../../src/domain/records/readingColumns';
 import {
   readingsPageOf,
@@ -21,5 +22,10 @@ export function historyRoutes(data: MemoryBackend): FakeRoutes<keyof typeof HIST
       readingsPageOf(
         historyOf(params.id, account).filter(({ takenAt }) => takenAt >= querystring.from),
       ),
+    doneDeadlines({ params, querystring: { skip } }, { profile }) {
+      const vehicle = requireRight(profile, 'see', data.find(params.id));
+      const done = doneAmong(vehicleAsSeenBy(vehicle, profile).reminders).slice(skip);
+      return { reminders: done.slice(0, DONE_PAGE_SIZE), more: done.length > DONE_PAGE_SIZE };
+    },
   };
 }
