@@ -1,3 +1,4 @@
+import { systemVoltsOf } from '../../src/domain/records/voltageLimits';
 import { seededRandom } from '../../test/support/seededRandom';
 import type { DemoVehicle } from './demoVehicle';
 
@@ -34,7 +35,7 @@ export function depotFleet(size: number, seed: number): DemoVehicle[] {
       serial: `CL-${(firstSerial + place).toString(16).toUpperCase()}`,
       story: {
         days: 14,
-        systemVolts: model.type === 'truck' || model.type === 'bus' ? 24 : 12,
+        systemVolts: systemVoltsOf({ type: model.type, systemVolts: null }),
         healthPct: sometimes(0.03, 30, 38) || random.whole(55, 98),
         drainPctPerDay: sometimes(0.06, 4, 7) || random.between(0.1, 0.4),
         drivenEveryDays: random.whole(1, 4),

@@ -22,9 +22,7 @@ const switchedNetwork: Network = {
   onChange(listener) {
     const stops = [
       deviceNetwork.onChange(listener),
-      usePhoneSystem.subscribe(
-        ({ online }, before) => online !== before.online && listener(online),
-      ),
+      usePhoneSystem.subscribe(({ online }, before) => online !== before.online && listener()),
     ];
     return () => stops.forEach((stop) => stop());
   },

@@ -1,12 +1,8 @@
 import type { StoreApi } from 'zustand/vanilla';
-import { LANGUAGE_CODES } from '../domain/common/languages';
 import { wordingForPhone, type Wording } from '../i18n/wording';
 import type { ClientServices } from '../services/services';
 import { PhoneNote } from './storage/phoneNote';
 import type { PhoneNotes } from './storage/phoneNoteSchemas';
-
-export const THEME_CHOICES = ['dark', 'light', 'phone'] as const;
-export const LANGUAGE_CHOICES = ['phone', ...LANGUAGE_CODES] as const;
 
 type Choices = PhoneNotes['preferences'];
 

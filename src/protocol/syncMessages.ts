@@ -115,6 +115,9 @@ export type HistoryPage = z.infer<typeof historyPageSchema>;
 const remainingSchema = z.object({ after: z.string(), upTo: z.string(), ids: z.array(z.string()) });
 export type RemainingVehicles = z.infer<typeof remainingSchema>;
 
+export const isInRange = (id: string, { after, upTo }: RemainingVehicles): boolean =>
+  id > after && id <= upTo;
+
 export const syncReplySchema = z.object({
   protocol: z.number().default(1),
   cursor: z.string(),

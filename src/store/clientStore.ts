@@ -5,7 +5,8 @@ import type { Wording } from '../i18n/wording';
 import type { Services } from '../services/services';
 
 export { failureOf } from '../data/failureOf';
-export { LANGUAGE_CHOICES, THEME_CHOICES, wordingOf } from '../data/preferences';
+export { LANGUAGE_CHOICES, THEME_CHOICES } from '../data/preferenceChoices';
+export { wordingOf } from '../data/preferences';
 export type { AccountState } from '../data/clientContext';
 export type { YardOutcome } from '../data/sensor/readYard';
 

@@ -1,7 +1,12 @@
 import type { z } from 'zod';
 import { requireRight } from '../../src/domain/access/rights';
 import { ALERT_PAGE_SIZE } from '../../src/domain/alerts/archiveAlerts';
-import { parseOrRefuse, Refusal, statusOfRefusal } from '../../src/domain/common/refusal';
+import {
+  parseOrRefuse,
+  Refusal,
+  signedOut,
+  statusOfRefusal,
+} from '../../src/domain/common/refusal';
 import type { CatalogEntry } from '../../src/domain/records/catalogEntry';
 import { ENDPOINTS, type EndpointName } from '../../src/protocol/endpoints';
 import type { Endpoint } from '../../src/protocol/routes/endpoint';
@@ -52,7 +57,7 @@ export function createMemoryApi(now = Date.now, catalog: readonly CatalogEntry[]
 
       const token = new Headers(init.headers).get('authorization')?.replace('Bearer ', '') ?? '';
       const account = data.sessions.get(token);
-      if (!account && !endpoint.open) throw new Refusal('signedOut', 'Sign in first');
+      if (!account && !endpoint.open) throw signedOut();
 
       const checked = (schema: z.ZodType | undefined, part: unknown): unknown =>
         schema && parseOrRefuse(schema, part);

@@ -70,9 +70,9 @@ export async function changeProfile(
 export async function forgetPushTokens(
   db: Queryable,
   accountId: string,
-  tokens: readonly (string | null)[],
+  tokens: readonly string[],
 ): Promise<void> {
-  for (const token of tokens.filter(Boolean)) {
+  for (const token of tokens) {
     await db.query(
       `update accounts set push_tokens = array_remove(push_tokens, $2),
          profile_version = profile_version + 1

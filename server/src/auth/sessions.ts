@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { Refusal } from '../../../src/domain/common/refusal';
+import { signedOut } from '../../../src/domain/common/refusal';
 import { DAY_MS } from '../../../src/domain/common/time';
 import type { Actor } from '../../../src/domain/records/profile';
 import type { ServerContext } from '../context';
@@ -22,8 +22,6 @@ export function tokenHashIn(authorization = ''): Buffer | undefined {
   const token = /^Bearer (\S+)$/i.exec(authorization)?.[1];
   return token === undefined ? undefined : hashOf(token);
 }
-
-export const signedOut = (): Refusal => new Refusal('signedOut', 'Sign in first');
 
 export async function openSession(db: Queryable, accountId: string, now: number): Promise<string> {
   const token = randomBytes(32).toString('base64url');

@@ -23,7 +23,7 @@ export interface PlannedNews extends News {
   again?: boolean;
 }
 
-/** Each takes the place of the same news, if that still waits. */
+/** News marked `again` takes the place of the same news, if that still waits. */
 export async function queueNews(db: Queryable, news: readonly PlannedNews[]): Promise<void> {
   if (news.length === 0) return;
   await db.query(

@@ -100,8 +100,8 @@ export async function loadReadingsFrom(
 }
 
 /** Deletes the readings of deleted vehicles, in steps that each commit and hold up nobody. */
-export async function eraseReadings(db: Queryable, signal?: AbortSignal): Promise<void> {
-  for (let found = true; found && !signal?.aborted;) {
+export async function eraseReadings(db: Queryable, signal: AbortSignal): Promise<void> {
+  for (let found = true; found && !signal.aborted;) {
     const worked = await rowsOf(
       db,
       `with next as (select vehicle_id from erasures limit 1 for update skip locked),

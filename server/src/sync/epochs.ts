@@ -1,6 +1,6 @@
 import type { Pool } from 'pg';
+import { signedOut } from '../../../src/domain/common/refusal';
 import type { Actor } from '../../../src/domain/records/profile';
-import { signedOut } from '../auth/sessions';
 import { inSnapshot, rowsOf, type Queryable } from '../database/pool';
 import { SYNC_HEAD, type SyncHead } from './syncHead';
 

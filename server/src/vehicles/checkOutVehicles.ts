@@ -1,6 +1,6 @@
+import { signedOut } from '../../../src/domain/common/refusal';
 import type { Actor } from '../../../src/domain/records/profile';
 import type { Vehicle } from '../../../src/domain/records/vehicle';
-import { signedOut } from '../auth/sessions';
 import { rowsOf, type Queryable } from '../database/pool';
 import type { Revision } from './children/childTable';
 import { vehiclesOfOwner, vehiclesThatMention } from './findVehicles';

@@ -31,7 +31,7 @@ export class FrameRecorder {
     private readonly replica: Replica,
     readonly source: SensorSource,
     /** By vehicle, so that a dip still closes its alert when Read now takes over from a quiet read. */
-    private readonly firstFaults = new Map<string, FirstFault | null>(),
+    private readonly firstFaults: Map<string, FirstFault | null>,
   ) {}
 
   /** Whether `save` has something to do. */

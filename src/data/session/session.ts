@@ -1,4 +1,4 @@
-import { Refusal } from '../../domain/common/refusal';
+import { signedOut } from '../../domain/common/refusal';
 import { createApiClient, downloadFile, OlderServer, type ApiClient } from '../api/apiClient';
 import { NO_ACCOUNT, type ClientContext } from '../clientContext';
 import { failureOf } from '../failureOf';
@@ -33,7 +33,7 @@ export class Session {
 
   requireAccount(): OpenAccount {
     if (this.open) return this.open;
-    throw new Refusal('signedOut', 'Sign in first');
+    throw signedOut();
   }
 
   /** Resolves once an account that is being closed has left the phone. */

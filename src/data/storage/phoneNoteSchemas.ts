@@ -1,11 +1,12 @@
 import { z } from 'zod';
-import { languageCodeSchema, profileSchema } from '../../domain/records/profile';
+import { profileSchema } from '../../domain/records/profile';
+import { LANGUAGE_CHOICES, THEME_CHOICES } from '../preferenceChoices';
 
-/** All that a phone stores outside any account, by key. */
+/** All that the client stores outside any account, by key. */
 export const PHONE_NOTE_SCHEMAS = {
   preferences: z.object({
-    theme: z.enum(['dark', 'light', 'phone']),
-    language: z.enum(['phone', ...languageCodeSchema.options]),
+    theme: z.enum(THEME_CHOICES),
+    language: z.enum(LANGUAGE_CHOICES),
     checksInBackground: z.boolean().default(true),
   }),
   session: z.union([

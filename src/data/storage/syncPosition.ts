@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { invitationSchema } from '../../domain/records/member';
 import { profileSchema, type Profile } from '../../domain/records/profile';
-import type { SyncReply } from '../../protocol/syncMessages';
+import { isInRange, type SyncReply } from '../../protocol/syncMessages';
 import { PROTOCOL } from '../../protocol/versions';
 
 /** Where the phone stands with the server, and what it holds of the account beside vehicles. */
@@ -64,7 +64,7 @@ function skippedAfter(
   { vehicles, profile, remaining, unreadableIds = [] }: SyncReply,
 ): SyncPosition['skipped'] {
   const isGone = (id: string): boolean | undefined =>
-    remaining && id > remaining.after && id <= remaining.upTo && !remaining.ids.includes(id);
+    remaining && isInRange(id, remaining) && !remaining.ids.includes(id);
   // A vehicle that came without its lists may still hold what could not be read.
   const wasRead = (id: string): boolean =>
     profile?.id === id || vehicles.some((sent) => sent.id === id && sent.members !== undefined);

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { Profile } from '../../domain/records/profile';
 import { vehicleSchema, type Vehicle } from '../../domain/records/vehicle';
-import type { SyncReply } from '../../protocol/syncMessages';
+import { isInRange, type SyncReply } from '../../protocol/syncMessages';
 import { PROTOCOL } from '../../protocol/versions';
-import type { Write } from '../../protocol/write';
+import { vehicleIdsIn, type Write } from '../../protocol/write';
 import type { AccountStorage } from './accountStorage';
 import { StoredPeople } from './storedPeople';
 import { firstPosition, positionAfter, positionSchema, type SyncPosition } from './syncPosition';
@@ -75,10 +75,10 @@ export class VehicleCache {
 
   /** The vehicles that a reply to these writes shows the account no longer sees. */
   lostIn({ remaining, vehicles, unreadableIds = [] }: SyncReply, sent: readonly Write[]): string[] {
-    const suspects = new Set(sent.flatMap((write) => write.vehicleId ?? []));
+    const suspects = new Set(vehicleIdsIn(sent));
     if (remaining) {
       for (const id of this.vehicles.keys()) {
-        if (id > remaining.after && id <= remaining.upTo) suspects.add(id);
+        if (isInRange(id, remaining)) suspects.add(id);
       }
     }
     const seen = new Set([

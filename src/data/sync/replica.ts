@@ -1,5 +1,5 @@
 import { requireRight } from '../../domain/access/rights';
-import { Refusal, unlessRefused } from '../../domain/common/refusal';
+import { Refusal, signedOut, unlessRefused } from '../../domain/common/refusal';
 import type { Invitation } from '../../domain/records/member';
 import type { Profile } from '../../domain/records/profile';
 import type { Vehicle } from '../../domain/records/vehicle';
@@ -11,7 +11,6 @@ import {
   ownerAnsweredBy,
   type OnlineChangeName,
 } from '../../protocol/onlineChanges';
-import { parseWrite } from '../../protocol/settleWrites';
 import type { HistoryRequest, SyncReply } from '../../protocol/syncMessages';
 import { PROTOCOL } from '../../protocol/versions';
 import {
@@ -31,17 +30,11 @@ import type { QueuedWrite } from '../storage/queuedWrite';
 import { VehicleCache } from '../storage/vehicleCache';
 import { WriteQueue, type Upload } from '../storage/writeQueue';
 import { PhoneClock } from './phoneClock';
-import {
-  applyToView,
-  copyOfView,
-  deadlineNamedBy,
-  putInView,
-  replayOnView,
-  type QueuedView,
-} from './queuedView';
+import { copyOfView, putInView, replayOnView, type QueuedView } from './queuedView';
+import { entriesFor } from './queueEntries';
 import { byPhoneClock, type SensorChange } from './sensorChange';
 import { setbacksOf } from './setbacks';
-import { lastQueuedTimes, timesOfChange } from './writeTime';
+import { lastQueuedTimes } from './writeTime';
 
 export interface ReplicaState {
   profile: Profile;
@@ -261,7 +254,7 @@ export class Replica {
 
   private whileOpen<Result>(task: () => Promise<Result> | Result): Promise<Result> {
     return this.turns(() => {
-      if (this.closed) throw new Refusal('signedOut', 'Sign in first');
+      if (this.closed) throw signedOut();
       return task();
     });
   }
@@ -277,19 +270,11 @@ export class Replica {
     changes: readonly Change[],
     store: (entries: QueuedWrite[]) => Promise<void>,
   ): Promise<void> {
-    const clock = this.clock.read();
     const view = copyOfView(this.view);
-    const queuedTimes = lastQueuedTimes(
-      this.queue.unsentWrites([undefined, ...vehicleIdsIn(changes)]),
-    );
-    const entries = changes.map((change) => {
-      const times = timesOfChange(change, view, queuedTimes, clock);
-      const write = parseWrite({ ...change, ...times, id: this.device.newId() }, clock.now);
-      const nameNow = (): string | undefined => view.vehicles.get(write.vehicleId ?? '')?.name;
-      const nameBefore = nameNow();
-      const deadlineTitle = deadlineNamedBy(write, view)?.title;
-      applyToView(view, write, clock);
-      return { write, vehicleName: nameBefore ?? nameNow() ?? '', deadlineTitle };
+    const entries = entriesFor(changes, view, {
+      unsent: this.queue.unsentWrites([undefined, ...vehicleIdsIn(changes)]),
+      clock: this.clock.read(),
+      newId: this.device.newId,
     });
     await store(entries).catch(async (error: unknown) => {
       if (!(error instanceof StorageFull)) throw error;

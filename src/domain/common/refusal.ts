@@ -61,6 +61,8 @@ export class Refusal extends Error {
   }
 }
 
+export const signedOut = (): Refusal => new Refusal('signedOut', 'Sign in first');
+
 /** The value as the schema cleans it, or a refusal that names the first wrong field. */
 export function parseOrRefuse<Value>(schema: z.ZodType<Value>, input: unknown): Value {
   const parsed = schema.safeParse(input);

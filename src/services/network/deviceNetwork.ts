@@ -8,7 +8,7 @@ export const deviceNetwork: Network = {
     const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
       // Android also reports each change of signal strength.
       const state = [type, isConnected, isInternetReachable].join();
-      if (state !== last) listener(isConnected !== false);
+      if (state !== last) listener();
       last = state;
     });
     return () => subscription.remove();

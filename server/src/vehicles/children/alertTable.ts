@@ -1,7 +1,7 @@
 import { archiveAlerts } from '../../../../src/domain/alerts/archiveAlerts';
 import type { Alert } from '../../../../src/domain/records/alert';
 import { rowsOf, type Queryable } from '../../database/pool';
-import { listOf, type ChildTable } from './childTable';
+import { listOf, removalFrom, type ChildTable } from './childTable';
 
 export const ALERT_COLUMNS = `id, reading_id as "readingId", type, severity, value, state,
   to_ms(created_at) as "createdAt", ack_by as "ackBy", to_ms(ack_at) as "ackAt",
@@ -15,8 +15,7 @@ export const ALERT_TABLE: ChildTable = {
     const { archived } = archiveAlerts(alerts);
     return alerts.map((alert) => ({ ...alert, archived: archived.includes(alert) }));
   },
-  remove:
-    'delete from alerts where (vehicle_id, id) in (select * from unnest($1::uuid[], $2::uuid[]))',
+  remove: removalFrom('alerts'),
   // A reading that is sent again can bring an alert that is already in the archive.
   insert: `
       insert into alerts (vehicle_id, id, type, severity, state, value, reading_id, brief_dip,

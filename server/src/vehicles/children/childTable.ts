@@ -18,3 +18,6 @@ export interface ChildTable {
 
 export const listOf = (select: string): string =>
   `(select coalesce(json_agg(child), '[]') from (${select}) child)`;
+
+export const removalFrom = (table: string): string =>
+  `delete from ${table} where (vehicle_id, id) in (select * from unnest($1::uuid[], $2::uuid[]))`;

@@ -5,7 +5,7 @@ import type { Vehicle } from '../../../../src/domain/records/vehicle';
 import type { Write } from '../../../../src/protocol/write';
 import { DEADLINE_WRITES } from '../../../../src/protocol/writes/deadlineWrites';
 import { rowsOf, type Queryable } from '../../database/pool';
-import { listOf, type ChildTable } from './childTable';
+import { listOf, removalFrom, type ChildTable } from './childTable';
 
 export const DEADLINE_COLUMNS = `id, title, to_char(due_date, 'YYYY-MM-DD') as "dueDate",
   notify_days_before as "notifyDaysBefore", repeat, custom_repeat as "customRepeat", notes,
@@ -21,9 +21,7 @@ export const DEADLINE_TABLE: ChildTable = {
       select ${DEADLINE_COLUMNS} from reminders where vehicle_id = v.id and done_at is null
       union all (${doneOf('v.id')} limit ${RECENT_DONE}) order by id`)} as reminders`,
   rowsIn: ({ reminders }) => reminders,
-  remove: `
-      delete from reminders
-      where (vehicle_id, id) in (select * from unnest($1::uuid[], $2::uuid[]))`,
+  remove: removalFrom('reminders'),
   insert: `
       insert into reminders (vehicle_id, id, title, due_date, notify_days_before, repeat, notes,
         custom_repeat, forks, anchor_day, created_by, edited_at, created_at, done_at)

@@ -1,4 +1,4 @@
-import { listOf, type ChildTable } from './childTable';
+import { listOf, removalFrom, type ChildTable } from './childTable';
 
 /** An accepted invite is a membership, so this table gives both lists. */
 export const INVITE_TABLE: ChildTable = {
@@ -14,8 +14,7 @@ export const INVITE_TABLE: ChildTable = {
       select id, email, 'viewer' as role, nullif(manages, false) as manages, state
       from invites where vehicle_id = v.id order by email`)}) as invites`,
   rowsIn: ({ invites }) => invites,
-  remove:
-    'delete from invites where (vehicle_id, id) in (select * from unnest($1::uuid[], $2::uuid[]))',
+  remove: removalFrom('invites'),
   insert: `
     insert into invites (vehicle_id, id, owner_id, email, state, manages, listed)
     select "vehicleId", id, (select owner_id from vehicles where vehicles.id = "vehicleId"), email,
