@@ -1,9 +1,10 @@
 import { DEEP_DISCHARGE_PCT, LOW_CHARGE_PCT, WEAK_HEALTH_PCT } from '../domain/alerts/alertRules';
+import type { MarkKind } from '../domain/charts/plots';
 import type { Conclusion, StepGrade } from '../domain/check/checkResult';
 import { isOpenAlert, type Alert } from '../domain/records/alert';
 import type { AlternatorStatus } from '../domain/records/reading';
 import type { Verdict } from '../domain/verdict/verdict';
-import type { StatusTone } from './theme';
+import type { StatusTone, Tone } from './theme';
 
 export function toneOfCharge(socPct: number): StatusTone {
   if (socPct < DEEP_DISCHARGE_PCT) return 'critical';
@@ -49,3 +50,16 @@ export function toneOfAlert(alert: Alert): StatusTone {
   if (!isOpenAlert(alert) || alert.recoveredAt !== null) return 'third';
   return alert.severity === 'critical' ? 'critical' : 'middling';
 }
+
+export const DEADLINE_TONES = {
+  pending: 'second',
+  due: 'middling',
+  overdue: 'critical',
+  done: 'good',
+} as const;
+
+export const MARK_TONES: Record<MarkKind, Tone> = {
+  healthy: 'good',
+  faulty: 'critical',
+  charger: 'third',
+};

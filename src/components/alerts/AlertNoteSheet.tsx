@@ -12,7 +12,6 @@ import { DraftBanner } from '../form/DraftBanner';
 import { TextField } from '../form/Fields';
 import { ActionSheetBody } from '../ui/ActionSheetBody';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 interface Noted {
   vehicleId: string;
@@ -62,10 +61,8 @@ function NoteForm({ vehicleId, alert }: Noted): ReactElement {
         autoCapitalize="sentences"
         autoFocus
         multiline
+        hint={alertNote.hint}
       />
-      <Text variant="caption" tone="second">
-        {alertNote.hint}
-      </Text>
     </ActionSheetBody>
   );
 }

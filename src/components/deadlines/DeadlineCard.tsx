@@ -9,6 +9,7 @@ import { useAction } from '../../hooks/useAction';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
 import { repeatText } from '../../i18n/repeatText';
+import { DEADLINE_TONES } from '../../lib/tones';
 import { useAccountStore } from '../../store/clientStore';
 import { useClockStore } from '../../store/clockStore';
 import { completeDeadlines, reopenDeadline } from '../../store/deadlineActions';
@@ -22,13 +23,6 @@ import { Inline } from '../ui/Layout';
 import { ChoiceMark } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-
-const STATE_TONES = {
-  pending: 'second',
-  due: 'middling',
-  overdue: 'critical',
-  done: 'good',
-} as const;
 
 interface DeadlineCardProps {
   entry: VehicleDeadline;
@@ -71,7 +65,7 @@ export function DeadlineCard({
   // A fleet's list is long, so there the card does without its line of chips.
   return (
     <Card role="group" aria-label={title} chosen={marked}>
-      {acrossFleet && <VehicleLink vehicleId={vehicle.id} tab="deadlines" />}
+      {acrossFleet && <VehicleLink vehicleId={vehicle.id} />}
       <DeadlineHead deadline={deadline}>
         {acrossFleet && buttons}
         {acrossFleet && pending}
@@ -81,7 +75,7 @@ export function DeadlineCard({
       {!acrossFleet && (
         <Inline gap="tight">
           <Inline wrap fill>
-            <Chip tone={STATE_TONES[state]} label={t.deadlines.state[state]} />
+            <Chip tone={DEADLINE_TONES[state]} label={t.deadlines.state[state]} />
             {repeatOf(deadline) && <Chip icon="repeat" label={repeatText(t, deadline)} />}
             {pending}
           </Inline>
@@ -131,7 +125,7 @@ function DeadlineHead({
   return (
     <CardHead
       icon={doneAt === null ? 'calendar' : 'check'}
-      iconTone={STATE_TONES[deadlineStateOn(today, deadline)]}
+      iconTone={DEADLINE_TONES[deadlineStateOn(today, deadline)]}
       title={title}
       detail={detailLine([
         format.date(dueDate),

@@ -1,25 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { deadlineStateOn, soonestFirst } from '../../domain/deadlines/deadlineDates';
-import type { Deadline } from '../../domain/records/deadline';
+import { isOpenDeadline, type Deadline } from '../../domain/records/deadline';
 import type { Vehicle } from '../../domain/records/vehicle';
 import { useWording } from '../../hooks/useWording';
 import { detailLine } from '../../i18n/formats';
+import { DEADLINE_TONES } from '../../lib/tones';
 import { useClockStore } from '../../store/clockStore';
 import { Chip } from '../ui/Chip';
 import { ActionRow } from '../ui/Row';
 
-const PRESSING_TONES = { due: 'middling', overdue: 'critical' } as const;
-
 interface Next {
   deadline: Deadline;
-  pressing?: keyof typeof PRESSING_TONES;
+  pressing?: 'due' | 'overdue';
 }
 
 /** The soonest deadline that is due or overdue, or else the soonest that is not done. */
 function useNextDeadline({ reminders }: Vehicle): Next | undefined {
   const today = useClockStore((clock) => clock.today);
-  const coming = reminders.filter(({ doneAt }) => doneAt === null).sort(soonestFirst);
+  const coming = reminders.filter(isOpenDeadline).sort(soonestFirst);
   for (const deadline of coming) {
     const state = deadlineStateOn(today, deadline);
     if (state === 'due' || state === 'overdue') return { deadline, pressing: state };
@@ -34,7 +33,7 @@ export function DueDeadlineChip({ vehicle }: { vehicle: Vehicle }): ReactElement
   return (
     <Chip
       icon="calendar"
-      tone={PRESSING_TONES[next.pressing]}
+      tone={DEADLINE_TONES[next.pressing]}
       label={detailLine([next.deadline.title, t.deadlines.state[next.pressing]])}
     />
   );
@@ -49,7 +48,7 @@ export function NextDeadlineRow({ vehicle }: { vehicle: Vehicle }): ReactElement
   return (
     <ActionRow
       icon="calendar"
-      tone={pressing && PRESSING_TONES[pressing]}
+      tone={pressing && DEADLINE_TONES[pressing]}
       label={deadline.title}
       detail={detailLine([
         pressing && t.deadlines.state[pressing],

@@ -8,20 +8,15 @@ import { Inline } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-interface VehicleLinkProps {
-  vehicleId: string;
-  tab: 'alerts' | 'deadlines';
-}
-
-/** Heads a card in a list across the fleet, and leads to its vehicle. */
-export function VehicleLink({ vehicleId, tab }: VehicleLinkProps): ReactElement {
+/** Heads a deadline in the fleet's list, and leads to its vehicle's deadlines. */
+export function VehicleLink({ vehicleId }: { vehicleId: string }): ReactElement {
   const navigation = useNavigation();
   const name = useAccountStore(({ vehicles }) => vehicles.get(vehicleId)?.name);
   const plate = useAccountStore(({ vehicles }) => vehicles.get(vehicleId)?.plate);
   return (
     <Touchable
       style={styles.link}
-      onPress={() => navigation.navigate('Vehicle', { vehicleId, screen: tab })}
+      onPress={() => navigation.navigate('Vehicle', { vehicleId, screen: 'deadlines' })}
     >
       <Inline gap="hair">
         <VehicleName name={name} detail={plate} />

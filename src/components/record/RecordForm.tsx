@@ -113,10 +113,8 @@ export function RecordForm({ vehicleId, replacing, onClose }: RecordFormProps): 
         suggested={plusDays(fittedOn || today, USUAL_WARRANTY_DAYS)}
         label={t.field.warrantyUntil}
         rule={t.rule.warrantyUntil}
+        hint={t.record.warrantyHint}
       />
-      <Text variant="caption" tone="second">
-        {t.record.warrantyHint}
-      </Text>
     </ActionSheetBody>
   );
 }

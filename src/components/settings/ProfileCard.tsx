@@ -9,7 +9,6 @@ import { DraftBanner } from '../form/DraftBanner';
 import { TextField } from '../form/Fields';
 import { SubmitFooter } from '../form/SubmitFooter';
 import { FoldingCard, type FoldProps } from '../ui/FoldingCard';
-import { Text } from '../ui/Text';
 
 const nameSchema = profileFieldsSchema.pick({ displayName: true });
 
@@ -59,10 +58,8 @@ function NameForm({
         autoComplete="name"
         autoCapitalize="words"
         onSubmitEditing={form.submit.run}
+        hint={t.settings.nameHint}
       />
-      <Text variant="caption" tone="second">
-        {t.settings.nameHint}
-      </Text>
       <SubmitFooter label={t.common.save} action={form.submit} />
     </>
   );

@@ -6,7 +6,7 @@ import { useWording } from '../../hooks/useWording';
 import { useAccountStore } from '../../store/clientStore';
 import { acceptFleet, leaveFleet } from '../../store/sharingActions';
 import { showToast } from '../../store/toastStore';
-import { FailureBanner } from '../ui/Banner';
+import { SubmitFooter } from '../form/SubmitFooter';
 import { Button } from '../ui/Button';
 import { Card, CardHead } from '../ui/Card';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -70,10 +70,5 @@ export function AcceptButton({
     await acceptFleet(invitation.ownerId);
     showToast(t.invitation.accepted(invitation.vehicleCount));
   });
-  return (
-    <>
-      <FailureBanner failure={accept.failure} />
-      <Button kind={kind} label={t.invitation.accept} busy={accept.busy} onPress={accept.run} />
-    </>
-  );
+  return <SubmitFooter kind={kind} label={t.invitation.accept} action={accept} />;
 }

@@ -79,20 +79,16 @@ function InviteForm({
       <Text tone="second">{inPlaceOf ? t.people.handOverEffect(inPlaceOf) : rights}</Text>
       <EmailField form={form} />
       {!ownName && (
-        <>
-          <TextField
-            form={form}
-            name="displayName"
-            label={t.field.displayName}
-            rule={t.sharing.nameRule}
-            placeholder={t.sharing.nameExample}
-            autoComplete="name"
-            autoCapitalize="words"
-          />
-          <Text variant="caption" tone="second">
-            {t.sharing.nameFirst}
-          </Text>
-        </>
+        <TextField
+          form={form}
+          name="displayName"
+          label={t.field.displayName}
+          rule={t.sharing.nameRule}
+          placeholder={t.sharing.nameExample}
+          autoComplete="name"
+          autoCapitalize="words"
+          hint={t.sharing.nameFirst}
+        />
       )}
     </ActionSheetBody>
   );

@@ -5,9 +5,9 @@ import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
 import { plotValueText } from '../../i18n/plotText';
 import { fillOf, FONTS } from '../../lib/theme';
-import { toneOfCharge } from '../../lib/tones';
+import { MARK_TONES, toneOfCharge } from '../../lib/tones';
 import { PlotGrid, PlotLabel, type PlotGridProps } from './PlotGrid';
-import { MARK_TONES, PLOT_TONES } from './plotTones';
+import { PLOT_TONES } from './plotTones';
 
 const ROUND = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 

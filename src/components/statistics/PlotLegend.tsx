@@ -4,9 +4,9 @@ import { MARK_KINDS, type Plot } from '../../domain/charts/plots';
 import { usePalette } from '../../hooks/usePalette';
 import { useWording } from '../../hooks/useWording';
 import { SPACE, type Tone } from '../../lib/theme';
+import { MARK_TONES } from '../../lib/tones';
 import { Inline } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { MARK_TONES } from './plotTones';
 
 type Entry = [shown: unknown, shape: 'dot' | 'band' | 'dash' | 'post', tone: Tone, label: string];
 

@@ -1,4 +1,4 @@
-import type { MarkKind, Plot } from '../../domain/charts/plots';
+import type { Plot } from '../../domain/charts/plots';
 import type { Tone } from '../../lib/theme';
 
 export const PLOT_TONES: Record<Plot['topic'], Tone> = {
@@ -7,10 +7,4 @@ export const PLOT_TONES: Record<Plot['topic'], Tone> = {
   restingVoltage: 'voltage',
   chargingVoltage: 'voltage',
   crankVoltage: 'voltage',
-};
-
-export const MARK_TONES: Record<MarkKind, Tone> = {
-  healthy: 'good',
-  faulty: 'critical',
-  charger: 'third',
 };

@@ -24,7 +24,6 @@ import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Columns3 from 'lucide-react-native/icons/columns-3';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -52,7 +51,6 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Search from 'lucide-react-native/icons/search';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
-import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -95,7 +93,6 @@ export const GLYPHS = {
   circle: () => Circle,
   clock: () => Clock,
   close: () => X,
-  columns: () => Columns3,
   critical: () => OctagonAlert,
   down: () => ChevronDown,
   download: () => Download,
@@ -137,7 +134,6 @@ export const GLYPHS = {
   select: () => ListChecks,
   send: () => Send,
   settings: () => Settings,
-  share: () => Share2,
   shield: () => ShieldCheck,
   spreadsheet: () => FileSpreadsheet,
   sync: () => RefreshCw,

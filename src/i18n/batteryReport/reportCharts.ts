@@ -1,10 +1,11 @@
 import { spanOf } from '../../domain/charts/periods';
 import { plotGeometry, timeScale } from '../../domain/charts/plotGeometry';
-import type { MarkKind, Plot } from '../../domain/charts/plots';
+import type { Plot } from '../../domain/charts/plots';
 import { recentCharts } from '../../domain/charts/recentCharts';
 import { DAY_MS, type TimeSpan } from '../../domain/common/time';
 import { limitsOf } from '../../domain/records/voltageLimits';
 import { PALETTES } from '../../lib/theme';
+import { MARK_TONES } from '../../lib/tones';
 import { html, type Html } from '../html';
 import { plotTickText } from '../plotText';
 import type { Wording } from '../wording';
@@ -12,7 +13,6 @@ import { sectionOf, type ReportFacts } from './reportSections';
 
 const SIZE = { width: 330, height: 170 };
 const { good, voltage, critical, third, outline } = PALETTES.light;
-const MARK_COLORS: Record<MarkKind, string> = { healthy: good, faulty: critical, charger: third };
 
 /** Up to 90 days, as the Statistics screen draws them. */
 export function chartsSection({ t, vehicle, history, now }: ReportFacts): Html | null {
@@ -56,7 +56,9 @@ function chartOf(t: Wording, plot: Plot, span: TimeSpan): Html {
     stroke(bridges, voltage, 'opacity: .4'),
     stroke(line, voltage),
     stroke(dots, voltage, 'stroke-width: 4'),
-    marks.map(({ kind, path }) => stroke(path, MARK_COLORS[kind], 'stroke-width: 3')),
+    marks.map(({ kind, path }) =>
+      stroke(path, PALETTES.light[MARK_TONES[kind]], 'stroke-width: 3'),
+    ),
   ];
   return html`<svg viewBox="0 0 ${SIZE.width} ${SIZE.height}">${parts}</svg>`;
 }

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { LabelledSegments } from '../../components/form/Labelled';
+import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { LeftOutBanner } from '../../components/sharing/LeftOutBanner';
-import { FailureBanner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
 import { Card, CardHead } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Icon } from '../../components/ui/Icon';
@@ -26,12 +25,7 @@ export function DepotWatchScreen({ navigation }: RouteProps<'DepotWatch'>): Reac
     [...vehicles.values()].some((vehicle) => isListenedFor(vehicle, profile)),
   );
   const isInvited = useAccountStore(({ invitations }) => invitations.length > 0);
-  const footer = hasSensors && (
-    <>
-      <FailureBanner failure={start.failure} />
-      <Button icon="moon" label={t.start} busy={start.busy} onPress={start.run} />
-    </>
-  );
+  const footer = hasSensors && <SubmitFooter icon="moon" label={t.start} action={start} />;
   return (
     <Screen title={t.title} onBack={navigation.goBack} footer={footer}>
       <ScreenBody>

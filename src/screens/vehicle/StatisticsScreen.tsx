@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { SubmitFooter } from '../../components/form/SubmitFooter';
 import { RecentHistory } from '../../components/statistics/RecentHistory';
 import { WholeHistory } from '../../components/statistics/WholeHistory';
 import { SyncBanners } from '../../components/sync/SyncBanners';
-import { FailureBanner } from '../../components/ui/Banner';
-import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ScreenBody } from '../../components/ui/Screen';
 import { Segments } from '../../components/ui/Segments';
@@ -60,14 +59,7 @@ function Statistics({ vehicleId }: { vehicleId: string }): ReactElement {
       ) : (
         <RecentHistory vehicleId={vehicleId} history={history} now={now} days={period} />
       )}
-      <FailureBanner failure={share.failure} />
-      <Button
-        kind="secondary"
-        icon="upload"
-        label={battery.exportReadings}
-        busy={share.busy}
-        onPress={share.run}
-      />
+      <SubmitFooter kind="secondary" icon="upload" label={battery.exportReadings} action={share} />
     </>
   );
 }
