@@ -1,5 +1,4 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
-import { deviceLocales } from '../../src/services/locale/deviceLocales';
 import { deviceNetwork } from '../../src/services/network/deviceNetwork';
 import type { Network } from '../../src/services/network/network';
 import type { Services } from '../../src/services/services';
@@ -47,7 +46,7 @@ export const browserServices: Services = {
   DatePicker: BrowserDatePicker,
   openSettings: async () =>
     void usePhoneSystem.setState(({ settingsOpened }) => ({ settingsOpened: settingsOpened + 1 })),
-  locales: deviceLocales,
+  locales: () => navigator.languages.flatMap((tag) => /^[a-z]+(-[A-Z]{2}\b)?/.exec(tag)?.[0] ?? []),
   openLink: async (url) => window.open(url, '_blank', 'noopener'),
   setSystemTheme: (scheme) =>
     void (document.documentElement.style.colorScheme = scheme === 'unspecified' ? '' : scheme),

@@ -4,6 +4,8 @@ import type { TokenStore } from '../../src/services/token/tokenStore';
 import { PHONE_NUMBER } from './addresses';
 
 const database = createStore(`cranklight-phone-${PHONE_NUMBER}`, 'values');
+// It opens while the app's script runs.
+void database('readonly', () => undefined);
 
 /** IndexedDB, since in a browser AsyncStorage is one small localStorage that all phones would share. */
 export const browserStorage: KeyValueStore = {

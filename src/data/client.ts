@@ -39,7 +39,6 @@ export function createClient<Services extends ClientServices>(
     inTurn(async () => {
       if (!['starting', 'unreadable'].includes(state.getState().phase)) return;
       preferences.followPhone();
-
       await preferences.load();
       await session.resume();
     }).catch(() => state.setState({ phase: 'unreadable' }));
@@ -47,6 +46,8 @@ export function createClient<Services extends ClientServices>(
   async function enterForeground(): Promise<void> {
     if (state.getState().inForeground) return;
     state.setState({ inForeground: true });
+    // Android does not restart an app when the phone's language is changed.
+    preferences.followPhone();
     const poll = setInterval(reachServer, POLL_EVERY_MS);
     const stopListening = services.network.onChange(reachServer);
     stopPolling = () => {

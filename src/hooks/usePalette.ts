@@ -13,11 +13,9 @@ export function usePalette(): Palette {
 export function stylesFromPalette<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles,
 ): () => Styles {
-  const sheets = {
-    dark: StyleSheet.create(build(PALETTES.dark)),
-    light: StyleSheet.create(build(PALETTES.light)),
-  };
+  const sheets: Partial<Record<Palette['scheme'], Styles>> = {};
   return function useStyles() {
-    return sheets[usePalette().scheme];
+    const palette = usePalette();
+    return (sheets[palette.scheme] ??= StyleSheet.create(build(palette)));
   };
 }

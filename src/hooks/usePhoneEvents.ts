@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import { useEffect, useLayoutEffect } from 'react';
 import { AppState, useColorScheme, type AppStateStatus } from 'react-native';
 import { client, device, usePreferenceStore } from '../store/clientStore';
@@ -10,13 +9,12 @@ function followAppState(state: AppStateStatus): void {
   if (state === 'background') toastIfFails(client().enterBackground());
 }
 
-/** Keeps the client and the phone agreed on theme and languages, and on when the app is in front. */
+/** Keeps the client and the phone agreed on the theme, and on when the app is in front. */
 export function usePhoneEvents(): void {
   const scheme = useColorScheme();
-  const locales = useLocales();
   useLayoutEffect(
     () => client().preferences.followPhone(scheme === 'light' ? 'light' : 'dark'),
-    [scheme, locales],
+    [scheme],
   );
   useEffect(() => followClient(), []);
 

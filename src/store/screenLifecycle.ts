@@ -18,7 +18,8 @@ export function followClient(): () => void {
     stores.live.subscribe(({ phase }, before) => phase !== before.phase && tickClock()),
     stores.account.subscribe(({ skewMs, inForeground, phase }, before) => {
       const newPhase = phase !== before.phase;
-      if (newPhase || skewMs !== before.skewMs || inForeground !== before.inForeground) tickClock();
+      const cameToFront = inForeground && !before.inForeground;
+      if (newPhase || skewMs !== before.skewMs || cameToFront) tickClock();
       if (newPhase) formDrafts.clear();
     }),
   ];

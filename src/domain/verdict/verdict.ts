@@ -80,10 +80,8 @@ export function findingsOf(vehicle: Vehicle, now: number): Finding[] {
         isStale(reading.takenAt, now) ? 'stale' : null,
       ]
     : [knownSerialOf(vehicle) ? 'neverRead' : 'noSensor'];
-  const findings = FINDINGS.filter(
-    (finding) => found.includes(finding) || faults.includes(finding),
-  );
-  return findings.length > 0 ? findings : ['healthy'];
+  const all = [...found, ...faults].filter(Boolean);
+  return all.length > 0 ? FINDINGS.filter((finding) => all.includes(finding)) : ['healthy'];
 }
 
 function chargingFindings(vehicle: Vehicle): Finding[] {

@@ -45,7 +45,6 @@ const ownTexts = defineTexts({
       title: 'Enter a title of 1 to 60 characters',
       dueDate: 'Enter a date such as 2027-03-31',
       notifyDaysBefore: 'Enter a whole number from 0 to 30',
-      repeat: 'Use none, monthly or yearly',
       notes: 'Use at most 500 characters',
     },
     writeName: {
@@ -97,7 +96,6 @@ const ownTexts = defineTexts({
       title: 'Gib einen Titel mit 1 bis 60 Zeichen ein',
       dueDate: 'Gib ein Datum wie 31.03.2027 ein',
       notifyDaysBefore: 'Gib eine ganze Zahl von 0 bis 30 ein',
-      repeat: 'Verwende nie, monatlich oder jährlich',
       notes: 'Verwende höchstens 500 Zeichen',
     },
     writeName: {
@@ -149,7 +147,6 @@ const ownTexts = defineTexts({
       title: 'Inserisci un titolo da 1 a 60 caratteri',
       dueDate: 'Inserisci una data come 2027-03-31',
       notifyDaysBefore: 'Inserisci un numero intero da 0 a 30',
-      repeat: 'Usa mai, mensile o annuale',
       notes: 'Usa al massimo 500 caratteri',
     },
     writeName: {

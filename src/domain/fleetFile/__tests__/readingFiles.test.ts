@@ -110,7 +110,7 @@ describe('dates', () => {
     ]);
   });
 
-  test.each(['02/2028', '2.2028', '2028-02', 'Feb 2028', 'febbraio 2028'])(
+  test.each(['02/2028', '2.2028', '2028-02', 'Feb 2028', 'February, 2028', 'febbraio 2028'])(
     '%s is the last day of that month',
     async (cell) => {
       expect(await datesOf(cell)).toEqual(['2028-02-29']);

@@ -70,6 +70,13 @@ test('on a charger it asks for a look in, and notices when the charge falls', ()
   expect(findingOf(story.vehicle, STORY_START + 30 * DAY_MS)).toBe('chargerOff');
 });
 
+test('a new battery that holds less than the old one does not say that the charger is off', () => {
+  const story = new VehicleStory().write(0, 'battery.park', choice(100, 14));
+  story.read(DAY_MS, { socPct: 100, voltageMv: 13_600 }).write(2 * DAY_MS, 'battery.replace', {});
+  story.read(3 * DAY_MS, { socPct: 80, voltageMv: 13_600 });
+  expect(findingOf(story.vehicle, STORY_START + 3 * DAY_MS)).toBe('healthy');
+});
+
 test('the reminder to look in repeats until the plan ends', () => {
   const { vehicle } = new VehicleStory().write(0, 'battery.park', choice(45, 14));
   expect(batteryWarningsOf(vehicle).map(({ at }) => (at - STORY_START) / DAY_MS)).toEqual([
