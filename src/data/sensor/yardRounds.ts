@@ -89,11 +89,11 @@ export class YardRounds {
     limit: Pick<YardRound, 'most' | 'lastCall'>,
   ): Promise<number> {
     const { replica, services } = this.context;
+    if (!(await services.sensorLink.isPermitted())) return 0;
     const vehicles = this.vehiclesToListenFor().filter(
       ({ battery }) => replica.now() - (battery.latest?.takenAt ?? 0) >= HISTORY_SLOT_MS,
     );
-    if (vehicles.length === 0 || !(await services.sensorLink.isPermitted())) return 0;
-    if (!this.sensors.turns.idle) return 0;
+    if (vehicles.length === 0 || !this.sensors.turns.idle) return 0;
     let count = 0;
     const onOutcome: YardRound['onOutcome'] = (_, outcome) => (count += Number(outcome === 'read'));
     // Nobody asked for this reading, so nobody is told that Bluetooth is off.

@@ -35,7 +35,9 @@ export class AccountStorage {
 
   async keys(): Promise<string[]> {
     const all = await this.store.getAllKeys();
-    return all.flatMap((key) => (key.startsWith(this.prefix) ? key.slice(this.prefix.length) : []));
+    return all
+      .filter((key) => key.startsWith(this.prefix))
+      .map((key) => key.slice(this.prefix.length));
   }
 
   async read<Value>(key: string, schema: z.ZodType<Value>): Promise<Value | null> {
@@ -45,11 +47,13 @@ export class AccountStorage {
   /** The sound values among `keys`, by key, and the keys of the damaged ones. */
   async readMany<Value>(
     keys: readonly string[],
-    schema: z.ZodType<Value>,
+    comingSchema: z.ZodType<Value> | Promise<z.ZodType<Value>>,
   ): Promise<{ sound: Map<string, Value>; damaged: string[] }> {
     const sound = new Map<string, Value>();
-    const texts =
-      keys.length > 0 ? await this.store.multiGet(keys.map((key) => this.prefix + key)) : [];
+    const [schema, texts] = await Promise.all([
+      comingSchema,
+      keys.length > 0 ? this.store.multiGet(keys.map((key) => this.prefix + key)) : [],
+    ]);
     for (const [key, text] of texts) {
       const value = parseStored(schema, text);
       if (value !== null) sound.set(key.slice(this.prefix.length), value);

@@ -29,7 +29,7 @@ export class HistoryFiles {
 
   static async load(storage: AccountStorage, allKeys: readonly string[]): Promise<HistoryFiles> {
     const listed = new Map(
-      await storage.read(INDEX_KEY, z.array(z.tuple([z.string(), indexEntrySchema]))),
+      await storage.read(INDEX_KEY, z.compile(z.array(z.tuple([z.string(), indexEntrySchema])))),
     );
     const index = new Map<string, IndexEntry>();
     const unlisted: string[] = [];

@@ -39,11 +39,13 @@ export class VehicleCache {
     profile: Profile,
   ): Promise<{ cache: VehicleCache; includedWriteIds: string[] }> {
     const keys = allKeys.filter((key) => key.startsWith(VEHICLE_FOLDER));
+    const storedPosition = storage.read(POSITION_KEY, positionSchema);
+    // The first screen waits for every vehicle's check. So it is compiled, and while they are read.
+    const check = storedPosition.then(() => z.compile(cachedVehicleSchema));
     const [stored, people, { sound, damaged }] = await Promise.all([
-      storage.read(POSITION_KEY, positionSchema),
+      storedPosition,
       StoredPeople.load(storage, allKeys),
-      // Compiled, since the first screen waits while every vehicle is checked.
-      storage.readMany(keys, z.compile(cachedVehicleSchema)),
+      storage.readMany(keys, check),
     ]);
     const position = stored ?? firstPosition(profile);
     const knownOwners = new Set([profile.id, ...position.ownerIds]);
