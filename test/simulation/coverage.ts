@@ -28,7 +28,7 @@ export class Coverage {
       }
     }
     [...request.writes, ...(request.newerWrites ?? [])].forEach(({ type }, place) => {
-      if (reply.results[place].status === 200) this.leftOut.delete(String(type));
+      if (reply.results[place]?.status === 200) this.leftOut.delete(String(type));
     });
   }
 
