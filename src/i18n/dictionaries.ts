@@ -8,7 +8,6 @@ import { deadlineTexts } from './texts/deadlineTexts';
 import { fleetTexts } from './texts/fleetTexts';
 import { generalTexts } from './texts/generalTexts';
 import { importTexts } from './texts/importTexts';
-import { mailTexts } from './texts/mailTexts';
 import { notificationTexts } from './texts/notificationTexts';
 import { sensorTexts } from './texts/sensorTexts';
 import { sharingTexts } from './texts/sharingTexts';
@@ -28,7 +27,6 @@ export const DICTIONARIES = joinTexts(
   fleetTexts,
   generalTexts,
   importTexts,
-  mailTexts,
   notificationTexts,
   sensorTexts,
   sharingTexts,

@@ -1,5 +1,5 @@
 import { CODE_DIGITS } from '../../../src/domain/account/signInCode';
-import { wordingFor, type Wording } from '../../../src/i18n/wording';
+import { serverWordingFor, type ServerWording } from '../../../src/i18n/serverWording';
 import { ensureProfile } from '../accounts/accountRepository';
 import type { ServerContext } from '../context';
 import { inTransaction } from '../database/pool';
@@ -9,7 +9,7 @@ import { closeOtherSessions, closeSession } from './closeSessions';
 import { mailCode, redeemCode } from './proveAddress';
 import { openSession } from './sessions';
 
-function signInLetter({ mail }: Wording, code: string): Letter {
+function signInLetter({ mail }: ServerWording, code: string): Letter {
   const paragraphs = [
     mail.codeBody(code),
     ...(code.length === CODE_DIGITS.long ? [mail.longCode] : []),
@@ -27,7 +27,7 @@ export function authRoutes(
   return {
     async requestCode({ body: { email, language = 'en' }, ip }) {
       const { longCode } = await mailCode(context, { email, ip }, (code) =>
-        signInLetter(wordingFor(language), code),
+        signInLetter(serverWordingFor(language), code),
       );
       return longCode ? { ...DONE, longCode } : DONE;
     },

@@ -4,7 +4,7 @@ import type { LanguageCode } from '../../../src/domain/records/profile';
 import type { Vehicle } from '../../../src/domain/records/vehicle';
 import { alertSummary, alertTitle } from '../../../src/i18n/alertText';
 import { detailLine } from '../../../src/i18n/formats';
-import { wordingFor } from '../../../src/i18n/wording';
+import { serverWordingFor } from '../../../src/i18n/serverWording';
 import type { Letter } from './mailer';
 import type { MailTopic } from './unsubscribeLink';
 
@@ -21,7 +21,7 @@ function letter(
 ): Letter {
   const shown = lines.slice(0, MOST_LINES).map((line) => `- ${oneLine(line)}`);
   if (lines.length > MOST_LINES) {
-    shown.push(wordingFor(language).common.andMore(lines.length - MOST_LINES));
+    shown.push(serverWordingFor(language).common.andMore(lines.length - MOST_LINES));
   }
   return { subject: oneLine(subject), text: [shown.join('\n'), ...closing].join('\n\n') };
 }
@@ -30,7 +30,7 @@ export function inviteLetter(
   language: LanguageCode,
   items: { name: string; owner: Member; manages?: boolean }[],
 ): Letter {
-  const { mail } = wordingFor(language);
+  const { mail } = serverWordingFor(language);
   const lines = items.map(({ name, owner: { displayName } }) =>
     displayName ? mail.sharedBy(name, displayName) : name,
   );
@@ -47,7 +47,7 @@ const lineAbout = ({ name, plate }: Vehicle, text: string): string =>
   plate ? `${name} (${plate}): ${text}` : `${name}: ${text}`;
 
 export function alertLetter(language: LanguageCode, items: readonly VehicleAlert[]): Letter {
-  const t = wordingFor(language);
+  const t = serverWordingFor(language);
   const lines = items.map(({ vehicle, alert }) =>
     lineAbout(vehicle, `${alertTitle(t, alert)}, ${alertSummary(t, alert, vehicle)}`),
   );
@@ -60,7 +60,7 @@ export function alertLetter(language: LanguageCode, items: readonly VehicleAlert
 }
 
 export function deadlineLetter(language: LanguageCode, items: readonly VehicleDeadline[]): Letter {
-  const { deadlines, notifications, format } = wordingFor(language);
+  const { deadlines, notifications, format } = serverWordingFor(language);
   const lines = items.map(({ vehicle, deadline }) =>
     lineAbout(vehicle, `${deadline.title}. ${deadlines.dueOn(format.date(deadline.dueDate))}`),
   );
@@ -73,7 +73,7 @@ export function watchLetter(
   language: LanguageCode,
   items: readonly { vehicle: Vehicle }[],
 ): Letter {
-  const { mail } = wordingFor(language);
+  const { mail } = serverWordingFor(language);
   const lines = items.map(({ vehicle: { name, plate, group } }) =>
     mail.watchMissed(detailLine([name, plate, group])),
   );
@@ -87,7 +87,7 @@ export function withWayOut(
   topic: MailTopic,
   unsubscribeUrl: string | undefined,
 ): Letter {
-  const { mail } = wordingFor(language);
+  const { mail } = serverWordingFor(language);
   const inApp = `${text}\n\n${mail.turnOff(pathToToggle(language, topic))}`;
   if (!unsubscribeUrl) return { subject, text: inApp };
   return {
@@ -101,6 +101,6 @@ export function withWayOut(
 }
 
 export function pathToToggle(language: LanguageCode, topic: MailTopic): string {
-  const { settings } = wordingFor(language);
+  const { settings } = serverWordingFor(language);
   return [settings.title, settings.warnings, settings.warning[topic]].join(' > ');
 }

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { editProfile } from '../../../src/domain/account/changeProfile';
 import { languageCodeSchema } from '../../../src/domain/records/profile';
-import { wordingFor } from '../../../src/i18n/wording';
+import { serverWordingFor } from '../../../src/i18n/serverWording';
 import { changeProfile } from '../accounts/accountRepository';
 import type { ServerContext } from '../context';
 import { inTransaction } from '../database/pool';
@@ -19,7 +19,7 @@ export function serveUnsubscribe(app: FastifyInstance, { pool, secret, now }: Se
       url: UNSUBSCRIBE_PATH,
       async handler({ method, query }, reply) {
         const language = languageCodeSchema.catch('en').parse(query.language);
-        const { unsubscribe: t, settings } = wordingFor(language);
+        const { unsubscribe: t, settings } = serverWordingFor(language);
         const page = { language, title: t.title };
         const link = readUnsubscribeLink(secret, query);
         if (!link) return sendPage(reply.code(400), { ...page, paragraphs: [t.badLink] });

@@ -3,7 +3,7 @@ import { LAST_INSTANT } from '../../../src/domain/common/fields';
 import { DAY_MS, type TimeSpan } from '../../../src/domain/common/time';
 import type { Actor } from '../../../src/domain/records/profile';
 import type { Vehicle } from '../../../src/domain/records/vehicle';
-import { wordingFor, type Wording } from '../../../src/i18n/wording';
+import { serverWordingFor, type ServerWording } from '../../../src/i18n/serverWording';
 import type { ReportQuery } from '../../../src/protocol/report';
 import type { ServerContext } from '../context';
 import type { Queryable } from '../database/pool';
@@ -18,7 +18,7 @@ export interface ReportScope {
   db: Queryable;
   actor: Actor;
   query: ReportQuery;
-  t: Wording;
+  t: ServerWording;
   now: number;
   /** Without its end. */
   span: TimeSpan;
@@ -41,7 +41,7 @@ export async function reportScopeOf(
     db: pool,
     actor,
     query,
-    t: wordingFor(query.language),
+    t: serverWordingFor(query.language),
     now: now(),
     span: {
       from: query.from ? momentOf(Date.parse(query.from)) : 0,

@@ -2,7 +2,6 @@ import { english, german, italian } from '../counts';
 import { defineTexts, joinTexts } from '../defineTexts';
 import { fileFaultTexts } from './fileFaultTexts';
 import { reportTexts } from './reportTexts';
-import { workbookTexts } from './workbookTexts';
 
 const previewTexts = defineTexts({
   en: {
@@ -169,4 +168,4 @@ const previewTexts = defineTexts({
   },
 });
 
-export const importTexts = joinTexts(previewTexts, fileFaultTexts, reportTexts, workbookTexts);
+export const importTexts = joinTexts(previewTexts, fileFaultTexts, reportTexts);

@@ -3,6 +3,15 @@ import { defineTexts } from '../defineTexts';
 export const reportTexts = defineTexts({
   en: {
     report: {
+      sheet: {
+        vehicles: 'Vehicles',
+        alerts: 'Alerts',
+        deadlines: 'Deadlines',
+        batteries: 'Batteries',
+        people: 'People',
+        about: 'About',
+        readings: 'Readings',
+      },
       title: 'Report',
       intro: 'One workbook',
       introHint: 'An xlsx file with a sheet for each of these.',
@@ -26,6 +35,15 @@ export const reportTexts = defineTexts({
   },
   de: {
     report: {
+      sheet: {
+        vehicles: 'Fahrzeuge',
+        alerts: 'Warnungen',
+        deadlines: 'Termine',
+        batteries: 'Batterien',
+        people: 'Personen',
+        about: 'Info',
+        readings: 'Messungen',
+      },
       title: 'Bericht',
       intro: 'Eine Arbeitsmappe',
       introHint: 'Eine xlsx-Datei mit diesen Blättern.',
@@ -49,6 +67,15 @@ export const reportTexts = defineTexts({
   },
   it: {
     report: {
+      sheet: {
+        vehicles: 'Veicoli',
+        alerts: 'Avvisi',
+        deadlines: 'Scadenze',
+        batteries: 'Batterie',
+        people: 'Persone',
+        about: 'Info',
+        readings: 'Letture',
+      },
       title: 'Rapporto',
       intro: 'Un solo file',
       introHint: 'In formato xlsx, con questi fogli.',

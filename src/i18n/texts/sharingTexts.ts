@@ -35,19 +35,6 @@ export const sharingTexts = defineTexts({
       goneHint: 'It was deleted on another phone, or is no longer shared with you.',
       toVehicles: 'Back to vehicles',
     },
-    mail: {
-      inviteSubject: (count: number, owner?: string) =>
-        owner
-          ? `${owner} shared ${english.vehicles(count)} with you on Cranklight`
-          : `${english.vehicles(count)} shared with you on Cranklight`,
-      managerSubject: (owner: string) =>
-        `${owner || 'Someone'} asks you to manage their vehicles on Cranklight`,
-      managerClosing:
-        'A manager looks after all of these vehicles, and any that are added later. To accept, sign in to the Cranklight app with this address. If you do nothing, the owner learns nothing about you.',
-      sharedBy: (name: string, owner: string) => `${name}, shared by ${owner}`,
-      inviteClosing:
-        'To see the battery, sign in to the Cranklight app with this address. If you do nothing, the owner learns nothing about you.',
-    },
   },
   de: {
     sharing: {
@@ -81,19 +68,6 @@ export const sharingTexts = defineTexts({
       gone: 'Dieses Fahrzeug ist nicht mehr da',
       goneHint: 'Es wurde auf einem anderen Handy gelöscht oder wird nicht mehr mit dir geteilt.',
       toVehicles: 'Zu den Fahrzeugen',
-    },
-    mail: {
-      inviteSubject: (count, owner) =>
-        owner
-          ? `${owner} teilt ${german.vehicles(count)} in Cranklight mit dir`
-          : `${german.vehicles(count)} in Cranklight mit dir geteilt`,
-      managerSubject: (owner) =>
-        `${owner || 'Jemand'} bittet dich, Fahrzeuge in Cranklight zu verwalten`,
-      managerClosing:
-        'Als Verwalter betreust du alle diese Fahrzeuge und alle, die später dazukommen. Melde dich zum Annehmen mit dieser Adresse in der Cranklight-App an. Wenn du nichts tust, erfährt der Besitzer nichts über dich.',
-      sharedBy: (name, owner) => `${name}, geteilt von ${owner}`,
-      inviteClosing:
-        'Melde dich mit dieser Adresse in der Cranklight-App an, um die Batterie zu sehen. Wenn du nichts tust, erfährt der Besitzer nichts über dich.',
     },
   },
   it: {
@@ -129,19 +103,6 @@ export const sharingTexts = defineTexts({
       gone: 'Questo veicolo non c’è più',
       goneHint: 'È stato eliminato su un altro telefono o non è più condiviso con te.',
       toVehicles: 'Torna ai veicoli',
-    },
-    mail: {
-      inviteSubject: (count, owner) =>
-        owner
-          ? `${owner} condivide con te ${italian.vehicles(count)} su Cranklight`
-          : `${italian.counted(count, 'veicolo condiviso', 'veicoli condivisi')} con te su Cranklight`,
-      managerSubject: (owner) =>
-        `${owner || 'Qualcuno'} ti chiede di gestire i suoi veicoli su Cranklight`,
-      managerClosing:
-        'Un gestore si occupa di tutti questi veicoli e di quelli aggiunti in seguito. Per accettare, accedi all’app Cranklight con questo indirizzo. Se non fai nulla, il proprietario non saprà nulla di te.',
-      sharedBy: (name, owner) => `${name}, condiviso da ${owner}`,
-      inviteClosing:
-        'Per vedere la batteria, accedi all’app Cranklight con questo indirizzo. Se non fai nulla, il proprietario non saprà nulla di te.',
     },
   },
 });

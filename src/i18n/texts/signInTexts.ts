@@ -28,13 +28,6 @@ export const signInTexts = defineTexts({
       resend: 'Send a new code',
       resent: 'A new code is on its way',
     },
-    mail: {
-      codeSubject: (code: string) => `${code} is your Cranklight code`,
-      codeBody: (code: string) =>
-        `Enter ${code} in Cranklight to sign in. It is valid for 10 minutes.\n\nIf you did not ask for it, ignore this mail.`,
-      longCode:
-        'This code has 12 digits, since many wrong codes were tried for your address. If the app takes only 6, update it.',
-    },
   },
   de: {
     welcome: {
@@ -65,13 +58,6 @@ export const signInTexts = defineTexts({
       resend: 'Neuen Code senden',
       resent: 'Ein neuer Code ist unterwegs',
     },
-    mail: {
-      codeSubject: (code) => `${code} ist dein Cranklight-Code`,
-      codeBody: (code) =>
-        `Gib ${code} in Cranklight ein, um dich anzumelden. Der Code gilt 10 Minuten.\n\nFalls du ihn nicht angefordert hast, ignoriere diese E-Mail.`,
-      longCode:
-        'Dieser Code hat 12 Ziffern, weil für deine Adresse viele falsche Codes probiert wurden. Nimmt die App nur 6 an, aktualisiere sie.',
-    },
   },
   it: {
     welcome: {
@@ -99,13 +85,6 @@ export const signInTexts = defineTexts({
       verify: 'Continua',
       resend: 'Invia un nuovo codice',
       resent: 'Un nuovo codice è in arrivo',
-    },
-    mail: {
-      codeSubject: (code) => `${code} è il tuo codice Cranklight`,
-      codeBody: (code) =>
-        `Inserisci ${code} in Cranklight per accedere. Vale 10 minuti.\n\nSe non l’hai chiesto tu, ignora questa e-mail.`,
-      longCode:
-        'Questo codice ha 12 cifre, perché per il tuo indirizzo sono stati provati molti codici errati. Se l’app ne accetta solo 6, aggiornala.',
     },
   },
 });

@@ -4,15 +4,6 @@ import { defineTexts } from '../defineTexts';
 export const workbookTexts = defineTexts({
   en: {
     report: {
-      sheet: {
-        vehicles: 'Vehicles',
-        alerts: 'Alerts',
-        deadlines: 'Deadlines',
-        batteries: 'Batteries',
-        people: 'People',
-        about: 'About',
-        readings: 'Readings',
-      },
       heading: {
         vehicle: 'Vehicle',
         verdict: 'Verdict',
@@ -62,15 +53,6 @@ export const workbookTexts = defineTexts({
   },
   de: {
     report: {
-      sheet: {
-        vehicles: 'Fahrzeuge',
-        alerts: 'Warnungen',
-        deadlines: 'Termine',
-        batteries: 'Batterien',
-        people: 'Personen',
-        about: 'Info',
-        readings: 'Messungen',
-      },
       heading: {
         vehicle: 'Fahrzeug',
         verdict: 'Befund',
@@ -120,15 +102,6 @@ export const workbookTexts = defineTexts({
   },
   it: {
     report: {
-      sheet: {
-        vehicles: 'Veicoli',
-        alerts: 'Avvisi',
-        deadlines: 'Scadenze',
-        batteries: 'Batterie',
-        people: 'Persone',
-        about: 'Info',
-        readings: 'Letture',
-      },
       heading: {
         vehicle: 'Veicolo',
         verdict: 'Giudizio',
