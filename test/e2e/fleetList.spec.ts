@@ -118,3 +118,19 @@ test('the second half of a double tap lands neither on the next row nor on a scr
     .hover();
   await expect(phone.role('group')).toHaveCount(5);
 });
+
+test('a fleet that shrinks until it has no sort control is back in order of urgency', async ({
+  phone,
+  site,
+}) => {
+  const owner = await signInToSprinters(phone, site);
+  await phone.tap('Sort and filter');
+  await phone.tap('Least life left', 'radio');
+  await phone.tap('Show 12 vehicles');
+  for (const { id, plate } of owner.replica.state().vehicles.values()) {
+    if (plate > 'M-XY 12') await owner.submit({ type: 'vehicle.delete', vehicleId: id, data: {} });
+  }
+  await owner.sync();
+  await phone.tap('Sync now');
+  await expect(phone.card('Sprinter')).toHaveText([/XY 10/, /XY 11/, /XY 12/]);
+});

@@ -1,4 +1,5 @@
 import { fakeSensor } from '../fakes/fakeSensorLink';
+import { freshSerial } from '../support/samples';
 import { expect, pairedVehicle, test } from './support/fixtures';
 import { openNewVehicle } from './tours/tour';
 
@@ -62,4 +63,23 @@ test("a lone sensor is chosen and read at once, without its last owner's last st
   await phone.openTab('Statistics');
   await phone.sees(/9\.90.V/, /^Before /);
   await expect(phone.text(/9\.70.V/)).toHaveCount(0);
+});
+
+test('the sensor that is being paired stays chosen when another is heard', async ({
+  phone,
+  site,
+}) => {
+  const owner = await site.phone();
+  await owner.addVehicle();
+  await owner.sync();
+  const [first, second] = [fakeSensor(freshSerial()), fakeSensor(freshSerial())];
+  await phone.hear([first]);
+  await phone.signIn(owner.email);
+  await phone.openVehicle('Van');
+  await phone.tap('Pair sensor');
+  await phone.tap('Integrated chip', 'radio');
+  await phone.hear([first, second]);
+  await phone.sees(new RegExp(second.serial));
+  await phone.tap('Pair');
+  await phone.sees(first.serial, /Sensor · Integrated chip/);
 });

@@ -204,3 +204,31 @@ test('Invitation: a double tap revokes one invite, and that can be undone', asyn
   await phone.tap('Undo');
   await expect(revokeButtons).toHaveCount(3);
 });
+
+test('a new viewer is asked for notifications, even of a vehicle without a sensor', async ({
+  phone,
+  site,
+}) => {
+  const owner = await site.phone();
+  const id = await owner.addVehicle();
+  await owner.sync();
+  await owner.api('invite', { params: { id }, body: { email: await phone.signIn() } });
+  await phone.tap('Sync now');
+  await phone.sees('Van');
+  expect((await phone.system()).permission).toBe('undecided');
+  await phone.tap('Accept');
+  await expect.poll(async () => (await phone.system()).permission).toBe('granted');
+});
+
+test('someone who has blocked their only inviter can lift that', async ({ phone, site }) => {
+  const { owner, vehicleIds } = await depotOf(site, 1);
+  await owner.api('inviteToMany', { body: { email: await phone.signIn(), vehicleIds } });
+  await phone.tap('Sync now');
+  await phone.tap('Block');
+  await phone.tap('Block');
+  await phone.sees('No vehicles yet');
+  await phone.tap('People');
+  await phone.tap('Unblock');
+  await phone.tap('Back');
+  await phone.sees('Van 1');
+});

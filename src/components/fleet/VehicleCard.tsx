@@ -66,7 +66,9 @@ export const VehicleCard = memo(function VehicleCard({
             </Stack>
           )}
         </Inline>
-        {roomy && <Text tone="second">{outlookText(t, finding, vehicle, now)}</Text>}
+        {roomy && finding !== 'neverRead' && (
+          <Text tone="second">{outlookText(t, finding, vehicle, now)}</Text>
+        )}
         <StatusChips vehicle={vehicle} dense={!roomy}>
           <DueDeadlineChip vehicle={vehicle} />
           {!roomy && <ParkedChip vehicle={vehicle} now={now} />}

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { cursorPath } from '../../domain/charts/endLabels';
 import { PLOT_MARGIN, plotGeometry } from '../../domain/charts/plotGeometry';
 import { changeOf } from '../../domain/charts/plots';
 import { usePalette } from '../../hooks/usePalette';
@@ -46,7 +47,12 @@ export function PlotView({ cursor, ...canvas }: PlotViewProps): ReactElement {
         {cursor && (
           <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
             <Path
-              d={`M${x(cursor.at)} ${PLOT_MARGIN.top}V${height - PLOT_MARGIN.bottom}`}
+              d={cursorPath(
+                x(cursor.at),
+                PLOT_MARGIN.top,
+                height - PLOT_MARGIN.bottom,
+                geometry.ends,
+              )}
               stroke={palette.accent}
               strokeWidth={1.5}
             />

@@ -1,7 +1,7 @@
 import type { Plot, Scale } from './plots';
 import type { Point } from './series';
 
-const LABEL = { halfWidth: 26, overhang: 8, above: 9, below: 19 } as const;
+const LABEL = { halfWidth: 26, overhang: 8, above: 9, below: 19, ascent: 13, descent: 4 } as const;
 
 /** A point, and the middle of its label's baseline. */
 export interface EndLabel {
@@ -30,4 +30,18 @@ export function endLabelsOf({ line, marks }: Plot, x: Scale, y: Scale): EndLabel
   }
   const [last, first] = [labelFor(line.at(-1)!, 1), labelFor(line[0]!, -1)];
   return line.length > 1 && last.x - first.x > 2 * halfWidth ? [last, first] : [last];
+}
+
+/** An upright line, with a gap where it would cross a label. */
+export function cursorPath(
+  x: number,
+  top: number,
+  bottom: number,
+  labels: readonly EndLabel[],
+): string {
+  const crossed = labels.find((label) => Math.abs(label.x - x) <= LABEL.halfWidth);
+  const gap = crossed
+    ? `V${Math.max(top, crossed.y - LABEL.ascent)}M${x} ${crossed.y + LABEL.descent}`
+    : '';
+  return `M${x} ${top}${gap}V${bottom}`;
 }

@@ -5,6 +5,7 @@ import type { DrainRate } from '../../records/drain';
 import type { Reading } from '../../records/reading';
 import { voltageLimits } from '../../records/voltageLimits';
 import { dayFiguresOf } from '../dayFigures';
+import { cursorPath } from '../endLabels';
 import { lifeCharts } from '../lifeCharts';
 import { openingPeriodOf, spanOf, type ChartDays } from '../periods';
 import { PLOT_MARGIN, plotGeometry, timeScale } from '../plotGeometry';
@@ -172,4 +173,12 @@ test('ten years are about a hundred points, with their extremes and every start 
     9, 85, 90, 3650,
   ]);
   expect(changeOf(health, 0)?.by).toBe(-61);
+});
+
+test('the cursor leaves a gap for a label, and only there', () => {
+  const labels = [{ point: { at: 0, value: 0 }, x: 300, y: 60 }];
+  expect([100, 310].map((x) => cursorPath(x, 10, 120, labels))).toEqual([
+    'M100 10V120',
+    'M310 10V47M310 64V120',
+  ]);
 });
