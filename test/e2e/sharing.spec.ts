@@ -222,11 +222,13 @@ test('a new viewer is asked for notifications, even of a vehicle without a senso
 
 test('someone who has blocked their only inviter can lift that', async ({ phone, site }) => {
   const { owner, vehicleIds } = await depotOf(site, 1);
-  await owner.api('inviteToMany', { body: { email: await phone.signIn(), vehicleIds } });
+  const body = { email: await phone.signIn(), vehicleIds };
+  await owner.api('inviteToMany', { body });
   await phone.tap('Sync now');
   await phone.tap('Block');
   await phone.tap('Block');
   await phone.sees('No vehicles yet');
+  await owner.api('inviteToMany', { body });
   await phone.tap('People');
   await phone.tap('Unblock');
   await phone.tap('Back');

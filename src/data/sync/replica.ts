@@ -1,5 +1,5 @@
 import { requireRight } from '../../domain/access/rights';
-import { Refusal, signedOut, unlessRefused } from '../../domain/common/refusal';
+import { signedOut, unlessRefused } from '../../domain/common/refusal';
 import type { Invitation } from '../../domain/records/member';
 import type { Profile } from '../../domain/records/profile';
 import type { Vehicle } from '../../domain/records/vehicle';

@@ -12,7 +12,7 @@ import type { Wording } from '../wording';
 import { sectionOf, type ReportFacts } from './reportSections';
 
 const SIZE = { width: 330, height: 170 };
-const { good, voltage, critical, third, outline } = PALETTES.light;
+const { good, voltage, outline } = PALETTES.light;
 
 /** Up to 90 days, as the Statistics screen draws them. */
 export function chartsSection({ t, vehicle, history, now }: ReportFacts): Html | null {

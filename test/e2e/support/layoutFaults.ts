@@ -29,7 +29,7 @@ export function layoutFaults(app: Locator): Promise<string[]> {
         .filter(({ width }) => width > 0);
 
       // An address has no spaces, and may break anywhere.
-      for (const { 0: word, index } of node.textContent!.matchAll(/\S*@\S*|[^\s/–-]+/g)) {
+      for (const { 0: word, index } of node.textContent!.matchAll(/\S*@\S*|[^\s\u200b/–-]+/g)) {
         const range = new Range();
         range.setStart(node, index);
         range.setEnd(node, index + word.length);
