@@ -5,6 +5,11 @@
 export function reportMovedViews(): void {
   globalThis.ResizeObserver = class extends ResizeObserver {
     private readonly tops: Map<HTMLElement, number>;
+    private frame = 0;
+    private readonly changes = new MutationObserver(() => {
+      cancelAnimationFrame(this.frame);
+      this.frame = requestAnimationFrame(() => this.observeMovedAnew());
+    });
 
     constructor(report: ResizeObserverCallback) {
       const tops = new Map<HTMLElement, number>();
@@ -15,16 +20,18 @@ export function reportMovedViews(): void {
         report(entries, observer);
       });
       this.tops = tops;
-      let frame = 0;
-      new MutationObserver(() => {
-        cancelAnimationFrame(frame);
-        frame = requestAnimationFrame(() => this.observeMovedAnew());
-      }).observe(document.body, { childList: true, subtree: true });
+      this.changes.observe(document.body, { childList: true, subtree: true });
     }
 
     override unobserve(view: HTMLElement): void {
       this.tops.delete(view);
       super.unobserve(view);
+    }
+
+    override disconnect(): void {
+      this.changes.disconnect();
+      this.tops.clear();
+      super.disconnect();
     }
 
     private observeMovedAnew(): void {

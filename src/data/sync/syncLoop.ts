@@ -102,24 +102,26 @@ export class SyncLoop {
       if (error instanceof Unreachable && error.timedOut) {
         this.pageScale = scaleAfterTimeout(pageScale);
       }
+      this.turnedBack = 0;
       const failure = failureOf(error);
       this.noteLink(failure === 'offline' || failure === 'updateApp' ? failure : 'serverError');
       throw error;
     });
-    this.pageScale = scaleAfterRound(pageScale, chars, reply, services.now() - Date.parse(sentAt));
+    const wasTurnedBack = expectsSkew && !isSameSkew(skewMs, reply.clockSkewMs);
+    this.turnedBack = wasTurnedBack ? this.turnedBack + 1 : 0;
+    const tookMs = services.now() - Date.parse(sentAt);
+    this.pageScale = scaleAfterRound(pageScale, wasTurnedBack ? 0 : chars, reply, tookMs);
     // An older server answers only as far as it understands.
     const answered = writes.slice(0, reply.results.length);
     const isEcho = reply.cursor === short;
     await replica.absorb(isEcho ? { ...reply, cursor: cursor! } : reply, answered);
     this.shortCursor = reply.more ? undefined : isEcho ? short : reply.shortCursor;
-    this.turnedBack =
-      expectsSkew && !isSameSkew(skewMs, reply.clockSkewMs) ? this.turnedBack + 1 : 0;
     this.noteLink('online');
 
     // A server that has less history than the phone believes would be asked for ever.
     const stalled =
       history.length > 0 && reply.history.every((page) => page.toVersion <= page.fromVersion);
-    const sendsAgain = more || this.turnedBack > 0 || reply.protocol !== serverProtocol;
+    const sendsAgain = more || wasTurnedBack || reply.protocol !== serverProtocol;
     return sendsAgain || reply.more || (!stalled && replica.missingHistory(reach).length > 0);
   }
 
