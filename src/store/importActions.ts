@@ -12,6 +12,7 @@ import { UnreadableFile, type FileFault } from '../domain/spreadsheet/table';
 import { deadlineTitling } from '../i18n/deadlineTitles';
 import { account, currentWording, device, useAccountStore } from './clientStore';
 import { useClockStore } from './clockStore';
+import { recallDoneDeadlines } from './recallDoneDeadlines';
 import { saveChanges, syncNow } from './syncActions';
 import { toastIfFails } from './toastStore';
 
@@ -66,10 +67,13 @@ export async function pickFleetFile(
       // Rows are matched against the fleet, so one that another phone added must be here first.
       syncNow(),
     ]);
-    const { vehicles, profile: actor } = useAccountStore.getState();
+    const { vehicles, profile: actor, link } = useAccountStore.getState();
     const setting = { today, newId: device().newId, ...deadlineTitling(currentWording()) };
-    const context = { fleet: [...vehicles.values()], actor, ...setting };
-    return { name, tables, choices: choicesFrom(habits), context };
+    const cached = { fleet: [...vehicles.values()], actor, ...setting };
+    const choices = choicesFrom(habits);
+    const context =
+      link === 'online' ? await recallDoneDeadlines(tables, choices, cached, signal) : cached;
+    return { name, tables, choices, context };
   }
 
   const cancelled = new Promise<null>((end) => signal.addEventListener('abort', () => end(null)));

@@ -1,6 +1,7 @@
 import { depotFleet } from '../../dev/demo/depotFleet';
 import { seedAccount } from '../../dev/demo/seed';
 import { freshAddress } from '../support/headlessPhone';
+import { sampleDeadline } from '../support/samples';
 import { expect, inDays, test, withFreshSerials } from './support/fixtures';
 
 test('an export imports back unchanged, and a member is removed from many vehicles', async ({
@@ -152,4 +153,27 @@ test('reading a file can be cancelled', async ({ phone, site }) => {
   await phone.sees('Reading the file');
   await phone.tap('Cancel');
   await expect(phone.role('button', 'Choose a file')).toHaveAttribute('aria-busy', 'false');
+});
+
+test('an old file does not bring back a deadline that was done long ago', async ({
+  phone,
+  site,
+}) => {
+  const owner = await site.phone();
+  const vehicleId = await owner.addVehicle();
+  for (const title of ['Inspection', 'Tyres', 'Wipers']) {
+    const data = sampleDeadline({ title, dueDate: inDays(-100), repeat: 'none' });
+    await owner.submit(
+      { type: 'reminder.create', vehicleId, data },
+      { type: 'reminder.complete', vehicleId, data: { id: data.id } },
+    );
+    await owner.sync();
+  }
+  await phone.signIn(owner.email);
+  await phone.tap('More');
+  await phone.tap('Import vehicles');
+  await phone.chooseFile('Choose a file', 'old.csv', `Name,Inspection due\nVan,${inDays(-100)}`);
+  await expect(phone.role('checkbox')).toHaveText(['1Unchanged']);
+  await phone.chooseFile('Other file', 'new.csv', `Name,Inspection due\nVan,${inDays(-1)}`);
+  await expect(phone.role('checkbox')).toHaveText(['1Changed']);
 });
