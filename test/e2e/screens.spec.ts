@@ -78,3 +78,10 @@ for (const { width, height, language, textScale } of LAYOUTS) {
     }
   });
 }
+
+test('the text size that the layout tours set does enlarge the text', async ({ phone }) => {
+  await expect(phone.text('E-mail address')).toHaveCSS('font-size', '12px');
+  await phone.setSystem({ textScale: 2 });
+  await phone.relaunch();
+  await expect(phone.text('E-mail address')).toHaveCSS('font-size', '24px');
+});
