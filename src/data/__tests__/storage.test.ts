@@ -1,4 +1,6 @@
+import { createHash } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
+import { z } from 'zod';
 import { createMemoryApi } from '../../../test/fakes/memoryApi';
 import { MemoryStore, memoryTokenStore } from '../../../test/fakes/memoryStore';
 import { HeadlessPhone } from '../../../test/support/headlessPhone';
@@ -7,6 +9,7 @@ import { DAY_MS } from '../../domain/common/time';
 import { unpackReadings } from '../../domain/records/readingColumns';
 import { endStoredSession, resumeSession, storeSession } from '../session/storedSession';
 import { StorageFull } from '../storage/accountStorage';
+import { cachedVehicleSchema, SCHEMA_DIGEST } from '../storage/cachedVehicle';
 import { HISTORY_BUDGET_CHARS } from '../storage/historyFiles';
 
 const keysOf = ({ storage }: HeadlessPhone, part: string) =>
@@ -166,4 +169,9 @@ describe('a stored history', () => {
     await phone.account.sync.fillHistory();
     expect(await phone.downloadHistory(vehicleId)).toHaveLength(21);
   });
+});
+
+test('the digest that spares a cached vehicle its check is that of the present schema', () => {
+  const schema = JSON.stringify(z.toJSONSchema(cachedVehicleSchema, { io: 'input' }));
+  expect(SCHEMA_DIGEST).toBe(createHash('sha256').update(schema).digest('hex').slice(0, 8));
 });

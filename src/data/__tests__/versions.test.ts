@@ -8,6 +8,7 @@ import { sampleDeadline, sampleReading, steadyReadings } from '../../../test/sup
 import { rawWrite } from '../../../test/support/serverSuite';
 import { APP_VERSION, PROTOCOL } from '../../protocol/versions';
 import { AccountStorage } from '../storage/accountStorage';
+import { SCHEMA_DIGEST } from '../storage/cachedVehicle';
 import { migrateStorage, type Migration } from '../storage/migrations';
 
 type Body = Record<string, never>;
@@ -128,7 +129,7 @@ test('a stored record that lacks a newer field gets its default', async () => {
   const { phone } = await phoneBehind();
   const vehicleId = await phone.addVehicle();
   await phone.sync();
-  editStored(phone, (text) => text.replace('"group":"",', ''));
+  editStored(phone, (text) => text.replace('"group":"",', '').replace(SCHEMA_DIGEST, 'earlier'));
   expect((await phone.relaunch()).replica.vehicle(vehicleId).group).toBe('');
 });
 

@@ -47,13 +47,11 @@ export class AccountStorage {
   /** The sound values among `keys`, by key, and the keys of the damaged ones. */
   async readMany<Value>(
     keys: readonly string[],
-    comingSchema: z.ZodType<Value> | Promise<z.ZodType<Value>>,
+    schema: z.ZodType<Value>,
   ): Promise<{ sound: Map<string, Value>; damaged: string[] }> {
     const sound = new Map<string, Value>();
-    const [schema, texts] = await Promise.all([
-      comingSchema,
-      keys.length > 0 ? this.store.multiGet(keys.map((key) => this.prefix + key)) : [],
-    ]);
+    const texts =
+      keys.length > 0 ? await this.store.multiGet(keys.map((key) => this.prefix + key)) : [];
     for (const [key, text] of texts) {
       const value = parseStored(schema, text);
       if (value !== null) sound.set(key.slice(this.prefix.length), value);

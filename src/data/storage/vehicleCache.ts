@@ -1,24 +1,15 @@
-import { z } from 'zod';
 import type { Profile } from '../../domain/records/profile';
-import { vehicleSchema, type Vehicle } from '../../domain/records/vehicle';
+import type { Vehicle } from '../../domain/records/vehicle';
 import { isInRange, type SyncReply } from '../../protocol/syncMessages';
 import { PROTOCOL } from '../../protocol/versions';
 import { vehicleIdsIn, type Write } from '../../protocol/write';
 import type { AccountStorage } from './accountStorage';
+import { SCHEMA_DIGEST, storedVehicleSchema, type CachedVehicle } from './cachedVehicle';
 import { StoredPeople } from './storedPeople';
 import { firstPosition, positionAfter, positionSchema, type SyncPosition } from './syncPosition';
 
 const VEHICLE_FOLDER = 'vehicle/';
 const POSITION_KEY = 'position';
-
-const cachedVehicleSchema = z.object({
-  vehicle: vehicleSchema,
-  /** A shared vehicle's members and invites, as their numbers in `StoredPeople`. */
-  people: z.array(z.number()).optional(),
-  /** Writes that it already holds, in case the app dies before they leave the queue. */
-  includes: z.array(z.string()),
-});
-type CachedVehicle = z.infer<typeof cachedVehicleSchema>;
 
 /** The server's state as this phone last heard it. */
 export class VehicleCache {
@@ -39,13 +30,10 @@ export class VehicleCache {
     profile: Profile,
   ): Promise<{ cache: VehicleCache; includedWriteIds: string[] }> {
     const keys = allKeys.filter((key) => key.startsWith(VEHICLE_FOLDER));
-    const storedPosition = storage.read(POSITION_KEY, positionSchema);
-    // The first screen waits for every vehicle's check. So it is compiled, and while they are read.
-    const check = storedPosition.then(() => z.compile(cachedVehicleSchema));
     const [stored, people, { sound, damaged }] = await Promise.all([
-      storedPosition,
+      storage.read(POSITION_KEY, positionSchema),
       StoredPeople.load(storage, allKeys),
-      storage.readMany(keys, check),
+      storage.readMany(keys, storedVehicleSchema),
     ]);
     const position = stored ?? firstPosition(profile);
     const knownOwners = new Set([profile.id, ...position.ownerIds]);
@@ -151,6 +139,7 @@ export class VehicleCache {
         vehicle: people ? { ...vehicle, members: [], invites: [] } : vehicle,
         people,
         includes: [],
+        schema: SCHEMA_DIGEST,
       });
     }
     for (const id of lostIds) {
