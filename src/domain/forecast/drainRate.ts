@@ -62,24 +62,30 @@ function countParkedGaps(samples: readonly ParkedSample[]): number {
   }).length;
 }
 
-/** Tries every fourth rate first, and those between only where their neighbours weigh anything. */
+/** Tries every fourth rate first. Those between are tried too, unless their neighbours weigh little. */
 function weightsOfRates(samples: readonly ParkedSample[]): number[] {
-  const coarse = CANDIDATE_RATES.filter((_, step) => step % 4 === 0).map((rate) =>
-    weightOfRate(rate, samples),
-  );
-  const negligible = Math.max(...coarse) * 1e-7;
+  const days = samples.map(({ at }) => (at - samples[0]!.at) / DAY_MS);
+  const weigh = (rate: number): number => weightOfRate(rate, samples, days);
+  const coarse = CANDIDATE_RATES.filter((_, step) => step % 4 === 0).map(weigh);
+  const little = Math.max(...coarse) * 1e-3;
   return CANDIDATE_RATES.map((rate, step) => {
-    const [below, above = below] = [coarse[Math.floor(step / 4)]!, coarse[Math.ceil(step / 4)]];
-    if (step % 4 === 0) return below;
-    return Math.max(below, above) < negligible ? 0 : weightOfRate(rate, samples);
+    const below = coarse[Math.floor(step / 4)]!;
+    const above = coarse[Math.ceil(step / 4)] ?? below;
+    const share = (step % 4) / 4;
+    if (share === 0) return below;
+    return Math.max(below, above) < little ? below ** (1 - share) * above ** share : weigh(rate);
   });
 }
 
-function weightOfRate(rate: number, samples: readonly ParkedSample[]): number {
+function weightOfRate(rate: number, samples: readonly ParkedSample[], days: number[]): number {
   // With the true rate added back, the charge is level, and steps up only where it was charged.
-  const levels = samples.map(({ at, socPct }) => socPct + (rate * (at - samples[0]!.at)) / DAY_MS);
+  const levels = samples.map(({ socPct }, place) => socPct + rate * days[place]!);
+  const stepWeights = samples.map(({ afterCharge }, place) =>
+    place === 0 || afterCharge ? 1 : unseenChargeWeight(levels[place]! - levels[place - 1]!),
+  );
   const fit = SENSOR_NOISES.reduce(
-    (sum, { noisePct, odds }) => sum + odds * staircaseWeight(levels, samples, noisePct),
+    (sum, { noisePct, odds }) =>
+      sum + odds * staircaseWeight(levels, stepWeights, samples, noisePct),
     0,
   );
   return fit * Math.min(1, rate / SELF_DISCHARGE_PCT) ** 2;
@@ -87,18 +93,16 @@ function weightOfRate(rate: number, samples: readonly ParkedSample[]): number {
 
 function staircaseWeight(
   levels: readonly number[],
+  stepWeights: readonly number[],
   samples: readonly ParkedSample[],
   noisePct: number,
 ): number {
   // upTo[n] sums the ways to split the first n samples into level stretches.
-  const upTo = [1, ...levels.map(() => 0)];
+  const upTo = [1, ...levels].fill(0, 1);
   const peakDensity = 1 / (noisePct * Math.sqrt(2 * Math.PI));
 
   for (let first = 0; first < samples.length; first++) {
-    let weight = upTo[first]!;
-    if (first > 0 && !samples[first]!.afterCharge) {
-      weight *= unseenChargeWeight(levels[first]! - levels[first - 1]!);
-    }
+    let weight = upTo[first]! * stepWeights[first]!;
     let sum = 0;
     let squares = 0;
     for (let last = first; last < samples.length; last++) {
